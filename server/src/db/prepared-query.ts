@@ -1,0 +1,19 @@
+import type { Database } from './connection.js'
+
+/**
+ * Builds a statement once per database. Building and compiling a query costs
+ * several times more than running it, so hot paths use this with `sql.placeholder`.
+ */
+export function definePreparedQuery<Statement>(
+  prepare: (db: Database) => Statement,
+): (context: { db: Database }) => Statement {
+  const statements = new WeakMap<Database, Statement>()
+  return ({ db }) => {
+    let statement = statements.get(db)
+    if (!statement) {
+      statement = prepare(db)
+      statements.set(db, statement)
+    }
+    return statement
+  }
+}

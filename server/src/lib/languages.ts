@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'sw'] as const
+
+export type Language = (typeof LANGUAGES)[number]

@@ -1,0 +1,24 @@
+import type { Config } from '../../config.js'
+
+export const IMAGE_WIDTHS = [160, 320, 480, 800, 1200] as const
+
+/** A WebP of that width, or the JPEG for link previews. */
+export type ImageSize = (typeof IMAGE_WIDTHS)[number] | 'preview'
+
+export function getImageFileName(size: ImageSize): string {
+  return size === 'preview' ? 'preview.jpg' : `${size}.webp`
+}
+
+export function getImageUrl(
+  config: Config,
+  imageId: string,
+  size: ImageSize,
+): string {
+  return `${config.publicBaseUrl}/media/${imageId}/${getImageFileName(size)}`
+}
+
+export function getImageSrcSet(config: Config, imageId: string): string {
+  return IMAGE_WIDTHS.map(
+    (width) => `${getImageUrl(config, imageId, width)} ${width}w`,
+  ).join(', ')
+}
