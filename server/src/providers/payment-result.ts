@@ -1,0 +1,39 @@
+export const PAYMENT_FAILURE_REASONS = [
+  'cancelled',
+  'insufficient_funds',
+  'wrong_pin',
+  'timeout',
+  'limit_exceeded',
+  'duplicate',
+  'phone_busy',
+  'declined',
+  'provider_unavailable',
+  'other',
+] as const
+
+export type PaymentFailureReason = (typeof PAYMENT_FAILURE_REASONS)[number]
+
+export interface PaymentSuccess {
+  status: 'succeeded'
+  amount: number
+  currency: string
+  /** The M-Pesa receipt code, or the card gateway's payment id. */
+  receipt: string
+}
+
+export interface PaymentFailure {
+  status: 'failed'
+  reason: PaymentFailureReason
+}
+
+export interface Pending {
+  status: 'pending'
+}
+
+export type PaymentResult = PaymentSuccess | PaymentFailure | Pending
+
+/** The result of a refund or payout. */
+export type TransferResult =
+  | { status: 'succeeded'; receipt: string | null }
+  | { status: 'failed'; reason: string }
+  | Pending
