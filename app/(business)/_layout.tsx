@@ -1,0 +1,43 @@
+import { Redirect, router, Stack } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { QueryState, TabScreen } from '@/components/layout'
+import { IconButton } from '@/components/ui'
+import { useActiveBusinessQuery } from '@/hooks/use-active-business'
+import { useActiveBusinessStore } from '@/stores/active-business.store'
+
+export const unstable_settings = { anchor: '(tabs)' }
+
+export default function BusinessLayout(): ReactElement {
+  const { t } = useTranslation('businesses')
+  const businessId = useActiveBusinessStore((state) => state.businessId)
+  const businessQuery = useActiveBusinessQuery()
+
+  if (!businessId) return <Redirect href="/businesses" />
+  // The key discards the previous business's screens and their state.
+  if (businessQuery.data) return <BusinessStack key={businessId} />
+
+  return (
+    <TabScreen
+      title="Rafu"
+      headerRight={
+        <IconButton
+          icon="repeat"
+          label={t('switchBusiness')}
+          onPress={() => router.push('/businesses')}
+        />
+      }
+    >
+      <QueryState query={businessQuery}>{() => null}</QueryState>
+    </TabScreen>
+  )
+}
+
+function BusinessStack(): ReactElement {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  )
+}

@@ -1,0 +1,45 @@
+import '@/global.css'
+
+import { PortalProvider } from '@gorhom/portal'
+import { SplashScreen, Stack } from 'expo-router'
+import { useEffect, type ReactElement } from 'react'
+
+import { ThemeRoot } from '@/components/layout/theme-root'
+import { ToastHost } from '@/components/ui'
+import { useAppFonts } from '@/hooks/use-app-fonts'
+import { AppProviders } from '@/providers/app-providers'
+import { useSessionStore } from '@/stores/session.store'
+
+void SplashScreen.preventAutoHideAsync()
+
+export default function RootLayout(): ReactElement {
+  const areFontsReady = useAppFonts()
+  return (
+    <AppProviders>
+      <ThemeRoot>
+        <PortalProvider>{areFontsReady && <RootStack />}</PortalProvider>
+        <ToastHost />
+      </ThemeRoot>
+    </AppProviders>
+  )
+}
+
+function RootStack(): ReactElement {
+  const isSignedIn = useSessionStore((state) => Boolean(state.token))
+
+  useEffect(() => {
+    void SplashScreen.hideAsync()
+  }, [])
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(business)" />
+        <Stack.Screen name="(account)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+    </Stack>
+  )
+}

@@ -1,0 +1,8 @@
+export { ChipField } from './chip-field'
+export { CODE_LENGTH, CodeInput } from './code-input'
+export { DateField } from './date-field'
+export { Field, FieldError } from './field'
+export { SelectField } from './select-field'
+export { SwitchField } from './switch-field'
+export { MoneyField, PhoneField, TextField } from './text-field'
+export { UnsavedChangesGuard } from './unsaved-changes-guard'

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react'
+import { useController, type FieldValues } from 'react-hook-form'
+
+import { Input, type InputProps } from '@/components/ui'
+import { useActiveBusiness } from '@/hooks/use-active-business'
+
+import { Field, type BoundFieldProps } from './field'
+
+type TextFieldProps<Values extends FieldValues, Output> = BoundFieldProps<
+  Values,
+  Output
+> &
+  Omit<InputProps, 'value' | 'ref' | 'hasError' | 'onBlur'>
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  isOptional,
+  className,
+  onChangeText,
+  ...inputProps
+}: TextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name })
+
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      isOptional={isOptional}
+      error={error?.message}
+      className={className}
+    >
+      <Input
+        aria-label={label}
+        {...inputProps}
+        ref={ref}
+        value={value ?? ''}
+        hasError={Boolean(error)}
+        onBlur={onBlur}
+        onChangeText={(text) => {
+          onChange(text)
+          onChangeText?.(text)
+        }}
+      />
+    </Field>
+  )
+}
+
+/** Holds the typed text, which `createMoneySchema` converts to minor units. */
+export function MoneyField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
+  const { currency } = useActiveBusiness()
+  return (
+    <TextField
+      prefix={currency}
+      placeholder="0"
+      inputMode="decimal"
+      isEmphasized
+      {...props}
+    />
+  )
+}
+
+/** Holds the typed text, which `createPhoneSchema` converts to E.164. */
+export function PhoneField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
+  // Most numbers are other people's, so autofill with the user's own is off.
+  return <TextField inputMode="tel" autoComplete="off" {...props} />
+}

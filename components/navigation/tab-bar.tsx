@@ -1,0 +1,86 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { LinearGradient } from 'expo-linear-gradient'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { SHADOWS, SPACING, TAB_BAR_HEIGHT } from '@/constants/theme.constant'
+import { useThemeColors } from '@/hooks/use-theme'
+
+import { QuickAddButton } from './quick-add-button'
+import { TabButton } from './tab-button'
+import { TabIndicator } from './tab-indicator'
+
+const TABS = [
+  { name: 'index', labelKey: 'tabs.home', icon: 'home' },
+  { name: 'orders', labelKey: 'tabs.orders', icon: 'inbox' },
+  { name: 'products', labelKey: 'tabs.products', icon: 'tag' },
+  { name: 'more', labelKey: 'tabs.more', icon: 'grid' },
+] as const
+
+const FADE_HEIGHT = 24
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation('common')
+  const colors = useThemeColors()
+  const needsActionCount = 0
+  const [rowWidth, setRowWidth] = useState(0)
+
+  const tabs = TABS.filter((tab) => state.routeNames.includes(tab.name))
+  const selectedName = state.routes[state.index]?.name
+  const bottom = Math.max(insets.bottom, SPACING.gutter)
+
+  return (
+    <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT + FADE_HEIGHT }]}
+      />
+      <View className="absolute inset-x-4 flex-row gap-2.5" style={{ bottom }}>
+        <View
+          className="flex-1 rounded-full bg-card p-1"
+          style={SHADOWS.floating}
+        >
+          <View
+            role="tablist"
+            className="flex-1 flex-row"
+            onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+          >
+            {rowWidth > 0 && (
+              <TabIndicator
+                tabIndex={tabs.findIndex((tab) => tab.name === selectedName)}
+                tabWidth={rowWidth / tabs.length}
+              />
+            )}
+            {tabs.map((tab) => (
+              <TabButton
+                key={tab.name}
+                label={t(tab.labelKey)}
+                icon={tab.icon}
+                isSelected={tab.name === selectedName}
+                badgeCount={tab.name === 'orders' ? needsActionCount : 0}
+                onPress={() => navigation.navigate(tab.name)}
+              />
+            ))}
+          </View>
+        </View>
+        <QuickAddButton />
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'none',
+  },
+})

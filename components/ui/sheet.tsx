@@ -1,0 +1,35 @@
+import { Portal } from '@gorhom/portal'
+import { useEffect, useState, type ReactElement } from 'react'
+import { Keyboard } from 'react-native'
+
+import { SHEET_ANIMATION_MS, SheetPanel, type SheetProps } from './sheet-panel'
+
+/** A modal bottom sheet. Its content is mounted only while it is visible. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { isOpen } = props
+  // The last open props keep the content stable during the closing animation.
+  const [visibleProps, setVisibleProps] = useState<SheetProps | null>(null)
+  if (isOpen && props !== visibleProps) setVisibleProps(props)
+  const isClosing = !isOpen && visibleProps !== null
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss()
+  }, [isOpen])
+
+  useEffect(() => {
+    if (!isClosing) return
+    Keyboard.dismiss()
+    const timeoutId = setTimeout(
+      () => setVisibleProps(null),
+      SHEET_ANIMATION_MS,
+    )
+    return () => clearTimeout(timeoutId)
+  }, [isClosing])
+
+  if (!visibleProps) return null
+  return (
+    <Portal>
+      <SheetPanel {...visibleProps} isOpen={isOpen} />
+    </Portal>
+  )
+}

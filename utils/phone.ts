@@ -1,0 +1,43 @@
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/min'
+
+// New Kenyan ranges appear before libphonenumber lists them, so only the shape is checked.
+const KENYAN_MOBILE_PATTERN = /^254[17]\d{8}$/
+
+/** Parses a typed number to E.164. `country` applies when it has no country code. */
+export function parsePhone(text: string, country: string): string | null {
+  // \p{Cf} matches the direction marks around a number copied from WhatsApp.
+  const compactText = text
+    .replace(/[\s().\p{Pd}\p{Cf}]/gu, '')
+    .replace(/^00/, '+')
+  if (!/^\+?\d+$/.test(compactText)) return null
+
+  const isKenyan =
+    /^\+?254/.test(compactText) ||
+    (country === 'KE' && !compactText.startsWith('+'))
+  if (isKenyan) {
+    const digits = `254${compactText.replace(/^(\+?254)?0?/, '')}`
+    return KENYAN_MOBILE_PATTERN.test(digits) ? `+${digits}` : null
+  }
+
+  const phoneNumber = parsePhoneNumberFromString(
+    compactText,
+    isSupportedCountry(country) ? country : undefined,
+  )
+  return phoneNumber?.isValid() ? phoneNumber.number : null
+}
+
+/** Formats an E.164 number: nationally if it belongs to `country`, otherwise internationally. */
+export function formatPhone(phone: string, country?: string): string {
+  if (KENYAN_MOBILE_PATTERN.test(phone.slice(1))) {
+    const groups = phone.slice(4).replace(/(\d{3})(?=\d)/g, '$1 ')
+    return country === 'KE' ? `0${groups}` : `+254 ${groups}`
+  }
+  const phoneNumber = parsePhoneNumberFromString(phone)
+  if (!phoneNumber) return phone
+  return country && phoneNumber.country === country
+    ? phoneNumber.formatNational()
+    : phoneNumber.formatInternational()
+}
