@@ -395,6 +395,11 @@ CREATE TABLE `tracking_links` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `tracking_links_token_unique` ON `tracking_links` (`token`);--> statement-breakpoint
 CREATE INDEX `tracking_links_business` ON `tracking_links` (`business_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `storefront_versions` (
+	`business_id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `idempotency_keys` (
 	`user_id` text NOT NULL,
 	`key` text NOT NULL,
