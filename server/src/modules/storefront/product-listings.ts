@@ -1,0 +1,149 @@
+import { and, asc, desc, eq, isNull, sql, type SQL } from 'drizzle-orm'
+import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
+import { products, variants } from '../../db/schema/catalog.js'
+import { normalizeSearchText } from '../../lib/search-text.js'
+import { sortSizes } from './sizes.js'
+
+export const STOREFRONT_PAGE_SIZE = 24
+const RELATED_PRODUCT_COUNT = 4
+const ITEM_NUMBER_QUERY = /^(?:#|no\.?|na\.?|item)?\s*(\d{1,9})$/
+
+export interface ListedVariant {
+  id: string
+  size: string | null
+  stock: number
+}
+
+export interface ProductListing {
+  itemNumber: number
+  name: string
+  price: number
+  coverImageId: string | null
+  unlimited: boolean
+  soldOut: boolean
+  /** Only those that can be bought. */
+  variants: ListedVariant[]
+}
+
+export interface ListingFilter {
+  searchQuery: string
+  size: string
+  /** Starts at 1. */
+  pageNumber: number
+}
+
+export interface ListingPage {
+  listings: ProductListing[]
+  hasNextPage: boolean
+}
+
+const isVariantInStock = sql`variants.product_id = products.id and variants.archived_at is null and (products.unlimited or variants.stock > 0)`
+
+const isListed = and(
+  eq(products.businessId, sql.placeholder('businessId')),
+  eq(products.active, true),
+  isNull(products.archivedAt),
+)
+
+function defineListingQuery(
+  condition?: SQL,
+  order: SQL[] = [],
+): (context: Context, parameters: Record<string, unknown>) => ProductListing[] {
+  const getQuery = definePreparedQuery((db) =>
+    db
+      .select({
+        itemNumber: products.itemNumber,
+        name: products.name,
+        price: products.price,
+        coverImageId: sql<string | null>`photos ->> 0`,
+        unlimited: products.unlimited,
+        soldOut: products.soldOut,
+        variants:
+          sql`(select json_group_array(json_object('id', variants.id, 'size', size, 'stock', stock) order by position) from variants where ${isVariantInStock})`.mapWith(
+            (json: string): ListedVariant[] => JSON.parse(json),
+          ),
+      })
+      .from(products)
+      .where(and(isListed, condition))
+      .orderBy(...order, asc(products.soldOut), desc(products.itemNumber))
+      .limit(sql.placeholder('limit'))
+      .offset(sql.placeholder('offset'))
+      .prepare(),
+  )
+  return (context, parameters) => getQuery(context).all(parameters)
+}
+
+const hasSize = sql`(${sql.placeholder('size')} = '' or exists (select 1 from variants where ${isVariantInStock} and size = ${sql.placeholder('size')} collate nocase))`
+const hasItemNumber = sql`item_number = ${sql.placeholder('itemNumber')}`
+const hasEveryWord = sql`not exists (select 1 from json_each(${sql.placeholder('words')}) where instr(products.search_text, value) = 0)`
+
+const selectListings = defineListingQuery(hasSize)
+const selectSearchResults = defineListingQuery(
+  sql`(${hasItemNumber} or ${hasEveryWord}) and ${hasSize}`,
+  [desc(hasItemNumber)],
+)
+const selectRelatedListings = defineListingQuery(
+  sql`sold_out = 0 and not ${hasItemNumber}`,
+)
+
+/** Newest first, and sold-out products last. Pages use an offset, so that each has a shareable number. */
+export function listProductListings(
+  context: Context,
+  businessId: string,
+  { searchQuery, size, pageNumber }: ListingFilter,
+): ListingPage {
+  const parameters = {
+    businessId,
+    size,
+    limit: STOREFRONT_PAGE_SIZE + 1,
+    offset: (pageNumber - 1) * STOREFRONT_PAGE_SIZE,
+  }
+  const searchText = normalizeSearchText(searchQuery)
+  const listings = searchText
+    ? selectSearchResults(context, {
+        ...parameters,
+        words: JSON.stringify(searchText.split(' ')),
+        itemNumber: Number(ITEM_NUMBER_QUERY.exec(searchText)?.[1] ?? 0),
+      })
+    : selectListings(context, parameters)
+  return {
+    listings: listings.slice(0, STOREFRONT_PAGE_SIZE),
+    hasNextPage: listings.length > STOREFRONT_PAGE_SIZE,
+  }
+}
+
+/** The newest in-stock products other than `itemNumber`. */
+export function listRelatedListings(
+  context: Context,
+  businessId: string,
+  itemNumber: number,
+): ProductListing[] {
+  return selectRelatedListings(context, {
+    businessId,
+    itemNumber,
+    limit: RELATED_PRODUCT_COUNT,
+    offset: 0,
+  })
+}
+
+const selectSizes = definePreparedQuery((db) =>
+  db
+    .selectDistinct({ size: variants.size })
+    .from(products)
+    .innerJoin(variants, isVariantInStock)
+    .where(isListed)
+    .prepare(),
+)
+
+/** Every size that a buyer can order now. */
+export function listSizesInStock(
+  context: Context,
+  businessId: string,
+): string[] {
+  return sortSizes(
+    selectSizes(context)
+      .all({ businessId })
+      .map((row) => row.size),
+  )
+}

@@ -1,0 +1,241 @@
+import type { ComponentChildren, VNode } from 'preact'
+import type { OnlineMethod } from '../../../db/schema/payments.js'
+import { formatMoney } from '../../../lib/money.js'
+import { maskPhone } from '../../../lib/phone.js'
+import type { PaymentFailureReason } from '../../../providers/payment-result.js'
+import { Button, ButtonLink } from '../components/button.js'
+import { TextField } from '../components/fields.js'
+import { Form } from '../components/form.js'
+import { RichText } from '../components/rich-text.js'
+import { Notice, StatusHero } from '../components/status.js'
+import type { FormState } from '../form-state.js'
+import type { LiveUpdate } from '../layouts/document.js'
+import { useTranslator } from '../use-translator.js'
+import { METHOD_ICONS, PaymentMethodCards } from './payment-method-cards.js'
+
+export type PaymentProgress =
+  | { status: 'unpaid' }
+  | { status: 'failed'; reason: PaymentFailureReason | 'wrong_amount' }
+  | {
+      status: 'waiting'
+      method: OnlineMethod
+      phone: string | null
+      checkoutUrl: string | null
+      canRetry: boolean
+    }
+  | { status: 'unconfirmed'; code: 'none' | 'checking' | 'rejected' }
+
+interface PaymentPanelProps {
+  progress: PaymentProgress
+  /** The page's own path. The panel's forms post to it. */
+  url: string
+  amount: number
+  currency: string
+  methods: OnlineMethod[]
+  defaultMethod?: OnlineMethod
+  /** E.164; prompted when the payer types no other number. It is only ever shown masked. */
+  defaultPhone: string | null
+  form: FormState
+  /** Replaces the heading above the first choice of method. */
+  unpaidHero?: VNode
+  /** What is being paid for, shown between the heading and the form. */
+  children?: ComponentChildren
+}
+
+type PropsInStatus<Status> = PaymentPanelProps & {
+  progress: Extract<PaymentProgress, { status: Status }>
+}
+
+const WAITING_POLL_SECONDS = 3
+/** A late callback can still settle a payment that looks failed or unpaid. */
+const IDLE_POLL_SECONDS = 10
+
+export function getPaymentLiveUpdate(
+  progress: PaymentProgress,
+  url: string,
+): LiveUpdate {
+  switch (progress.status) {
+    case 'waiting':
+      return {
+        url,
+        state: `waiting:${progress.method}:${progress.canRetry}`,
+        intervalSeconds: WAITING_POLL_SECONDS,
+      }
+    case 'unconfirmed':
+      return {
+        url,
+        state: `unconfirmed:${progress.code}`,
+        intervalSeconds: WAITING_POLL_SECONDS,
+        hasOpenForm: progress.code !== 'checking',
+      }
+    default:
+      return {
+        url,
+        state: progress.status,
+        intervalSeconds: IDLE_POLL_SECONDS,
+        hasOpenForm: true,
+      }
+  }
+}
+
+function PaymentForm({
+  url,
+  amount,
+  currency,
+  methods,
+  defaultMethod,
+  defaultPhone,
+  form,
+}: PaymentPanelProps): VNode {
+  const t = useTranslator('web')
+  if (methods.length === 0)
+    return <Notice tone="warning">{t('payment.noMethods')}</Notice>
+  return (
+    <Form action={url} state={form}>
+      <PaymentMethodCards methods={methods} defaultMethod={defaultMethod} />
+      {methods.includes('mpesa') && (
+        <div class="mpesa-only">
+          <TextField
+            name="phone"
+            type="tel"
+            autocomplete="tel"
+            label={t('payment.phone')}
+            hint={
+              defaultPhone
+                ? t('payment.phoneHint', { phone: maskPhone(defaultPhone) })
+                : undefined
+            }
+            required={false}
+          />
+        </div>
+      )}
+      <Button icon="lock">
+        {t('payment.pay', { amount: formatMoney(amount, currency) })}
+      </Button>
+    </Form>
+  )
+}
+
+function WaitingPanel({
+  progress,
+  url,
+  form,
+  children,
+  ...props
+}: PropsInStatus<'waiting'>): VNode {
+  const t = useTranslator('web')
+  const { method, phone, checkoutUrl, canRetry } = progress
+  const values = {
+    amount: formatMoney(props.amount, props.currency),
+    phone: phone && maskPhone(phone),
+  }
+  const textKey =
+    method === 'card' ? 'waitingForCard' : canRetry ? 'checking' : 'waiting'
+  return (
+    <>
+      <StatusHero
+        tone="brand"
+        icon={textKey === 'checking' ? 'clock' : METHOD_ICONS[method]}
+        title={t(`payment.${textKey}.title`)}
+        isPulsing
+      >
+        <RichText text={t(`payment.${textKey}.message`, values)} />
+      </StatusHero>
+      {children}
+      <p class="centered muted small">{t('payment.autoUpdate')}</p>
+      {checkoutUrl && (
+        <ButtonLink variant="secondary" href={checkoutUrl}>
+          {t('payment.openCardPage')}
+        </ButtonLink>
+      )}
+      {method === 'mpesa' && (
+        <Form action={url} state={form}>
+          <Button variant="text" name="intent" value="resend">
+            {t('payment.resend')}
+          </Button>
+        </Form>
+      )}
+      {method === 'card' && canRetry && (
+        <details class="disclosure" open={Boolean(form.error)}>
+          <summary class="link centered">{t('payment.payAnotherWay')}</summary>
+          <PaymentForm {...props} progress={progress} url={url} form={form} />
+        </details>
+      )}
+    </>
+  )
+}
+
+function UnconfirmedPanel({
+  progress,
+  url,
+  form,
+  children,
+}: PropsInStatus<'unconfirmed'>): VNode {
+  const t = useTranslator('web')
+  const isRejected = progress.code === 'rejected' && !form.error
+  return (
+    <>
+      <StatusHero
+        tone="warning"
+        icon="clock"
+        title={t('payment.unconfirmed.title')}
+      >
+        {t('payment.unconfirmed.message')}
+      </StatusHero>
+      {children}
+      {progress.code === 'checking' ? (
+        <Notice tone="info">{t('payment.unconfirmed.checkingCode')}</Notice>
+      ) : (
+        <Form action={url} state={form}>
+          <TextField
+            name="receipt"
+            autocomplete="off"
+            autocapitalize="characters"
+            spellcheck={false}
+            label={t('payment.unconfirmed.code')}
+            hint={t('payment.unconfirmed.codeHint')}
+            errorMessage={
+              isRejected ? t('payment.unconfirmed.codeRejected') : undefined
+            }
+          />
+          <Button>{t('payment.unconfirmed.submit')}</Button>
+        </Form>
+      )}
+    </>
+  )
+}
+
+/** Every state of an online payment before it is confirmed. Holds the page's h1. */
+export function PaymentPanel(props: PaymentPanelProps): VNode {
+  const t = useTranslator('web')
+  const { progress, amount, currency, unpaidHero, children } = props
+  if (progress.status === 'waiting')
+    return <WaitingPanel {...props} progress={progress} />
+  if (progress.status === 'unconfirmed')
+    return <UnconfirmedPanel {...props} progress={progress} />
+  return (
+    <>
+      {progress.status === 'failed' ? (
+        <StatusHero tone="danger" icon="x" title={t('payment.failed.title')}>
+          {t(`payment.failed.reasons.${progress.reason}`)}
+        </StatusHero>
+      ) : (
+        (unpaidHero ?? (
+          <StatusHero
+            tone="brand"
+            icon="shopping-bag"
+            title={t('payment.unpaid.title')}
+          >
+            <RichText
+              text={t('payment.unpaid.message', {
+                amount: formatMoney(amount, currency),
+              })}
+            />
+          </StatusHero>
+        ))
+      )}
+      {children}
+      <PaymentForm {...props} />
+    </>
+  )
+}
