@@ -22,11 +22,3 @@ export function renderDevPage(
     </html>,
   )}`
 }
-
-export function formatAmount(amount: number, currency: string): string {
-  const { maximumFractionDigits = 2 } = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-  }).resolvedOptions()
-  return `${currency} ${(amount / 10 ** maximumFractionDigits).toLocaleString('en', { maximumFractionDigits })}`
-}

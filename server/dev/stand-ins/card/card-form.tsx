@@ -1,5 +1,6 @@
 import express, { Router } from 'express'
-import { formatAmount, renderDevPage } from '../../dev-page.js'
+import { formatMoney } from '../../../src/lib/money.js'
+import { renderDevPage } from '../../dev-page.js'
 import type { CardControls } from './controls.js'
 import { findCardPayment, type CardPayment, type CardState } from './state.js'
 
@@ -52,7 +53,7 @@ function getReturnUrl(payment: CardPayment): string {
 }
 
 function renderCardForm(payment: CardPayment): string {
-  const amount = formatAmount(payment.amount, payment.currency)
+  const amount = formatMoney(payment.amount, payment.currency)
   return renderDevPage(
     'Pay by card',
     <main class="narrow">

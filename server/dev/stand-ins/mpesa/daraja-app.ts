@@ -127,6 +127,9 @@ export function createDarajaApp(
       const prompt = state.prompts.find(
         ({ checkoutRequestId }) => checkoutRequestId === id,
       )
+      // A development database holds prompts from before this process started, which have expired.
+      if (!prompt && automaticAnswers.isEnabled)
+        return sendAcknowledgement(response, { ResultCode: '1019' })
       if (!prompt) return sendInvalidField(response, 'CheckoutRequestID')
 
       const resultCode = state.queryAnswers.get(id) ?? prompt.resultCode

@@ -1,24 +1,25 @@
+import { HOUR_MS } from '../../lib/dates.js'
+import { MINOR_UNITS_PER_SHILLING } from '../../lib/money.js'
 import { ProviderError } from '../provider-error.js'
 
-const CENTS_PER_SHILLING = 100
 /** East Africa Time has no daylight saving. */
-const NAIROBI_OFFSET_MS = 3 * 60 * 60 * 1000
+const NAIROBI_OFFSET_MS = 3 * HOUR_MS
 const TIMESTAMP_PATTERN = /^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)$/
 const FORBIDDEN_URL_WORD_PATTERN = /m-?pesa|safaricom|exec?|cmd|sql|query/i
 
 export function convertToShillings(amount: number): number {
-  const shillings = amount / CENTS_PER_SHILLING
+  const shillings = amount / MINOR_UNITS_PER_SHILLING
   if (!Number.isInteger(shillings) || shillings < 1) {
     throw new ProviderError(
       'rejected',
-      `amount must be a positive multiple of ${CENTS_PER_SHILLING}, received ${amount}`,
+      `amount must be a positive multiple of ${MINOR_UNITS_PER_SHILLING}, received ${amount}`,
     )
   }
   return shillings
 }
 
-export function convertToCents(shillings: number): number {
-  return Math.round(shillings * CENTS_PER_SHILLING)
+export function convertToMinorUnits(shillings: number): number {
+  return Math.round(shillings * MINOR_UNITS_PER_SHILLING)
 }
 
 /** Converts an E.164 number to Daraja's form, which has no plus sign. */

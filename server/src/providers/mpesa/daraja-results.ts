@@ -4,7 +4,7 @@ import type {
   PaymentResult,
   TransferResult,
 } from '../payment-result.js'
-import { convertToCents, parseDarajaTimestamp } from './daraja-format.js'
+import { convertToMinorUnits, parseDarajaTimestamp } from './daraja-format.js'
 import type {
   PromptCallback,
   PromptStatus,
@@ -209,6 +209,6 @@ function getParameterValues(
 
 function parseAmount(shillings: string | undefined): number | null {
   if (!shillings || !/^\d{1,12}(\.\d+)?$/.test(shillings)) return null
-  const amount = convertToCents(Number(shillings))
+  const amount = convertToMinorUnits(Number(shillings))
   return amount > 0 ? amount : null
 }
