@@ -1,0 +1,43 @@
+import { Directory, File, Paths } from 'expo-file-system'
+
+import type { FileStorage } from '..'
+
+function ensureDirectory(parent: Directory, name: string): Directory {
+  const directory = new Directory(parent, name)
+  directory.create({ idempotent: true })
+  return directory
+}
+
+function getDurableFile(fileName: string): File {
+  return new File(Paths.document, fileName)
+}
+
+export const fileStorage: FileStorage = {
+  async saveDurableFile(sourceUri, fileName) {
+    new File(sourceUri).copy(getDurableFile(fileName))
+  },
+
+  getDurableFileUri: (fileName) => getDurableFile(fileName).uri,
+
+  async deleteDurableFile(fileName) {
+    const file = getDurableFile(fileName)
+    if (file.exists) file.delete()
+  },
+
+  writeTemporaryFile(fileName, bytes) {
+    const file = new File(ensureDirectory(Paths.cache, 'downloads'), fileName)
+    file.create({ overwrite: true })
+    file.write(bytes)
+    return file.uri
+  },
+
+  deleteTemporaryFiles: () =>
+    ensureDirectory(Paths.cache, 'downloads').delete(),
+
+  async createUploadPart(uri) {
+    // React Native reports a missing file as a network error, which is retried.
+    if (!new File(uri).exists) throw new Error(`File ${uri} does not exist`)
+    // React Native's FormData streams this descriptor from disk in place of a Blob.
+    return { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob
+  },
+}

@@ -1,0 +1,62 @@
+import DateTimePicker, {
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker'
+import dayjs from 'dayjs'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform, StyleSheet } from 'react-native'
+import Pdf from 'react-native-pdf'
+import { WebView as NativeWebView } from 'react-native-webview'
+
+import type { DatePickerProps, PdfViewerProps, WebViewProps } from '..'
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, backgroundColor: 'transparent' },
+})
+
+export function DatePicker({
+  value,
+  minimumDate,
+  onChange,
+  onDismiss,
+}: DatePickerProps): ReactElement {
+  const { i18n } = useTranslation()
+
+  function handleChange(event: DateTimePickerEvent, date?: Date): void {
+    if (event.type === 'set') onChange(dayjs(date).format('YYYY-MM-DD'))
+    else onDismiss()
+  }
+
+  return (
+    <DateTimePicker
+      mode="date"
+      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      locale={i18n.language}
+      value={dayjs(value).toDate()}
+      minimumDate={minimumDate ? dayjs(minimumDate).toDate() : undefined}
+      onChange={handleChange}
+    />
+  )
+}
+
+export function PdfViewer({ uri, onError }: PdfViewerProps): ReactElement {
+  return (
+    <Pdf
+      source={{ uri }}
+      trustAllCerts={false}
+      style={styles.fill}
+      onError={onError}
+    />
+  )
+}
+
+export function WebView(props: WebViewProps): ReactElement {
+  return (
+    <NativeWebView
+      {...props}
+      nestedScrollEnabled
+      style={styles.fill}
+      onHttpError={props.onError}
+    />
+  )
+}

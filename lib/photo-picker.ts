@@ -1,0 +1,75 @@
+import { randomUUID } from 'expo-crypto'
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import * as ImagePicker from 'expo-image-picker'
+import { t } from 'i18next'
+
+import { showToast } from './toast'
+
+const MAX_SIDE_PIXELS = 1600
+const JPEG_QUALITY = 0.75
+
+export type PhotoSource = 'camera' | 'library'
+
+export interface LocalPhoto {
+  /** The id that the image keeps on the server. */
+  id: string
+  uri: string
+}
+
+async function launchPicker(
+  source: PhotoSource,
+  maxCount: number,
+): Promise<ImagePicker.ImagePickerResult> {
+  if (source === 'camera') {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync()
+    if (granted) return ImagePicker.launchCameraAsync()
+    showToast(t('errors:cameraDenied'), 'info')
+  }
+  return ImagePicker.launchImageLibraryAsync({
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+  })
+}
+
+async function compressPhoto({
+  uri,
+  width,
+  height,
+}: ImagePicker.ImagePickerAsset): Promise<LocalPhoto> {
+  const context = ImageManipulator.manipulate(uri)
+  if (Math.max(width, height) > MAX_SIDE_PIXELS) {
+    context.resize(
+      width > height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS },
+    )
+  }
+  const image = await context.renderAsync()
+  const result = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: JPEG_QUALITY,
+  })
+  image.release()
+  context.release()
+  return { id: randomUUID(), uri: result.uri }
+}
+
+/**
+ * Returns resized JPEGs, or none when the user cancels. A denied camera falls
+ * back to the library, and a photo that cannot be read is reported in a toast.
+ */
+export async function pickPhotos(
+  source: PhotoSource,
+  maxCount = 1,
+): Promise<LocalPhoto[]> {
+  const reportFailure = (): void =>
+    showToast(t('errors:photoUnreadable'), 'error')
+  const result = await launchPicker(source, maxCount).catch(reportFailure)
+
+  const photos: LocalPhoto[] = []
+  // Sequential, because several decoded photos exhaust a small phone's memory.
+  for (const asset of result?.assets?.slice(0, maxCount) ?? []) {
+    const photo = await compressPhoto(asset).catch(reportFailure)
+    if (photo) photos.push(photo)
+  }
+  return photos
+}

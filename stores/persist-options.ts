@@ -1,0 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { createJSONStorage, type PersistOptions } from 'zustand/middleware'
+
+/** Hydration is left to `startApp`, which awaits it before the first screen. */
+export function createPersistOptions<State>(
+  storeName: string,
+): PersistOptions<State> {
+  return {
+    name: `rafu.${storeName}`,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }
+}
