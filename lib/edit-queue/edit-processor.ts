@@ -12,6 +12,7 @@ import { useSessionStore } from '@/stores/session.store'
 
 import { getDeviceServices } from '../device-services'
 import { invalidateBusinessQueries } from '../query-client'
+import { forgetBusiness } from '../session'
 import { showToast } from '../toast'
 import {
   getDependentEdits,
@@ -102,6 +103,9 @@ export function startEditProcessor(): () => void {
     }
     attemptCounts.delete(edit.id)
     await rejectEdit(edit, error)
+    if (getApiFailure(error).code === 'access_revoked') {
+      await forgetBusiness(edit.businessId)
+    }
     return 0
   }
 
