@@ -1,0 +1,3 @@
+export * from './render-app'
+export * from './test-seller'
+export * from './test-server'
