@@ -1,0 +1,5 @@
+import { cleanupJobs } from './cleanup-jobs.js'
+import type { Job } from './job.js'
+import { paymentJobs } from './payment-jobs.js'
+
+export const JOBS: Job[] = [...cleanupJobs, ...paymentJobs]
