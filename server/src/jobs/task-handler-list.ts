@@ -1,0 +1,8 @@
+import type { TaskHandler } from './job.js'
+import { messageHandlers } from './message-handlers.js'
+import { paymentHandlers } from './payment-jobs.js'
+
+export const TASK_HANDLERS: TaskHandler[] = [
+  ...messageHandlers,
+  ...paymentHandlers,
+]
