@@ -50,6 +50,7 @@ export const FIELD_ERROR_CODES = [
   'too_many',
   'duplicate',
   'invalid_phone',
+  'kenyan_phone_required',
   'invalid_email',
   'invalid_identifier',
   'invalid_amount',
