@@ -36,7 +36,7 @@ main {
   display: grid;
   gap: 12px;
   margin: 0 auto;
-  max-width: 1180px;
+  max-width: 1400px;
   padding: 24px 16px 48px;
 }
 main.narrow {
@@ -47,7 +47,34 @@ main.narrow {
   font-size: 14px;
 }
 .error {
+  background: light-dark(#fee2e2, #3f1515);
+  border-radius: 12px;
   color: var(--danger);
+  padding: 12px 16px;
+  position: sticky;
+  top: 8px;
+}
+.links {
+  gap: 16px;
+}
+.options {
+  background: var(--fill);
+  border-radius: 999px;
+  display: flex;
+}
+.options > button {
+  font-size: 13px;
+  padding: 0 11px;
+  text-transform: capitalize;
+  white-space: nowrap;
+}
+mark {
+  background: var(--primary);
+  border-radius: 6px;
+  color: #0a0a0a;
+  font-weight: 700;
+  padding: 1px 6px;
+  user-select: all;
 }
 .amount {
   font-size: 32px;
@@ -82,7 +109,7 @@ main.narrow {
 .columns {
   display: grid;
   gap: 12px;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 440px), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 400px), 1fr));
 }
 .list {
   list-style: none;
@@ -99,6 +126,8 @@ main.narrow {
 }
 .message {
   white-space: pre-line;
+  max-height: 12lh;
+  overflow-y: auto;
 }
 .badge {
   background: var(--fill);
@@ -126,8 +155,7 @@ label {
   font-weight: 600;
   gap: 4px;
 }
-input,
-select {
+input {
   background: var(--card);
   border: 1px solid var(--muted);
   border-radius: 12px;
@@ -161,10 +189,6 @@ button.primary {
 button[aria-pressed='true'] {
   background: var(--foreground);
   color: var(--card);
-}
-summary {
-  cursor: pointer;
-  padding: 4px 0;
 }
 :focus-visible {
   outline: 2px solid var(--link);

@@ -1,19 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { parseEnvironment } from '../../src/environment/index.js'
-
-const requiredVariables = {
-  PUBLIC_BASE_URL: 'https://rafu.test',
-  SECRET_KEY: 'k'.repeat(32),
-  OPERATOR_EMAILS: 'operator@rafu.test',
-  TRUST_PROXY: '1',
-  DATABASE_PATH: '/var/lib/rafu/rafu.sqlite',
-  KANNEL_URL: 'http://127.0.0.1:13013',
-  KANNEL_USERNAME: 'rafu',
-  KANNEL_PASSWORD: 'kannel-password',
-  KANNEL_SENDER_ID: 'RAFU',
-  SMTP_HOST: 'mail.rafu.test',
-  SMTP_FROM_ADDRESS: 'hello@rafu.test',
-}
+import { requiredVariables } from './required-variables.js'
 
 const darajaVariables = {
   DARAJA_URL: 'https://daraja.test',
