@@ -95,6 +95,19 @@ CREATE TABLE `variants` (
 );
 --> statement-breakpoint
 CREATE INDEX `variants_product` ON `variants` (`product_id`,`position`);--> statement-breakpoint
+CREATE TABLE `subscribers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`business_id` text NOT NULL,
+	`email` text NOT NULL,
+	`source` text NOT NULL,
+	`unsubscribed` integer DEFAULT false NOT NULL,
+	`unsubscribe_token` text NOT NULL,
+	`consented_at` integer NOT NULL,
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `subscribers_unsubscribeToken_unique` ON `subscribers` (`unsubscribe_token`);--> statement-breakpoint
+CREATE UNIQUE INDEX `subscribers_email` ON `subscribers` (`business_id`,`email`);--> statement-breakpoint
 CREATE TABLE `discount_reservations` (
 	`order_id` text PRIMARY KEY NOT NULL,
 	`discount_id` text NOT NULL,
@@ -299,6 +312,7 @@ CREATE INDEX `orders_stage` ON `orders` (`business_id`,`stage`,`number`);--> sta
 CREATE INDEX `orders_needing_action` ON `orders` (`business_id`,`number`) WHERE action_reason is not null;--> statement-breakpoint
 CREATE INDEX `orders_buyer` ON `orders` (`business_id`,`buyer_phone`,`number`);--> statement-breakpoint
 CREATE INDEX `orders_awaiting_payment` ON `orders` (`created_at`) WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE INDEX `orders_not_yet_overdue` ON `orders` (`created_at`) WHERE status = 'pending_payment' and action_reason is null;--> statement-breakpoint
 CREATE TABLE `payments` (
 	`row_id` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -314,6 +328,7 @@ CREATE TABLE `payments` (
 	`amount` integer NOT NULL,
 	`status` text NOT NULL,
 	`failure_reason` text,
+	`is_outcome_unknown` integer DEFAULT false NOT NULL,
 	`received_amount` integer,
 	`receipt` text,
 	`processor_fee_basis_points` integer DEFAULT 0 NOT NULL,
@@ -342,6 +357,7 @@ CREATE INDEX `payments_provider_ref` ON `payments` (`provider_ref`);--> statemen
 CREATE UNIQUE INDEX `payments_receipt` ON `payments` (`provider`,`receipt`);--> statement-breakpoint
 CREATE UNIQUE INDEX `payments_one_confirmed` ON `payments` (`payable_id`) WHERE status = 'confirmed';--> statement-breakpoint
 CREATE INDEX `payments_next_query` ON `payments` (`next_query_at`) WHERE next_query_at is not null;--> statement-breakpoint
+CREATE INDEX `payments_outcome_unknown` ON `payments` (`created_at`) WHERE is_outcome_unknown = 1;--> statement-breakpoint
 CREATE INDEX `payments_open` ON `payments` (`business_id`) WHERE status = 'initiated';--> statement-breakpoint
 CREATE TABLE `refunds` (
 	`id` text PRIMARY KEY NOT NULL,
