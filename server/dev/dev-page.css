@@ -54,12 +54,13 @@ main.narrow {
   position: sticky;
   top: 8px;
 }
-.links {
+.row.links {
   gap: 16px;
 }
 .options {
   background: var(--fill);
-  border-radius: 999px;
+  border-radius: 22px;
+  flex-wrap: wrap;
   display: flex;
 }
 .options > button {
@@ -177,7 +178,7 @@ button {
     600 14px system-ui,
     sans-serif;
   min-height: 44px;
-  padding: 0 16px;
+  padding: 0 14px;
 }
 button:active {
   transform: scale(0.97);

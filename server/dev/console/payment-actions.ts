@@ -52,7 +52,7 @@ export const MPESA_PROMPTS: RecordCollection<MpesaPrompt> = {
       run: ({ mpesa }, prompt) => mpesa.payWithoutCallback(prompt),
     },
     'send-callback': {
-      label: 'Resend callback',
+      label: 'Send callback',
       isOffered: (prompt) => !isPromptOpen(prompt),
       run: ({ mpesa }, prompt) => mpesa.sendCallback(prompt),
     },
