@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events'
+import type { OutboxRow } from '../db/schema/messaging.js'
 import type { PushNotification } from '../providers/push/push-sender.js'
 
 export interface OrderChange {
@@ -16,7 +17,7 @@ export interface ServerEvents {
   /** A membership, plan or session ended, so open sockets are authorized again. */
   'access:changed': [{ businessId: string } | { userId: string }]
   'notification:new': [{ userId: string; notification: PushNotification }]
-  'outbox:added': [{ lane: string }]
+  'outbox:added': [{ lane: OutboxRow['lane'] }]
 }
 
 export type EventBus = EventEmitter<ServerEvents>

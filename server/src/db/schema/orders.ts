@@ -118,6 +118,9 @@ export const orders = sqliteTable(
     index('orders_awaiting_payment')
       .on(table.createdAt)
       .where(sql`status = 'pending_payment'`),
+    index('orders_not_yet_overdue')
+      .on(table.createdAt)
+      .where(sql`status = 'pending_payment' and action_reason is null`),
     check(
       'orders_total',
       sql`total = subtotal - discount_amount + delivery_fee`,

@@ -43,6 +43,8 @@ export const payments = sqliteTable(
     amount: integer().notNull(),
     status: text({ enum: PAYMENT_STATUSES }).notNull(),
     failureReason: text({ enum: PAYMENT_FAILURE_REASONS }),
+    /** The attempt failed for want of an answer, so the payer may still have paid. */
+    isOutcomeUnknown: integer({ mode: 'boolean' }).notNull().default(false),
     receivedAmount: integer(),
     receipt: text(),
     processorFeeBasisPoints: integer().notNull().default(0),
@@ -74,6 +76,9 @@ export const payments = sqliteTable(
     index('payments_next_query')
       .on(table.nextQueryAt)
       .where(sql`next_query_at is not null`),
+    index('payments_outcome_unknown')
+      .on(table.createdAt)
+      .where(sql`is_outcome_unknown = 1`),
     index('payments_open')
       .on(table.businessId)
       .where(sql`status = 'initiated'`),

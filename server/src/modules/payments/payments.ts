@@ -1,0 +1,137 @@
+import { and, eq, gt, isNotNull, lte, sql } from 'drizzle-orm'
+import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
+import {
+  payments,
+  type OnlineMethod,
+  type Payment,
+} from '../../db/schema/payments.js'
+import { DAY_MS } from '../../lib/dates.js'
+import { requireFound } from '../../lib/errors.js'
+
+/** How long the operator console lists an attempt whose outcome no provider reported. */
+const UNKNOWN_OUTCOME_LISTING_MS = 7 * DAY_MS
+
+export function getPayment(context: Context, paymentId: string): Payment {
+  return requireFound(
+    context.db.select().from(payments).where(eq(payments.id, paymentId)).get(),
+    `Payment ${paymentId}`,
+  )
+}
+
+export function findPaymentByCallbackToken(
+  context: Context,
+  token: string,
+): Payment | undefined {
+  return context.db
+    .select()
+    .from(payments)
+    .where(eq(payments.callbackToken, token))
+    .get()
+}
+
+export function findCardPayment(
+  context: Context,
+  paymentRef: string,
+): Payment | undefined {
+  return context.db
+    .select()
+    .from(payments)
+    .where(
+      and(eq(payments.provider, 'card'), eq(payments.providerRef, paymentRef)),
+    )
+    .get()
+}
+
+export function findPaymentByReceipt(
+  context: Context,
+  provider: OnlineMethod,
+  receipt: string,
+): Payment | undefined {
+  return context.db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.provider, provider), eq(payments.receipt, receipt)))
+    .get()
+}
+
+const getPaymentsQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(payments)
+    .where(eq(payments.payableId, sql.placeholder('payableId')))
+    .orderBy(payments.rowId)
+    .prepare(),
+)
+
+/** The attempts for an order, bill or plan purchase, oldest first. */
+export function listPayments(context: Context, payableId: string): Payment[] {
+  return getPaymentsQuery(context).all({ payableId })
+}
+
+export function findConfirmedPayment(
+  context: Context,
+  payableId: string,
+): Payment | undefined {
+  return listPayments(context, payableId).find(
+    (payment) => payment.status === 'confirmed',
+  )
+}
+
+export function updatePayment(
+  context: Context,
+  paymentId: string,
+  changes: Partial<Payment>,
+): Payment {
+  return context.db
+    .update(payments)
+    .set(changes)
+    .where(eq(payments.id, paymentId))
+    .returning()
+    .get()
+}
+
+/** The provider reported a success that no callback has confirmed. */
+export function isUnconfirmed(payment: Payment): boolean {
+  return payment.status === 'initiated' && payment.reportedPaidAt !== null
+}
+
+export function hasUnconfirmedPayment(
+  context: Context,
+  payableId: string,
+): boolean {
+  return listPayments(context, payableId).some(isUnconfirmed)
+}
+
+/** For the operator: attempts reported paid, then recent ones whose outcome is unknown. */
+export function listUnconfirmedPayments(context: Context): Payment[] {
+  const reportedPaid = context.db
+    .select()
+    .from(payments)
+    .where(and(sql`status = 'initiated'`, isNotNull(payments.reportedPaidAt)))
+    .all()
+  const outcomeUnknown = context.db
+    .select()
+    .from(payments)
+    .where(
+      and(
+        sql`is_outcome_unknown = 1`,
+        gt(
+          payments.createdAt,
+          context.clock.now() - UNKNOWN_OUTCOME_LISTING_MS,
+        ),
+      ),
+    )
+    .all()
+  return [...reportedPaid, ...outcomeUnknown]
+}
+
+export function findPaymentDueForQuery(context: Context): Payment | undefined {
+  return context.db
+    .select()
+    .from(payments)
+    .where(lte(payments.nextQueryAt, context.clock.now()))
+    .orderBy(payments.nextQueryAt)
+    .limit(1)
+    .get()
+}

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto'
+import { eq, inArray } from 'drizzle-orm'
+import type { Context } from '../../context.js'
+import {
+  payments,
+  refunds,
+  type Payment,
+  type Refund,
+} from '../../db/schema/payments.js'
+import { AppError, requireFound } from '../../lib/errors.js'
+import { getBusiness } from '../businesses/businesses.js'
+import { addToDailySales } from '../ledger/daily-sales.js'
+import { appendLedgerEntry, getBalance } from '../ledger/ledger.js'
+import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
+
+export const refundTask: OutboxTask<{ refundId: string }> = {
+  kind: 'refund',
+  lane: 'task',
+}
+
+/**
+ * Refunds all that `payment` received. A confirmed sale is debited at once, so
+ * that no payout can take the money while the refund waits.
+ */
+export function createRefund(context: Context, payment: Payment): Refund {
+  const isSale = payment.status === 'confirmed'
+  if (isSale) debitSale(context, payment)
+  const needsApproval = isSale && getBalance(context, payment.businessId) < 0
+  const refund = context.db
+    .insert(refunds)
+    .values({
+      id: randomUUID(),
+      businessId: payment.businessId,
+      paymentId: payment.id,
+      amount: payment.receivedAmount ?? payment.amount,
+      status: 'awaiting_approval',
+      createdAt: context.clock.now(),
+    })
+    .returning()
+    .get()
+  return needsApproval ? refund : queueRefund(context, refund)
+}
+
+/** The seller gives back the net amount; Rafu gives up its fee and bears the processor's. */
+export function debitSale(context: Context, payment: Payment): void {
+  appendLedgerEntry(context, {
+    businessId: payment.businessId,
+    type: 'refund',
+    sourceId: payment.id,
+    amount: -payment.net,
+  })
+  addToDailySales(
+    context,
+    getBusiness(context, payment.businessId),
+    context.clock.now(),
+    { netAmount: -payment.net },
+  )
+}
+
+export function queueRefund(context: Context, refund: Refund): Refund {
+  assertRefundStatus(refund, ['awaiting_approval', 'failed'])
+  enqueueTask(context, refundTask, { refundId: refund.id })
+  return updateRefund(context, refund.id, {
+    status: 'queued',
+    failureReason: null,
+  })
+}
+
+export function assertRefundStatus(
+  refund: Refund,
+  expectedStatuses: Refund['status'][],
+): void {
+  if (!expectedStatuses.includes(refund.status)) {
+    throw new AppError(
+      'invalid_refund_status',
+      `Refund ${refund.id} is ${refund.status}, not ${expectedStatuses.join(' or ')}`,
+    )
+  }
+}
+
+export function updateRefund(
+  context: Context,
+  refundId: string,
+  changes: Partial<Refund>,
+): Refund {
+  return context.db
+    .update(refunds)
+    .set(changes)
+    .where(eq(refunds.id, refundId))
+    .returning()
+    .get()
+}
+
+export function getRefund(context: Context, refundId: string): Refund {
+  return requireFound(
+    context.db.select().from(refunds).where(eq(refunds.id, refundId)).get(),
+    `Refund ${refundId}`,
+  )
+}
+
+export function findRefundBySubmissionToken(
+  context: Context,
+  token: string,
+): Refund | undefined {
+  return context.db
+    .select()
+    .from(refunds)
+    .where(eq(refunds.submissionToken, token))
+    .get()
+}
+
+export function findRefundOfPayment(
+  context: Context,
+  paymentId: string,
+): Refund | undefined {
+  return context.db
+    .select()
+    .from(refunds)
+    .where(eq(refunds.paymentId, paymentId))
+    .get()
+}
+
+/** The refunds of an order's, bill's or plan purchase's payments. */
+export function listRefunds(context: Context, payableId: string): Refund[] {
+  const paymentIds = context.db
+    .select({ id: payments.id })
+    .from(payments)
+    .where(eq(payments.payableId, payableId))
+  return context.db
+    .select()
+    .from(refunds)
+    .where(inArray(refunds.paymentId, paymentIds))
+    .orderBy(refunds.createdAt)
+    .all()
+}
+
+export function listRefundsByStatus(
+  context: Context,
+  statuses: Refund['status'][],
+): Refund[] {
+  return context.db
+    .select()
+    .from(refunds)
+    .where(inArray(refunds.status, statuses))
+    .orderBy(refunds.createdAt)
+    .all()
+}

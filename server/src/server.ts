@@ -1,0 +1,62 @@
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import type { AddressInfo } from 'node:net'
+import type { Router } from 'express'
+import { createApp } from './app.js'
+import type { Context } from './context.js'
+import { startOutboxWorker } from './jobs/outbox-worker.js'
+import { startScheduler } from './jobs/scheduler.js'
+import { createSocketServer } from './realtime/socket-server.js'
+
+/** How long open requests may take once the server is closing. */
+const DRAIN_TIMEOUT_MS = 20_000
+
+interface ServerOptions {
+  port: number
+  host?: string
+  /** Receives the bound port, which differs from `port` when that is 0. */
+  createContext: (port: number) => Promise<Context>
+  /** Mounted before the application's own routes. */
+  devRouter?: (context: Context) => Router
+  /** Whether the scheduler and the outbox worker run by themselves. */
+  runsWorkers: boolean
+}
+
+export interface RunningServer {
+  port: number
+  context: Context
+  /** Waits for open requests and running jobs. The database stays open. */
+  close: () => Promise<void>
+}
+
+export async function startServer(
+  options: ServerOptions,
+): Promise<RunningServer> {
+  // A request that arrives before the context exists is refused, not left hanging.
+  const httpServer = createServer((_request, response) =>
+    response.writeHead(503).end(),
+  )
+  await once(httpServer.listen(options.port, options.host), 'listening')
+  const { port } = httpServer.address() as AddressInfo
+
+  const context = await options.createContext(port)
+  httpServer.removeAllListeners('request')
+  httpServer.on('request', createApp(context, options.devRouter?.(context)))
+  const io = createSocketServer(context, httpServer)
+  const stopFunctions = options.runsWorkers
+    ? [startScheduler(context), startOutboxWorker(context)]
+    : []
+
+  async function close(): Promise<void> {
+    const drainTimer = setTimeout(
+      () => httpServer.closeAllConnections(),
+      DRAIN_TIMEOUT_MS,
+    )
+    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50)
+    await Promise.all([io.close(), ...stopFunctions.map((stop) => stop())])
+    clearTimeout(drainTimer)
+    clearInterval(idleTimer)
+  }
+
+  return { port, context, close }
+}

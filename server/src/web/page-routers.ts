@@ -1,0 +1,5 @@
+import type { Router } from 'express'
+import type { Context } from '../context.js'
+
+/** Pages with a reserved top-level path. They are mounted before the shops' `/:slug` pages. */
+export const PAGE_ROUTERS: ((context: Context) => Router)[] = []

@@ -1,0 +1,9 @@
+import type { Router } from 'express'
+import type { Context } from '../context.js'
+import { createCardWebhookRouter } from './card-webhook.js'
+import { createMpesaWebhookRouter } from './mpesa-webhooks.js'
+
+export const WEBHOOK_ROUTERS: ((context: Context) => Router)[] = [
+  createMpesaWebhookRouter,
+  createCardWebhookRouter,
+]
