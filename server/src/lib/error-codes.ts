@@ -64,6 +64,7 @@ export const FIELD_ERROR_CODES = [
   'invalid_receipt',
   'receipt_used',
   'area_unavailable',
+  'already_member',
 ] as const
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number]
