@@ -31,6 +31,7 @@ export const ERROR_STATUSES = {
   buyer_blocked: 409,
   discount_unavailable: 409,
   invalid_refund_status: 409,
+  account_has_open_items: 409,
   rate_limited: 429,
   code_locked: 429,
   internal_error: 500,
