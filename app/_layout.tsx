@@ -10,6 +10,8 @@ import { useAppFonts } from '@/hooks/use-app-fonts'
 import { AppProviders } from '@/providers/app-providers'
 import { useSessionStore } from '@/stores/session.store'
 
+export { ErrorBoundary } from '@/components/sync/error-boundary'
+
 void SplashScreen.preventAutoHideAsync()
 
 export default function RootLayout(): ReactElement {

@@ -54,7 +54,7 @@ export function createMoneySchema(
   rules: CurrencyRules,
   { allowsZero = false } = {},
 ): TextSchema<number> {
-  return createParsedSchema((text) => {
+  return createParsedSchema<number>((text) => {
     const result = parseMoney(text, rules)
     if ('error' in result) {
       const { currency } = rules
@@ -70,7 +70,7 @@ export function createMoneySchema(
 
 /** Outputs E.164. `country` applies to a number without a country code. */
 export function createPhoneSchema(country: string): TextSchema<string> {
-  return createParsedSchema((text) => {
+  return createParsedSchema<string>((text) => {
     const phone = parsePhone(text, country)
     if (phone) return { value: phone }
     return {
@@ -86,7 +86,7 @@ export function createIntegerSchema(
   min: number,
   max: number,
 ): TextSchema<number> {
-  return createParsedSchema((text) => {
+  return createParsedSchema<number>((text) => {
     const digits = text.replace(/[, ](?=\d{3}\b)/g, '')
     const value = Number(digits)
     if (/^\d+$/.test(digits) && value >= min && value <= max) return { value }
@@ -100,7 +100,7 @@ export function createIntegerSchema(
 }
 
 /** Outputs the address in lower case. */
-export const emailSchema = createParsedSchema((text) =>
+export const emailSchema = createParsedSchema<string>((text) =>
   z.email().safeParse(text).success
     ? { value: text.toLowerCase() }
     : { message: t('common:validation.email') },

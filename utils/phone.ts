@@ -41,3 +41,8 @@ export function formatPhone(phone: string, country?: string): string {
     ? phoneNumber.formatNational()
     : phoneNumber.formatInternational()
 }
+
+/** The ISO 3166 code of an E.164 number's country. */
+export function getPhoneCountry(phone: string): string | undefined {
+  return parsePhoneNumberFromString(phone)?.country
+}

@@ -2,6 +2,7 @@ import { Redirect, router, Stack } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { BrandTitle } from '@/components/auth/brand-title'
 import { QueryState, TabScreen } from '@/components/layout'
 import { IconButton } from '@/components/ui'
 import { useActiveBusinessQuery } from '@/hooks/use-active-business'
@@ -20,7 +21,7 @@ export default function BusinessLayout(): ReactElement {
 
   return (
     <TabScreen
-      title="Rafu"
+      title={<BrandTitle />}
       headerRight={
         <IconButton
           icon="repeat"

@@ -10,7 +10,10 @@ type TextFieldProps<Values extends FieldValues, Output> = BoundFieldProps<
   Values,
   Output
 > &
-  Omit<InputProps, 'value' | 'ref' | 'hasError' | 'onBlur'>
+  Omit<InputProps, 'value' | 'ref' | 'hasError' | 'onBlur'> & {
+    /** An error from outside the schema, such as a live check. */
+    error?: string
+  }
 
 export function TextField<Values extends FieldValues, Output>({
   control,
@@ -19,20 +22,22 @@ export function TextField<Values extends FieldValues, Output>({
   hint,
   isOptional,
   className,
+  error: externalError,
   onChangeText,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState: { error },
+    fieldState,
   } = useController({ control, name })
+  const error = fieldState.error?.message ?? externalError
 
   return (
     <Field
       label={label}
       hint={hint}
       isOptional={isOptional}
-      error={error?.message}
+      error={error}
       className={className}
     >
       <Input

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { RejectedEditsBanner } from '@/components/sync/rejected-edits-banner'
 import { IconButton, SurfaceContext, Text } from '@/components/ui'
 import { SPACING } from '@/constants/theme.constant'
 import { navigateBack } from '@/lib/navigation'
@@ -14,6 +15,8 @@ import { KEYBOARD_MARGIN, ScreenInsetsContext } from './screen-insets'
 
 interface StackScreenProps extends ScreenBodyProps {
   title?: string
+  /** Replaces the back button. */
+  headerLeft?: ReactNode
   headerRight?: ReactNode
   hasBackButton?: boolean
   /** Pinned below the header, for example search and filters. */
@@ -24,6 +27,7 @@ interface StackScreenProps extends ScreenBodyProps {
 
 export function StackScreen({
   title,
+  headerLeft,
   headerRight,
   hasBackButton = true,
   toolbar,
@@ -43,8 +47,9 @@ export function StackScreen({
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="gap-3 px-4 py-3">
         <View className="min-h-11 flex-row items-center gap-3">
-          <View className="w-11">
-            {hasBackButton && (
+          <View className="min-w-11">
+            {headerLeft}
+            {!headerLeft && hasBackButton && (
               <IconButton
                 icon="chevron-left"
                 label={t('actions.back')}
@@ -70,6 +75,7 @@ export function StackScreen({
           </View>
         </View>
         <OfflineBanner />
+        <RejectedEditsBanner />
         {toolbar}
       </View>
       <ScreenInsetsContext value={screenInsets}>

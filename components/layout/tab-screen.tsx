@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { RejectedEditsBanner } from '@/components/sync/rejected-edits-banner'
 import { Text } from '@/components/ui'
 import { SPACING, TAB_BAR_HEIGHT } from '@/constants/theme.constant'
 
@@ -45,6 +46,7 @@ export function TabScreen({
           {headerRight}
         </View>
         <OfflineBanner />
+        <RejectedEditsBanner />
         {toolbar}
       </View>
       <ScreenInsetsContext value={screenInsets}>

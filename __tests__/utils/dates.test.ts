@@ -1,0 +1,53 @@
+import { changeLanguage } from 'i18next'
+
+import '@/i18n'
+import {
+  formatCountdown,
+  formatDate,
+  formatDateTime,
+  formatRelativeTime,
+  formatWeekday,
+} from '@/utils/dates'
+
+function createTimestamp(localTime: string) {
+  return new Date(localTime).getTime()
+}
+
+const NOW = createTimestamp('2027-03-21T15:00')
+
+beforeEach(() => changeLanguage('en'))
+
+describe('formatRelativeTime', () => {
+  it.each([
+    ['2027-03-21T15:02', 'Just now'],
+    ['2027-03-21T14:48', '12 min ago'],
+    ['2027-03-21T11:30', '3 h ago'],
+    ['2027-03-20T09:00', 'Yesterday'],
+    ['2027-02-20T09:00', '20 Feb'],
+    ['2026-12-31T09:00', '31 Dec 2026'],
+  ])('formats %s as %s', (localTime, expectedText) => {
+    expect(formatRelativeTime(createTimestamp(localTime), NOW)).toBe(
+      expectedText,
+    )
+  })
+})
+
+it('formats a calendar date without a time zone shift', () => {
+  expect(formatDate('2027-03-01', NOW)).toBe('1 Mar')
+})
+
+it.each([
+  ['2027-03-21T14:32', '14:32'],
+  ['2027-03-20T14:32', '20 Mar, 14:32'],
+])('formats the date and time %s as %s', (localTime, expectedText) => {
+  expect(formatDateTime(createTimestamp(localTime), NOW)).toBe(expectedText)
+})
+
+it('names weekdays in the current language', async () => {
+  await changeLanguage('sw')
+  expect(formatWeekday('2027-03-22')).toBe('Jumatatu')
+})
+
+it('pads the seconds of a countdown', () => {
+  expect(formatCountdown(842)).toBe('14:02')
+})

@@ -1,0 +1,10 @@
+// Metro resolves an imported image to its asset id.
+declare module '*.png' {
+  const assetId: number
+  export default assetId
+}
+
+declare module '*.jpg' {
+  const assetId: number
+  export default assetId
+}

@@ -1,0 +1,58 @@
+import { LinearGradient } from 'expo-linear-gradient'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import bagImage from '@/assets/images/showcase/bag.jpg'
+import dressImage from '@/assets/images/showcase/dress.jpg'
+import sandalsImage from '@/assets/images/showcase/sandals.jpg'
+import { IconTile, Image, Text } from '@/components/ui'
+import { SHADOWS } from '@/constants/theme.constant'
+import { useThemeColors } from '@/hooks/use-theme'
+
+/** Three products on a shelf, and the payment for one of them. */
+export function WelcomeIllustration(): ReactElement {
+  const { t } = useTranslation('auth')
+  const colors = useThemeColors()
+  return (
+    <View
+      aria-hidden
+      className="aspect-[5/4] max-h-72 w-full justify-end overflow-hidden rounded-3xl px-5 pb-16"
+    >
+      <LinearGradient
+        colors={[colors['primary-light'], colors['primary-dark']]}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View className="flex-1 flex-row items-end justify-center gap-2 px-2 pb-1.5 pt-7">
+        <Image
+          source={sandalsImage}
+          className="h-3/5 flex-[4] rounded-2xl border-[3px] border-white"
+        />
+        <Image
+          source={dressImage}
+          className="h-full flex-[6] rounded-2xl border-[3px] border-white"
+        />
+        <Image
+          source={bagImage}
+          className="h-3/4 flex-[5] rounded-2xl border-[3px] border-white"
+        />
+      </View>
+      <View className="h-2.5 rounded-full bg-on-primary" />
+      <View
+        className="absolute bottom-4 flex-row items-center gap-2.5 self-center rounded-2xl bg-card py-2 pl-2 pr-4"
+        style={SHADOWS.floating}
+      >
+        <IconTile icon="check" tone="success" />
+        <View>
+          <Text weight="bold" maxFontSizeMultiplier={1}>
+            {t('illustration.amount')}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={1}>
+            {t('illustration.status')}
+          </Text>
+        </View>
+      </View>
+    </View>
+  )
+}

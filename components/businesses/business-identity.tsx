@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { Business } from '@/api/generated'
+import { Avatar, Text } from '@/components/ui'
+
+interface BusinessIdentityProps {
+  business: Business
+  trailing: ReactNode
+}
+
+/** Logo, name, plan and the user's role. */
+export function BusinessIdentity({
+  business,
+  trailing,
+}: BusinessIdentityProps): ReactElement {
+  const { t } = useTranslation(['businesses', 'common'])
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar name={business.name} imageUrl={business.logoUrl} size={48} />
+      <View className="flex-1">
+        <Text variant="subheading" numberOfLines={2}>
+          {business.name}
+        </Text>
+        <Text variant="caption">
+          {t('planAndRole', {
+            plan: t(`common:plans.${business.plan}`),
+            role: t(`common:roles.${business.role}`),
+          })}
+        </Text>
+      </View>
+      {trailing}
+    </View>
+  )
+}
