@@ -27,6 +27,7 @@ CREATE TABLE `members` (
 	`business_id` text NOT NULL,
 	`user_id` text NOT NULL,
 	`role` text NOT NULL,
+	`name` text,
 	`created_at` integer NOT NULL,
 	PRIMARY KEY(`business_id`, `user_id`),
 	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action,
@@ -137,6 +138,18 @@ CREATE TABLE `stock_reservations` (
 );
 --> statement-breakpoint
 CREATE INDEX `stock_reservations_variant` ON `stock_reservations` (`variant_id`,`expires_at`);--> statement-breakpoint
+CREATE TABLE `invitations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`business_id` text NOT NULL,
+	`phone` text NOT NULL,
+	`name` text NOT NULL,
+	`role` text NOT NULL,
+	`expires_at` integer NOT NULL,
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `invitations_business_phone` ON `invitations` (`business_id`,`phone`);--> statement-breakpoint
+CREATE INDEX `invitations_phone` ON `invitations` (`phone`);--> statement-breakpoint
 CREATE TABLE `ledger_entries` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`business_id` text NOT NULL,
