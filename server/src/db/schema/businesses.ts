@@ -76,6 +76,8 @@ export const members = sqliteTable(
       .notNull()
       .references(() => users.id),
     role: text({ enum: ROLES }).notNull(),
+    /** What the owner calls a staff member. */
+    name: text(),
     createdAt: integer().notNull(),
   },
   (table) => [
