@@ -1,10 +1,12 @@
 import { authRoutes } from './auth.js'
 import { businessRoutes } from './businesses.js'
 import type { Route } from './framework/route.js'
+import { orderRoutes } from './orders.js'
 import { planRoutes } from './plans.js'
 
 export const API_ROUTES: Route[] = [
   ...authRoutes,
   ...businessRoutes,
   ...planRoutes,
+  ...orderRoutes,
 ]
