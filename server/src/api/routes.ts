@@ -3,10 +3,12 @@ import { businessRoutes } from './businesses.js'
 import type { Route } from './framework/route.js'
 import { orderRoutes } from './orders.js'
 import { planRoutes } from './plans.js'
+import { staffRoutes } from './staff.js'
 
 export const API_ROUTES: Route[] = [
   ...authRoutes,
   ...businessRoutes,
   ...planRoutes,
   ...orderRoutes,
+  ...staffRoutes,
 ]
