@@ -1,3 +1,4 @@
+import { accountRoutes } from './account.js'
 import { authRoutes } from './auth.js'
 import { businessRoutes } from './businesses.js'
 import type { Route } from './framework/route.js'
@@ -11,4 +12,5 @@ export const API_ROUTES: Route[] = [
   ...planRoutes,
   ...orderRoutes,
   ...staffRoutes,
+  ...accountRoutes,
 ]
