@@ -1,5 +1,6 @@
 import { cleanupJobs } from './cleanup-jobs.js'
+import { invitationJobs } from './invitation-jobs.js'
 import type { Job } from './job.js'
 import { paymentJobs } from './payment-jobs.js'
 
-export const JOBS: Job[] = [...cleanupJobs, ...paymentJobs]
+export const JOBS: Job[] = [...cleanupJobs, ...paymentJobs, ...invitationJobs]
