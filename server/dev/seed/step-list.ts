@@ -1,4 +1,5 @@
 import type { DemoStep } from './demo-step.js'
 import { shopSteps } from './shops.js'
+import { staffSteps } from './staff.js'
 
-export const DEMO_STEPS: DemoStep[] = [...shopSteps]
+export const DEMO_STEPS: DemoStep[] = [...shopSteps, ...staffSteps]
