@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import bagImage from '@/assets/images/showcase/bag.jpg'
 import dressImage from '@/assets/images/showcase/dress.jpg'
@@ -10,21 +10,25 @@ import { IconTile, Image, Text } from '@/components/ui'
 import { SHADOWS } from '@/constants/theme.constant'
 import { useThemeColors } from '@/hooks/use-theme'
 
+const HEIGHT_RATIO = 0.36
+
 /** Three products on a shelf, and the payment for one of them. */
 export function WelcomeIllustration(): ReactElement {
   const { t } = useTranslation('auth')
   const colors = useThemeColors()
+  const { height } = useWindowDimensions()
   return (
     <View
       aria-hidden
-      className="aspect-[5/4] max-h-72 w-full justify-end overflow-hidden rounded-3xl px-5 pb-16"
+      className="overflow-hidden rounded-3xl px-5 pb-20"
+      style={{ height: height * HEIGHT_RATIO }}
     >
       <LinearGradient
         colors={[colors['primary-light'], colors['primary-dark']]}
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <View className="flex-1 flex-row items-end justify-center gap-2 px-2 pb-1.5 pt-7">
+      <View className="flex-1 flex-row items-end justify-center gap-2 px-2 pb-1.5 pt-5">
         <Image
           source={sandalsImage}
           className="h-3/5 flex-[4] rounded-2xl border-[3px] border-white"
@@ -40,7 +44,7 @@ export function WelcomeIllustration(): ReactElement {
       </View>
       <View className="h-2.5 rounded-full bg-on-primary" />
       <View
-        className="absolute bottom-4 flex-row items-center gap-2.5 self-center rounded-2xl bg-card py-2 pl-2 pr-4"
+        className="absolute bottom-3.5 flex-row items-center gap-2.5 self-center rounded-2xl bg-card py-2 pl-2 pr-4"
         style={SHADOWS.floating}
       >
         <IconTile icon="check" tone="success" />

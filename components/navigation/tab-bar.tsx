@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { SHADOWS, SPACING, TAB_BAR_HEIGHT } from '@/constants/theme.constant'
+import { useOrderCounts } from '@/hooks/use-order-counts'
 import { useThemeColors } from '@/hooks/use-theme'
 
 import { QuickAddButton } from './quick-add-button'
@@ -27,7 +28,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('common')
   const colors = useThemeColors()
-  const needsActionCount = 0
+  const needsActionCount = useOrderCounts().data?.needsAction ?? 0
   const [rowWidth, setRowWidth] = useState(0)
 
   const tabs = TABS.filter((tab) => state.routeNames.includes(tab.name))

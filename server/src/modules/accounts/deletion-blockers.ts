@@ -1,0 +1,63 @@
+import { eq, inArray, type SQL } from 'drizzle-orm'
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
+import type { Context } from '../../context.js'
+import type { Business } from '../../db/schema/businesses.js'
+import { orders } from '../../db/schema/orders.js'
+import { payments, REFUND_STATUSES, refunds } from '../../db/schema/payments.js'
+import { getBalance } from '../ledger/ledger.js'
+import { countRows } from './row-count.js'
+
+export const DELETION_BLOCKERS = [
+  'open_orders',
+  'open_bills',
+  'open_payments',
+  'open_refunds',
+  'open_payouts',
+  'positive_balance',
+  'negative_balance',
+] as const
+
+export type DeletionBlocker = (typeof DELETION_BLOCKERS)[number]
+
+const UNFINISHED_REFUND_STATUSES = REFUND_STATUSES.filter(
+  (status) => status !== 'succeeded',
+)
+
+/** The orders and money that must be settled before `business` can close. */
+export function listDeletionBlockers(
+  context: Context,
+  business: Business,
+): DeletionBlocker[] {
+  const { id } = business
+  const balance = getBalance(context, id)
+
+  function hasRow(
+    table: SQLiteTable,
+    ...conditions: (SQL | undefined)[]
+  ): boolean {
+    return countRows(context, table, ...conditions) > 0
+  }
+
+  const isBlocking: Record<DeletionBlocker, boolean> = {
+    open_orders: hasRow(
+      orders,
+      eq(orders.businessId, id),
+      inArray(orders.stage, ['open', 'paid', 'out']),
+    ),
+    open_bills: false,
+    open_payments: hasRow(
+      payments,
+      eq(payments.businessId, id),
+      eq(payments.status, 'initiated'),
+    ),
+    open_refunds: hasRow(
+      refunds,
+      eq(refunds.businessId, id),
+      inArray(refunds.status, UNFINISHED_REFUND_STATUSES),
+    ),
+    open_payouts: false,
+    positive_balance: balance >= 100_00,
+    negative_balance: balance < 0,
+  }
+  return DELETION_BLOCKERS.filter((blocker) => isBlocking[blocker])
+}

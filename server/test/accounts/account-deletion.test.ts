@@ -1,0 +1,121 @@
+import { describe, expect, it } from 'vitest'
+import { appendLedgerEntry } from '../../src/modules/ledger/ledger.js'
+import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
+import { placeOrder, placePaidOrder } from '../support/orders.js'
+import { createMember, createSeller, createUser } from '../support/sellers.js'
+import { signInByPhone } from '../support/sign-in.js'
+import { createTestServer } from '../support/test-server.js'
+
+async function setUpOwner() {
+  const server = await createTestServer()
+  const owner = createSeller(server, { plan: 'business' })
+
+  async function listBlockers() {
+    return (await owner.userApi.get('/me/deletion')).body.businesses[0].blockers
+  }
+  return { server, owner, listBlockers }
+}
+
+describe('sign out everywhere', () => {
+  it("ends the user's other sessions", async () => {
+    const { server, owner } = await setUpOwner()
+    const otherSession = createUser(server, owner.user.phone ?? '')
+    await owner.userApi.post('/auth/sign-out-everywhere').expect(204)
+    expect((await otherSession.api.get('/me')).status).toBe(401)
+  })
+
+  it("keeps other users' sessions", async () => {
+    const { server, owner } = await setUpOwner()
+    const otherUser = createUser(server)
+    await owner.userApi.post('/auth/sign-out-everywhere')
+    expect((await otherUser.api.get('/me')).status).toBe(200)
+  })
+})
+
+describe('deletion blockers', () => {
+  it('refuses with the reason while an order is open', async () => {
+    const { server, owner } = await setUpOwner()
+    await placeOrder(server, owner.business, { method: 'cod' })
+    const { body } = await owner.userApi.delete('/me')
+    expect(body).toMatchObject({
+      code: 'account_has_open_items',
+      details: { blockers: ['open_orders'] },
+    })
+  })
+
+  it('includes the open payment of a cancelled order', async () => {
+    const { server, owner, listBlockers } = await setUpOwner()
+    cancelOrder(
+      server.context,
+      (await placeOrder(server, owner.business)).id,
+      owner.actor,
+    )
+    expect(await listBlockers()).toEqual(['open_payments'])
+  })
+
+  it('includes an unfinished refund', async () => {
+    const { server, owner, listBlockers } = await setUpOwner()
+    cancelOrder(
+      server.context,
+      (await placePaidOrder(server, owner.business)).id,
+      owner.actor,
+    )
+    expect(await listBlockers()).toEqual(['open_refunds'])
+  })
+
+  it.each([
+    [100_00, ['positive_balance']],
+    [99_99, []],
+    [-1, ['negative_balance']],
+  ])('for a balance of %i are %j', async (amount, expectedBlockers) => {
+    const { server, owner, listBlockers } = await setUpOwner()
+    appendLedgerEntry(server.context, {
+      businessId: owner.business.id,
+      type: amount > 0 ? 'sale' : 'refund',
+      sourceId: 'payment',
+      amount,
+    })
+    expect(await listBlockers()).toEqual(expectedBlockers)
+  })
+
+  it("ignore the orders of a staff member's employer", async () => {
+    const { server, owner } = await setUpOwner()
+    await placeOrder(server, owner.business, { method: 'cod' })
+    await createMember(server, owner.business, 'manager')
+      .userApi.delete('/me')
+      .expect(204)
+    expect((await owner.api.get('/staff')).body.members).toEqual([])
+  })
+})
+
+describe('after deletion', () => {
+  it('the session is invalid', async () => {
+    const { owner } = await setUpOwner()
+    await owner.userApi
+      .delete('/me')
+      .set('Idempotency-Key', 'deletion')
+      .expect(204)
+    expect((await owner.userApi.get('/me')).status).toBe(401)
+  })
+
+  it('the site is not found', async () => {
+    const { server, owner } = await setUpOwner()
+    await server.http.get(`/${owner.business.slug}`).expect(200)
+    await owner.userApi.delete('/me')
+    expect((await server.http.get(`/${owner.business.slug}`)).status).toBe(404)
+  })
+
+  it('staff have no access', async () => {
+    const { server, owner } = await setUpOwner()
+    const member = createMember(server, owner.business, 'manager')
+    await owner.userApi.delete('/me')
+    expect((await member.api.get('')).body.code).toBe('access_revoked')
+  })
+
+  it('the same phone starts a new account', async () => {
+    const { server, owner } = await setUpOwner()
+    await owner.userApi.delete('/me')
+    const { user } = await signInByPhone(server, owner.user.phone ?? '')
+    expect(user.id).not.toBe(owner.user.id)
+  })
+})
