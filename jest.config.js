@@ -6,7 +6,7 @@ function createProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     setupFiles: ['<rootDir>/__tests__/support/native-mocks.ts'],
-    setupFilesAfterEnv: ['<rootDir>/i18n/index.ts'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
     clearMocks: true,
   }
 }

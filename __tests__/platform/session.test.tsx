@@ -37,7 +37,7 @@ it('opens from the cache under a banner after a cold start with no network', asy
   await restartApp(ROUTE)
 
   expect(await screen.findByText(LOADED_TEXT)).toBeOnTheScreen()
-  expect(screen.getByText(/offline/i)).toBeOnTheScreen()
+  expect(screen.getByText(/You're offline/i)).toBeOnTheScreen()
 })
 
 it('removes the banner when the API answers again', async () => {
