@@ -66,6 +66,7 @@ export const FIELD_ERROR_CODES = [
   'receipt_used',
   'area_unavailable',
   'already_member',
+  'invalid_discount_code',
 ] as const
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number]
