@@ -3,7 +3,8 @@
 document.addEventListener('submit', (event) => {
   const { target: form, submitter } = event
   if (event.defaultPrevented || form.method !== 'post') return
-  if (form.querySelector('[aria-busy]')) event.preventDefault()
+  if ([...form.elements].some((element) => element.hasAttribute('aria-busy')))
+    event.preventDefault()
   else submitter?.setAttribute('aria-busy', 'true')
 })
 

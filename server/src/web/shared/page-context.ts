@@ -8,6 +8,8 @@ export interface PageContextValue {
   language: Language
   /** The path and query that load this page again. Null for the response to a POST. */
   url: string | null
+  /** The site designer shows the page, so nothing in it can be pressed. */
+  isPreview?: boolean
 }
 
 export const PageContext = createContext<PageContextValue | null>(null)

@@ -9,6 +9,12 @@ export function renderPage(page: VNode, pageContext: PageContextValue): string {
   return `<!doctype html>${renderToString(<PageContext.Provider value={pageContext}>{page}</PageContext.Provider>)}`
 }
 
+export function sendHtml(response: Response, html: string | Buffer): void {
+  if (!response.hasHeader('Cache-Control'))
+    response.setHeader('Cache-Control', 'private, no-cache')
+  response.setHeader('Content-Type', 'text/html; charset=utf-8').send(html)
+}
+
 /** Sends `page` in the request's language, with the status that `response` already has. */
 export function sendPage(
   context: Context,
@@ -16,12 +22,13 @@ export function sendPage(
   page: VNode,
 ): void {
   const request = response.req
-  const html = renderPage(page, {
-    config: context.config,
-    language: getLanguage(request),
-    url: request.method === 'POST' ? null : request.originalUrl,
-  })
-  if (!response.hasHeader('Cache-Control'))
-    response.setHeader('Cache-Control', 'private, no-cache')
-  response.type('html').send(html)
+  const url = request.method === 'POST' ? null : request.originalUrl
+  sendHtml(
+    response,
+    renderPage(page, {
+      config: context.config,
+      language: getLanguage(request),
+      url,
+    }),
+  )
 }

@@ -8,6 +8,7 @@ import express, {
 } from 'express'
 import helmet from 'helmet'
 import type { Context } from '../../context.js'
+import { toAppError } from '../../lib/http-errors.js'
 import { findAsset } from './assets.js'
 import { usesHttps } from './cookies.js'
 import { getErrorPageShop } from './error-page-shop.js'
@@ -85,13 +86,6 @@ export function createPageMiddleware(context: Context): RequestHandler[] {
   ]
 }
 
-/** AppError and the errors of Express and its body parser all carry `status`. */
-function getErrorStatus(error: unknown): number {
-  const status =
-    error instanceof Error && 'status' in error ? error.status : undefined
-  return typeof status === 'number' && status >= 400 ? status : 500
-}
-
 export function createPageErrorHandlers(
   context: Context,
 ): (RequestHandler | ErrorRequestHandler)[] {
@@ -111,7 +105,7 @@ export function createPageErrorHandlers(
     next,
   ) => {
     if (response.headersSent) return next(error)
-    const status = getErrorStatus(error)
+    const { status } = toAppError(error)
     if (status === 500)
       context.logger.error({ err: error }, 'Page request failed')
     sendErrorPage(response, status)

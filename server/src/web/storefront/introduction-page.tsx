@@ -1,4 +1,5 @@
 import type { VNode } from 'preact'
+import { PLANS } from '../../modules/plans/plans.js'
 import { ButtonLink } from '../shared/components/button.js'
 import { Icon, type IconName } from '../shared/components/icon.js'
 import { RafuLayout } from '../shared/layouts/rafu-layout.js'
@@ -18,11 +19,7 @@ const FEATURES = [
   ['delivery', 'truck'],
 ] as const satisfies [string, IconName][]
 
-export function IntroductionPage({
-  freeProductLimit,
-}: {
-  freeProductLimit: number | null
-}): VNode {
+export function IntroductionPage(): VNode {
   const { config } = usePage()
   const t = useTranslator('storefront')
   return (
@@ -45,7 +42,7 @@ export function IntroductionPage({
           <h1>{t('introduction.title')}</h1>
           <p class="introduction-lead">{t('introduction.lead')}</p>
           <strong>
-            {t('introduction.start', { limit: freeProductLimit })}
+            {t('introduction.start', { limit: PLANS.free.activeProductLimit })}
           </strong>
         </div>
         <ol class="introduction-steps">

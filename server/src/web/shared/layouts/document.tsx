@@ -87,7 +87,7 @@ export function Document({
   liveUpdate,
   children,
 }: DocumentProps): VNode {
-  const { language } = usePage()
+  const { language, isPreview } = usePage()
   const scriptNames = [
     'forms',
     ...scripts,
@@ -138,6 +138,7 @@ export function Document({
         )}
       </head>
       <body
+        inert={isPreview}
         data-live-url={liveUpdate?.url}
         data-live-state={liveUpdate?.state}
         data-live-interval-seconds={liveUpdate?.intervalSeconds}

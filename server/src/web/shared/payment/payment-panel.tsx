@@ -2,28 +2,17 @@ import type { ComponentChildren, VNode } from 'preact'
 import type { OnlineMethod } from '../../../db/schema/payments.js'
 import { formatMoney } from '../../../lib/money.js'
 import { maskPhone } from '../../../lib/phone.js'
-import type { PaymentFailureReason } from '../../../providers/payment-result.js'
+import type { PaymentProgress } from '../../../modules/payments/payment-progress.js'
 import { Button, ButtonLink } from '../components/button.js'
 import { TextField } from '../components/fields.js'
 import { Form } from '../components/form.js'
 import { RichText } from '../components/rich-text.js'
 import { Notice, StatusHero } from '../components/status.js'
-import type { FormState } from '../form-state.js'
+import { EMPTY_FORM, type FormState } from '../form-state.js'
 import type { LiveUpdate } from '../layouts/document.js'
 import { useTranslator } from '../use-translator.js'
 import { METHOD_ICONS, PaymentMethodCards } from './payment-method-cards.js'
-
-export type PaymentProgress =
-  | { status: 'unpaid' }
-  | { status: 'failed'; reason: PaymentFailureReason | 'wrong_amount' }
-  | {
-      status: 'waiting'
-      method: OnlineMethod
-      phone: string | null
-      checkoutUrl: string | null
-      canRetry: boolean
-    }
-  | { status: 'unconfirmed'; code: 'none' | 'checking' | 'rejected' }
+import { ReceiptForm } from './receipt-form.js'
 
 interface PaymentPanelProps {
   progress: PaymentProgress
@@ -54,27 +43,20 @@ export function getPaymentLiveUpdate(
   progress: PaymentProgress,
   url: string,
 ): LiveUpdate {
-  switch (progress.status) {
-    case 'waiting':
-      return {
-        url,
-        state: `waiting:${progress.method}:${progress.canRetry}`,
-        intervalSeconds: WAITING_POLL_SECONDS,
-      }
-    case 'unconfirmed':
-      return {
-        url,
-        state: `unconfirmed:${progress.code}`,
-        intervalSeconds: WAITING_POLL_SECONDS,
-        hasOpenForm: progress.code !== 'checking',
-      }
-    default:
-      return {
-        url,
-        state: progress.status,
-        intervalSeconds: IDLE_POLL_SECONDS,
-        hasOpenForm: true,
-      }
+  if (progress.status === 'waiting') {
+    return {
+      url,
+      state: `waiting:${progress.method}:${progress.canRetry}`,
+      intervalSeconds: WAITING_POLL_SECONDS,
+    }
+  }
+  const code = progress.status === 'unpaid' ? null : progress.code
+  return {
+    url,
+    state: `${progress.status}:${code}`,
+    intervalSeconds:
+      code === 'checking' ? WAITING_POLL_SECONDS : IDLE_POLL_SECONDS,
+    hasOpenForm: code !== 'checking',
   }
 }
 
@@ -165,42 +147,30 @@ function WaitingPanel({
   )
 }
 
-function UnconfirmedPanel({
-  progress,
-  url,
-  form,
-  children,
-}: PropsInStatus<'unconfirmed'>): VNode {
+function FailedPanel(props: PropsInStatus<'failed'>): VNode {
   const t = useTranslator('web')
-  const isRejected = progress.code === 'rejected' && !form.error
+  const { progress, url, form, children } = props
+  const isReceiptSubmission = form.values.receipt !== undefined
   return (
     <>
-      <StatusHero
-        tone="warning"
-        icon="clock"
-        title={t('payment.unconfirmed.title')}
-      >
-        {t('payment.unconfirmed.message')}
+      <StatusHero tone="danger" icon="x" title={t('payment.failed.title')}>
+        {t(`payment.failed.reasons.${progress.reason}`)}
       </StatusHero>
       {children}
-      {progress.code === 'checking' ? (
-        <Notice tone="info">{t('payment.unconfirmed.checkingCode')}</Notice>
-      ) : (
-        <Form action={url} state={form}>
-          <TextField
-            name="receipt"
-            autocomplete="off"
-            autocapitalize="characters"
-            spellcheck={false}
-            label={t('payment.unconfirmed.code')}
-            hint={t('payment.unconfirmed.codeHint')}
-            errorMessage={
-              isRejected ? t('payment.unconfirmed.codeRejected') : undefined
-            }
+      {progress.code && (
+        <details
+          class="disclosure"
+          open={isReceiptSubmission || progress.code !== 'none'}
+        >
+          <summary class="link">{t('payment.alreadyPaid')}</summary>
+          <ReceiptForm
+            code={progress.code}
+            url={url}
+            form={isReceiptSubmission ? form : EMPTY_FORM}
           />
-          <Button>{t('payment.unconfirmed.submit')}</Button>
-        </Form>
+        </details>
       )}
+      <PaymentForm {...props} form={isReceiptSubmission ? EMPTY_FORM : form} />
     </>
   )
 }
@@ -208,34 +178,45 @@ function UnconfirmedPanel({
 /** Every state of an online payment before it is confirmed. Holds the page's h1. */
 export function PaymentPanel(props: PaymentPanelProps): VNode {
   const t = useTranslator('web')
-  const { progress, amount, currency, unpaidHero, children } = props
-  if (progress.status === 'waiting')
-    return <WaitingPanel {...props} progress={progress} />
-  if (progress.status === 'unconfirmed')
-    return <UnconfirmedPanel {...props} progress={progress} />
-  return (
-    <>
-      {progress.status === 'failed' ? (
-        <StatusHero tone="danger" icon="x" title={t('payment.failed.title')}>
-          {t(`payment.failed.reasons.${progress.reason}`)}
-        </StatusHero>
-      ) : (
-        (unpaidHero ?? (
+  const { progress, url, amount, currency, form, unpaidHero, children } = props
+  switch (progress.status) {
+    case 'waiting':
+      return <WaitingPanel {...props} progress={progress} />
+    case 'failed':
+      return <FailedPanel {...props} progress={progress} />
+    case 'unconfirmed':
+      return (
+        <>
           <StatusHero
-            tone="brand"
-            icon="shopping-bag"
-            title={t('payment.unpaid.title')}
+            tone="warning"
+            icon="clock"
+            title={t('payment.unconfirmed.title')}
           >
-            <RichText
-              text={t('payment.unpaid.message', {
-                amount: formatMoney(amount, currency),
-              })}
-            />
+            {t('payment.unconfirmed.message')}
           </StatusHero>
-        ))
-      )}
-      {children}
-      <PaymentForm {...props} />
-    </>
-  )
+          {children}
+          <ReceiptForm code={progress.code} url={url} form={form} />
+        </>
+      )
+    case 'unpaid':
+      return (
+        <>
+          {unpaidHero ?? (
+            <StatusHero
+              tone="brand"
+              icon="shopping-bag"
+              title={t('payment.unpaid.title')}
+            >
+              <RichText
+                text={t('payment.unpaid.message', {
+                  amount: formatMoney(amount, currency),
+                })}
+              />
+            </StatusHero>
+          )}
+          {children}
+          <PaymentForm {...props} />
+        </>
+      )
+  }
 }

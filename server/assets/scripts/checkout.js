@@ -1,0 +1,18 @@
+// The server renders each area's amounts into its option, so this script does no arithmetic.
+const form = document.querySelector('form.checkout')
+const { areaId, expectedTotal } = form.elements
+
+function showAreaTotals() {
+  const { total, ...texts } = areaId.selectedOptions[0].dataset
+  if (total === undefined) return
+  expectedTotal.value = total
+  for (const element of form.querySelectorAll('[data-area-text]')) {
+    element.textContent = texts[element.dataset.areaText]
+  }
+}
+
+if (areaId) {
+  areaId.addEventListener('change', showAreaTotals)
+  // The browser can restore an earlier choice after the page loads.
+  addEventListener('pageshow', showAreaTotals)
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod'
+import type { Context } from '../../context.js'
+import { createFieldError } from '../../lib/errors.js'
+import { parseInput } from '../../lib/validation.js'
+import {
+  MAX_LINE_QUANTITY,
+  MAX_ORDER_LINES,
+  mergeLines,
+} from '../../modules/checkout/quote.js'
+import { reviewOrder } from '../../modules/storefront/order-review.js'
+import { sendPage } from '../shared/send-page.js'
+import { readCart, writeCart } from '../storefront/cart-cookie.js'
+import { attachLinkDiscount } from '../storefront/discount-link.js'
+import type { ShopRequest } from '../storefront/shop-handler.js'
+import { CartPage } from './cart-page.js'
+import { parseFormLines } from './form-lines.js'
+
+const quantitySchema = z.object({
+  quantity: z.coerce.number().int().min(0).max(MAX_LINE_QUANTITY),
+})
+
+export function showCart(context: Context, shopRequest: ShopRequest): void {
+  const { request, response, shop } = shopRequest
+  const review = reviewOrder(context, shop, { lines: readCart(request) })
+  attachLinkDiscount(context, shopRequest)
+  writeCart(context, shopRequest, review.lines)
+  sendPage(context, response, <CartPage shop={shop} review={review} />)
+}
+
+/** The cart page then fits the quantities to the stock, and says so. */
+export function addToCart(context: Context, shopRequest: ShopRequest): void {
+  const { request, response, shop } = shopRequest
+  const cartLines = readCart(request)
+  const addedLines = parseFormLines(request.body)
+  if (addedLines.length === 0) throw createFieldError({ variantId: 'required' })
+  const lines = mergeLines([...cartLines, ...addedLines])
+  if (lines.length > MAX_ORDER_LINES) {
+    const review = reviewOrder(context, shop, { lines: cartLines })
+    return sendPage(
+      context,
+      response.status(400),
+      <CartPage shop={shop} review={review} isFull />,
+    )
+  }
+  writeCart(context, shopRequest, lines)
+  response.redirect(303, `/${shop.slug}/cart`)
+}
+
+export function setCartQuantity(
+  context: Context,
+  shopRequest: ShopRequest,
+): void {
+  const { request, response, shop } = shopRequest
+  const { quantity } = parseInput(quantitySchema, request.body ?? {})
+  const lines = readCart(request)
+    .map((line) =>
+      line.variantId === request.params.variantId
+        ? { ...line, quantity }
+        : line,
+    )
+    .filter((line) => line.quantity > 0)
+  writeCart(context, shopRequest, lines)
+  response.redirect(303, `/${shop.slug}/cart`)
+}

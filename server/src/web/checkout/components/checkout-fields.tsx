@@ -1,0 +1,118 @@
+import type { VNode } from 'preact'
+import type { Business } from '../../../db/schema/businesses.js'
+import type { PaymentMethod } from '../../../db/schema/orders.js'
+import { isInKenya } from '../../../lib/countries.js'
+import { formatMoney } from '../../../lib/money.js'
+import { getCashLimit } from '../../../modules/businesses/businesses.js'
+import type { Quote } from '../../../modules/checkout/quote.js'
+import {
+  CheckboxField,
+  SelectField,
+  TextAreaField,
+  TextField,
+} from '../../shared/components/fields.js'
+import { Notice } from '../../shared/components/status.js'
+import { PaymentMethodCards } from '../../shared/payment/payment-method-cards.js'
+import { useTranslator } from '../../shared/use-translator.js'
+
+interface CheckoutFieldsProps {
+  shop: Business
+  quote: Quote
+  methods: PaymentMethod[]
+}
+
+/** Each option carries the amounts that checkout.js shows when it is chosen. */
+function AreaField({
+  shop,
+  quote,
+}: Omit<CheckoutFieldsProps, 'methods'>): VNode {
+  const t = useTranslator('checkout')
+  const freeText = useTranslator('web')('amounts.free')
+  const options = quote.areas.map(({ id, name, fee }) => {
+    const total = quote.total - quote.deliveryFee + fee
+    const feeText = fee === 0 ? freeText : formatMoney(fee, shop.currency)
+    return {
+      value: id,
+      label: `${name} · ${feeText}`,
+      data: {
+        total,
+        'fee-text': feeText,
+        'total-text': formatMoney(total, shop.currency),
+      },
+    }
+  })
+  return (
+    <SelectField
+      name="areaId"
+      label={t('fields.areaId')}
+      placeholder={t('fields.chooseArea')}
+      options={options}
+    />
+  )
+}
+
+export function CheckoutFields({
+  shop,
+  quote,
+  methods,
+}: CheckoutFieldsProps): VNode {
+  const t = useTranslator('checkout')
+  const cashLimit = getCashLimit(shop)
+  const isOverCashLimit = cashLimit !== null && quote.total > cashLimit
+  const offersPickup = quote.areas.some((area) => area.fee === 0)
+  return (
+    <div class="stack checkout-fields">
+      <TextField
+        name="buyerName"
+        label={t('fields.buyerName')}
+        autocomplete="name"
+        autocapitalize="words"
+      />
+      <TextField
+        name="buyerPhone"
+        label={t('fields.buyerPhone')}
+        type="tel"
+        autocomplete="tel"
+      />
+      {quote.areas.length > 0 && <AreaField shop={shop} quote={quote} />}
+      <TextField
+        name="address"
+        label={t('fields.address')}
+        autocomplete="address-line1"
+        required={offersPickup ? false : undefined}
+      />
+      {isInKenya(shop) ? (
+        <PaymentMethodCards
+          methods={methods}
+          hints={
+            isOverCashLimit
+              ? {
+                  cod: t('cashLimitHint', {
+                    amount: formatMoney(cashLimit, shop.currency),
+                  }),
+                }
+              : {}
+          }
+        />
+      ) : (
+        <Notice tone="neutral">
+          {t('whatsappHint', { shopName: shop.name })}
+        </Notice>
+      )}
+      <TextAreaField name="note" label={t('fields.note')} isOptional />
+      <div>
+        <TextField
+          name="buyerEmail"
+          label={t('fields.buyerEmail')}
+          type="email"
+          autocomplete="email"
+          isOptional
+        />
+        <CheckboxField
+          name="emailOptIn"
+          label={t('fields.emailOptIn', { shopName: shop.name })}
+        />
+      </div>
+    </div>
+  )
+}

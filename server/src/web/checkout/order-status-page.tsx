@@ -1,0 +1,128 @@
+import type { VNode } from 'preact'
+import { formatMoney } from '../../lib/money.js'
+import { getOrderUrl } from '../../lib/urls.js'
+import type {
+  OrderTracking,
+  TrackingState,
+} from '../../modules/storefront/order-tracking.js'
+import { ButtonLink } from '../shared/components/button.js'
+import type { IconName } from '../shared/components/icon.js'
+import { RichText } from '../shared/components/rich-text.js'
+import { StatusHero, type Tone } from '../shared/components/status.js'
+import { usePage } from '../shared/page-context.js'
+import { useTranslator } from '../shared/use-translator.js'
+import { StoreLayout } from '../storefront/components/store-layout.js'
+import {
+  ExtraRefundNotices,
+  MessageSellerLink,
+} from './components/order-actions.js'
+import { OrderSummary } from './components/order-summary.js'
+import { getWhatsAppOrderUrl } from './whatsapp-order.js'
+
+const STEPS = ['confirmed', 'onTheWay', 'delivered'] as const
+const POLL_SECONDS = 60
+
+type Step = (typeof STEPS)[number]
+
+const STATE_STYLES: Record<
+  TrackingState,
+  { tone: Tone; icon: IconName; step?: Step; isFinal?: true }
+> = {
+  paid: { tone: 'success', icon: 'check', step: 'confirmed' },
+  stockConflict: { tone: 'warning', icon: 'package' },
+  cashConfirmed: { tone: 'success', icon: 'check', step: 'confirmed' },
+  nothingDue: { tone: 'success', icon: 'check', step: 'confirmed' },
+  whatsapp: { tone: 'success', icon: 'message-circle' },
+  onTheWay: { tone: 'brand', icon: 'truck', step: 'onTheWay' },
+  onTheWayCash: { tone: 'brand', icon: 'truck', step: 'onTheWay' },
+  delivered: {
+    tone: 'success',
+    icon: 'gift',
+    step: 'delivered',
+    isFinal: true,
+  },
+  deliveryFailed: { tone: 'warning', icon: 'map-pin' },
+  returned: { tone: 'neutral', icon: 'corner-up-left', isFinal: true },
+  cancelled: { tone: 'neutral', icon: 'x', isFinal: true },
+  refunding: { tone: 'info', icon: 'rotate-ccw' },
+  refunded: { tone: 'info', icon: 'rotate-ccw', isFinal: true },
+}
+
+function OrderSteps({ currentStep }: { currentStep: Step }): VNode {
+  const t = useTranslator('order-status')
+  return (
+    <ol class="order-steps" aria-label={t('steps.label')}>
+      {STEPS.map((step, index) => (
+        <li
+          class={
+            index <= STEPS.indexOf(currentStep) ? 'step-reached' : undefined
+          }
+          aria-current={step === currentStep ? 'step' : undefined}
+        >
+          {t(`steps.${step}`)}
+        </li>
+      ))}
+    </ol>
+  )
+}
+
+export function OrderStatusPage({
+  tracking,
+  state,
+}: {
+  tracking: OrderTracking
+  state: TrackingState
+}): VNode {
+  const { config } = usePage()
+  const t = useTranslator('order-status')
+  const { shop, order, items } = tracking
+  const { tone, icon, step, isFinal } = STATE_STYLES[state]
+  const url = `/o/${order.token}`
+  return (
+    <StoreLayout
+      shop={shop}
+      cartItemCount={0}
+      title={t('title', { number: order.number })}
+      stylesheets={['checkout']}
+      liveUpdate={
+        isFinal ? undefined : { url, state, intervalSeconds: POLL_SECONDS }
+      }
+    >
+      <StatusHero tone={tone} icon={icon} title={t(`states.${state}.title`)}>
+        <RichText
+          text={t(`states.${state}.message`, {
+            amount: formatMoney(order.total, order.currency),
+          })}
+        />
+      </StatusHero>
+      {step && <OrderSteps currentStep={step} />}
+      {state === 'whatsapp' && (
+        <ButtonLink
+          variant="success"
+          icon="message-circle"
+          href={getWhatsAppOrderUrl({
+            shop,
+            order,
+            items,
+            orderUrl: getOrderUrl(config, order.token),
+            includesBuyerDetails: false,
+          })}
+        >
+          {t('sendOnWhatsApp')}
+        </ButtonLink>
+      )}
+      <ExtraRefundNotices tracking={tracking} />
+      <OrderSummary tracking={tracking} />
+      {(order.paidAt !== null || order.deliveredAt !== null) && (
+        <ButtonLink
+          variant="secondary"
+          icon="download"
+          href={`${url}/receipt.pdf`}
+        >
+          {t('receipt')}
+        </ButtonLink>
+      )}
+      {state !== 'whatsapp' && <MessageSellerLink tracking={tracking} />}
+    </StoreLayout>
+  )
+}
