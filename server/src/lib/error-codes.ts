@@ -67,6 +67,7 @@ export const FIELD_ERROR_CODES = [
   'area_unavailable',
   'already_member',
   'invalid_discount_code',
+  'discount_code_taken',
 ] as const
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number]
