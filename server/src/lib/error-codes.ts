@@ -32,6 +32,7 @@ export const ERROR_STATUSES = {
   discount_unavailable: 409,
   invalid_refund_status: 409,
   account_has_open_items: 409,
+  discount_limit_reached: 409,
   rate_limited: 429,
   code_locked: 429,
   internal_error: 500,
