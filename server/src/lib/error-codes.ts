@@ -33,6 +33,7 @@ export const ERROR_STATUSES = {
   invalid_refund_status: 409,
   account_has_open_items: 409,
   discount_limit_reached: 409,
+  campaign_already_sent: 409,
   rate_limited: 429,
   code_locked: 429,
   internal_error: 500,
