@@ -34,6 +34,7 @@ export const ERROR_STATUSES = {
   account_has_open_items: 409,
   discount_limit_reached: 409,
   campaign_already_sent: 409,
+  no_subscribers: 409,
   rate_limited: 429,
   code_locked: 429,
   internal_error: 500,
