@@ -96,19 +96,61 @@ CREATE TABLE `variants` (
 );
 --> statement-breakpoint
 CREATE INDEX `variants_product` ON `variants` (`product_id`,`position`);--> statement-breakpoint
-CREATE TABLE `subscribers` (
+CREATE TABLE `campaign_deliveries` (
+	`campaign_id` text NOT NULL,
+	`subscriber_id` integer NOT NULL,
+	`status` text NOT NULL,
+	PRIMARY KEY(`subscriber_id`, `campaign_id`),
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`subscriber_id`) REFERENCES `subscribers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `campaign_deliveries_status` ON `campaign_deliveries` (`campaign_id`,`status`);--> statement-breakpoint
+CREATE TABLE `campaigns` (
 	`id` text PRIMARY KEY NOT NULL,
 	`business_id` text NOT NULL,
+	`subject` text NOT NULL,
+	`body_html` text NOT NULL,
+	`body_text` text NOT NULL,
+	`status` text DEFAULT 'draft' NOT NULL,
+	`recipient_count` integer DEFAULT 0 NOT NULL,
+	`sent_count` integer DEFAULT 0 NOT NULL,
+	`queued_subscriber_id` integer DEFAULT 0 NOT NULL,
+	`last_subscriber_id` integer DEFAULT 0 NOT NULL,
+	`sent_at` integer,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `campaigns_business` ON `campaigns` (`business_id`,`updated_at`,`id`);--> statement-breakpoint
+CREATE TABLE `restock_requests` (
+	`variant_id` text NOT NULL,
 	`email` text NOT NULL,
+	`language` text NOT NULL,
+	`notified` integer DEFAULT false NOT NULL,
+	`created_at` integer NOT NULL,
+	PRIMARY KEY(`variant_id`, `email`),
+	FOREIGN KEY (`variant_id`) REFERENCES `variants`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `restock_requests_pending` ON `restock_requests` (`variant_id`) WHERE notified = 0;--> statement-breakpoint
+CREATE TABLE `subscribers` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`business_id` text NOT NULL,
+	`email` text NOT NULL,
+	`language` text DEFAULT 'en' NOT NULL,
 	`source` text NOT NULL,
 	`unsubscribed` integer DEFAULT false NOT NULL,
 	`unsubscribe_token` text NOT NULL,
 	`consented_at` integer NOT NULL,
+	`consent_text` text NOT NULL,
 	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `subscribers_unsubscribeToken_unique` ON `subscribers` (`unsubscribe_token`);--> statement-breakpoint
 CREATE UNIQUE INDEX `subscribers_email` ON `subscribers` (`business_id`,`email`);--> statement-breakpoint
+CREATE INDEX `subscribers_business` ON `subscribers` (`business_id`,`id`);--> statement-breakpoint
+CREATE INDEX `subscribers_status` ON `subscribers` (`business_id`,`unsubscribed`);--> statement-breakpoint
 CREATE TABLE `discount_reservations` (
 	`order_id` text PRIMARY KEY NOT NULL,
 	`discount_id` text NOT NULL,
@@ -162,6 +204,7 @@ CREATE TABLE `ledger_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `ledger_entries_business` ON `ledger_entries` (`business_id`);--> statement-breakpoint
+CREATE INDEX `ledger_entries_created` ON `ledger_entries` (`business_id`,`created_at`);--> statement-breakpoint
 CREATE UNIQUE INDEX `ledger_entries_source` ON `ledger_entries` (`source_id`,`type`);--> statement-breakpoint
 CREATE TABLE `action_items` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -321,6 +364,7 @@ CREATE UNIQUE INDEX `orders_id_unique` ON `orders` (`id`);--> statement-breakpoi
 CREATE UNIQUE INDEX `orders_token_unique` ON `orders` (`token`);--> statement-breakpoint
 CREATE UNIQUE INDEX `orders_number` ON `orders` (`business_id`,`number`);--> statement-breakpoint
 CREATE UNIQUE INDEX `orders_idempotency_key` ON `orders` (`business_id`,`idempotency_key`);--> statement-breakpoint
+CREATE INDEX `orders_created` ON `orders` (`business_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `orders_stage` ON `orders` (`business_id`,`stage`,`number`);--> statement-breakpoint
 CREATE INDEX `orders_needing_action` ON `orders` (`business_id`,`number`) WHERE action_reason is not null;--> statement-breakpoint
 CREATE INDEX `orders_buyer` ON `orders` (`business_id`,`buyer_phone`,`number`);--> statement-breakpoint
@@ -413,6 +457,7 @@ CREATE TABLE `tracking_links` (
 	`label` text NOT NULL,
 	`token` text NOT NULL,
 	`target_product_id` text,
+	`is_automatic` integer DEFAULT false NOT NULL,
 	`clicks` integer DEFAULT 0 NOT NULL,
 	`order_count` integer DEFAULT 0 NOT NULL,
 	`sales_amount` integer DEFAULT 0 NOT NULL,
@@ -424,6 +469,7 @@ CREATE TABLE `tracking_links` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `tracking_links_token_unique` ON `tracking_links` (`token`);--> statement-breakpoint
 CREATE INDEX `tracking_links_business` ON `tracking_links` (`business_id`,`created_at`);--> statement-breakpoint
+CREATE UNIQUE INDEX `tracking_links_automatic` ON `tracking_links` (`target_product_id`) WHERE is_automatic and archived_at is null;--> statement-breakpoint
 CREATE TABLE `storefront_versions` (
 	`business_id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL
