@@ -35,6 +35,7 @@ export const ledgerEntries = sqliteTable(
   },
   (table) => [
     index('ledger_entries_business').on(table.businessId),
+    index('ledger_entries_created').on(table.businessId, table.createdAt),
     uniqueIndex('ledger_entries_source').on(table.sourceId, table.type),
   ],
 )

@@ -32,6 +32,7 @@ export const ORDER_PROBLEMS = [
   'stock_conflict',
   'wrong_amount',
   'short_cash',
+  'extra_cash',
   'message_failed',
 ] as const
 export const ACTION_REASONS = [
@@ -110,6 +111,7 @@ export const orders = sqliteTable(
       table.businessId,
       table.idempotencyKey,
     ),
+    index('orders_created').on(table.businessId, table.createdAt),
     index('orders_stage').on(table.businessId, table.stage, table.number),
     index('orders_needing_action')
       .on(table.businessId, table.number)
@@ -175,6 +177,7 @@ export const ORDER_EVENT_TYPES = [
   'delivery_failed',
   'items_returned',
   'cash_received',
+  'extra_cash',
   'problem_dismissed',
   'text_sent',
   'text_failed',

@@ -1,6 +1,5 @@
 import type { Context } from '../../context.js'
 import type { Refund } from '../../db/schema/payments.js'
-import { MINUTE_MS } from '../../lib/dates.js'
 import { AppError } from '../../lib/errors.js'
 import { createToken } from '../../lib/tokens.js'
 import { getMpesaResultUrls } from '../../lib/urls.js'
@@ -11,12 +10,10 @@ import { getPayment } from '../payments/payments.js'
 import {
   getRefund,
   listRefundsByStatus,
+  TRANSFER_RESULT_TIMEOUT_MS,
   updateRefund,
 } from '../refunds/refunds.js'
 import { settleRefund } from './settle-refund.js'
-
-/** A refund or payout without a result after this long goes to the operator. */
-export const TRANSFER_RESULT_TIMEOUT_MS = 30 * MINUTE_MS
 
 /** The refund is committed as submitted before the provider is called, so a second run sends nothing. */
 export async function submitRefund(

@@ -1,0 +1,147 @@
+import { describe, expect, it } from 'vitest'
+import { oneTimeCodes, sessions } from '../../src/db/schema/users.js'
+import { DAY_MS, MINUTE_MS } from '../../src/lib/dates.js'
+import { createUser } from '../support/sellers.js'
+import { createTestServer } from '../support/test-server.js'
+
+const PHONE = '+254712345678'
+
+async function setUpSentCode(identifier = PHONE) {
+  const server = await createTestServer()
+  const requestCode = () => server.http.post('/auth/code').send({ identifier })
+  await requestCode().expect(200)
+  const code = [...server.sms.messages, ...server.email.messages][0].text.slice(
+    0,
+    6,
+  )
+  const verify = (typedCode = code, typedIdentifier = identifier) =>
+    server.http
+      .post('/auth/verify')
+      .send({ identifier: typedIdentifier, code: typedCode })
+  const sendWrongCodes = async (count) => {
+    for (let index = 0; index < count; index++) await verify('wrong')
+  }
+  return { server, code, requestCode, verify, sendWrongCodes }
+}
+
+describe('signing in', () => {
+  it('returns a token that authorizes requests', async () => {
+    const { server, verify } = await setUpSentCode()
+    const { token } = (await verify()).body
+    const response = await server.http
+      .get('/me')
+      .auth(token, { type: 'bearer' })
+    expect(response.body.phone).toBe(PHONE)
+  })
+
+  it('reads a phone and a code however they are typed', async () => {
+    const { code, verify } = await setUpSentCode('0712 345 678')
+    const response = await verify(
+      `${code.slice(0, 3)} ${code.slice(3)}`,
+      '+254 0712-345-678',
+    )
+    expect(response.status).toBe(200)
+  })
+
+  it('reads an email address in any letter case', async () => {
+    const { code, verify } = await setUpSentCode(' Amina@Example.com ')
+    expect((await verify(code, 'amina@example.COM')).body.user.email).toBe(
+      'amina@example.com',
+    )
+  })
+
+  it('names the field when the phone is incomplete', async () => {
+    const server = await createTestServer()
+    const response = await server.http
+      .post('/auth/code')
+      .send({ identifier: '011000000' })
+    expect(response.body.details.fields).toEqual({
+      identifier: 'invalid_phone',
+    })
+  })
+
+  it('stores neither the code nor the token', async () => {
+    const { server, code, verify } = await setUpSentCode()
+    expect(
+      Object.values(server.context.db.select().from(oneTimeCodes).get()),
+    ).not.toContain(code)
+    const { token } = (await verify()).body
+    expect(
+      Object.values(server.context.db.select().from(sessions).get()),
+    ).not.toContain(token)
+  })
+
+  it('accepts a code only once', async () => {
+    const { verify } = await setUpSentCode()
+    await verify()
+    expect((await verify()).body.code).toBe('code_expired')
+  })
+
+  it('rejects a code after 10 minutes', async () => {
+    const { server, verify } = await setUpSentCode()
+    server.clock.advance(10 * MINUTE_MS)
+    expect((await verify()).body.code).toBe('code_expired')
+  })
+
+  it('accepts the right code after four wrong ones', async () => {
+    const { verify, sendWrongCodes } = await setUpSentCode()
+    await sendWrongCodes(4)
+    expect((await verify()).status).toBe(200)
+  })
+
+  it('refuses the right code after five wrong ones', async () => {
+    const { verify, sendWrongCodes } = await setUpSentCode()
+    await sendWrongCodes(5)
+    expect((await verify()).body).toMatchObject({
+      code: 'code_locked',
+      details: { retryAfterSeconds: 900 },
+    })
+  })
+
+  it('sends a new code only when the 15-minute lockout has ended', async () => {
+    const { server, requestCode, sendWrongCodes } = await setUpSentCode()
+    await sendWrongCodes(5)
+    server.clock.advance(14 * MINUTE_MS)
+    expect((await requestCode()).status).toBe(429)
+    server.clock.advance(MINUTE_MS)
+    expect((await requestCode()).status).toBe(200)
+  })
+
+  it('limits the codes sent to one number', async () => {
+    const { server, requestCode } = await setUpSentCode()
+    await Promise.all([requestCode(), requestCode()])
+    expect((await requestCode()).body.code).toBe('rate_limited')
+    expect(server.sms.messages).toHaveLength(3)
+  })
+
+  it('reports an SMS gateway that is down', async () => {
+    const { server, requestCode } = await setUpSentCode()
+    server.sms.setMode('down')
+    expect((await requestCode()).body.code).toBe('provider_unavailable')
+  })
+})
+
+describe('a session', () => {
+  it('ends at sign-out', async () => {
+    const { api } = createUser(await createTestServer())
+    await api.post('/auth/sign-out').expect(204)
+    expect((await api.get('/me')).status).toBe(401)
+  })
+
+  it('expires after 180 days', async () => {
+    const server = await createTestServer()
+    const { api } = createUser(server)
+    server.clock.advance(180 * DAY_MS)
+    expect((await api.get('/me')).status).toBe(401)
+  })
+})
+
+describe('the clean-up jobs', () => {
+  it('delete expired codes and sessions', async () => {
+    const { server } = await setUpSentCode()
+    createUser(server)
+    await server.runJobs(180 * DAY_MS)
+    expect(server.context.db.select().from(oneTimeCodes).all()).toEqual([])
+    expect(server.context.db.select().from(sessions).all()).toEqual([])
+  })
+})
