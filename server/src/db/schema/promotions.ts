@@ -52,6 +52,8 @@ export const trackingLinks = sqliteTable(
     label: text().notNull(),
     token: text().notNull().unique(),
     targetProductId: text().references(() => products.id),
+    /** Created for the status images of its product, not by the seller. */
+    isAutomatic: integer({ mode: 'boolean' }).notNull().default(false),
     clicks: integer().notNull().default(0),
     /** Maintained by `updateOrderSummaries`, as is `salesAmount`. */
     orderCount: integer().notNull().default(0),
@@ -61,6 +63,9 @@ export const trackingLinks = sqliteTable(
   },
   (table) => [
     index('tracking_links_business').on(table.businessId, table.createdAt),
+    uniqueIndex('tracking_links_automatic')
+      .on(table.targetProductId)
+      .where(sql`is_automatic and archived_at is null`),
   ],
 )
 

@@ -1,33 +1,157 @@
-import { randomUUID } from 'node:crypto'
+import { and, count, desc, eq, lt, sql } from 'drizzle-orm'
+import { z } from 'zod'
+import type { Config } from '../../config.js'
 import type { Context } from '../../context.js'
 import {
   subscribers,
   type Subscriber,
 } from '../../db/schema/email-marketing.js'
+import { publishEvent, runTransaction } from '../../db/transaction.js'
+import { getTranslator } from '../../i18n/index.js'
+import { DAY_MS, HOUR_MS } from '../../lib/dates.js'
+import { requireFound } from '../../lib/errors.js'
+import {
+  createPage,
+  decodeCursor,
+  PAGE_SIZE,
+  type Page,
+} from '../../lib/pagination.js'
 import { createToken } from '../../lib/tokens.js'
+import { getBusiness } from '../businesses/businesses.js'
+import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limits.js'
 
+const ADDRESS_LIMIT: RateLimit = {
+  name: 'subscribe-address',
+  maxCount: 10,
+  windowMs: DAY_MS,
+}
+const BUSINESS_LIMIT: RateLimit = {
+  name: 'subscribe-business',
+  maxCount: 500,
+  windowMs: HOUR_MS,
+}
+
+type Consent = Pick<Subscriber, 'email' | 'source' | 'language'>
+
+/** An address that is already subscribed keeps its first consent. */
 export function addSubscriber(
   context: Context,
   businessId: string,
-  { email, source }: Pick<Subscriber, 'email' | 'source'>,
+  { email, source, language }: Consent,
 ): void {
+  const shopName = getBusiness(context, businessId).name
   const consent = {
     source,
+    language,
     unsubscribed: false,
     consentedAt: context.clock.now(),
+    consentText:
+      source === 'checkout'
+        ? getTranslator(language, 'checkout')('fields.emailOptIn', { shopName })
+        : getTranslator(language, 'storefront')('subscribe.consent', {
+            shopName,
+          }),
   }
   context.db
     .insert(subscribers)
-    .values({
-      id: randomUUID(),
-      businessId,
-      email,
-      unsubscribeToken: createToken(),
-      ...consent,
-    })
+    .values({ businessId, email, unsubscribeToken: createToken(), ...consent })
     .onConflictDoUpdate({
       target: [subscribers.businessId, subscribers.email],
       set: consent,
+      setWhere: eq(subscribers.unsubscribed, true),
     })
     .run()
+}
+
+/** The storefront's form, which is rate-limited because it needs no order. */
+export function subscribeFromSite(
+  context: Context,
+  businessId: string,
+  consent: Omit<Consent, 'source'>,
+): void {
+  runTransaction(context, () => {
+    consumeRateLimit(context, ADDRESS_LIMIT, consent.email)
+    consumeRateLimit(context, BUSINESS_LIMIT, businessId)
+    addSubscriber(context, businessId, { ...consent, source: 'site' })
+    publishEvent(context, 'business:updated', { businessId })
+  })
+}
+
+export function getUnsubscribeUrl(
+  config: Config,
+  { unsubscribeToken }: Subscriber,
+): string {
+  return `${config.publicBaseUrl}/u/${unsubscribeToken}`
+}
+
+export function getSubscriberByToken(
+  context: Context,
+  token: string,
+): Subscriber {
+  const subscriber = context.db
+    .select()
+    .from(subscribers)
+    .where(eq(subscribers.unsubscribeToken, token))
+    .get()
+  return requireFound(subscriber, 'The subscriber of this unsubscribe token')
+}
+
+export function removeSubscription(
+  context: Context,
+  businessId: string,
+  subscriberId: number,
+): void {
+  const subscriber = context.db
+    .update(subscribers)
+    .set({ unsubscribed: true })
+    .where(
+      and(
+        eq(subscribers.id, subscriberId),
+        eq(subscribers.businessId, businessId),
+      ),
+    )
+    .returning()
+    .get()
+  requireFound(subscriber, `Subscriber ${subscriberId}`)
+  publishEvent(context, 'business:updated', { businessId })
+}
+
+/** Newest first, those who unsubscribed included. `search` matches any part of the address. */
+export function listSubscribers(
+  context: Context,
+  businessId: string,
+  { search, cursor }: { search?: string; cursor?: string },
+): Page<Subscriber> {
+  const lastId = decodeCursor(cursor, z.int())
+  const rows = context.db
+    .select()
+    .from(subscribers)
+    .where(
+      and(
+        eq(subscribers.businessId, businessId),
+        lastId === undefined ? undefined : lt(subscribers.id, lastId),
+        search
+          ? sql`instr(${subscribers.email}, ${search.toLowerCase()}) > 0`
+          : undefined,
+      ),
+    )
+    .orderBy(desc(subscribers.id))
+    .limit(PAGE_SIZE + 1)
+    .all()
+  return createPage(rows, (subscriber) => subscriber.id)
+}
+
+/** Excludes those who unsubscribed. */
+export function countSubscribers(context: Context, businessId: string): number {
+  const row = context.db
+    .select({ subscriberCount: count() })
+    .from(subscribers)
+    .where(
+      and(
+        eq(subscribers.businessId, businessId),
+        eq(subscribers.unsubscribed, false),
+      ),
+    )
+    .get()
+  return row?.subscriberCount ?? 0
 }

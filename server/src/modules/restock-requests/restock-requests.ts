@@ -1,0 +1,93 @@
+import { and, count, inArray, sql } from 'drizzle-orm'
+import type { Context } from '../../context.js'
+import type { Business } from '../../db/schema/businesses.js'
+import { restockRequests } from '../../db/schema/email-marketing.js'
+import { publishEvent, runTransaction } from '../../db/transaction.js'
+import { DAY_MS, HOUR_MS } from '../../lib/dates.js'
+import { AppError } from '../../lib/errors.js'
+import type { Language } from '../../lib/languages.js'
+import { findStockedVariant } from '../inventory/availability.js'
+import { assertFeature } from '../plans/plans.js'
+import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limits.js'
+
+const ADDRESS_LIMIT: RateLimit = {
+  name: 'restock-address',
+  maxCount: 10,
+  windowMs: DAY_MS,
+}
+const BUSINESS_LIMIT: RateLimit = {
+  name: 'restock-business',
+  maxCount: 500,
+  windowMs: HOUR_MS,
+}
+
+/** A literal, because SQLite does not match a bound parameter to the partial index. */
+export const isPendingRequest = sql`${restockRequests.notified} = 0`
+
+interface NewRestockRequest {
+  variantId: string
+  /** Parsed by `emailSchema`. */
+  email: string
+  language: Language
+}
+
+/** Stores nothing and returns `in_stock` when the variant can already be bought. */
+export function addRestockRequest(
+  context: Context,
+  business: Business,
+  request: NewRestockRequest,
+): 'added' | 'in_stock' {
+  assertFeature(business, 'restock_emails')
+  const stocked = findStockedVariant(context, request.variantId)
+  if (
+    stocked?.product.businessId !== business.id ||
+    stocked.product.archivedAt !== null ||
+    stocked.variant.archivedAt !== null
+  ) {
+    throw new AppError(
+      'not_found',
+      `Variant ${request.variantId} does not exist in business ${business.id}`,
+    )
+  }
+  if (stocked.product.unlimited || stocked.variant.stock > 0) return 'in_stock'
+
+  runTransaction(context, () => {
+    consumeRateLimit(context, ADDRESS_LIMIT, request.email)
+    consumeRateLimit(context, BUSINESS_LIMIT, business.id)
+    const renewal = {
+      language: request.language,
+      notified: false,
+      createdAt: context.clock.now(),
+    }
+    context.db
+      .insert(restockRequests)
+      .values({
+        variantId: request.variantId,
+        email: request.email,
+        ...renewal,
+      })
+      .onConflictDoUpdate({
+        target: [restockRequests.variantId, restockRequests.email],
+        set: renewal,
+      })
+      .run()
+    publishEvent(context, 'business:updated', { businessId: business.id })
+  })
+  return 'added'
+}
+
+/** Keyed by variant id. A variant with no pending request has no entry. */
+export function countWaitingBuyers(
+  context: Context,
+  variantIds: string[],
+): Map<string, number> {
+  const rows = context.db
+    .select({ variantId: restockRequests.variantId, buyerCount: count() })
+    .from(restockRequests)
+    .where(
+      and(inArray(restockRequests.variantId, variantIds), isPendingRequest),
+    )
+    .groupBy(restockRequests.variantId)
+    .all()
+  return new Map(rows.map((row) => [row.variantId, row.buyerCount]))
+}
