@@ -12,6 +12,7 @@ import { checkDiscountCode } from '../../modules/discounts/redemption.js'
 import type { StockLine } from '../../modules/inventory/availability.js'
 import { listOrderItems } from '../../modules/orders/order-store.js'
 import { reviewOrder } from '../../modules/storefront/order-review.js'
+import { readTrackingLinkId } from '../marketing/tracking-cookie.js'
 import {
   getFormValues,
   handleForm,
@@ -136,6 +137,7 @@ export async function submitCheckout(
           values,
         }),
         language: getLanguage(request),
+        trackingLinkId: readTrackingLinkId(context, request, shop.id),
       })
       const remainingLines = readCart(request).filter((cartLine) =>
         lines.every((line) => line.variantId !== cartLine.variantId),

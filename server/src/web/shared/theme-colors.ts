@@ -3,6 +3,7 @@ import a11yPlugin from 'colord/plugins/a11y'
 import mixPlugin from 'colord/plugins/mix'
 import { LRUCache } from 'lru-cache'
 import type { SiteColors, Theme } from '../../db/schema/businesses.js'
+import { getReadableTextColor } from '../../lib/colors.js'
 
 extend([a11yPlugin, mixPlugin])
 
@@ -25,14 +26,6 @@ const MIN_TEXT_CONTRAST = 4.6
 const MIN_FILL_CONTRAST = 1.35
 const LIGHTNESS_STEP = 0.02
 const TINT_RATIO = 0.08
-
-/** White or black, whichever contrasts more with `background`. One of them always reaches 4.5:1. */
-export function getReadableTextColor(background: string): string {
-  const color = colord(background)
-  return color.contrast('#ffffff') >= color.contrast('#000000')
-    ? '#ffffff'
-    : '#000000'
-}
 
 /** Keeps the hue of `color`, and changes its lightness until it is readable on every background. */
 function adjustForText(color: Colord, backgrounds: Colord[]): string {

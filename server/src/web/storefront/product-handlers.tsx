@@ -1,13 +1,18 @@
 import type { VNode } from 'preact'
+import { z } from 'zod'
 import type { Context } from '../../context.js'
 import { requireFound } from '../../lib/errors.js'
+import { emailSchema, parseInput } from '../../lib/validation.js'
 import { hasFeature } from '../../modules/plans/plans.js'
+import { addRestockRequest } from '../../modules/restock-requests/restock-requests.js'
 import {
   findProductDetails,
   isForSale,
   type ProductDetails,
 } from '../../modules/storefront/product-details.js'
 import { listRelatedListings } from '../../modules/storefront/product-listings.js'
+import { handleForm } from '../shared/form-state.js'
+import { getLanguage } from '../shared/language.js'
 import { sendPage } from '../shared/send-page.js'
 import { countItems, readCart } from './cart-cookie.js'
 import type { EmailFormState } from './components/shop-details.js'
@@ -16,6 +21,11 @@ import { sendCachedPage } from './page-cache.js'
 import { ProductGonePage, ProductPage } from './product-page.js'
 import type { ShopRequest } from './shop-handler.js'
 import { getShopProfile } from './shop-profile.js'
+
+const restockSchema = z.object({
+  variantId: z.string().max(64),
+  email: emailSchema,
+})
 
 function getRequestedProduct(
   context: Context,
@@ -70,5 +80,28 @@ export function showProduct(context: Context, shopRequest: ShopRequest): void {
     url: `/${shop.slug}/p/${product.itemNumber}`,
     cartItemCount: countItems(readCart(request)),
     render,
+  })
+}
+
+export function submitRestockRequest(
+  context: Context,
+  shopRequest: ShopRequest,
+): Promise<void> {
+  const { request, response, shop } = shopRequest
+  const product = getRequestedProduct(context, shopRequest)
+  const productPath = `/${shop.slug}/p/${product.itemNumber}`
+  return handleForm(context, request, response, {
+    submit: () => {
+      const input = parseInput(restockSchema, request.body ?? {})
+      const outcome = addRestockRequest(context, shop, {
+        ...input,
+        language: getLanguage(request),
+      })
+      return outcome === 'added'
+        ? `${productPath}?requested#restock`
+        : productPath
+    },
+    renderRefusal: (restockForm) =>
+      renderProductPage(context, shopRequest, product, { restockForm }),
   })
 }

@@ -2,8 +2,9 @@ import type { VNode } from 'preact'
 import { z } from 'zod'
 import type { Context } from '../../context.js'
 import { emailSchema, parseInput } from '../../lib/validation.js'
-import { addSubscriber } from '../../modules/email-subscribers/subscribers.js'
+import { subscribeFromSite } from '../../modules/email-subscribers/subscribers.js'
 import { handleForm } from '../shared/form-state.js'
+import { getLanguage } from '../shared/language.js'
 import { setQueryParameters } from '../shared/query-string.js'
 import { sendPage } from '../shared/send-page.js'
 import { countItems, readCart } from './cart-cookie.js'
@@ -56,7 +57,10 @@ export function submitSubscription(
   return handleForm(context, request, response, {
     submit: () => {
       const { email } = parseInput(subscribeSchema, request.body ?? {})
-      addSubscriber(context, shop.id, { email, source: 'site' })
+      subscribeFromSite(context, shop.id, {
+        email,
+        language: getLanguage(request),
+      })
       return `/${shop.slug}?subscribed#subscribe`
     },
     renderRefusal: (form) => (

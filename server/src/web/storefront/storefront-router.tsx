@@ -3,7 +3,7 @@ import type { Context } from '../../context.js'
 import { getAssetUrl } from '../shared/assets.js'
 import { sendPage } from '../shared/send-page.js'
 import { IntroductionPage } from './introduction-page.js'
-import { showProduct } from './product-handlers.js'
+import { showProduct, submitRestockRequest } from './product-handlers.js'
 import { createShopHandler } from './shop-handler.js'
 import { showStorefront, submitSubscription } from './storefront-handlers.js'
 
@@ -31,6 +31,10 @@ export function createStorefrontRouter(context: Context): Router {
   router.post(
     '/:slug/subscribe',
     createShopHandler(context, submitSubscription),
+  )
+  router.post(
+    '/:slug/p/:itemNumber/restock',
+    createShopHandler(context, submitRestockRequest),
   )
   return router
 }

@@ -1,0 +1,16 @@
+import { orders } from '../../src/db/schema/orders.js'
+import { createBuyer } from '../support/buyer.js'
+import { createSeller } from '../support/sellers.js'
+import { createTestServer, type TestServer } from '../support/test-server.js'
+
+export async function setUpShop(
+  overrides: Parameters<typeof createSeller>[1] = {},
+) {
+  const server = await createTestServer()
+  const seller = createSeller(server, overrides)
+  return { server, seller, shop: seller.business, buyer: createBuyer(server) }
+}
+
+export function listOrders({ context }: TestServer) {
+  return context.db.select().from(orders).all()
+}
