@@ -71,6 +71,7 @@ export const FIELD_ERROR_CODES = [
   'already_member',
   'invalid_discount_code',
   'discount_code_taken',
+  'image_missing',
 ] as const
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number]
