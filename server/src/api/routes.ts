@@ -4,6 +4,7 @@ import { businessRoutes } from './businesses.js'
 import type { Route } from './framework/route.js'
 import { orderRoutes } from './orders.js'
 import { planRoutes } from './plans.js'
+import { siteRoutes } from './site.js'
 import { staffRoutes } from './staff.js'
 
 export const API_ROUTES: Route[] = [
@@ -13,4 +14,5 @@ export const API_ROUTES: Route[] = [
   ...orderRoutes,
   ...staffRoutes,
   ...accountRoutes,
+  ...siteRoutes,
 ]
