@@ -1,5 +1,10 @@
 import type { DemoStep } from './demo-step.js'
 import { shopSteps } from './shops.js'
+import { siteDesignSteps } from './site-designs.js'
 import { staffSteps } from './staff.js'
 
-export const DEMO_STEPS: DemoStep[] = [...shopSteps, ...staffSteps]
+export const DEMO_STEPS: DemoStep[] = [
+  ...shopSteps,
+  ...staffSteps,
+  ...siteDesignSteps,
+]
