@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal'
-import { useEffect, useState, type ReactElement } from 'react'
+import { useEffect, useId, useState, type ReactElement } from 'react'
 import { Keyboard } from 'react-native'
 
 import { SHEET_ANIMATION_MS, SheetPanel, type SheetProps } from './sheet-panel'
@@ -7,6 +7,8 @@ import { SHEET_ANIMATION_MS, SheetPanel, type SheetProps } from './sheet-panel'
 /** A modal bottom sheet. Its content is mounted only while it is visible. */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen } = props
+  // The portal host renders its nodes as an array and assigns no keys.
+  const panelKey = useId()
   // The last open props keep the content stable during the closing animation.
   const [visibleProps, setVisibleProps] = useState<SheetProps | null>(null)
   if (isOpen && props !== visibleProps) setVisibleProps(props)
@@ -29,7 +31,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (!visibleProps) return null
   return (
     <Portal>
-      <SheetPanel {...visibleProps} isOpen={isOpen} />
+      <SheetPanel key={panelKey} {...visibleProps} isOpen={isOpen} />
     </Portal>
   )
 }
