@@ -15,12 +15,22 @@ export const images = sqliteTable('images', {
     .notNull()
     .references(() => businesses.id),
   visibility: text({ enum: ['public', 'private'] }).notNull(),
+  /** Names the image's directory. The server generates it, whereas a client may choose `id`. */
+  storageId: text().notNull(),
   width: integer().notNull(),
   height: integer().notNull(),
   createdAt: integer().notNull(),
+  /** When the clean-up job found that nothing refers to the image. */
+  unreferencedSince: integer(),
 })
 
 export type Image = typeof images.$inferSelect
+
+/** Directories that belong to no `images` row: the request was refused, or the image was deleted. */
+export const orphanedImageFiles = sqliteTable('orphaned_image_files', {
+  storageId: text().primaryKey(),
+  createdAt: integer().notNull(),
+})
 
 export const products = sqliteTable(
   'products',

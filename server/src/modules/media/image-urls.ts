@@ -1,9 +1,11 @@
 import type { Config } from '../../config.js'
 
-export const IMAGE_WIDTHS = [160, 320, 480, 800, 1200] as const
+const IMAGE_WIDTHS = [160, 320, 480, 800, 1200] as const
 
-/** A WebP of that width, or the JPEG for link previews. */
-export type ImageSize = (typeof IMAGE_WIDTHS)[number] | 'preview'
+/** A WebP of each width, and the JPEG for link previews. */
+export const IMAGE_SIZES = [...IMAGE_WIDTHS, 'preview'] as const
+
+export type ImageSize = (typeof IMAGE_SIZES)[number]
 
 export function getImageFileName(size: ImageSize): string {
   return size === 'preview' ? 'preview.jpg' : `${size}.webp`
