@@ -2,6 +2,7 @@ import { accountRoutes } from './account.js'
 import { authRoutes } from './auth.js'
 import { businessRoutes } from './businesses.js'
 import type { Route } from './framework/route.js'
+import { imageRoutes } from './images.js'
 import { orderRoutes } from './orders.js'
 import { planRoutes } from './plans.js'
 import { siteRoutes } from './site.js'
@@ -15,4 +16,5 @@ export const API_ROUTES: Route[] = [
   ...staffRoutes,
   ...accountRoutes,
   ...siteRoutes,
+  ...imageRoutes,
 ]
