@@ -5,6 +5,7 @@ import type { Route } from './framework/route.js'
 import { imageRoutes } from './images.js'
 import { orderRoutes } from './orders.js'
 import { planRoutes } from './plans.js'
+import { productRoutes } from './products.js'
 import { siteRoutes } from './site.js'
 import { staffRoutes } from './staff.js'
 
@@ -17,4 +18,5 @@ export const API_ROUTES: Route[] = [
   ...accountRoutes,
   ...siteRoutes,
   ...imageRoutes,
+  ...productRoutes,
 ]
