@@ -1,6 +1,7 @@
 import { accountRoutes } from './account.js'
 import { authRoutes } from './auth.js'
 import { businessRoutes } from './businesses.js'
+import { deliveryAreaRoutes } from './delivery-areas.js'
 import type { Route } from './framework/route.js'
 import { imageRoutes } from './images.js'
 import { orderRoutes } from './orders.js'
@@ -19,4 +20,5 @@ export const API_ROUTES: Route[] = [
   ...siteRoutes,
   ...imageRoutes,
   ...productRoutes,
+  ...deliveryAreaRoutes,
 ]
