@@ -1,6 +1,12 @@
 import { cleanupJobs } from './cleanup-jobs.js'
 import { invitationJobs } from './invitation-jobs.js'
 import type { Job } from './job.js'
+import { mediaJobs } from './media-jobs.js'
 import { paymentJobs } from './payment-jobs.js'
 
-export const JOBS: Job[] = [...cleanupJobs, ...paymentJobs, ...invitationJobs]
+export const JOBS: Job[] = [
+  ...cleanupJobs,
+  ...paymentJobs,
+  ...invitationJobs,
+  ...mediaJobs,
+]
