@@ -57,10 +57,17 @@ CREATE TABLE `images` (
 	`id` text PRIMARY KEY NOT NULL,
 	`business_id` text NOT NULL,
 	`visibility` text NOT NULL,
+	`storage_id` text NOT NULL,
 	`width` integer NOT NULL,
 	`height` integer NOT NULL,
 	`created_at` integer NOT NULL,
+	`unreferenced_since` integer,
 	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `orphaned_image_files` (
+	`storage_id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `products` (
@@ -96,6 +103,40 @@ CREATE TABLE `variants` (
 );
 --> statement-breakpoint
 CREATE INDEX `variants_product` ON `variants` (`product_id`,`position`);--> statement-breakpoint
+CREATE TABLE `rider_cash` (
+	`order_id` text PRIMARY KEY NOT NULL,
+	`business_id` text NOT NULL,
+	`rider_phone` text NOT NULL,
+	`amount` integer NOT NULL,
+	`collected_at` integer NOT NULL,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "rider_cash_amount" CHECK(amount > 0)
+);
+--> statement-breakpoint
+CREATE INDEX `rider_cash_rider` ON `rider_cash` (`business_id`,`rider_phone`,`collected_at`);--> statement-breakpoint
+CREATE TABLE `rider_links` (
+	`token` text PRIMARY KEY NOT NULL,
+	`order_id` text NOT NULL,
+	`status` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `rider_links_open` ON `rider_links` (`order_id`) WHERE status = 'open';--> statement-breakpoint
+CREATE TABLE `riders` (
+	`business_id` text NOT NULL,
+	`phone` text NOT NULL,
+	`name` text NOT NULL,
+	`last_dispatched_at` integer NOT NULL,
+	`cash_amount` integer DEFAULT 0 NOT NULL,
+	`cash_order_count` integer DEFAULT 0 NOT NULL,
+	PRIMARY KEY(`business_id`, `phone`),
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `riders_recent` ON `riders` (`business_id`,`last_dispatched_at`);--> statement-breakpoint
+CREATE INDEX `riders_holding_cash` ON `riders` (`business_id`,`cash_amount`,`phone`) WHERE cash_amount > 0;--> statement-breakpoint
 CREATE TABLE `campaign_deliveries` (
 	`campaign_id` text NOT NULL,
 	`subscriber_id` integer NOT NULL,
