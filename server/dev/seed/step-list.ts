@@ -1,3 +1,4 @@
+import { catalogSteps } from './catalog.js'
 import type { DemoStep } from './demo-step.js'
 import { shopSteps } from './shops.js'
 import { siteDesignSteps } from './site-designs.js'
@@ -7,4 +8,5 @@ export const DEMO_STEPS: DemoStep[] = [
   ...shopSteps,
   ...staffSteps,
   ...siteDesignSteps,
+  ...catalogSteps,
 ]
