@@ -2,9 +2,11 @@ import type { Router } from 'express'
 import type { Context } from '../context.js'
 import { createTrackingRouter } from './marketing/tracking-router.js'
 import { createMediaRouter } from './media/media-router.js'
+import { createReceiptRouter } from './receipt/receipt-router.js'
 
 /** Pages with a reserved top-level path. They are mounted before the shops' `/:slug` pages. */
 export const PAGE_ROUTERS: ((context: Context) => Router)[] = [
   createTrackingRouter,
   createMediaRouter,
+  createReceiptRouter,
 ]
