@@ -149,6 +149,7 @@ function saveSiteOrder(
     addSubscriber(context, business.id, {
       email: buyerEmail,
       source: 'checkout',
+      language: request.language,
     })
   return {
     order,
