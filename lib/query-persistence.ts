@@ -12,30 +12,34 @@ import { CACHE_MAX_AGE_MS, queryClient } from './query-client'
 const MAX_CACHE_LENGTH = 1_500_000
 
 /** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
-function serializeCache(cache: PersistedClient): string {
+function serializeCache({
+  buster,
+  timestamp,
+  clientState,
+}: PersistedClient): string {
+  const newestFirst = [...clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  )
+  const serializedQueries: string[] = []
   let remainingLength = MAX_CACHE_LENGTH
-  const queries = [...cache.clientState.queries]
-    .sort(
-      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-    )
+
+  for (const query of newestFirst) {
     // A request error holds the session token in its headers.
-    .map((query) => ({
-      ...query,
-      promise: undefined,
-      state: {
-        ...query.state,
-        status: 'success',
-        error: null,
-        fetchFailureReason: null,
-      },
-    }))
-    .filter((query) => {
-      const { length } = JSON.stringify(query)
-      if (length > remainingLength) return false
-      remainingLength -= length
-      return true
-    })
-  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } })
+    const state = {
+      ...query.state,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    }
+    const serializedQuery = JSON.stringify({ ...query, state })
+    if (serializedQuery.length > remainingLength) continue
+    remainingLength -= serializedQuery.length
+    serializedQueries.push(serializedQuery)
+  }
+
+  // Concatenation avoids serializing the whole cache a second time.
+  const serializedState = `{"mutations":[],"queries":[${serializedQueries.join()}]}`
+  return `{"buster":"${buster}","timestamp":${timestamp},"clientState":${serializedState}}`
 }
 
 const persister = createAsyncStoragePersister({
@@ -59,7 +63,9 @@ export async function startCachePersistence(userId: string): Promise<void> {
   unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: {
-      shouldDehydrateQuery: (query) => query.state.data !== undefined,
+      // A query opts out of persistence by setting its own gcTime.
+      shouldDehydrateQuery: ({ state, gcTime }) =>
+        state.data !== undefined && gcTime === CACHE_MAX_AGE_MS,
       shouldDehydrateMutation: () => false,
     },
   })

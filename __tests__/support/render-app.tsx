@@ -4,7 +4,7 @@ import path from 'node:path'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
 import { onlineManager } from '@tanstack/react-query'
-import { act, cleanup, configure, waitFor } from '@testing-library/react-native'
+import { act, configure, waitFor } from '@testing-library/react-native'
 import * as ImagePicker from 'expo-image-picker'
 import { renderRouter } from 'expo-router/testing-library'
 
@@ -20,6 +20,7 @@ import { useToastStore } from '@/stores/toast.store'
 import { createTestDevice, type TestDevice } from './device-stand-ins'
 import { createStoredState, type StartOptions } from './test-seller'
 import { startTestServer, type TestServer } from './test-server'
+import { unmountScreen } from './unmount-screen'
 
 export const PHOTO_PATH = path.join(__dirname, 'photo.jpg')
 
@@ -39,7 +40,7 @@ configure({ asyncUtilTimeout: 20_000 })
 
 /** Drops everything in memory, as when the operating system ends the process. */
 async function terminateApp() {
-  cleanup()
+  await unmountScreen()
   const storedItems = await AsyncStorage.multiGet(
     await AsyncStorage.getAllKeys(),
   )

@@ -1,7 +1,6 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
 import '@/i18n'
 
-import { cleanup } from '@testing-library/react-native'
+import { unmountScreen } from './unmount-screen'
 
-// The default cleanup is asynchronous, so a response could arrive during it.
-afterEach(cleanup)
+afterEach(unmountScreen)

@@ -26,9 +26,9 @@ export function updateEdits(
 export async function removeEdits(
   isMatch: (edit: QueuedEdit) => boolean,
 ): Promise<void> {
-  const photos = getEdits()
-    .filter(isMatch)
-    .flatMap((edit) => edit.photos)
+  const removedEdits = getEdits().filter(isMatch)
+  if (removedEdits.length === 0) return
+  const photos = removedEdits.flatMap((edit) => edit.photos)
   await saveEdits(getEdits().filter((edit) => !isMatch(edit)))
 
   const { fileStorage } = getDeviceServices()

@@ -2,7 +2,7 @@ import DateTimePicker, {
   type DateTimePickerEvent,
 } from '@react-native-community/datetimepicker'
 import dayjs from 'dayjs'
-import type { ReactElement } from 'react'
+import { useCallback, useEffect, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet } from 'react-native'
 import Pdf from 'react-native-pdf'
@@ -22,10 +22,20 @@ export function DatePicker({
 }: DatePickerProps): ReactElement {
   const { i18n } = useTranslation()
 
-  function handleChange(event: DateTimePickerEvent, date?: Date): void {
-    if (event.type === 'set') onChange(dayjs(date).format('YYYY-MM-DD'))
-    else onDismiss()
-  }
+  // On Android, a new onChange resets the open dialog to `value`.
+  const handlersRef = useRef({ onChange, onDismiss })
+  useEffect(() => {
+    handlersRef.current = { onChange, onDismiss }
+  })
+  const handleChange = useCallback(
+    (event: DateTimePickerEvent, date?: Date) => {
+      const handlers = handlersRef.current
+      if (event.type === 'set')
+        handlers.onChange(dayjs(date).format('YYYY-MM-DD'))
+      else handlers.onDismiss()
+    },
+    [],
+  )
 
   return (
     <DateTimePicker

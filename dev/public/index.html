@@ -1,0 +1,29 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Rafu</title>
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      /* On a wide screen, the preview keeps the width of a large phone. */
+      #root {
+        display: flex;
+        position: relative;
+        height: 100%;
+        max-width: 440px;
+        margin: 0 auto;
+        overflow: hidden;
+        box-shadow: 0 0 0 1px #8884;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
