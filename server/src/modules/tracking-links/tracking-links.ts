@@ -15,8 +15,6 @@ import {
   type Page,
 } from '../../lib/pagination.js'
 
-export const MAX_LINK_LABEL_LENGTH = 60
-
 // Tokens are public, and buyers type them from status images, so they are short and omit look-alike characters.
 const TOKEN_ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789'
 const TOKEN_LENGTH = 8

@@ -1,0 +1,173 @@
+import type { ComponentChildren, VNode } from 'preact'
+import { renderToString } from 'preact-render-to-string'
+import type { Context } from '../../context.js'
+import type { Business } from '../../db/schema/businesses.js'
+import { getTranslator } from '../../i18n/index.js'
+import { getReadableTextColor } from '../../lib/colors.js'
+import type { Language } from '../../lib/languages.js'
+import { getSiteUrl, getWhatsAppUrl } from '../../lib/urls.js'
+import type { EmailMessage } from '../../providers/email/email-sender.js'
+import { getUser } from '../auth/users.js'
+import { getImageUrl } from '../media/image-urls.js'
+
+interface Link {
+  label: string
+  url: string
+}
+
+interface ShopEmailContent {
+  language: Language
+  subject: string
+  body: ComponentChildren
+  bodyText: string
+  button: Link
+  /** Why the recipient gets this email. */
+  reason: string
+  unsubscribe?: Link
+}
+
+interface ShopEmailProps {
+  shop: Business
+  siteUrl: string
+  logoUrl: string | null
+  footerLinks: Link[]
+  content: ShopEmailContent
+}
+
+export type ShopEmail = Omit<EmailMessage, 'to'> & { html: string }
+
+/** Mail clients show this much of the text beside the subject. */
+const PREHEADER_LENGTH = 140
+const FONT =
+  'font-family:-apple-system,Segoe UI,Roboto,Helvetica,Arial,sans-serif'
+
+// Layout is tables with inline styles, for Outlook. A client that drops this sheet uses its own spacing.
+const BODY_STYLES = [
+  '.body p,.body ul,.body ol{margin:0 0 14px}',
+  '.body ul,.body ol{padding-left:22px}',
+  '.body li p{margin:0}',
+  '.body h2{margin:0 0 12px;font-size:24px;line-height:1.25}',
+  '.body a{color:#111827}',
+].join('')
+
+function ShopEmailDocument({
+  shop,
+  siteUrl,
+  logoUrl,
+  footerLinks,
+  content,
+}: ShopEmailProps): VNode {
+  const { primary, accent } = shop.colors
+  const onPrimary = getReadableTextColor(primary)
+  return (
+    <html lang={content.language}>
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>{content.subject}</title>
+        <style>{BODY_STYLES}</style>
+      </head>
+      <body style="margin:0;padding:16px 12px;background:#f3f4f6">
+        <div style="display:none">
+          {content.bodyText.slice(0, PREHEADER_LENGTH).toWellFormed()}
+        </div>
+        <table
+          role="presentation"
+          cellPadding="0"
+          cellSpacing="0"
+          style={`width:100%;max-width:560px;margin:0 auto;table-layout:fixed;overflow-wrap:break-word;${FONT}`}
+        >
+          <tbody>
+            <tr>
+              <td
+                style={`padding:24px;border-radius:16px 16px 0 0;border-bottom:4px solid ${accent};background:${primary};text-align:center`}
+              >
+                {logoUrl && (
+                  <img
+                    src={logoUrl}
+                    alt=""
+                    height={56}
+                    style="display:block;margin:0 auto 10px;max-width:100%;border-radius:12px"
+                  />
+                )}
+                <a
+                  href={siteUrl}
+                  style={`color:${onPrimary};font-size:20px;font-weight:700;text-decoration:none`}
+                >
+                  {shop.name}
+                </a>
+              </td>
+            </tr>
+            <tr>
+              <td style="padding:28px 24px;border-radius:0 0 16px 16px;background:#ffffff;color:#111827;font-size:16px;line-height:1.55">
+                <div class="body">{content.body}</div>
+                <a
+                  href={content.button.url}
+                  style={`display:block;margin-top:22px;padding:14px;border:1px solid #d1d5db;border-radius:999px;background:${primary};color:${onPrimary};font-weight:700;text-align:center;text-decoration:none`}
+                >
+                  {content.button.label}
+                </a>
+              </td>
+            </tr>
+            <tr>
+              <td style="padding:20px 16px;color:#4b5563;font-size:13px;line-height:1.5;text-align:center">
+                <div>{content.reason}</div>
+                {footerLinks.map(({ label, url }) => (
+                  <a
+                    key={label}
+                    href={url}
+                    style="display:inline-block;padding:10px 8px;color:#4b5563"
+                  >
+                    {label}
+                  </a>
+                ))}
+              </td>
+            </tr>
+          </tbody>
+        </table>
+      </body>
+    </html>
+  )
+}
+
+/** An email in the shop's name and colours, with a plain-text part. Replies go to the owner's address, if any. */
+export function createShopEmail(
+  context: Context,
+  shop: Business,
+  content: ShopEmailContent,
+): ShopEmail {
+  const { config } = context
+  const chatLink = {
+    label: getTranslator(content.language, 'marketing')('email.chat'),
+    url: getWhatsAppUrl(shop.whatsappNumber),
+  }
+  const footerLinks = content.unsubscribe
+    ? [chatLink, content.unsubscribe]
+    : [chatLink]
+  const document = (
+    <ShopEmailDocument
+      shop={shop}
+      siteUrl={getSiteUrl(config, shop.slug)}
+      logoUrl={
+        shop.logoImageId && getImageUrl(config, shop.logoImageId, 'preview')
+      }
+      footerLinks={footerLinks}
+      content={content}
+    />
+  )
+  return {
+    fromName: shop.name,
+    replyTo: getUser(context, shop.ownerId).email ?? undefined,
+    subject: content.subject,
+    html: `<!doctype html>${renderToString(document)}`,
+    text: [
+      content.bodyText,
+      formatLink(content.button),
+      [content.reason, ...footerLinks.map(formatLink)].join('\n'),
+    ].join('\n\n'),
+  }
+}
+
+function formatLink({ label, url }: Link): string {
+  return `${label}: ${url}`
+}
