@@ -2,6 +2,7 @@ import { accountRoutes } from './account.js'
 import { authRoutes } from './auth.js'
 import { businessRoutes } from './businesses.js'
 import { deliveryAreaRoutes } from './delivery-areas.js'
+import { discountRoutes } from './discounts.js'
 import type { Route } from './framework/route.js'
 import { imageRoutes } from './images.js'
 import { orderRoutes } from './orders.js'
@@ -21,4 +22,5 @@ export const API_ROUTES: Route[] = [
   ...imageRoutes,
   ...productRoutes,
   ...deliveryAreaRoutes,
+  ...discountRoutes,
 ]
