@@ -10,6 +10,7 @@ import { planRoutes } from './plans.js'
 import { productRoutes } from './products.js'
 import { siteRoutes } from './site.js'
 import { staffRoutes } from './staff.js'
+import { trackingLinkRoutes } from './tracking-links.js'
 
 export const API_ROUTES: Route[] = [
   ...authRoutes,
@@ -23,4 +24,5 @@ export const API_ROUTES: Route[] = [
   ...productRoutes,
   ...deliveryAreaRoutes,
   ...discountRoutes,
+  ...trackingLinkRoutes,
 ]
