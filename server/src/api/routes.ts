@@ -10,6 +10,7 @@ import { planRoutes } from './plans.js'
 import { productRoutes } from './products.js'
 import { siteRoutes } from './site.js'
 import { staffRoutes } from './staff.js'
+import { subscriberRoutes } from './subscribers.js'
 import { trackingLinkRoutes } from './tracking-links.js'
 
 export const API_ROUTES: Route[] = [
@@ -25,4 +26,5 @@ export const API_ROUTES: Route[] = [
   ...deliveryAreaRoutes,
   ...discountRoutes,
   ...trackingLinkRoutes,
+  ...subscriberRoutes,
 ]
