@@ -1,6 +1,7 @@
 import { accountRoutes } from './account.js'
 import { authRoutes } from './auth.js'
 import { businessRoutes } from './businesses.js'
+import { campaignRoutes } from './campaigns.js'
 import { deliveryAreaRoutes } from './delivery-areas.js'
 import { discountRoutes } from './discounts.js'
 import type { Route } from './framework/route.js'
@@ -27,4 +28,5 @@ export const API_ROUTES: Route[] = [
   ...discountRoutes,
   ...trackingLinkRoutes,
   ...subscriberRoutes,
+  ...campaignRoutes,
 ]
