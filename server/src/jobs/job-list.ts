@@ -1,6 +1,7 @@
 import { cleanupJobs } from './cleanup-jobs.js'
 import { invitationJobs } from './invitation-jobs.js'
 import type { Job } from './job.js'
+import { marketingJobs } from './marketing-jobs.js'
 import { mediaJobs } from './media-jobs.js'
 import { paymentJobs } from './payment-jobs.js'
 
@@ -9,4 +10,5 @@ export const JOBS: Job[] = [
   ...paymentJobs,
   ...invitationJobs,
   ...mediaJobs,
+  ...marketingJobs,
 ]
