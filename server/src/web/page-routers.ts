@@ -1,6 +1,7 @@
 import type { Router } from 'express'
 import type { Context } from '../context.js'
 import { createTrackingRouter } from './marketing/tracking-router.js'
+import { createUnsubscribeRouter } from './marketing/unsubscribe-router.js'
 import { createMediaRouter } from './media/media-router.js'
 import { createReceiptRouter } from './receipt/receipt-router.js'
 
@@ -9,4 +10,5 @@ export const PAGE_ROUTERS: ((context: Context) => Router)[] = [
   createTrackingRouter,
   createMediaRouter,
   createReceiptRouter,
+  createUnsubscribeRouter,
 ]
