@@ -35,6 +35,7 @@ export const ERROR_STATUSES = {
   discount_limit_reached: 409,
   campaign_already_sent: 409,
   no_subscribers: 409,
+  id_approval_required: 403,
   rate_limited: 429,
   code_locked: 429,
   internal_error: 500,
