@@ -36,6 +36,7 @@ export const ERROR_STATUSES = {
   campaign_already_sent: 409,
   no_subscribers: 409,
   id_approval_required: 403,
+  payout_destination_required: 409,
   rate_limited: 429,
   code_locked: 429,
   internal_error: 500,
