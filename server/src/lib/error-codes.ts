@@ -39,6 +39,7 @@ export const ERROR_STATUSES = {
   payout_destination_required: 409,
   payouts_on_hold: 409,
   balance_negative: 409,
+  balance_too_low: 409,
   rate_limited: 429,
   code_locked: 429,
   internal_error: 500,
