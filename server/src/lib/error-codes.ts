@@ -79,6 +79,7 @@ export const FIELD_ERROR_CODES = [
   'invalid_discount_code',
   'discount_code_taken',
   'image_missing',
+  'invalid_account_number',
 ] as const
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number]
