@@ -6,6 +6,7 @@ import { deliveryAreaRoutes } from './delivery-areas.js'
 import { discountRoutes } from './discounts.js'
 import type { Route } from './framework/route.js'
 import { imageRoutes } from './images.js'
+import { orderActionRoutes } from './order-actions.js'
 import { orderRoutes } from './orders.js'
 import { planRoutes } from './plans.js'
 import { productRoutes } from './products.js'
@@ -29,4 +30,5 @@ export const API_ROUTES: Route[] = [
   ...trackingLinkRoutes,
   ...subscriberRoutes,
   ...campaignRoutes,
+  ...orderActionRoutes,
 ]
