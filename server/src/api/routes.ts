@@ -6,6 +6,7 @@ import { deliveryAreaRoutes } from './delivery-areas.js'
 import { discountRoutes } from './discounts.js'
 import type { Route } from './framework/route.js'
 import { imageRoutes } from './images.js'
+import { manualOrderRoutes } from './manual-orders.js'
 import { orderActionRoutes } from './order-actions.js'
 import { orderRoutes } from './orders.js'
 import { planRoutes } from './plans.js'
@@ -31,4 +32,5 @@ export const API_ROUTES: Route[] = [
   ...subscriberRoutes,
   ...campaignRoutes,
   ...orderActionRoutes,
+  ...manualOrderRoutes,
 ]
