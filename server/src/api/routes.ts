@@ -1,4 +1,5 @@
 import { accountRoutes } from './account.js'
+import { actionItemRoutes } from './action-items.js'
 import { authRoutes } from './auth.js'
 import { businessRoutes } from './businesses.js'
 import { campaignRoutes } from './campaigns.js'
@@ -33,4 +34,5 @@ export const API_ROUTES: Route[] = [
   ...campaignRoutes,
   ...orderActionRoutes,
   ...manualOrderRoutes,
+  ...actionItemRoutes,
 ]
