@@ -3,6 +3,7 @@ import { actionItemRoutes } from './action-items.js'
 import { authRoutes } from './auth.js'
 import { businessRoutes } from './businesses.js'
 import { campaignRoutes } from './campaigns.js'
+import { customerRoutes } from './customers.js'
 import { deliveryAreaRoutes } from './delivery-areas.js'
 import { discountRoutes } from './discounts.js'
 import type { Route } from './framework/route.js'
@@ -35,4 +36,5 @@ export const API_ROUTES: Route[] = [
   ...orderActionRoutes,
   ...manualOrderRoutes,
   ...actionItemRoutes,
+  ...customerRoutes,
 ]
