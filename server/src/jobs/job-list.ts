@@ -3,6 +3,7 @@ import { invitationJobs } from './invitation-jobs.js'
 import type { Job } from './job.js'
 import { marketingJobs } from './marketing-jobs.js'
 import { mediaJobs } from './media-jobs.js'
+import { payLinkJobs } from './pay-link-jobs.js'
 import { paymentJobs } from './payment-jobs.js'
 
 export const JOBS: Job[] = [
@@ -11,4 +12,5 @@ export const JOBS: Job[] = [
   ...invitationJobs,
   ...mediaJobs,
   ...marketingJobs,
+  ...payLinkJobs,
 ]
