@@ -1,10 +1,12 @@
 import type { TaskHandler } from './job.js'
 import { marketingHandlers } from './marketing-jobs.js'
 import { messageHandlers } from './message-handlers.js'
+import { payLinkHandlers } from './pay-link-jobs.js'
 import { paymentHandlers } from './payment-jobs.js'
 
 export const TASK_HANDLERS: TaskHandler[] = [
   ...messageHandlers,
   ...paymentHandlers,
   ...marketingHandlers,
+  ...payLinkHandlers,
 ]
