@@ -1,3 +1,15 @@
+CREATE TABLE `audit_entries` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`operator_email` text NOT NULL,
+	`action` text NOT NULL,
+	`business_id` text NOT NULL,
+	`target_id` text NOT NULL,
+	`note` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `audit_entries_business` ON `audit_entries` (`business_id`);--> statement-breakpoint
 CREATE TABLE `businesses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,
@@ -192,6 +204,19 @@ CREATE UNIQUE INDEX `subscribers_unsubscribeToken_unique` ON `subscribers` (`uns
 CREATE UNIQUE INDEX `subscribers_email` ON `subscribers` (`business_id`,`email`);--> statement-breakpoint
 CREATE INDEX `subscribers_business` ON `subscribers` (`business_id`,`id`);--> statement-breakpoint
 CREATE INDEX `subscribers_status` ON `subscribers` (`business_id`,`unsubscribed`);--> statement-breakpoint
+CREATE TABLE `id_submissions` (
+	`business_id` text PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`document_type` text NOT NULL,
+	`full_name` text NOT NULL,
+	`front_image_id` text NOT NULL,
+	`back_image_id` text,
+	`rejection_reason` text,
+	`submitted_at` integer NOT NULL,
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `id_submissions_id_unique` ON `id_submissions` (`id`);--> statement-breakpoint
 CREATE TABLE `discount_reservations` (
 	`order_id` text PRIMARY KEY NOT NULL,
 	`discount_id` text NOT NULL,
@@ -475,6 +500,41 @@ CREATE TABLE `refunds` (
 CREATE UNIQUE INDEX `refunds_paymentId_unique` ON `refunds` (`payment_id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `refunds_submissionToken_unique` ON `refunds` (`submission_token`);--> statement-breakpoint
 CREATE INDEX `refunds_status` ON `refunds` (`status`,`business_id`);--> statement-breakpoint
+CREATE TABLE `payout_settings` (
+	`business_id` text PRIMARY KEY NOT NULL,
+	`destination` text,
+	`held_until` integer NOT NULL,
+	`schedule` text NOT NULL,
+	`next_run_at` integer NOT NULL,
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `payout_settings_next_run` ON `payout_settings` (`next_run_at`);--> statement-breakpoint
+CREATE TABLE `payouts` (
+	`row_id` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`business_id` text NOT NULL,
+	`amount` integer NOT NULL,
+	`destination` text NOT NULL,
+	`schedule` text,
+	`channel` text NOT NULL,
+	`status` text NOT NULL,
+	`result_token` text NOT NULL,
+	`receipt` text,
+	`failure_reason` text,
+	`late_success_of_id` text,
+	`created_at` integer NOT NULL,
+	`submitted_at` integer,
+	`completed_at` integer,
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "payouts_amount" CHECK(amount > 0)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `payouts_id_unique` ON `payouts` (`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `payouts_resultToken_unique` ON `payouts` (`result_token`);--> statement-breakpoint
+CREATE UNIQUE INDEX `payouts_lateSuccessOfId_unique` ON `payouts` (`late_success_of_id`);--> statement-breakpoint
+CREATE INDEX `payouts_business` ON `payouts` (`business_id`);--> statement-breakpoint
+CREATE INDEX `payouts_status` ON `payouts` (`status`,`business_id`);--> statement-breakpoint
 CREATE TABLE `discounts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`business_id` text NOT NULL,
