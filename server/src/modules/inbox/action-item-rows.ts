@@ -1,0 +1,73 @@
+import { and, desc, eq } from 'drizzle-orm'
+import type { Context } from '../../context.js'
+import { actionItems, type ActionItem } from '../../db/schema/messaging.js'
+import { AppError, requireFound } from '../../lib/errors.js'
+import { PAGE_SIZE } from '../../lib/pagination.js'
+import { clearActionItem } from '../notifications/action-items.js'
+import { discardRows, retryFailedRows } from '../outbox/outbox.js'
+import { retryFailedRefunds } from './order-actions.js'
+
+export const ITEM_ACTIONS = ['resend', 'retry_refund', 'dismiss'] as const
+
+type ItemAction = (typeof ITEM_ACTIONS)[number]
+
+/** A missing confirmation is cleared by the M-Pesa code, which the bill's own screen takes. */
+const ALLOWED_ACTIONS: Record<ActionItem['reason'], ItemAction[]> = {
+  message_failed: ['resend', 'dismiss'],
+  refund_failed: ['retry_refund'],
+  wrong_amount: ['dismiss'],
+  missing_confirmation: [],
+}
+
+export interface ActionItemRow extends ActionItem {
+  actions: ItemAction[]
+  billId: string | null
+}
+
+/** The newest PAGE_SIZE rows. Older ones appear as these are cleared. */
+export function listActionItems(
+  context: Context,
+  businessId: string,
+): ActionItemRow[] {
+  return context.db
+    .select()
+    .from(actionItems)
+    .where(eq(actionItems.businessId, businessId))
+    .orderBy(desc(actionItems.createdAt))
+    .limit(PAGE_SIZE)
+    .all()
+    .map((item) => ({
+      ...item,
+      actions: ALLOWED_ACTIONS[item.reason],
+      billId: item.subjectType === 'bill' ? item.subjectId : null,
+    }))
+}
+
+export function resolveActionItem(
+  context: Context,
+  businessId: string,
+  itemId: string,
+  action: ItemAction,
+): void {
+  const { subjectId, reason } = requireFound(
+    context.db
+      .select()
+      .from(actionItems)
+      .where(
+        and(eq(actionItems.id, itemId), eq(actionItems.businessId, businessId)),
+      )
+      .get(),
+    `Action item ${itemId}`,
+  )
+  if (!ALLOWED_ACTIONS[reason].includes(action))
+    throw new AppError(
+      'invalid_order_status',
+      `Action ${action} does not apply to reason ${reason}`,
+    )
+
+  if (action === 'resend') retryFailedRows(context, subjectId)
+  else if (action === 'retry_refund') retryFailedRefunds(context, subjectId)
+  else if (reason === 'message_failed')
+    discardRows(context, subjectId, 'failed')
+  clearActionItem(context, subjectId, reason)
+}

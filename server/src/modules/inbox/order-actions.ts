@@ -1,0 +1,69 @@
+import type { Context } from '../../context.js'
+import type { Order } from '../../db/schema/orders.js'
+import type { Actor } from '../../lib/actor.js'
+import { AppError } from '../../lib/errors.js'
+import { clearOrderProblems } from '../orders/order-problems.js'
+import { publishOrderEvent } from '../orders/order-store.js'
+import { recordOrderEvent } from '../orders/order-timeline.js'
+import { discardRows, retryFailedRows } from '../outbox/outbox.js'
+import { listRefunds } from '../refunds/refunds.js'
+import { releaseRefund } from '../settlement/settle-refund.js'
+
+/** The other problems leave money or stock unsettled, so only their own action clears them. */
+export const DISMISSIBLE_PROBLEMS = [
+  'wrong_amount',
+  'short_cash',
+  'extra_cash',
+  'message_failed',
+] as const
+
+export function isDismissible(reason: string): boolean {
+  return DISMISSIBLE_PROBLEMS.some((problem) => problem === reason)
+}
+
+export function dismissOrderProblem(
+  context: Context,
+  order: Order,
+  problem: (typeof DISMISSIBLE_PROBLEMS)[number],
+  actor: Actor,
+): void {
+  if (!order.problems.includes(problem)) return
+  if (problem === 'message_failed') discardRows(context, order.id, 'failed')
+  recordOrderEvent(context, order.id, 'problem_dismissed', actor, {
+    reason: problem,
+  })
+  clearOrderProblems(context, order.id, [problem])
+}
+
+export function resendOrderTexts(
+  context: Context,
+  order: Order,
+  actor: Actor,
+): void {
+  if (!order.problems.includes('message_failed')) return
+  retryFailedRows(context, order.id)
+  recordOrderEvent(context, order.id, 'texts_resent', actor)
+  clearOrderProblems(context, order.id, ['message_failed'])
+}
+
+/** Only failed refunds: one that awaits approval is the operator's to release. */
+export function retryFailedRefunds(context: Context, payableId: string): void {
+  const failedRefunds = listRefunds(context, payableId).filter(
+    ({ status }) => status === 'failed',
+  )
+  if (failedRefunds.length === 0)
+    throw new AppError(
+      'invalid_refund_status',
+      `Payable ${payableId} has no failed refund`,
+    )
+  for (const refund of failedRefunds) releaseRefund(context, refund.id)
+}
+
+export function recordReceiptClaim(
+  context: Context,
+  order: Order,
+  actor: Actor,
+): void {
+  recordOrderEvent(context, order.id, 'receipt_claimed', actor)
+  publishOrderEvent(context, 'order:updated', order)
+}

@@ -1,0 +1,96 @@
+import type { Context } from '../../context.js'
+import type { Business } from '../../db/schema/businesses.js'
+import type { Order, PaymentMethod } from '../../db/schema/orders.js'
+import type { OnlineMethod, Refund } from '../../db/schema/payments.js'
+import { countDeductedUnits } from '../inventory/stock.js'
+import { findRefundablePayment } from '../orders/cancel-order.js'
+import {
+  findConfirmedPayment,
+  getPayment,
+  hasUnconfirmedPayment,
+} from '../payments/payments.js'
+import { calculateFees, type Fees } from '../plans/fees.js'
+import { findRefundOfPayment, listRefunds } from '../refunds/refunds.js'
+
+/** `reversed`: a refund or a lost dispute took the net amount back. */
+export const EARNINGS_STATUSES = ['expected', 'received', 'reversed'] as const
+
+export interface Earnings extends Fees {
+  status: (typeof EARNINGS_STATUSES)[number]
+  method: PaymentMethod
+  receipt: string | null
+}
+
+const NO_FEES = {
+  processorFeeBasisPoints: 0,
+  processorFee: 0,
+  platformFeeBasisPoints: 0,
+  platformFee: 0,
+}
+
+/** Null for an order that ended before any money arrived. */
+export function getEarnings(
+  context: Context,
+  business: Business,
+  order: Order,
+): Earnings | null {
+  const payment = findConfirmedPayment(context, order.id)
+  if (payment) {
+    const isReversed =
+      payment.disputeLostAt !== null ||
+      findRefundOfPayment(context, payment.id) !== undefined
+    return {
+      ...payment,
+      status: isReversed ? 'reversed' : 'received',
+      method: payment.provider,
+      receipt: payment.provider === 'mpesa' ? payment.receipt : null,
+    }
+  }
+  const { method, total } = order
+  if (order.status === 'delivered')
+    return {
+      ...NO_FEES,
+      net: order.cashCollected ?? 0,
+      status: 'received',
+      method,
+      receipt: null,
+    }
+  if (order.stage === 'done') return null
+  const fees =
+    method === 'cod'
+      ? { ...NO_FEES, net: total }
+      : calculateFees(total, method, business.plan)
+  return { ...fees, status: 'expected', method, receipt: null }
+}
+
+export interface OrderRefund extends Refund {
+  method: OnlineMethod
+}
+
+export function listOrderRefunds(
+  context: Context,
+  orderId: string,
+): OrderRefund[] {
+  return listRefunds(context, orderId).map((refund) => ({
+    ...refund,
+    method: getPayment(context, refund.paymentId).provider,
+  }))
+}
+
+/** What cancelling the order, or marking its items returned, would do. */
+export interface Reversal {
+  refund: { amount: number; method: OnlineMethod } | null
+  restockCount: number
+  hasUnconfirmedPayment: boolean
+}
+
+export function previewReversal(context: Context, orderId: string): Reversal {
+  const payment = findRefundablePayment(context, orderId)
+  return {
+    refund: payment
+      ? { amount: payment.amount, method: payment.provider }
+      : null,
+    restockCount: countDeductedUnits(context, orderId),
+    hasUnconfirmedPayment: hasUnconfirmedPayment(context, orderId),
+  }
+}

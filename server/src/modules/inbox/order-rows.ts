@@ -1,0 +1,194 @@
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm'
+import { z } from 'zod'
+import type { Context } from '../../context.js'
+import type { Database } from '../../db/connection.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
+import type { Business } from '../../db/schema/businesses.js'
+import { orders, type Order } from '../../db/schema/orders.js'
+import { orderSearch } from '../../db/search-indexes.js'
+import { buildMatchQuery } from '../../lib/buyer-search.js'
+import {
+  decodeUpperBound,
+  NO_UPPER_BOUND,
+} from '../../lib/descending-cursor.js'
+import {
+  createPage,
+  decodeCursor,
+  PAGE_SIZE,
+  type Page,
+} from '../../lib/pagination.js'
+
+export const INBOX_TABS = [
+  'needs_action',
+  'paid',
+  'out',
+  'done',
+  'all',
+] as const
+
+type InboxTab = (typeof INBOX_TABS)[number]
+
+const ROW_COLUMNS = {
+  rowId: orders.rowId,
+  id: orders.id,
+  number: orders.number,
+  source: orders.source,
+  buyerName: orders.buyerName,
+  areaName: orders.areaName,
+  coverImageId: orders.coverImageId,
+  total: orders.total,
+  method: orders.method,
+  status: orders.status,
+  problems: orders.problems,
+  actionReason: orders.actionReason,
+  riderName: orders.riderName,
+  cashCollected: orders.cashCollected,
+  createdAt: orders.createdAt,
+  confirmedAt: orders.confirmedAt,
+  paidAt: orders.paidAt,
+  itemsReturnedAt: orders.itemsReturnedAt,
+}
+
+/** What a list reads of an order. */
+export type OrderRow = Pick<Order, keyof typeof ROW_COLUMNS>
+
+const { placeholder } = sql
+const isInBusiness = eq(orders.businessId, placeholder('businessId'))
+
+function definePageQuery(
+  condition: SQL,
+): (context: { db: Database }) => {
+  all: (values: Record<string, unknown>) => OrderRow[]
+} {
+  return definePreparedQuery((db) =>
+    db
+      .select(ROW_COLUMNS)
+      .from(orders)
+      .where(
+        and(isInBusiness, condition, lt(orders.number, placeholder('before'))),
+      )
+      .orderBy(desc(orders.number))
+      .limit(PAGE_SIZE + 1)
+      .prepare(),
+  )
+}
+
+// Literal conditions, so that SQLite can match the partial indexes.
+const getNeedsActionQuery = definePageQuery(sql`action_reason is not null`)
+const getNoActionQuery = definePageQuery(sql`action_reason is null`)
+const getStageQuery = definePageQuery(eq(orders.stage, placeholder('stage')))
+const getBuyerQuery = definePageQuery(
+  eq(orders.buyerPhone, placeholder('phone')),
+)
+
+const getNumberQuery = definePreparedQuery((db) =>
+  db
+    .select(ROW_COLUMNS)
+    .from(orders)
+    .where(and(isInBusiness, eq(orders.number, placeholder('number'))))
+    .prepare(),
+)
+
+// A cross join keeps the search index as the outer loop.
+const getSearchQuery = definePreparedQuery((db) =>
+  db
+    .select(ROW_COLUMNS)
+    .from(orderSearch)
+    .crossJoin(orders)
+    .where(
+      and(
+        sql`${orderSearch} match ${placeholder('matchQuery')}`,
+        lt(orderSearch.rowId, sql`cast(${placeholder('before')} as integer)`),
+        eq(orders.rowId, orderSearch.rowId),
+        isInBusiness,
+        sql`${orders.number} is not ${placeholder('excludedNumber')}`,
+      ),
+    )
+    .orderBy(desc(orderSearch.rowId))
+    .limit(PAGE_SIZE + 1)
+    .prepare(),
+)
+
+export function listTabOrders(
+  context: Context,
+  businessId: string,
+  tab: InboxTab,
+  cursor?: string,
+): Page<OrderRow> {
+  if (tab === 'all') return listAllOrders(context, businessId, cursor)
+  const getQuery = tab === 'needs_action' ? getNeedsActionQuery : getStageQuery
+  const rows = getQuery(context).all({
+    businessId,
+    stage: tab,
+    before: decodeUpperBound(cursor),
+  })
+  return createPage(rows, (row) => row.number)
+}
+
+export function listBuyerOrders(
+  context: Context,
+  businessId: string,
+  phone: string,
+  cursor?: string,
+): Page<OrderRow> {
+  const rows = getBuyerQuery(context).all({
+    businessId,
+    phone,
+    before: decodeUpperBound(cursor),
+  })
+  return createPage(rows, (row) => row.number)
+}
+
+/** Newest first, after the order whose number is exactly `search`. With a leading `#`, only that order. */
+export function searchOrders(
+  context: Context,
+  business: Business,
+  search: string,
+  cursor?: string,
+): Page<OrderRow> {
+  const businessId = business.id
+  const digits = /^#?\s*([1-9]\d{0,8})$/.exec(search)?.[1]
+  const exactRow = digits
+    ? getNumberQuery(context).get({ businessId, number: Number(digits) })
+    : undefined
+  if (exactRow && search.startsWith('#'))
+    return { items: [exactRow], nextCursor: null }
+
+  const matchQuery = buildMatchQuery(business, search)
+  const rows = matchQuery
+    ? getSearchQuery(context).all({
+        businessId,
+        matchQuery,
+        before: decodeUpperBound(cursor),
+        excludedNumber: exactRow?.number ?? null,
+      })
+    : []
+  return createPage(
+    exactRow && !cursor ? [exactRow, ...rows] : rows,
+    (row) => row.rowId,
+  )
+}
+
+const allTabSortKeySchema = z.tuple([z.boolean(), z.int()])
+
+function listAllOrders(
+  context: Context,
+  businessId: string,
+  cursor?: string,
+): Page<OrderRow> {
+  const [needsAction, before] = decodeCursor(cursor, allTabSortKeySchema) ?? [
+    true,
+    NO_UPPER_BOUND,
+  ]
+  const rows = needsAction
+    ? getNeedsActionQuery(context).all({ businessId, before })
+    : []
+  if (rows.length <= PAGE_SIZE)
+    rows.push(
+      ...getNoActionQuery(context).all({
+        businessId,
+        before: needsAction ? NO_UPPER_BOUND : before,
+      }),
+    )
+  return createPage(rows, (row) => [row.actionReason !== null, row.number])
+}

@@ -1,0 +1,103 @@
+import type { Context } from '../../context.js'
+import type { ActionReason } from '../../db/schema/orders.js'
+import type { Page } from '../../lib/pagination.js'
+import { getImageUrl } from '../media/image-urls.js'
+import { listOrderEvents } from '../orders/order-timeline.js'
+import { listPayments } from '../payments/payments.js'
+import { listRefunds } from '../refunds/refunds.js'
+import { getAllowedActions, type AllowedActions } from './allowed-actions.js'
+import type { OrderRow } from './order-rows.js'
+
+export interface OrderSummary
+  extends
+    AllowedActions,
+    Pick<
+      OrderRow,
+      | 'id'
+      | 'number'
+      | 'source'
+      | 'buyerName'
+      | 'areaName'
+      | 'total'
+      | 'method'
+      | 'status'
+      | 'riderName'
+      | 'createdAt'
+    > {
+  thumbnailUrl: string | null
+  isPaidOnline: boolean
+  isReturned: boolean
+  reason: ActionReason | null
+  reasonAmount: number | null
+}
+
+export function summarizeOrderPage(
+  context: Context,
+  { items, nextCursor }: Page<OrderRow>,
+): Page<OrderSummary> {
+  return { items: items.map((row) => summarizeOrder(context, row)), nextCursor }
+}
+
+export function summarizeOrder(
+  context: Context,
+  order: OrderRow,
+): OrderSummary {
+  const { actions, nextAction, rowAction } = getAllowedActions(order)
+  return {
+    id: order.id,
+    number: order.number,
+    source: order.source,
+    buyerName: order.buyerName,
+    areaName: order.areaName,
+    total: order.total,
+    method: order.method,
+    status: order.status,
+    riderName: order.riderName,
+    createdAt: order.createdAt,
+    thumbnailUrl: getThumbnailUrl(context, order.coverImageId),
+    isPaidOnline: order.paidAt !== null,
+    isReturned: order.itemsReturnedAt !== null,
+    reason: order.actionReason,
+    reasonAmount: getReasonAmount(context, order, order.actionReason),
+    actions,
+    nextAction,
+    rowAction,
+  }
+}
+
+export function getThumbnailUrl(
+  context: Context,
+  imageId: string | null,
+): string | null {
+  return imageId && getImageUrl(context.config, imageId, 160)
+}
+
+/** The amount that the reason's sentence names. */
+export function getReasonAmount(
+  context: Context,
+  order: OrderRow,
+  reason: ActionReason | null,
+): number | null {
+  switch (reason) {
+    case 'short_cash':
+      return order.cashCollected
+    case 'extra_cash':
+      return (
+        listOrderEvents(context, order.id).findLast(
+          ({ type }) => type === 'extra_cash',
+        )?.details.amount ?? null
+      )
+    case 'wrong_amount':
+      return (
+        listPayments(context, order.id).findLast(
+          ({ status }) => status === 'unapplied',
+        )?.receivedAmount ?? null
+      )
+    case 'refund_failed':
+      return listRefunds(context, order.id)
+        .filter(({ status }) => status === 'failed')
+        .reduce((sum, { amount }) => sum + amount, 0)
+    default:
+      return null
+  }
+}
