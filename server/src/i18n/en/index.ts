@@ -13,6 +13,7 @@ import operator from './operator.json' with { type: 'json' }
 import bills from './bills.json' with { type: 'json' }
 import account from './account.json' with { type: 'json' }
 import staff from './staff.json' with { type: 'json' }
+import statusImage from './status-image.json' with { type: 'json' }
 
 export const en = {
   web,
@@ -30,4 +31,5 @@ export const en = {
   bills,
   account,
   staff,
+  'status-image': statusImage,
 }
