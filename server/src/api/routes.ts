@@ -15,6 +15,7 @@ import { planRoutes } from './plans.js'
 import { productRoutes } from './products.js'
 import { siteRoutes } from './site.js'
 import { staffRoutes } from './staff.js'
+import { statusImageRoutes } from './status-images.js'
 import { subscriberRoutes } from './subscribers.js'
 import { trackingLinkRoutes } from './tracking-links.js'
 
@@ -37,4 +38,5 @@ export const API_ROUTES: Route[] = [
   ...manualOrderRoutes,
   ...actionItemRoutes,
   ...customerRoutes,
+  ...statusImageRoutes,
 ]
