@@ -1,0 +1,40 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { businesses } from './businesses.js'
+
+const AUDIT_ACTIONS = [
+  'id_image_viewed',
+  'id_approved',
+  'id_rejected',
+  'payment_code_entered',
+  'payment_closed',
+  'refund_released',
+  'refund_marked_sent',
+  'refund_marked_failed',
+  'payout_started',
+  'payout_marked_sent',
+  'payout_marked_failed',
+  'shop_suspended',
+  'shop_restored',
+] as const
+
+/** What operators did. Append-only. */
+export const auditEntries = sqliteTable(
+  'audit_entries',
+  {
+    id: integer().primaryKey(),
+    /** Not a user id: deleting an account erases its address. */
+    operatorEmail: text().notNull(),
+    action: text({ enum: AUDIT_ACTIONS }).notNull(),
+    businessId: text()
+      .notNull()
+      .references(() => businesses.id),
+    /** The image, submission, payment, refund, payout or business acted on. */
+    targetId: text().notNull(),
+    /** The amount, and the reason or reference that the operator typed. */
+    note: text().notNull(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index('audit_entries_business').on(table.businessId)],
+)
+
+export type AuditEntry = typeof auditEntries.$inferSelect

@@ -1,0 +1,119 @@
+import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm'
+import { z } from 'zod'
+import type { Context } from '../../context.js'
+import { ledgerEntries, type LedgerEntry } from '../../db/schema/ledger.js'
+import { orders } from '../../db/schema/orders.js'
+import { payments, type OnlineMethod } from '../../db/schema/payments.js'
+import { payouts } from '../../db/schema/payouts.js'
+import {
+  createPage,
+  decodeCursor,
+  PAGE_SIZE,
+  type Page,
+} from '../../lib/pagination.js'
+import { formatDestination } from './payout-messages.js'
+
+const BATCH_SIZE = 200
+
+export interface StatementEntry extends Pick<
+  LedgerEntry,
+  'id' | 'type' | 'amount' | 'balanceAfter' | 'createdAt'
+> {
+  source: {
+    type: 'order' | 'bill' | 'payout'
+    id: string
+    /** `#1048`, `INV-0001` or the payout's destination. */
+    label: string
+  }
+  customerName: string | null
+  method: OnlineMethod | null
+  /** The M-Pesa code, or the bank's reference for a payout. */
+  receipt: string | null
+}
+
+/** Newest first. */
+export function listStatement(
+  context: Context,
+  businessId: string,
+  cursor?: string,
+): Page<StatementEntry> {
+  const lastId = decodeCursor(cursor, z.int())
+  const entries = selectEntries(context, {
+    where: and(
+      eq(ledgerEntries.businessId, businessId),
+      lastId ? lt(ledgerEntries.id, lastId) : undefined,
+    ),
+    orderBy: [desc(ledgerEntries.id)],
+    limit: PAGE_SIZE + 1,
+  })
+  return createPage(entries, ({ id }) => id)
+}
+
+/** The entries created from `fromTime` until just before `toTime`, oldest first. Each batch is one query. */
+export function* iterateStatementBatches(
+  context: Context,
+  businessId: string,
+  { fromTime, toTime }: { fromTime: number; toTime: number },
+): Generator<StatementEntry[]> {
+  const { id, createdAt } = ledgerEntries
+  let last: StatementEntry | undefined
+  do {
+    const entries = selectEntries(context, {
+      where: and(
+        eq(ledgerEntries.businessId, businessId),
+        gte(createdAt, last?.createdAt ?? fromTime),
+        lt(createdAt, toTime),
+        last && sql`(${createdAt}, ${id}) > (${last.createdAt}, ${last.id})`,
+      ),
+      orderBy: [sql`${createdAt}`, sql`${id}`],
+      limit: BATCH_SIZE,
+    })
+    if (entries.length > 0) yield entries
+    last = entries[BATCH_SIZE - 1]
+  } while (last)
+}
+
+function selectEntries(
+  context: Context,
+  {
+    where,
+    orderBy,
+    limit,
+  }: { where: SQL | undefined; orderBy: SQL[]; limit: number },
+): StatementEntry[] {
+  const rows = context.db
+    .select({
+      entry: ledgerEntries,
+      payment: {
+        payableId: payments.payableId,
+        provider: payments.provider,
+        receipt: payments.receipt,
+      },
+      order: { number: orders.number, buyerName: orders.buyerName },
+      payout: { destination: payouts.destination, receipt: payouts.receipt },
+    })
+    .from(ledgerEntries)
+    .leftJoin(payments, eq(payments.id, ledgerEntries.sourceId))
+    .leftJoin(orders, eq(orders.id, payments.payableId))
+    .leftJoin(payouts, eq(payouts.id, ledgerEntries.sourceId))
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit)
+    .all()
+  return rows.map(({ entry, payment, order, payout }) => {
+    const id = payment?.payableId ?? entry.sourceId
+    const source: StatementEntry['source'] = payout
+      ? { type: 'payout', id, label: formatDestination(payout.destination) }
+      : order
+        ? { type: 'order', id, label: `#${order.number}` }
+        : { type: 'bill', id, label: '' }
+    return {
+      ...entry,
+      source,
+      customerName: order?.buyerName ?? null,
+      method: payment?.provider ?? null,
+      receipt:
+        (payment?.provider === 'mpesa' ? payment : payout)?.receipt ?? null,
+    }
+  })
+}
