@@ -11,6 +11,7 @@ import { imageRoutes } from './images.js'
 import { manualOrderRoutes } from './manual-orders.js'
 import { orderActionRoutes } from './order-actions.js'
 import { orderRoutes } from './orders.js'
+import { payoutRoutes } from './payouts.js'
 import { planRoutes } from './plans.js'
 import { productRoutes } from './products.js'
 import { siteRoutes } from './site.js'
@@ -39,4 +40,5 @@ export const API_ROUTES: Route[] = [
   ...actionItemRoutes,
   ...customerRoutes,
   ...statusImageRoutes,
+  ...payoutRoutes,
 ]
