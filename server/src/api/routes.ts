@@ -7,6 +7,7 @@ import { customerRoutes } from './customers.js'
 import { deliveryAreaRoutes } from './delivery-areas.js'
 import { discountRoutes } from './discounts.js'
 import type { Route } from './framework/route.js'
+import { idVerificationRoutes } from './id-verification.js'
 import { imageRoutes } from './images.js'
 import { manualOrderRoutes } from './manual-orders.js'
 import { orderActionRoutes } from './order-actions.js'
@@ -41,4 +42,5 @@ export const API_ROUTES: Route[] = [
   ...customerRoutes,
   ...statusImageRoutes,
   ...payoutRoutes,
+  ...idVerificationRoutes,
 ]
