@@ -5,6 +5,7 @@ import { marketingJobs } from './marketing-jobs.js'
 import { mediaJobs } from './media-jobs.js'
 import { payLinkJobs } from './pay-link-jobs.js'
 import { paymentJobs } from './payment-jobs.js'
+import { payoutJobs } from './payout-jobs.js'
 
 export const JOBS: Job[] = [
   ...cleanupJobs,
@@ -13,4 +14,5 @@ export const JOBS: Job[] = [
   ...mediaJobs,
   ...marketingJobs,
   ...payLinkJobs,
+  ...payoutJobs,
 ]
