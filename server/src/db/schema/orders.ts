@@ -116,6 +116,9 @@ export const orders = sqliteTable(
     index('orders_needing_action')
       .on(table.businessId, table.number)
       .where(sql`action_reason is not null`),
+    index('orders_not_needing_action')
+      .on(table.businessId, table.number)
+      .where(sql`action_reason is null`),
     index('orders_buyer').on(table.businessId, table.buyerPhone, table.number),
     index('orders_awaiting_payment')
       .on(table.createdAt)
@@ -179,6 +182,9 @@ export const ORDER_EVENT_TYPES = [
   'cash_received',
   'extra_cash',
   'problem_dismissed',
+  'pay_link_sent',
+  'receipt_claimed',
+  'texts_resent',
   'text_sent',
   'text_failed',
 ] as const

@@ -34,7 +34,9 @@ export function cancelOrder(
   })
 }
 
-export function canReturnItems(order: Order): boolean {
+export function canReturnItems(
+  order: Pick<Order, 'status' | 'itemsReturnedAt'>,
+): boolean {
   return order.status === 'failed' && order.itemsReturnedAt === null
 }
 

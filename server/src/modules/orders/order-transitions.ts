@@ -14,7 +14,10 @@ const NEXT_STATUSES: Record<OrderStatus, OrderStatus[]> = {
 }
 
 /** Returning the items of a failed delivery is final. */
-export function canTransition(order: Order, nextStatus: OrderStatus): boolean {
+export function canTransition(
+  order: Pick<Order, 'status' | 'itemsReturnedAt'>,
+  nextStatus: OrderStatus,
+): boolean {
   return (
     order.itemsReturnedAt === null &&
     NEXT_STATUSES[order.status].includes(nextStatus)
