@@ -433,6 +433,7 @@ CREATE UNIQUE INDEX `orders_idempotency_key` ON `orders` (`business_id`,`idempot
 CREATE INDEX `orders_created` ON `orders` (`business_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `orders_stage` ON `orders` (`business_id`,`stage`,`number`);--> statement-breakpoint
 CREATE INDEX `orders_needing_action` ON `orders` (`business_id`,`number`) WHERE action_reason is not null;--> statement-breakpoint
+CREATE INDEX `orders_not_needing_action` ON `orders` (`business_id`,`number`) WHERE action_reason is null;--> statement-breakpoint
 CREATE INDEX `orders_buyer` ON `orders` (`business_id`,`buyer_phone`,`number`);--> statement-breakpoint
 CREATE INDEX `orders_awaiting_payment` ON `orders` (`created_at`) WHERE status = 'pending_payment';--> statement-breakpoint
 CREATE INDEX `orders_not_yet_overdue` ON `orders` (`created_at`) WHERE status = 'pending_payment' and action_reason is null;--> statement-breakpoint
