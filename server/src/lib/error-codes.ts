@@ -80,6 +80,7 @@ export const FIELD_ERROR_CODES = [
   'discount_code_taken',
   'image_missing',
   'invalid_account_number',
+  'before_start_date',
 ] as const
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number]
