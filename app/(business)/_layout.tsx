@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { BrandTitle } from '@/components/auth/brand-title'
 import { QueryState, TabScreen } from '@/components/layout'
+import { PermissionGuard } from '@/components/navigation/permission-guard'
 import { IconButton } from '@/components/ui'
 import { useActiveBusinessQuery } from '@/hooks/use-active-business'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
@@ -37,7 +38,12 @@ export default function BusinessLayout(): ReactElement {
 
 function BusinessStack(): ReactElement {
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <PermissionGuard routeName={route.name}>{children}</PermissionGuard>
+      )}
+    >
       <Stack.Screen name="(tabs)" />
     </Stack>
   )

@@ -9,7 +9,8 @@ export interface MenuItem {
   name: MenuItemName
   path: string
   icon: IconName
-  permission: Permission
+  /** Hides the row of a route that every role can open. */
+  permission?: Permission
   /** Without it in the plan, the row shows a lock. */
   feature?: PlanFeature
 }
@@ -25,54 +26,19 @@ export const MENU_GROUPS: MenuGroup[] = [
     name: 'money',
     tone: 'success',
     items: [
-      {
-        name: 'payouts',
-        path: '/payouts',
-        icon: 'credit-card',
-        permission: 'manage_payouts',
-      },
-      {
-        name: 'bills',
-        path: '/bills',
-        icon: 'file-text',
-        permission: 'manage_bills',
-      },
-      {
-        name: 'riderCash',
-        path: '/rider-cash',
-        icon: 'truck',
-        permission: 'view_sales',
-      },
-      {
-        name: 'export',
-        path: '/export',
-        icon: 'download',
-        permission: 'view_sales',
-      },
+      { name: 'payouts', path: '/payouts', icon: 'credit-card' },
+      { name: 'bills', path: '/bills', icon: 'file-text' },
+      { name: 'riderCash', path: '/rider-cash', icon: 'truck' },
+      { name: 'export', path: '/export', icon: 'download' },
     ],
   },
   {
     name: 'shop',
     tone: 'warning',
     items: [
-      {
-        name: 'siteDesigner',
-        path: '/site-designer',
-        icon: 'layout',
-        permission: 'manage_site',
-      },
-      {
-        name: 'deliveryAreas',
-        path: '/delivery-areas',
-        icon: 'map-pin',
-        permission: 'manage_products',
-      },
-      {
-        name: 'customers',
-        path: '/customers',
-        icon: 'users',
-        permission: 'manage_customers',
-      },
+      { name: 'siteDesigner', path: '/site-designer', icon: 'layout' },
+      { name: 'deliveryAreas', path: '/delivery-areas', icon: 'map-pin' },
+      { name: 'customers', path: '/customers', icon: 'users' },
     ],
   },
   {
@@ -83,21 +49,10 @@ export const MENU_GROUPS: MenuGroup[] = [
         name: 'discounts',
         path: '/discounts',
         icon: 'percent',
-        permission: 'manage_marketing',
         feature: 'discounts',
       },
-      {
-        name: 'trackingLinks',
-        path: '/tracking-links',
-        icon: 'link',
-        permission: 'manage_marketing',
-      },
-      {
-        name: 'emailMarketing',
-        path: '/email-marketing',
-        icon: 'mail',
-        permission: 'manage_marketing',
-      },
+      { name: 'trackingLinks', path: '/tracking-links', icon: 'link' },
+      { name: 'emailMarketing', path: '/email-marketing', icon: 'mail' },
     ],
   },
   {
@@ -108,46 +63,30 @@ export const MENU_GROUPS: MenuGroup[] = [
         name: 'businessSettings',
         path: '/business-settings',
         icon: 'briefcase',
-        permission: 'manage_site',
       },
+      { name: 'idVerification', path: '/id-verification', icon: 'shield' },
+      { name: 'staff', path: '/staff', icon: 'user-plus', feature: 'staff' },
       {
-        name: 'idVerification',
-        path: '/id-verification',
-        icon: 'shield',
-        permission: 'manage_payouts',
+        name: 'plan',
+        path: '/plan',
+        icon: 'award',
+        permission: 'manage_plan',
+        permission: 'manage_plan',
       },
-      {
-        name: 'staff',
-        path: '/staff',
-        icon: 'user-plus',
-        permission: 'manage_staff',
-        feature: 'staff',
-      },
-      { name: 'plan', path: '/plan', icon: 'award', permission: 'manage_plan' },
     ],
   },
   {
     name: 'you',
     tone: 'neutral',
     items: [
-      {
-        name: 'notifications',
-        path: '/notifications',
-        icon: 'bell',
-        permission: 'view_business',
-      },
+      { name: 'notifications', path: '/notifications', icon: 'bell' },
       {
         name: 'pendingEdits',
         path: '/pending-edits',
         icon: 'refresh-cw',
         permission: 'manage_products',
       },
-      {
-        name: 'settings',
-        path: '/settings',
-        icon: 'settings',
-        permission: 'view_business',
-      },
+      { name: 'settings', path: '/settings', icon: 'settings' },
     ],
   },
 ]

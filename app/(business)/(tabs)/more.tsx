@@ -6,6 +6,7 @@ import { TabScreen } from '@/components/layout'
 import { BusinessHeader } from '@/components/more/business-header'
 import { MENU_GROUPS, type MenuItem } from '@/components/more/menu-groups'
 import { useMenuValues } from '@/components/more/use-menu-values'
+import { canOpenRoute } from '@/components/navigation/route-permissions'
 import { Badge, ListGroup, ListRow, Notice } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 
@@ -20,6 +21,12 @@ export default function MoreScreen(): ReactElement {
   const { t } = useTranslation(['more', 'errors'])
   const { permissions, features, verified, isSuspended } = useActiveBusiness()
   const values = useMenuValues()
+
+  function isVisible({ path, permission }: MenuItem): boolean {
+    return permission
+      ? permissions.includes(permission)
+      : canOpenRoute(permissions, path)
+  }
 
   function renderBadge({ name, feature }: MenuItem): ReactNode {
     if (feature && !features.includes(feature))
@@ -41,22 +48,20 @@ export default function MoreScreen(): ReactElement {
       )}
       {MENU_GROUPS.map((group) => (
         <ListGroup key={group.name} title={t(`groups.${group.name}`)}>
-          {group.items
-            .filter((item) => permissions.includes(item.permission))
-            .map((item) => {
-              const badge = renderBadge(item)
-              return (
-                <ListRow
-                  key={item.name}
-                  title={t(`items.${item.name}`)}
-                  icon={item.icon}
-                  tone={group.tone}
-                  value={badge ? undefined : values[item.name]}
-                  trailing={badge}
-                  onPress={() => router.push(item.path)}
-                />
-              )
-            })}
+          {group.items.filter(isVisible).map((item) => {
+            const badge = renderBadge(item)
+            return (
+              <ListRow
+                key={item.name}
+                title={t(`items.${item.name}`)}
+                icon={item.icon}
+                tone={group.tone}
+                value={badge ? undefined : values[item.name]}
+                trailing={badge}
+                onPress={() => router.push(item.path)}
+              />
+            )
+          })}
         </ListGroup>
       ))}
     </TabScreen>

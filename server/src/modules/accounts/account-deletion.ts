@@ -8,8 +8,10 @@ import { runTransaction } from '../../db/transaction.js'
 import { AppError } from '../../lib/errors.js'
 import { deleteUserSessions } from '../auth/sessions.js'
 import { updateBusiness } from '../businesses/businesses.js'
+import { deleteIdSubmission } from '../id-verification/id-verification.js'
 import { getBalance } from '../ledger/ledger.js'
 import { listActiveMemberships } from '../members/members.js'
+import { deletePayoutSettings } from '../payouts/payout-settings.js'
 import {
   listDeletionBlockers,
   type DeletionBlocker,
@@ -73,6 +75,8 @@ function closeBusiness(context: Context, businessId: string): void {
     .where(eq(invitations.businessId, businessId))
     .run()
   context.db.delete(members).where(eq(members.businessId, businessId)).run()
+  deleteIdSubmission(context, businessId)
+  deletePayoutSettings(context, businessId)
   updateBusiness(context, businessId, {
     deletedAt: context.clock.now(),
     whatsappNumber: '',

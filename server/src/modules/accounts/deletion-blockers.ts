@@ -5,6 +5,8 @@ import type { Business } from '../../db/schema/businesses.js'
 import { orders } from '../../db/schema/orders.js'
 import { payments, REFUND_STATUSES, refunds } from '../../db/schema/payments.js'
 import { getBalance } from '../ledger/ledger.js'
+import { hasOpenPayouts } from '../payouts/payouts.js'
+import { getPayableAmount } from '../payouts/transfer-amounts.js'
 import { countRows } from './row-count.js'
 
 export const DELETION_BLOCKERS = [
@@ -55,8 +57,8 @@ export function listDeletionBlockers(
       eq(refunds.businessId, id),
       inArray(refunds.status, UNFINISHED_REFUND_STATUSES),
     ),
-    open_payouts: false,
-    positive_balance: balance >= 100_00,
+    open_payouts: hasOpenPayouts(context, id),
+    positive_balance: getPayableAmount(business, balance) > 0,
     negative_balance: balance < 0,
   }
   return DELETION_BLOCKERS.filter((blocker) => isBlocking[blocker])
