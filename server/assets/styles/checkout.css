@@ -38,6 +38,14 @@
   padding-bottom: 24px;
 }
 
+.button-amount {
+  white-space: nowrap;
+}
+
+.checkout .checkbox {
+  margin-top: 8px;
+}
+
 .cash-only,
 form:has([value='cod']:checked) .online-only {
   display: none;

@@ -54,6 +54,10 @@ h2 {
   letter-spacing: -0.04em;
 }
 
+.hero h1.long-headline {
+  font-size: clamp(1.75rem, 5.5vw, 4rem);
+}
+
 .hero h1 span {
   display: block;
   color: var(--primary-text);
@@ -63,6 +67,18 @@ h2 {
   order: 1;
   height: 92px;
   border-radius: 4px;
+}
+
+.hero-pattern {
+  background: var(--accent);
+  box-shadow: none;
+  color: var(--primary);
+  --on-primary: var(--on-accent);
+}
+
+.subscribe {
+  border-top: 6px solid var(--accent);
+  background: var(--subtle);
 }
 
 .catalog .product-grid {

@@ -81,8 +81,12 @@ h2 {
   height: 150px;
 }
 
+.hero-pattern {
+  max-height: 14vh;
+}
+
 .hero-text {
-  max-width: 760px;
+  max-width: 1000px;
   padding-top: 24px;
   text-align: center;
 }
@@ -127,6 +131,10 @@ h2 {
   color: var(--text);
 }
 
+.subscribe {
+  background: var(--subtle);
+}
+
 .card-photo {
   border-radius: 999px 999px 0 0;
 }
@@ -166,7 +174,7 @@ h2 {
     height: 40px;
   }
   .hero-media {
-    height: 280px;
+    height: 260px;
   }
   .hero-text {
     padding-top: 44px;

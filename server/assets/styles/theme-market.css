@@ -11,11 +11,22 @@
 .market-card {
   position: relative;
   display: grid;
-  gap: 12px;
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: center;
+  gap: 12px 0;
   margin-top: -48px;
   padding: 16px;
   border-radius: var(--radius-card);
   background: var(--surface);
+}
+
+.market-card > .search-form,
+.market-card > .highlights {
+  grid-column: 1 / -1;
+}
+
+.market-card > .icon-button {
+  margin-right: -8px;
 }
 
 .market-identity {
@@ -102,6 +113,10 @@
   text-align: center;
 }
 
+.empty-catalog {
+  background: var(--surface);
+}
+
 .shop-details {
   gap: 8px;
 }
@@ -115,14 +130,15 @@
 .product-details {
   position: relative;
   margin-inline: -16px;
-  padding: 20px 16px 0;
-  border-radius: 24px 24px 0 0;
+  padding: 20px 16px 8px;
+  border-radius: 24px;
   background: var(--surface);
   --page: var(--surface);
 }
 
 .product {
   gap: 8px;
+  padding-bottom: 20px;
 }
 
 @media (min-width: 900px) {
@@ -130,11 +146,13 @@
     height: 240px;
   }
   .market-card {
-    grid-template-columns: minmax(0, 1fr) 380px;
-    align-items: center;
-    gap: 16px 40px;
+    grid-template-columns: minmax(0, 1fr) 360px auto;
+    gap: 16px;
     margin-top: -72px;
     padding: 24px;
+  }
+  .market-card > .search-form {
+    grid-area: 1 / 2;
   }
   .market-identity {
     gap: 20px;
@@ -167,7 +185,7 @@
     padding: 24px;
   }
   .product {
-    grid-template-columns: minmax(0, 520px) minmax(0, 520px);
+    grid-template-columns: repeat(2, minmax(0, 1fr));
     gap: 24px;
   }
   .product-details {

@@ -174,4 +174,24 @@ form:has([name='paymentMethod'][value='card']:checked) .mpesa-only {
 .disclosure summary {
   padding-block: 12px;
   font-size: 0.875rem;
+  list-style: none;
+}
+
+.disclosure summary::-webkit-details-marker {
+  display: none;
+}
+
+.disclosure summary::after {
+  content: '';
+  display: inline-block;
+  width: 7px;
+  height: 7px;
+  margin-left: 10px;
+  border: solid;
+  border-width: 0 2px 2px 0;
+  transform: translateY(-3px) rotate(45deg);
+}
+
+.disclosure[open] > summary::after {
+  transform: rotate(-135deg);
 }

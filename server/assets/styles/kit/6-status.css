@@ -73,7 +73,12 @@
 
 .status-hero > p {
   max-width: 26rem;
+  text-wrap: pretty;
   color: var(--muted);
+}
+
+.status-hero h1 {
+  text-wrap: balance;
 }
 
 .status-hero strong {
@@ -91,6 +96,12 @@
   background: var(--tone);
   box-shadow: 0 0 0 16px var(--tone-fill);
   color: var(--page);
+}
+
+.tone-brand .status-icon {
+  border: 1px solid var(--primary-line);
+  background: var(--primary);
+  color: var(--on-primary);
 }
 
 .status-icon-pulsing {

@@ -14,6 +14,7 @@
 /* Stands in for a missing banner: rings in the seller's two colours. */
 .hero-pattern {
   box-shadow: inset 0 0 0 1px var(--primary-line);
+  color: var(--accent);
 }
 
 .hero-pattern::before,
@@ -42,13 +43,14 @@
   right: 0;
   bottom: 0;
   height: 76%;
+  max-height: 36vw;
   background: radial-gradient(
     circle closest-side,
-    var(--accent) 40%,
+    currentColor 40%,
     transparent 40.5% 54%,
-    var(--accent) 54.5% 69%,
+    currentColor 54.5% 69%,
     transparent 69.5% 84%,
-    var(--accent) 84.5%
+    currentColor 84.5%
   );
   transform: translate(36%, 30%);
 }

@@ -190,7 +190,7 @@
   align-items: center;
   gap: 12px;
   padding: 48px 16px;
-  border: 1px dashed var(--field-line);
+  background: var(--subtle);
   border-radius: var(--radius-card);
   text-align: center;
 }

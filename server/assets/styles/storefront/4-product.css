@@ -28,6 +28,8 @@
   background: var(--subtle);
   color: var(--muted);
   scroll-margin-top: 100vh;
+  outline-offset: -4px;
+  cursor: zoom-in;
   scroll-snap-align: center;
   position: relative;
 }
@@ -126,8 +128,14 @@
   text-decoration: line-through;
 }
 
-.quantity-field {
-  width: 104px;
+.quantity-field .field {
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+}
+
+.quantity-field .select {
+  width: 92px;
 }
 
 .product-facts {
@@ -143,11 +151,12 @@
 }
 
 .product-facts a {
-  padding-block: 12px;
+  padding-block: 4px;
 }
 
-.restock summary {
-  padding-block: 12px;
+/* A product with no choices has only hidden fields. */
+.purchase-form:not(:has(label)) {
+  display: none;
 }
 
 .product-actions {
@@ -160,10 +169,9 @@
 
 @media (min-width: 900px) {
   .product {
-    grid-template-columns: minmax(0, 560px) minmax(0, 460px);
-    justify-content: center;
+    grid-template-columns: minmax(0, 588px) minmax(0, 480px);
     align-items: start;
-    gap: 64px;
+    gap: 80px;
     padding-block: 12px 72px;
   }
   .gallery {

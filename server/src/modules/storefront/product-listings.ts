@@ -2,12 +2,15 @@ import { and, asc, desc, eq, isNull, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
 import { products, variants } from '../../db/schema/catalog.js'
-import { normalizeSearchText } from '../../lib/search-text.js'
+import {
+  getSearchParameters,
+  hasEveryWord,
+  hasItemNumber,
+} from '../catalog/product-search.js'
 import { sortSizes } from './sizes.js'
 
 export const STOREFRONT_PAGE_SIZE = 24
 const RELATED_PRODUCT_COUNT = 4
-const ITEM_NUMBER_QUERY = /^(?:#|no\.?|na\.?|item)?\s*(\d{1,9})$/
 
 export interface ListedVariant {
   id: string
@@ -75,8 +78,6 @@ function defineListingQuery(
 }
 
 const hasSize = sql`(${sql.placeholder('size')} = '' or exists (select 1 from variants where ${isVariantInStock} and size = ${sql.placeholder('size')} collate nocase))`
-const hasItemNumber = sql`item_number = ${sql.placeholder('itemNumber')}`
-const hasEveryWord = sql`not exists (select 1 from json_each(${sql.placeholder('words')}) where instr(products.search_text, value) = 0)`
 
 const selectListings = defineListingQuery(hasSize)
 const selectSearchResults = defineListingQuery(
@@ -99,12 +100,10 @@ export function listProductListings(
     limit: STOREFRONT_PAGE_SIZE + 1,
     offset: (pageNumber - 1) * STOREFRONT_PAGE_SIZE,
   }
-  const searchText = normalizeSearchText(searchQuery)
-  const listings = searchText
+  const listings = searchQuery
     ? selectSearchResults(context, {
         ...parameters,
-        words: JSON.stringify(searchText.split(' ')),
-        itemNumber: Number(ITEM_NUMBER_QUERY.exec(searchText)?.[1] ?? 0),
+        ...getSearchParameters(searchQuery),
       })
     : selectListings(context, parameters)
   return {

@@ -63,7 +63,9 @@ function CartLine({ shop, line }: { shop: Business; line: QuoteLine }): VNode {
           {name}
         </a>
         <span class="muted small">
-          {formatMoney(product.price, shop.currency)}
+          {quantity > 1 &&
+            `${quantity} × ${formatMoney(product.price, shop.currency)} = `}
+          {formatMoney(line.amount, shop.currency)}
         </span>
         <Form class="cart-controls" action={`/${shop.slug}/cart/${variant.id}`}>
           <div class="stepper">

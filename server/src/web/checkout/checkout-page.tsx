@@ -72,7 +72,7 @@ function SubmitButton({
 }: CheckoutPageProps): VNode {
   const t = useTranslator('checkout')
   const total = (
-    <span data-area-text="totalText">
+    <span class="button-amount" data-area-text="totalText">
       {formatMoney(quote.total, shop.currency)}
     </span>
   )

@@ -1,11 +1,11 @@
 import { colord, extend, type Colord } from 'colord'
 import a11yPlugin from 'colord/plugins/a11y'
-import mixPlugin from 'colord/plugins/mix'
+
 import { LRUCache } from 'lru-cache'
 import type { SiteColors, Theme } from '../../db/schema/businesses.js'
 import { getReadableTextColor } from '../../lib/colors.js'
 
-extend([a11yPlugin, mixPlugin])
+extend([a11yPlugin])
 
 export type PageTheme = Theme | 'rafu'
 
@@ -25,7 +25,7 @@ const MIN_TEXT_CONTRAST = 4.6
 /** Below this, a filled button needs an outline to stand out from the page. */
 const MIN_FILL_CONTRAST = 1.35
 const LIGHTNESS_STEP = 0.02
-const TINT_RATIO = 0.08
+const MAX_TINT_SATURATION = 45
 
 /** Keeps the hue of `color`, and changes its lightness until it is readable on every background. */
 function adjustForText(color: Colord, backgrounds: Colord[]): string {
@@ -50,7 +50,14 @@ function calculateColorProperties(
   // Bold leads with the accent, because most primary colours are too dark for its black page.
   const primary = colord(theme === 'bold' ? colors.accent : colors.primary)
   const accent = colord(theme === 'bold' ? colors.primary : colors.accent)
-  const tint = page.mix(primary, TINT_RATIO)
+  const { h: hue, s: saturation } = primary.toHsl()
+  const tint = colord(
+    colord({
+      h: hue,
+      s: Math.min(saturation, MAX_TINT_SATURATION),
+      l: page.isDark() ? 11 : 94,
+    }).toHex(),
+  )
   const getOutline = (fill: Colord): string =>
     fill.contrast(page) < MIN_FILL_CONTRAST
       ? adjustForText(fill, [page])

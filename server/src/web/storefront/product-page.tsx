@@ -82,7 +82,7 @@ function ProductFacts({
   const t = useTranslator('storefront')
   const { shop, methods } = profile
   const delivery = describeDelivery(t, profile)
-  const methodNames = new Intl.ListFormat(language, {
+  const methodNames = new Intl.ListFormat(`${language}-KE`, {
     type: 'disjunction',
   }).format(methods.map((method) => t(`methods.${method}`)))
   const question = t('product.whatsappMessage', {

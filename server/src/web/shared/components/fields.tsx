@@ -151,7 +151,7 @@ export function TextAreaField({
       renderControl={(attributes, value) => (
         <textarea
           {...attributes}
-          rows={3}
+          rows={2}
           maxLength={maxLength}
           value={value}
         />

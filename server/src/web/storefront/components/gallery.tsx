@@ -1,25 +1,26 @@
 import type { VNode } from 'preact'
 import type { Product } from '../../../db/schema/catalog.js'
+import { getImageUrl } from '../../../modules/media/image-urls.js'
 import { Icon } from '../../shared/components/icon.js'
 import { Thumbnail } from '../../shared/components/item-list.js'
+import { usePage } from '../../shared/page-context.js'
 import { useTranslator } from '../../shared/use-translator.js'
 import { Photo } from './photo.js'
 
-/** Swiping and the thumbnail links need no script: the track is a scroll-snap container. */
+/** A scroll-snap track, so swiping needs no script. Each slide is cropped, and links to the whole photo. */
 export function Gallery({
   product: { name, photos },
 }: {
   product: Product
 }): VNode {
   const t = useTranslator('storefront')
-  const hasSeveralPhotos = photos.length > 1
+  const { config } = usePage()
   return (
     <div class="gallery">
       <div
         class="gallery-track"
         role="group"
         aria-label={t('product.photos', { name })}
-        tabIndex={hasSeveralPhotos ? 0 : undefined}
       >
         {photos.length === 0 && (
           <div class="gallery-slide">
@@ -27,19 +28,23 @@ export function Gallery({
           </div>
         )}
         {photos.map((imageId, index) => (
-          <div class="gallery-slide" id={`photo-${index + 1}`}>
+          <a
+            class="gallery-slide"
+            id={`photo-${index + 1}`}
+            href={getImageUrl(config, imageId, 1200)}
+          >
             <Photo
               imageId={imageId}
-              sizes="(min-width:900px) 560px, 100vw"
+              sizes="(min-width:900px) 588px, 100vw"
               priority={index === 0 ? 'high' : 'lazy'}
               alt={
                 index === 0 ? name : t('product.photo', { number: index + 1 })
               }
             />
-          </div>
+          </a>
         ))}
       </div>
-      {hasSeveralPhotos && (
+      {photos.length > 1 && (
         <div class="gallery-thumbnails">
           {photos.map((imageId, index) => (
             <a

@@ -15,6 +15,7 @@ interface HeroProps {
 }
 
 const MAX_TAGLINE_LENGTH = 60
+const MAX_LARGE_HEADLINE_LENGTH = 40
 
 /** The about text's first sentence, when it is short enough to sit under the headline. */
 function getTagline(about: string): string | undefined {
@@ -96,13 +97,20 @@ function BoutiqueHero({ profile: { shop } }: HeroProps): VNode {
 }
 
 function BoldHero({ profile: { shop } }: HeroProps): VNode {
-  const [opening, ending] = splitHeadline(shop.headline || shop.name)
+  const headline = shop.headline || shop.name
+  const [opening, ending] = splitHeadline(headline)
   return (
     <div class="container hero">
-      <h1>
+      <h1
+        class={
+          headline.length > MAX_LARGE_HEADLINE_LENGTH
+            ? 'long-headline'
+            : undefined
+        }
+      >
         {opening} <span>{ending}</span>
       </h1>
-      {shop.bannerImageId && <Banner shop={shop} />}
+      <Banner shop={shop} />
     </div>
   )
 }
@@ -121,8 +129,8 @@ function MarketHero({ profile, cartItemCount }: HeroProps): VNode {
               <h1>{shop.name}</h1>
               <Tagline text={shop.headline} />
             </div>
-            <CartLink shop={shop} cartItemCount={cartItemCount} />
           </div>
+          <CartLink shop={shop} cartItemCount={cartItemCount} />
           <SearchForm slug={shop.slug} />
           <Highlights profile={profile} />
         </div>

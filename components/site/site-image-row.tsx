@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react'
+import { useController, type Control } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { ActionSheet, Image, ListRow } from '@/components/ui'
+import { useDisclosure } from '@/hooks/use-disclosure'
+import { pickPhotos, type PhotoSource } from '@/lib/photo-picker'
+import type { SiteValues } from '@/schemas/site.schema'
+
+interface SiteImageRowProps {
+  control: Control<SiteValues>
+  name: 'logo' | 'banner'
+}
+
+export function SiteImageRow({
+  control,
+  name,
+}: SiteImageRowProps): ReactElement {
+  const { t } = useTranslation(['site', 'common'])
+  const {
+    field: { value: image, onChange },
+  } = useController({ control, name })
+  const sheet = useDisclosure()
+  const label = t(`images.${name}.label`)
+
+  async function pickImage(source: PhotoSource): Promise<void> {
+    const [photo] = await pickPhotos(source)
+    if (photo) onChange({ ...photo, isLocal: true })
+  }
+
+  return (
+    <>
+      <ListRow
+        title={label}
+        subtitle={t(`images.${name}.hint`)}
+        leading={
+          <Image
+            source={image?.uri}
+            className={name === 'logo' ? 'h-14 w-14 rounded-full' : 'h-14 w-14'}
+          />
+        }
+        value={image ? t('images.change') : t('images.add')}
+        hasChevron
+        onPress={sheet.open}
+      />
+      <ActionSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={label}
+        actions={[
+          {
+            label: t('images.choosePhoto'),
+            icon: 'image',
+            onPress: () => void pickImage('library'),
+          },
+          {
+            label: t('images.takePhoto'),
+            icon: 'camera',
+            onPress: () => void pickImage('camera'),
+          },
+          image !== null && {
+            label: t('common:actions.remove'),
+            icon: 'trash-2',
+            isDestructive: true,
+            onPress: () => onChange(null),
+          },
+        ]}
+      />
+    </>
+  )
+}

@@ -1,0 +1,88 @@
+import { answerMpesaPrompt, expect, test } from './support'
+import { buyDemoItem, fillCheckout, submitCheckout } from './support/shop-pages'
+
+test('the pay button follows the area and the method', async ({
+  page,
+  server,
+}) => {
+  await page.goto(`${server.url}/zuri-threads/p/1?code=SAVE10`)
+  await page.getByRole('button', { name: 'Buy now' }).click()
+  await expect(page.getByRole('button', { name: 'Pay KES 900' })).toBeVisible()
+
+  await fillCheckout(page, 'Cash')
+
+  await page.getByRole('button', { name: 'Place order · KES 1,200' }).click()
+  await expect(
+    page.getByRole('heading', { name: 'Order confirmed' }),
+  ).toBeVisible()
+})
+
+test('the waiting page turns to Paid by itself, with no console error', async ({
+  page,
+  server,
+}) => {
+  const consoleErrors: string[] = []
+  page.on(
+    'console',
+    (message) =>
+      message.type() === 'error' && consoleErrors.push(message.text()),
+  )
+  page.on('pageerror', (error) => consoleErrors.push(error.message))
+  const phone = await buyDemoItem(page, `${server.url}/zuri-threads`, 'M-Pesa')
+
+  await answerMpesaPrompt(server, phone)
+
+  await expect(
+    page.getByRole('heading', { name: 'Paid. Thank you!' }),
+  ).toBeVisible()
+  expect(consoleErrors).toEqual([])
+})
+
+test('a declined card can be tried again', async ({ page, server }) => {
+  await buyDemoItem(page, `${server.url}/zuri-threads`, 'Card')
+  await page.getByRole('button', { name: 'Decline this card' }).click()
+  await expect(page.getByText('The card was declined')).toBeVisible()
+
+  await page.getByRole('button', { name: 'Pay KES 1,300' }).click()
+  await page.getByRole('button', { name: 'Decline this card' }).waitFor()
+  await page.getByRole('button', { name: 'Pay KES 1,300' }).click()
+
+  await expect(
+    page.getByRole('heading', { name: 'Paid. Thank you!' }),
+  ).toBeVisible()
+})
+
+test('Buy now asks for a size first', async ({ page, server }) => {
+  await page.goto(`${server.url}/zuri-threads/p/12`)
+
+  await page.getByRole('button', { name: 'Buy now' }).click()
+
+  await expect(
+    page.getByRole('radio', { name: 'S', exact: true }),
+  ).toBeFocused()
+})
+
+test.describe('without JavaScript', () => {
+  test.use({ javaScriptEnabled: false })
+
+  test('a buyer confirms the total with delivery, pays, and sees Paid', async ({
+    page,
+    server,
+  }) => {
+    await page.goto(`${server.url}/zuri-threads/p/1`)
+    await page.getByRole('button', { name: 'Add to cart' }).click()
+    await page.getByRole('button', { name: 'One more: Kikoi scarf' }).click()
+    await page.getByText('2 × KES 1,000').waitFor()
+    await page.getByRole('link', { name: 'Check out' }).click()
+    const phone = await fillCheckout(page)
+    await submitCheckout(page)
+
+    await page.getByRole('button', { name: 'Pay KES 2,300' }).click()
+    await page.getByText('Check your phone').waitFor()
+    await answerMpesaPrompt(server, phone)
+
+    await expect(
+      page.getByRole('heading', { name: 'Paid. Thank you!' }),
+    ).toBeVisible()
+  })
+})
