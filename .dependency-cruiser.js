@@ -18,6 +18,9 @@ const SERVER_MODULE_TIERS = [
     'customers',
     'accounts',
     'storefront',
+    'inbox',
+    'pay-links',
+    'status-images',
   ],
   [
     'orders',

@@ -103,10 +103,10 @@ export async function renderApp(route: string, options: StartOptions = {}) {
 }
 
 /** Starts the app again with only what it stored on the phone. */
-export async function restartApp(route: string) {
+export async function restartApp(route: string, options?: StartOptions) {
   await terminateApp()
   device.crashReporter.setBusinessId.mockClear()
-  return renderApp(route)
+  return renderApp(route, options)
 }
 
 export function setNetworkConnected(isConnected: boolean) {

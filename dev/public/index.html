@@ -21,6 +21,10 @@
         overflow: hidden;
         box-shadow: 0 0 0 1px #8884;
       }
+      /* Focusing an input must not scroll a sheet that is still sliding in. */
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>
