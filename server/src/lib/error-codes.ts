@@ -42,6 +42,7 @@ export const ERROR_STATUSES = {
   balance_too_low: 409,
   invalid_payout_status: 409,
   invalid_verification_status: 409,
+  action_unavailable: 409,
   rate_limited: 429,
   code_locked: 429,
   internal_error: 500,
