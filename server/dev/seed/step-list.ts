@@ -1,5 +1,6 @@
 import { catalogSteps } from './catalog.js'
 import type { DemoStep } from './demo-step.js'
+import { promotionSteps } from './promotions.js'
 import { shopSteps } from './shops.js'
 import { siteDesignSteps } from './site-designs.js'
 import { staffSteps } from './staff.js'
@@ -9,4 +10,5 @@ export const DEMO_STEPS: DemoStep[] = [
   ...staffSteps,
   ...siteDesignSteps,
   ...catalogSteps,
+  ...promotionSteps,
 ]
