@@ -1,5 +1,6 @@
 import { catalogSteps } from './catalog.js'
 import type { DemoStep } from './demo-step.js'
+import { emailMarketingSteps } from './email-marketing.js'
 import { promotionSteps } from './promotions.js'
 import { shopSteps } from './shops.js'
 import { siteDesignSteps } from './site-designs.js'
@@ -11,4 +12,5 @@ export const DEMO_STEPS: DemoStep[] = [
   ...siteDesignSteps,
   ...catalogSteps,
   ...promotionSteps,
+  ...emailMarketingSteps,
 ]
