@@ -1,0 +1,182 @@
+import { useMutation } from '@tanstack/react-query'
+import { router } from 'expo-router'
+import { useRef, useState, type ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import type {
+  EnrichedTextInputInstance,
+  OnChangeSelectionEvent,
+  OnChangeStateEvent,
+} from 'react-native-enriched-html'
+
+import type { Campaign } from '@/api/generated'
+import { deleteCampaignDraftMutation } from '@/api/generated/@tanstack/react-query.gen'
+import { TextField, UnsavedChangesGuard } from '@/components/form'
+import { StackScreen } from '@/components/layout'
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  IconButton,
+  Sheet,
+  Text,
+} from '@/components/ui'
+import { useActiveBusiness, useHasFeature } from '@/hooks/use-active-business'
+import { useDisclosure } from '@/hooks/use-disclosure'
+import { useDraftAutosave } from '@/hooks/use-draft-autosave'
+import { useZodForm } from '@/hooks/use-zod-form'
+import { navigateBack } from '@/lib/navigation'
+import { showToast } from '@/lib/toast'
+import { campaignSchema, MAX_SUBJECT_LENGTH } from '@/schemas/campaign.schema'
+
+import { BodyEditor } from './body-editor'
+import { BodyLinkForm } from './body-link-form'
+import { CampaignLock } from './campaign-lock'
+import { FormatToolbar } from './format-toolbar'
+
+interface CampaignComposerProps {
+  campaignId: string
+  /** Absent for a new campaign. */
+  draft?: Campaign
+}
+
+export function CampaignComposer({
+  campaignId,
+  draft,
+}: CampaignComposerProps): ReactElement {
+  const { t } = useTranslation('campaigns')
+  const { id: businessId } = useActiveBusiness()
+  const isUnlocked = useHasFeature('campaigns')
+  const form = useZodForm(campaignSchema, {
+    subject: draft?.subject ?? '',
+    // The editor parses its default value as markup only inside an html element.
+    bodyHtml: draft?.bodyHtml ? `<html>${draft.bodyHtml}</html>` : '',
+  })
+  const [subject, bodyHtml] = useWatch({
+    control: form.control,
+    name: ['subject', 'bodyHtml'],
+  })
+  const editorRef = useRef<EnrichedTextInputInstance>(null)
+  const [formatState, setFormatState] = useState<OnChangeStateEvent | null>(
+    null,
+  )
+  const [selection, setSelection] = useState<OnChangeSelectionEvent>({
+    start: 0,
+    end: 0,
+    text: '',
+  })
+  const linkSheet = useDisclosure()
+  const deleteSheet = useDisclosure()
+
+  const deleteDraft = useMutation({
+    ...deleteCampaignDraftMutation(),
+    onSuccess: () => {
+      deleteSheet.close()
+      showToast(t('delete.done'))
+      navigateBack()
+    },
+  })
+  const autosave = useDraftAutosave(
+    campaignId,
+    { subject, bodyHtml },
+    !deleteDraft.isPending && !deleteDraft.isSuccess,
+  )
+  const openPreview = form.handleSubmit(async () => {
+    if (await autosave.saveDraft())
+      router.push(`/campaigns/${campaignId}/preview`)
+  })
+
+  return (
+    <StackScreen
+      title={draft ? t('composer.editTitle') : t('newCampaign')}
+      headerRight={
+        draft && (
+          <IconButton
+            icon="trash-2"
+            color="danger"
+            label={t('delete.action')}
+            onPress={deleteSheet.open}
+          />
+        )
+      }
+      footer={
+        isUnlocked && (
+          <>
+            <FormatToolbar
+              editorRef={editorRef}
+              formatState={formatState}
+              onAddLink={linkSheet.open}
+            />
+            <Button
+              label={t('composer.continue')}
+              requiresConnection
+              onPress={openPreview}
+            />
+          </>
+        )
+      }
+    >
+      {isUnlocked ? (
+        <Card className="gap-4">
+          <TextField
+            control={form.control}
+            name="subject"
+            label={t('composer.subject')}
+            placeholder={t('composer.subjectPlaceholder')}
+            maxLength={MAX_SUBJECT_LENGTH}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => editorRef.current?.focus()}
+          />
+          <BodyEditor
+            control={form.control}
+            editorRef={editorRef}
+            onChangeState={(event) => setFormatState(event.nativeEvent)}
+            onChangeSelection={(event) => setSelection(event.nativeEvent)}
+          />
+          <Text
+            variant="caption"
+            color={autosave.status === 'unsaved' ? 'danger' : 'muted'}
+            className="-mt-2"
+          >
+            {t(`composer.autosave.${autosave.status}`)}
+          </Text>
+        </Card>
+      ) : (
+        <CampaignLock />
+      )}
+      <Sheet
+        isOpen={linkSheet.isOpen}
+        onClose={linkSheet.close}
+        title={t('link.title')}
+      >
+        <BodyLinkForm
+          selectedText={selection.text}
+          onSubmit={({ text, url }) => {
+            linkSheet.close()
+            editorRef.current?.setLink(
+              selection.start,
+              selection.end,
+              text,
+              url,
+            )
+          }}
+        />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
+        title={t('delete.title')}
+        message={t('delete.message')}
+        confirmLabel={t('delete.action')}
+        isDestructive
+        isLoading={deleteDraft.isPending}
+        requiresConnection
+        onConfirm={() =>
+          deleteDraft.mutate({ path: { businessId, campaignId } })
+        }
+      />
+      <UnsavedChangesGuard hasUnsavedChanges={autosave.status === 'unsaved'} />
+    </StackScreen>
+  )
+}

@@ -1,0 +1,102 @@
+import { router } from 'expo-router'
+import { memo, useMemo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { CampaignSummary } from '@/api/generated'
+import { QueryList } from '@/components/layout'
+import { Card, EmptyState, ListSkeleton, Notice, Text } from '@/components/ui'
+import { useHasFeature } from '@/hooks/use-active-business'
+import { useCampaigns } from '@/hooks/use-campaigns'
+import { formatRelativeTime } from '@/utils/dates'
+import { formatNumber } from '@/utils/money'
+
+import { CampaignLock } from './campaign-lock'
+import { CampaignBadge, CampaignProgress } from './campaign-status'
+
+const CampaignRow = memo(function CampaignRow({
+  campaign,
+}: {
+  campaign: CampaignSummary
+}): ReactElement {
+  const { t } = useTranslation('campaigns')
+  const time = formatRelativeTime(campaign.updatedAt)
+  const counts = {
+    sentCount: formatNumber(campaign.sentCount),
+    recipientCount: formatNumber(campaign.recipientCount),
+  }
+  return (
+    <Card onPress={() => router.push(`/campaigns/${campaign.id}`)}>
+      <View className="gap-0.5">
+        <Text
+          variant="subheading"
+          color={campaign.subject ? 'foreground' : 'muted'}
+          numberOfLines={2}
+        >
+          {campaign.subject || t('noSubject')}
+        </Text>
+        {campaign.excerpt ? (
+          <Text color="muted" numberOfLines={2}>
+            {campaign.excerpt}
+          </Text>
+        ) : null}
+      </View>
+      {campaign.status === 'sending' && (
+        <CampaignProgress campaign={campaign} />
+      )}
+      <View className="flex-row items-center gap-3">
+        <CampaignBadge campaign={campaign} />
+        <Text variant="caption" className="flex-1 text-right">
+          {campaign.status === 'draft'
+            ? time
+            : `${t('sentOf', counts)} · ${time}`}
+        </Text>
+      </View>
+    </Card>
+  )
+})
+
+export function CampaignList(): ReactElement {
+  const { t } = useTranslation(['campaigns', 'common'])
+  const isUnlocked = useHasFeature('campaigns')
+  const query = useCampaigns()
+  const campaigns = useMemo(
+    () => query.data?.pages.flatMap((page) => page.items) ?? [],
+    [query.data],
+  )
+
+  return (
+    <QueryList
+      query={query}
+      items={campaigns}
+      keyExtractor={(campaign) => campaign.id}
+      renderItem={({ item }) => <CampaignRow campaign={item} />}
+      skeleton={<ListSkeleton leading="none" />}
+      header={
+        !isUnlocked &&
+        campaigns.length > 0 && (
+          <Notice
+            tone="warning"
+            icon="lock"
+            message={t('lock.notice')}
+            action={{
+              label: t('common:planLock.seePlans'),
+              onPress: () => router.push('/plan?requiredPlan=business'),
+            }}
+          />
+        )
+      }
+      empty={
+        isUnlocked ? (
+          <EmptyState
+            icon="mail"
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        ) : (
+          <CampaignLock />
+        )
+      }
+    />
+  )
+}

@@ -1,0 +1,123 @@
+import { router } from 'expo-router'
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { DiscountStatus } from '@/api/generated'
+import { WaitingBadge } from '@/components/sync/waiting-badge'
+import {
+  Badge,
+  Button,
+  Card,
+  IconButton,
+  IconTile,
+  Pressable,
+  ProgressBar,
+  Text,
+} from '@/components/ui'
+import type { Tone } from '@/constants/theme.constant'
+import { useActiveBusiness } from '@/hooks/use-active-business'
+import { useDeviceServices } from '@/hooks/use-device-services'
+import type { DiscountItem } from '@/hooks/use-discounts'
+import { useMoney } from '@/hooks/use-money'
+import { copyLink } from '@/lib/clipboard'
+import { formatDate } from '@/utils/dates'
+import { formatNumber } from '@/utils/money'
+
+const STATUS_TONES: Record<DiscountStatus, Tone> = {
+  active: 'success',
+  expired: 'neutral',
+  used_up: 'neutral',
+  paused: 'warning',
+}
+
+export const DiscountCard = memo(function DiscountCard({
+  discount,
+}: {
+  discount: DiscountItem
+}): ReactElement {
+  const { t } = useTranslation(['discounts', 'common'])
+  const { name: shopName } = useActiveBusiness()
+  const { shareSheet } = useDeviceServices()
+  const { formatMoney } = useMoney()
+  const { code, status, url, used, maxUses, expiresOn } = discount
+  const amount =
+    discount.kind === 'percent'
+      ? `${discount.value}%`
+      : formatMoney(discount.value)
+  const usage =
+    maxUses === null
+      ? t('usage.unlimited', { count: used, used: formatNumber(used) })
+      : t('usage.limited', {
+          used: formatNumber(used),
+          maxUses: formatNumber(maxUses),
+        })
+  const expiry = expiresOn
+    ? t(status === 'expired' ? 'expiry.ended' : 'expiry.until', {
+        date: formatDate(expiresOn),
+      })
+    : t('expiry.none')
+
+  return (
+    <Card>
+      <Pressable
+        className="gap-3"
+        onPress={() => router.push(`/discounts/${discount.id}`)}
+      >
+        <View className="flex-row items-center gap-3">
+          <IconTile
+            icon={discount.kind === 'percent' ? 'percent' : 'tag'}
+            tone={status === 'active' ? 'info' : 'neutral'}
+            size="medium"
+          />
+          <View className="flex-1">
+            <Text variant="subheading" weight="bold">
+              {code}
+            </Text>
+            <Text color="muted">{t('amountOff', { amount })}</Text>
+          </View>
+          <View>
+            {discount.isWaiting ? (
+              <WaitingBadge />
+            ) : (
+              status && (
+                <Badge
+                  tone={STATUS_TONES[status]}
+                  label={t(`status.${status}`)}
+                />
+              )
+            )}
+          </View>
+        </View>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="caption">{usage}</Text>
+          <Text variant="caption">{expiry}</Text>
+        </View>
+        {maxUses !== null && used > 0 && (
+          <ProgressBar progress={Math.min(used / maxUses, 1)} label={usage} />
+        )}
+      </Pressable>
+      {status === 'active' && url && (
+        <View className="flex-row items-center gap-2">
+          <Button
+            variant="secondary"
+            size="small"
+            icon="copy"
+            label={t('copyLink')}
+            className="flex-1"
+            onPress={() => copyLink(url)}
+          />
+          <IconButton
+            icon="share-2"
+            label={t('share', { code })}
+            onPress={() =>
+              void shareSheet.shareText(
+                t('shareMessage', { amount, shopName, code, url }),
+              )
+            }
+          />
+        </View>
+      )}
+    </Card>
+  )
+})

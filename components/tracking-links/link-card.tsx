@@ -1,0 +1,103 @@
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { TrackingLink } from '@/api/generated'
+import {
+  Button,
+  Card,
+  IconButton,
+  IconTile,
+  Image,
+  Text,
+} from '@/components/ui'
+import { useMoney } from '@/hooks/use-money'
+import { copyLink } from '@/lib/clipboard'
+import { formatDate } from '@/utils/dates'
+import { formatNumber } from '@/utils/money'
+
+import type { LinkSelection } from './link-sheets'
+
+interface LinkCardProps {
+  link: TrackingLink
+  onSelect: (selection: LinkSelection) => void
+}
+
+function Statistic({
+  label,
+  value,
+}: {
+  label: string
+  value: string
+}): ReactElement {
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      role="group"
+      className="grow"
+    >
+      <Text variant="caption">{label}</Text>
+      <Text variant="heading">{value}</Text>
+    </View>
+  )
+}
+
+export const LinkCard = memo(function LinkCard({
+  link,
+  onSelect,
+}: LinkCardProps): ReactElement {
+  const { t } = useTranslation(['tracking-links', 'common'])
+  const { formatMoney } = useMoney()
+  const { targetProduct } = link
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        {targetProduct ? (
+          <Image source={targetProduct.thumbnailUrl} className="h-11 w-11" />
+        ) : (
+          <IconTile icon="link" tone="info" size="medium" />
+        )}
+        <View className="flex-1">
+          <Text variant="subheading" numberOfLines={2}>
+            {link.label}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {targetProduct?.name ?? t('wholeShop')} ·{' '}
+            {formatDate(link.createdAt)}
+          </Text>
+        </View>
+        <IconButton
+          icon="more-horizontal"
+          label={t('moreActions', { label: link.label })}
+          className="-mr-2 bg-transparent"
+          onPress={() => onSelect({ link, sheet: 'menu' })}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+        <Statistic label={t('clicks')} value={formatNumber(link.clicks)} />
+        <Statistic label={t('orders')} value={formatNumber(link.orderCount)} />
+        <Statistic label={t('sales')} value={formatMoney(link.salesAmount)} />
+      </View>
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          size="small"
+          icon="copy"
+          label={t('copy')}
+          className="flex-1"
+          onPress={() => copyLink(link.url)}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          icon="share-2"
+          label={t('common:actions.share')}
+          className="flex-1"
+          onPress={() => onSelect({ link, sheet: 'share' })}
+        />
+      </View>
+    </Card>
+  )
+})

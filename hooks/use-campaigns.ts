@@ -1,0 +1,71 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query'
+
+import type {
+  Campaign,
+  ListCampaignsResponse,
+  ListSubscribersResponse,
+} from '@/api/generated'
+import {
+  countSubscribersOptions,
+  getCampaignOptions,
+  listCampaignsInfiniteOptions,
+  listSubscribersInfiniteOptions,
+} from '@/api/generated/@tanstack/react-query.gen'
+
+import { useActiveBusiness } from './use-active-business'
+
+/** Progress is polled, since a socket event for each email would refetch every open screen. */
+const PROGRESS_INTERVAL_MS = 2_000
+
+export function useCampaigns(): UseInfiniteQueryResult<
+  InfiniteData<ListCampaignsResponse>
+> {
+  const { id: businessId } = useActiveBusiness()
+  return useInfiniteQuery({
+    ...listCampaignsInfiniteOptions({ path: { businessId } }),
+    initialPageParam: { path: { businessId } },
+    getNextPageParam: (page) => page.nextCursor,
+    refetchInterval: ({ state }) =>
+      state.data?.pages[0]?.items.some(({ status }) => status === 'sending')
+        ? PROGRESS_INTERVAL_MS
+        : false,
+  })
+}
+
+export function useCampaign(campaignId: string): UseQueryResult<Campaign> {
+  const { id: businessId } = useActiveBusiness()
+  return useQuery({
+    ...getCampaignOptions({ path: { businessId, campaignId } }),
+    refetchInterval: ({ state }) =>
+      state.data?.hasPendingEmails ? PROGRESS_INTERVAL_MS : false,
+  })
+}
+
+export function useSubscribers(
+  search: string,
+): UseInfiniteQueryResult<InfiniteData<ListSubscribersResponse>> {
+  const { id: businessId } = useActiveBusiness()
+  return useInfiniteQuery({
+    ...listSubscribersInfiniteOptions({
+      path: { businessId },
+      query: { search },
+    }),
+    initialPageParam: { path: { businessId } },
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+  })
+}
+
+/** Undefined until it has loaded. */
+export function useSubscriberCount(): number | undefined {
+  const { id: businessId } = useActiveBusiness()
+  return useQuery(countSubscribersOptions({ path: { businessId } })).data
+    ?.subscriberCount
+}
