@@ -5,6 +5,7 @@ import { businessRoutes } from './businesses.js'
 import { campaignRoutes } from './campaigns.js'
 import { customerRoutes } from './customers.js'
 import { deliveryAreaRoutes } from './delivery-areas.js'
+import { deliveryRoutes } from './delivery.js'
 import { discountRoutes } from './discounts.js'
 import type { Route } from './framework/route.js'
 import { idVerificationRoutes } from './id-verification.js'
@@ -43,4 +44,5 @@ export const API_ROUTES: Route[] = [
   ...statusImageRoutes,
   ...payoutRoutes,
   ...idVerificationRoutes,
+  ...deliveryRoutes,
 ]
