@@ -16,6 +16,7 @@ import { orderRoutes } from './orders.js'
 import { payoutRoutes } from './payouts.js'
 import { planRoutes } from './plans.js'
 import { productRoutes } from './products.js'
+import { reportRoutes } from './reports.js'
 import { siteRoutes } from './site.js'
 import { staffRoutes } from './staff.js'
 import { statusImageRoutes } from './status-images.js'
@@ -45,4 +46,5 @@ export const API_ROUTES: Route[] = [
   ...payoutRoutes,
   ...idVerificationRoutes,
   ...deliveryRoutes,
+  ...reportRoutes,
 ]
