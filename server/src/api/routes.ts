@@ -11,6 +11,7 @@ import type { Route } from './framework/route.js'
 import { idVerificationRoutes } from './id-verification.js'
 import { imageRoutes } from './images.js'
 import { manualOrderRoutes } from './manual-orders.js'
+import { notificationRoutes } from './notifications.js'
 import { orderActionRoutes } from './order-actions.js'
 import { orderRoutes } from './orders.js'
 import { payoutRoutes } from './payouts.js'
@@ -47,4 +48,5 @@ export const API_ROUTES: Route[] = [
   ...idVerificationRoutes,
   ...deliveryRoutes,
   ...reportRoutes,
+  ...notificationRoutes,
 ]
