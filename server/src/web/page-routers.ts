@@ -4,6 +4,7 @@ import { createTrackingRouter } from './marketing/tracking-router.js'
 import { createUnsubscribeRouter } from './marketing/unsubscribe-router.js'
 import { createMediaRouter } from './media/media-router.js'
 import { createReceiptRouter } from './receipt/receipt-router.js'
+import { createRiderRouter } from './rider/rider-router.js'
 
 /** Pages with a reserved top-level path. They are mounted before the shops' `/:slug` pages. */
 export const PAGE_ROUTERS: ((context: Context) => Router)[] = [
@@ -11,4 +12,5 @@ export const PAGE_ROUTERS: ((context: Context) => Router)[] = [
   createMediaRouter,
   createReceiptRouter,
   createUnsubscribeRouter,
+  createRiderRouter,
 ]
