@@ -18,6 +18,7 @@ const SERVER_MODULE_TIERS = [
     'customers',
     'accounts',
     'storefront',
+    'operator',
     'inbox',
     'pay-links',
     'status-images',
