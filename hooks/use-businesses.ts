@@ -36,14 +36,12 @@ export function useSlugCheck(typedSlug: string): CheckSlugResponse | undefined {
   return slug === debouncedSlug ? data : undefined
 }
 
-/** Makes `business` active and goes to its first tab, which renders without a request. */
+/** Makes `business` active and goes to its Home, which renders without a request. */
 export function openBusiness(business: Business): void {
   queryClient.setQueryData(
     getBusinessQueryKey({ path: { businessId: business.id } }),
     business,
   )
   useActiveBusinessStore.getState().setBusinessId(business.id)
-  router.dismissTo(
-    business.permissions.includes('view_sales') ? '/' : '/orders',
-  )
+  router.dismissTo('/')
 }

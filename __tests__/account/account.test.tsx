@@ -54,7 +54,7 @@ describe('More', () => {
     await screen.findByText('Bills')
     expect(
       screen.queryByText(
-        /^(Home|Products|Payouts|Site designer|Discounts|Staff|Plan)$/,
+        /^(Products|Payouts|Site designer|Discounts|Staff|Plan)$/,
       ),
     ).toBeNull()
   })

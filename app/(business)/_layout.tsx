@@ -7,6 +7,7 @@ import { QueryState, TabScreen } from '@/components/layout'
 import { PermissionGuard } from '@/components/navigation/permission-guard'
 import { IconButton } from '@/components/ui'
 import { useActiveBusinessQuery } from '@/hooks/use-active-business'
+import { useLocalNotifications } from '@/hooks/use-local-notifications'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 
 export const unstable_settings = { anchor: '(tabs)' }
@@ -37,6 +38,7 @@ export default function BusinessLayout(): ReactElement {
 }
 
 function BusinessStack(): ReactElement {
+  useLocalNotifications()
   return (
     <Stack
       screenOptions={{ headerShown: false }}

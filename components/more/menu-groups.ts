@@ -79,7 +79,6 @@ export const MENU_GROUPS: MenuGroup[] = [
     name: 'you',
     tone: 'neutral',
     items: [
-      { name: 'notifications', path: '/notifications', icon: 'bell' },
       {
         name: 'pendingEdits',
         path: '/pending-edits',

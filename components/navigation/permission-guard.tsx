@@ -16,9 +16,5 @@ export function PermissionGuard({
   children,
 }: PermissionGuardProps): ReactElement {
   const { permissions } = useActiveBusiness()
-  return canOpenRoute(permissions, routeName) ? (
-    children
-  ) : (
-    <Redirect href="/more" />
-  )
+  return canOpenRoute(permissions, routeName) ? children : <Redirect href="/" />
 }

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { members, type Business } from '../../db/schema/businesses.js'
+import { subscribers } from '../../db/schema/email-marketing.js'
 import { invitations } from '../../db/schema/invitations.js'
 import { notifications } from '../../db/schema/messaging.js'
 import { idempotencyKeys, users, type User } from '../../db/schema/users.js'
@@ -75,6 +76,10 @@ function closeBusiness(context: Context, businessId: string): void {
     .where(eq(invitations.businessId, businessId))
     .run()
   context.db.delete(members).where(eq(members.businessId, businessId)).run()
+  context.db
+    .delete(subscribers)
+    .where(eq(subscribers.businessId, businessId))
+    .run()
   deleteIdSubmission(context, businessId)
   deletePayoutSettings(context, businessId)
   updateBusiness(context, businessId, {
