@@ -1,16 +1,5 @@
+import { getItemName } from '../../lib/item-name.js'
 import type { QuoteLine } from '../../modules/checkout/quote.js'
-
-export function getItemName({
-  name,
-  size,
-  color,
-}: {
-  name: string
-  size: string | null
-  color: string | null
-}): string {
-  return [name, size, color].filter(Boolean).join(', ')
-}
 
 export function getLineName({ product, variant }: QuoteLine): string {
   return getItemName({ ...variant, name: product.name })

@@ -1,9 +1,9 @@
 import { getTranslator } from '../../i18n/index.js'
 import type { Business } from '../../db/schema/businesses.js'
 import type { Order, OrderItem } from '../../db/schema/orders.js'
+import { getItemName } from '../../lib/item-name.js'
 import { formatMoney } from '../../lib/money.js'
 import { getWhatsAppUrl } from '../../lib/urls.js'
-import { getItemName } from './line-name.js'
 
 interface WhatsAppOrder {
   shop: Business

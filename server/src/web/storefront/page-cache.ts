@@ -5,7 +5,7 @@ import { getLanguage } from '../shared/language.js'
 import { renderPage, sendHtml } from '../shared/send-page.js'
 import type { ShopRequest } from './shop-handler.js'
 
-const MAX_CACHE_BYTES = 16 * 1024 * 1024
+const MAX_CACHE_BYTES = 24 * 1024 * 1024
 
 interface CacheablePage {
   /** The page's path with only the parameters that it depends on. */

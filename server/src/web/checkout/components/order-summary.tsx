@@ -1,5 +1,6 @@
 import type { VNode } from 'preact'
 import { formatDateTime } from '../../../lib/dates.js'
+import { getItemName } from '../../../lib/item-name.js'
 import { formatMoney } from '../../../lib/money.js'
 import { maskPhone } from '../../../lib/phone.js'
 import type { OrderTracking } from '../../../modules/storefront/order-tracking.js'
@@ -7,7 +8,6 @@ import { AmountList, AmountRow } from '../../shared/components/amount-list.js'
 import { ItemList, ItemRow } from '../../shared/components/item-list.js'
 import { usePage } from '../../shared/page-context.js'
 import { useTranslator } from '../../shared/use-translator.js'
-import { getItemName } from '../line-name.js'
 
 /** Status links get forwarded, so this masks the phone and omits the name, email, address and note. */
 export function OrderSummary({

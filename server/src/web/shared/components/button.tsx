@@ -28,7 +28,11 @@ export function Button({
   ...attributes
 }: ButtonStyle & ButtonHTMLAttributes<HTMLButtonElement>): VNode {
   return (
-    <button class={getButtonClass(variant, isSmall)} {...attributes}>
+    <button
+      type="submit"
+      class={getButtonClass(variant, isSmall)}
+      {...attributes}
+    >
       {icon && <Icon name={icon} size={18} />}
       {children}
     </button>

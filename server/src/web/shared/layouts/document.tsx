@@ -46,7 +46,7 @@ interface DocumentProps extends PageOptions {
 const NO_SCRIPT_REFRESH_SECONDS = 8
 const PRELOADED_FONTS = [
   'be-vietnam-pro-latin-400-normal.woff2',
-  'be-vietnam-pro-latin-700-normal.woff2',
+  'be-vietnam-pro-latin-600-normal.woff2',
 ]
 
 function LinkPreviewTags({

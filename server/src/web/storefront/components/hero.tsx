@@ -14,6 +14,8 @@ interface HeroProps {
   cartItemCount: number
 }
 
+/** A banner is decoration, so phones get it at two thirds of their pixel density. */
+const BANNER_SIZES = '(min-width:600px) 100vw, 66vw'
 const MAX_TAGLINE_LENGTH = 60
 const MAX_LARGE_HEADLINE_LENGTH = 40
 
@@ -36,7 +38,11 @@ function Banner({ shop }: { shop: Business }): VNode {
   if (!shop.bannerImageId) return <div class="hero-media hero-pattern" />
   return (
     <div class="hero-media">
-      <Photo imageId={shop.bannerImageId} sizes="100vw" priority="high" />
+      <Photo
+        imageId={shop.bannerImageId}
+        sizes={BANNER_SIZES}
+        priority={shop.theme === 'bold' ? 'eager' : 'high'}
+      />
     </div>
   )
 }
