@@ -7,10 +7,12 @@ const AUDIT_ACTIONS = [
   'id_rejected',
   'payment_code_entered',
   'payment_closed',
-  'refund_released',
+  'refund_approved',
+  'refund_retried',
   'refund_marked_sent',
   'refund_marked_failed',
   'payout_started',
+  'payout_cancelled',
   'payout_marked_sent',
   'payout_marked_failed',
   'shop_suspended',
@@ -28,9 +30,9 @@ export const auditEntries = sqliteTable(
     businessId: text()
       .notNull()
       .references(() => businesses.id),
-    /** The image, submission, payment, refund, payout or business acted on. */
+    /** The ID submission, payment, refund, payout or business acted on. */
     targetId: text().notNull(),
-    /** The amount, and the reason or reference that the operator typed. */
+    /** The reason, reference or M-Pesa code that the operator typed. */
     note: text().notNull(),
     createdAt: integer().notNull(),
   },

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { eq, inArray } from 'drizzle-orm'
+import { eq, getTableColumns, inArray } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { businesses, type Business } from '../../db/schema/businesses.js'
 import { images } from '../../db/schema/catalog.js'
@@ -20,11 +20,6 @@ type IdDocument = Pick<
   'documentType' | 'fullName' | 'frontImageId' | 'backImageId'
 >
 
-export interface PendingId {
-  business: Business
-  submission: IdSubmission
-}
-
 export function findIdSubmission(
   context: Context,
   businessId: string,
@@ -36,10 +31,7 @@ export function findIdSubmission(
     .get()
 }
 
-export function listIdImageIds({
-  frontImageId,
-  backImageId,
-}: IdDocument): string[] {
+function listIdImageIds({ frontImageId, backImageId }: IdDocument): string[] {
   return backImageId ? [frontImageId, backImageId] : [frontImageId]
 }
 
@@ -98,9 +90,9 @@ export function deleteIdSubmission(context: Context, businessId: string): void {
 }
 
 /** Oldest first. */
-export function listPendingIds(context: Context): PendingId[] {
+export function listPendingIds(context: Context): IdSubmission[] {
   return context.db
-    .select({ business: businesses, submission: idSubmissions })
+    .select(getTableColumns(idSubmissions))
     .from(idSubmissions)
     .innerJoin(businesses, eq(businesses.id, idSubmissions.businessId))
     .where(eq(businesses.verified, 'pending'))

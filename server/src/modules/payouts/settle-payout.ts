@@ -6,7 +6,13 @@ import { getBusiness } from '../businesses/businesses.js'
 import { appendLedgerEntry } from '../ledger/ledger.js'
 import { alertOwner, notifyMembers } from '../notifications/notify.js'
 import { createPayoutMessage } from './payout-messages.js'
-import { createPayout, findPayout, getPayout, updatePayout } from './payouts.js'
+import {
+  assertPayoutStatus,
+  createPayout,
+  findPayout,
+  getPayout,
+  updatePayout,
+} from './payouts.js'
 
 /** Applies a provider's or the operator's result. A replay changes nothing, and a success is final. */
 export function settlePayout(
@@ -27,12 +33,17 @@ export function settlePayout(
   })
 }
 
-/** Returns the funds. Call it only when the money certainly did not leave. */
-export function failPayout(
+/** Returns the funds of a queued payout that the balance no longer covers. */
+export function cancelPayout(context: Context, payout: Payout): void {
+  assertPayoutStatus(payout, ['queued'])
+  failPayout(context, payout, 'The balance became negative before submission')
+}
+
+function failPayout(
   context: Context,
   payout: Payout,
   failureReason: string,
-): Payout {
+): void {
   const business = getBusiness(context, payout.businessId)
   appendLedgerEntry(context, {
     businessId: business.id,
@@ -42,7 +53,7 @@ export function failPayout(
   })
   const kind = payout.status === 'queued' ? 'cancelled' : 'failed'
   alertOwner(context, business, createPayoutMessage(kind, business, payout))
-  return updatePayout(context, payout.id, {
+  updatePayout(context, payout.id, {
     status: 'failed',
     failureReason,
     completedAt: context.clock.now(),

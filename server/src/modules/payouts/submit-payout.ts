@@ -17,7 +17,7 @@ import { TRANSFER_RESULT_TIMEOUT_MS } from '../refunds/refunds.js'
 import { KENYAN_BANK_PAYBILLS } from './kenyan-banks.js'
 import { getPayoutSettings } from './payout-settings.js'
 import { getPayout, updatePayout } from './payouts.js'
-import { failPayout, settlePayout } from './settle-payout.js'
+import { cancelPayout, settlePayout } from './settle-payout.js'
 
 /** Daraja rate-limits requests, so each run sends few, one at a time. */
 const MAX_SUBMISSIONS_PER_RUN = 20
@@ -41,6 +41,13 @@ export function findPayoutHold(
   return heldUntil > context.clock.now() ? 'payouts_on_hold' : null
 }
 
+/** A refund or a late success has taken the balance below zero since the payout was queued. */
+export function isPayoutUncovered(context: Context, payout: Payout): boolean {
+  return (
+    payout.status === 'queued' && getBalance(context, payout.businessId) < 0
+  )
+}
+
 /**
  * Commits a queued payout as submitted. Only the caller that gets the payout
  * back may move its money. One that the balance no longer covers is cancelled.
@@ -50,12 +57,8 @@ export function claimPayout(context: Context, payoutId: string): Payout | null {
     const payout = getPayout(context, payoutId)
     if (payout.status !== 'queued' || findPayoutHold(context, payout))
       return null
-    if (getBalance(context, payout.businessId) < 0) {
-      failPayout(
-        context,
-        payout,
-        'The balance became negative before submission',
-      )
+    if (isPayoutUncovered(context, payout)) {
+      cancelPayout(context, payout)
       return null
     }
     return updatePayout(context, payoutId, {

@@ -1,0 +1,40 @@
+import type { VNode } from 'preact'
+import { formatDateTime } from '../../lib/dates.js'
+import type { AuditRow } from '../../modules/operator/audit-log.js'
+import { usePage } from '../shared/page-context.js'
+import { useTranslator } from '../shared/use-translator.js'
+
+export function AuditList({
+  entries,
+  showsShop,
+}: {
+  entries: AuditRow[]
+  showsShop?: boolean
+}): VNode {
+  const t = useTranslator('operator')
+  const { language } = usePage()
+  return (
+    <ol class="card console-list">
+      {entries.map(({ action, note, operatorEmail, createdAt, business }) => (
+        <li class="console-row">
+          <span class="item-text">
+            <span class="item-title">{t(`actions.${action}.logged`)}</span>
+            {note && <span class="small">{note}</span>}
+            <span class="muted small">
+              {operatorEmail} ·{' '}
+              {formatDateTime(createdAt, business.timeZone, language)}
+            </span>
+          </span>
+          {showsShop && (
+            <a
+              class="link small console-shop"
+              href={`/operator/shops/${business.id}`}
+            >
+              {business.name}
+            </a>
+          )}
+        </li>
+      ))}
+    </ol>
+  )
+}

@@ -1,0 +1,146 @@
+import type { VNode } from 'preact'
+import { formatDateTime } from '../../lib/dates.js'
+import type { AuditRow } from '../../modules/operator/audit-log.js'
+import type { OperatorAction } from '../../modules/operator/work-queue.js'
+import { AmountList, AmountRow } from '../shared/components/amount-list.js'
+import { Button } from '../shared/components/button.js'
+import { TextAreaField, TextField } from '../shared/components/fields.js'
+import { Form, getErrorMessage } from '../shared/components/form.js'
+import { Icon } from '../shared/components/icon.js'
+import { Badge, Notice } from '../shared/components/status.js'
+import { EMPTY_FORM, type FormState } from '../shared/form-state.js'
+import { usePage } from '../shared/page-context.js'
+import { useTranslator } from '../shared/use-translator.js'
+import { ACTION_FIELDS, MAX_NOTE_LENGTH } from './action-form.js'
+import { AuditList } from './audit-list.js'
+import { ConsoleLayout, type Navigation } from './console-layout.js'
+import type { ListedRecord } from './list-pages.js'
+
+export interface RecordPageProps extends ListedRecord {
+  navigation: Navigation
+  actions: OperatorAction[]
+  history: AuditRow[]
+  form: FormState
+}
+
+export function RecordPage({
+  navigation,
+  id,
+  business,
+  view,
+  actions,
+  history,
+  form,
+}: RecordPageProps): VNode {
+  const t = useTranslator('operator')
+  const webTranslator = useTranslator('web')
+  const { language } = usePage()
+  const { section } = navigation
+  const submittedAction = actions.find(
+    (action) => action === form.values.action,
+  )
+  return (
+    <ConsoleLayout navigation={navigation} title={view.title}>
+      <header>
+        <a class="console-back" href={`/operator/${section}`}>
+          <Icon name="chevron-left" size={18} />
+          {t(`sections.${section}.title`)}
+        </a>
+        <div class="row">
+          <h1>{view.title}</h1>
+          <Badge tone={view.status.tone}>{view.status.label}</Badge>
+        </div>
+      </header>
+      {form.error && !submittedAction && (
+        <Notice tone="danger">
+          {getErrorMessage(webTranslator, form.error)}
+        </Notice>
+      )}
+      <Notice tone="info">{view.guidance}</Notice>
+      <div class="console-record">
+        <div class="stack">
+          {view.images?.map(({ label, url }) => (
+            <a class="card console-document" href={url} target="_blank">
+              <img src={url} alt={label} />
+            </a>
+          ))}
+          <div class="card">
+            <AmountList>
+              {section !== 'shops' && (
+                <AmountRow label={t('facts.shop')}>
+                  <a class="link" href={`/operator/shops/${business.id}`}>
+                    {business.name}
+                  </a>
+                </AmountRow>
+              )}
+              <AmountRow label={t('facts.created')}>
+                {formatDateTime(view.createdAt, business.timeZone, language)}
+              </AmountRow>
+              {view.facts.map(
+                ([label, value]) =>
+                  value && <AmountRow label={label}>{value}</AmountRow>,
+              )}
+            </AmountList>
+          </div>
+        </div>
+        <div class="stack">
+          {actions.map((action) => (
+            <ActionCard
+              url={`/operator/${section}/${id}`}
+              action={action}
+              form={action === submittedAction ? form : EMPTY_FORM}
+            />
+          ))}
+        </div>
+      </div>
+      {history.length > 0 && (
+        <section class="stack stack-tight">
+          <h2>{t('history')}</h2>
+          <AuditList entries={history} />
+        </section>
+      )}
+    </ConsoleLayout>
+  )
+}
+
+function ActionCard({
+  url,
+  action,
+  form,
+}: {
+  url: string
+  action: OperatorAction
+  form: FormState
+}): VNode {
+  const t = useTranslator('operator')
+  const field = ACTION_FIELDS[action]
+  return (
+    <div class="card">
+      <Form action={url} state={form}>
+        <input type="hidden" name="action" value={action} />
+        <div class="stack stack-tight">
+          <h2>{t(`actions.${action}.title`)}</h2>
+          <p class="muted small">{t(`actions.${action}.help`)}</p>
+        </div>
+        {field === 'reason' && (
+          <TextAreaField
+            name={field}
+            label={t('fields.reason')}
+            maxLength={MAX_NOTE_LENGTH}
+          />
+        )}
+        {field && field !== 'reason' && (
+          <TextField
+            name={field}
+            label={t(`fields.${field}`)}
+            autocomplete="off"
+            maxLength={MAX_NOTE_LENGTH}
+          />
+        )}
+        <Button variant={field === 'reason' ? 'danger' : 'primary'}>
+          {t(`actions.${action}.button`)}
+        </Button>
+      </Form>
+    </div>
+  )
+}
