@@ -3,6 +3,7 @@ import type { Context } from '../context.js'
 import { createTrackingRouter } from './marketing/tracking-router.js'
 import { createUnsubscribeRouter } from './marketing/unsubscribe-router.js'
 import { createMediaRouter } from './media/media-router.js'
+import { createOperatorRouter } from './operator/operator-router.js'
 import { createReceiptRouter } from './receipt/receipt-router.js'
 import { createRiderRouter } from './rider/rider-router.js'
 
@@ -13,4 +14,5 @@ export const PAGE_ROUTERS: ((context: Context) => Router)[] = [
   createReceiptRouter,
   createUnsubscribeRouter,
   createRiderRouter,
+  createOperatorRouter,
 ]
