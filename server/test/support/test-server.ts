@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import supertest from 'supertest'
 import { onTestFinished } from 'vitest'
+import { seedDemoData } from '../../dev/seed/index.js'
 import { startStandIns, type StandIns } from '../../dev/stand-ins/index.js'
 import { createAdjustableClock } from '../../dev/test-clock.js'
 import type { Config } from '../../src/config.js'
@@ -76,6 +77,10 @@ export async function startTestServer(config: Partial<Config> = {}) {
     sms,
     email,
     push,
+    seedDemoData: async () => {
+      await seedDemoData(context, standIns, clock)
+      standIns.reset()
+    },
     /** Signed out, without cookies. */
     http: supertest(url),
     /** Keeps cookies between requests. */
