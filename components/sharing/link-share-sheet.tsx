@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -6,7 +5,7 @@ import QRCode from 'react-native-qrcode-svg'
 
 import { Button, Card, Sheet, Text } from '@/components/ui'
 import { useDeviceServices } from '@/hooks/use-device-services'
-import { showToast } from '@/lib/toast'
+import { copyLink } from '@/lib/clipboard'
 
 const QR_CODE_SIZE = 148
 
@@ -34,11 +33,6 @@ export function LinkShareSheet({
   const { t } = useTranslation(['sharing', 'common'])
   const { shareSheet } = useDeviceServices()
 
-  async function copyLink(): Promise<void> {
-    await setStringAsync(url)
-    showToast(t('common:linkCopied'))
-  }
-
   return (
     <Sheet {...sheetProps}>
       {notice}
@@ -63,7 +57,7 @@ export function LinkShareSheet({
           variant="secondary"
           size="small"
           className="grow"
-          onPress={copyLink}
+          onPress={() => copyLink(url)}
         />
         {children}
       </View>

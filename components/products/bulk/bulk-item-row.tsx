@@ -1,0 +1,88 @@
+import { memo, type ReactElement } from 'react'
+import { useController, type UseFormReturn } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { FieldError } from '@/components/form'
+import { Card, IconButton, Image, Input } from '@/components/ui'
+import { MAX_OPTION_LENGTH } from '@/constants/product.constant'
+import { useActiveBusiness } from '@/hooks/use-active-business'
+import type { BulkValues } from '@/schemas/product.schema'
+
+type BulkForm = UseFormReturn<BulkValues, unknown, BulkValues<number>>
+
+interface BulkItemRowProps extends Pick<BulkForm, 'control' | 'setFocus'> {
+  index: number
+  photoUri: string
+  isLast: boolean
+  onRemove: (index: number) => void
+}
+
+export const BulkItemRow = memo(function BulkItemRow({
+  control,
+  setFocus,
+  index,
+  photoUri,
+  isLast,
+  onRemove,
+}: BulkItemRowProps): ReactElement {
+  const { t } = useTranslation('products')
+  const { currency } = useActiveBusiness()
+  const {
+    field: { ref: priceRef, value: price, onChange: setPrice },
+    fieldState: { error },
+  } = useController({ control, name: `items.${index}.price` })
+  const {
+    field: { value: size, onChange: setSize },
+  } = useController({ control, name: `items.${index}.size` })
+  const number = index + 1
+
+  // Next skips the optional size, and keeps the keyboard open.
+  const returnKeyProps = isLast
+    ? ({ returnKeyType: 'done' } as const)
+    : ({
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => setFocus(`items.${index + 1}.price`),
+      } as const)
+
+  return (
+    <Card className="flex-row p-2.5">
+      <Image source={photoUri} className="h-[104px] w-[88px]" />
+      <View className="flex-1 gap-2">
+        <Input
+          {...returnKeyProps}
+          ref={priceRef}
+          aria-label={t('bulk.priceLabel', { number })}
+          value={price}
+          onChangeText={setPrice}
+          hasError={Boolean(error)}
+          prefix={currency}
+          placeholder={t('price.label')}
+          inputMode="decimal"
+          isEmphasized
+        />
+        <FieldError message={error?.message} />
+        <View className="flex-row items-center gap-2">
+          <Input
+            {...returnKeyProps}
+            aria-label={t('bulk.sizeLabel', { number })}
+            value={size}
+            onChangeText={setSize}
+            placeholder={t('bulk.size')}
+            maxLength={MAX_OPTION_LENGTH}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            className="flex-1"
+          />
+          <IconButton
+            icon="trash-2"
+            color="muted"
+            label={t('bulk.remove', { number })}
+            onPress={() => onRemove(index)}
+          />
+        </View>
+      </View>
+    </Card>
+  )
+})

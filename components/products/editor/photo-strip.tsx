@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, ScrollView, View } from 'react-native'
+
+import { FieldError } from '@/components/form'
+import { ActionSheet, Icon, Image, Pressable, Text } from '@/components/ui'
+import { MAX_PHOTO_COUNT } from '@/constants/product.constant'
+import type { ProductForm } from '@/hooks/use-product-form'
+import { useThemeColors } from '@/hooks/use-theme'
+import { pickPhotos, type PhotoSource } from '@/lib/photo-picker'
+
+import { PhotoActionsSheet } from './photo-actions-sheet'
+
+const TILE_CLASSES = 'h-40 w-32 rounded-2xl'
+
+interface PhotoStripProps {
+  form: ProductForm
+  /** Asks for a photo as soon as the form opens. */
+  startsWithPicker: boolean
+}
+
+export function PhotoStrip({
+  form,
+  startsWithPicker,
+}: PhotoStripProps): ReactElement {
+  const { t } = useTranslation('products')
+  const colors = useThemeColors()
+  const {
+    field: { value: photos, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'photos' })
+  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(startsWithPicker)
+  const [isPicking, setIsPicking] = useState(false)
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null)
+
+  async function addPhotos(source: PhotoSource): Promise<void> {
+    setIsPicking(true)
+    const pickedPhotos = await pickPhotos(
+      source,
+      MAX_PHOTO_COUNT - photos.length,
+    )
+    setIsPicking(false)
+    if (pickedPhotos.length === 0) return
+    onChange([
+      ...form.getValues('photos'),
+      ...pickedPhotos.map((photo) => ({ ...photo, isLocal: true })),
+    ])
+    if (!form.getValues('price')) form.setFocus('price')
+  }
+
+  return (
+    <View className="gap-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4"
+      >
+        {photos.map((photo, index) => (
+          <Pressable
+            key={photo.id}
+            aria-label={t('photos.label', { number: index + 1 })}
+            onPress={() => setSelectedIndex(index)}
+          >
+            <Image source={photo.uri} className={TILE_CLASSES} />
+            {index === 0 && (
+              <View className="absolute bottom-2 left-2 rounded-full bg-card px-2.5 py-1">
+                <Text variant="label" color="foreground">
+                  {t('photos.cover')}
+                </Text>
+              </View>
+            )}
+          </Pressable>
+        ))}
+        {photos.length < MAX_PHOTO_COUNT && (
+          <Pressable
+            disabled={isPicking}
+            aria-busy={isPicking}
+            className={`${TILE_CLASSES} items-center justify-center gap-2 border border-dashed border-placeholder px-2`}
+            onPress={() => setIsSourceSheetOpen(true)}
+          >
+            {isPicking ? (
+              <ActivityIndicator aria-hidden color={colors.muted} />
+            ) : (
+              <Icon name="camera" size={24} color="muted" />
+            )}
+            <Text variant="label" className="text-center">
+              {t('photos.add')}
+            </Text>
+          </Pressable>
+        )}
+      </ScrollView>
+      <FieldError message={fieldState.error?.message} />
+      <ActionSheet
+        isOpen={isSourceSheetOpen}
+        onClose={() => setIsSourceSheetOpen(false)}
+        title={t('photos.sourceTitle')}
+        actions={[
+          {
+            label: t('photos.camera'),
+            icon: 'camera',
+            tone: 'warning',
+            onPress: () => void addPhotos('camera'),
+          },
+          {
+            label: t('photos.library'),
+            icon: 'image',
+            tone: 'info',
+            onPress: () => void addPhotos('library'),
+          },
+        ]}
+      />
+      <PhotoActionsSheet
+        photos={photos}
+        selectedIndex={selectedIndex}
+        onChange={onChange}
+        onClose={() => setSelectedIndex(null)}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,146 @@
+import { setStringAsync } from 'expo-clipboard'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
+
+import {
+  Button,
+  IconButton,
+  Image,
+  Notice,
+  Sheet,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui'
+import { useDeviceServices } from '@/hooks/use-device-services'
+import { useStatusImage } from '@/hooks/use-status-image'
+import { getErrorMessage } from '@/lib/error-message'
+import { showToast } from '@/lib/toast'
+
+const PREVIEW_HEIGHT_RATIO = 0.48
+const IMAGE_ASPECT_RATIO = 1080 / 1920
+
+interface StatusImageSheetProps {
+  isOpen: boolean
+  onClose: () => void
+  /** With several, the seller steps through them. */
+  productIds: string[]
+}
+
+export function StatusImageSheet({
+  productIds,
+  ...sheetProps
+}: StatusImageSheetProps): ReactElement {
+  const { t } = useTranslation('sharing')
+  const [selectedIndex, setSelectedIndex] = useState(0)
+  const total = productIds.length
+  const index = Math.min(selectedIndex, total - 1)
+  const productId = productIds[index]
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={
+        total > 1
+          ? t('status.stepTitle', { number: index + 1, total })
+          : t('status.title')
+      }
+      description={t('status.description')}
+    >
+      {productId && (
+        <StatusImageStep
+          productId={productId}
+          onPrevious={index > 0 ? () => setSelectedIndex(index - 1) : undefined}
+          onNext={
+            index < total - 1 ? () => setSelectedIndex(index + 1) : undefined
+          }
+        />
+      )}
+    </Sheet>
+  )
+}
+
+interface StatusImageStepProps {
+  productId: string
+  onPrevious?: () => void
+  onNext?: () => void
+}
+
+function StatusImageStep({
+  productId,
+  onPrevious,
+  onNext,
+}: StatusImageStepProps): ReactElement {
+  const { t } = useTranslation(['sharing', 'common'])
+  const { shareSheet } = useDeviceServices()
+  const { data, error, isFetching, refetch } = useStatusImage(productId)
+  const height = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO
+  const previewSize = { height, width: height * IMAGE_ASPECT_RATIO }
+
+  async function shareImage(): Promise<void> {
+    if (!data) return
+    await setStringAsync(data.caption)
+    showToast(t('status.captionCopied'))
+    await shareSheet.shareFile(data.file)
+    onNext?.()
+  }
+
+  return (
+    <>
+      <View className="flex-row items-center justify-between">
+        <View className="w-11">
+          {onPrevious && (
+            <IconButton
+              icon="chevron-left"
+              label={t('status.previous')}
+              onPress={onPrevious}
+            />
+          )}
+        </View>
+        {data ? (
+          <Image
+            source={data.file.uri}
+            label={t('status.preview')}
+            className="rounded-2xl border border-border"
+            style={previewSize}
+          />
+        ) : (
+          <View className="justify-center" style={previewSize}>
+            {error && !isFetching ? (
+              <Notice
+                tone="danger"
+                message={getErrorMessage(error)}
+                action={{
+                  label: t('common:actions.tryAgain'),
+                  onPress: () => void refetch(),
+                }}
+              />
+            ) : (
+              <SkeletonGroup>
+                <View style={previewSize}>
+                  <Skeleton className="flex-1 rounded-2xl" />
+                </View>
+              </SkeletonGroup>
+            )}
+          </View>
+        )}
+        <View className="w-11">
+          {onNext && (
+            <IconButton
+              icon="chevron-right"
+              label={t('status.next')}
+              onPress={onNext}
+            />
+          )}
+        </View>
+      </View>
+      <Button
+        label={t('status.share')}
+        icon="share-2"
+        isDisabled={!data}
+        requiresConnection={!data}
+        onPress={shareImage}
+      />
+    </>
+  )
+}

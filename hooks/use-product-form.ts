@@ -1,0 +1,84 @@
+import { useEffect, useEffectEvent, useState } from 'react'
+import type { UseFormReturn } from 'react-hook-form'
+
+import type { Business } from '@/api/generated'
+import {
+  applyProductChanges,
+  type LocalProduct,
+  type ProductChanges,
+} from '@/lib/products/local-product'
+import {
+  createProductSchema,
+  toProductValues,
+  type ParsedProductValues,
+  type ProductValues,
+} from '@/schemas/product.schema'
+import type { QueuedEdit } from '@/stores/edit-queue.store'
+
+import { useActiveBusiness } from './use-active-business'
+import { getEditPhotos } from './use-edit-queue'
+import { useZodForm } from './use-zod-form'
+
+export type ProductForm = UseFormReturn<
+  ProductValues,
+  unknown,
+  ParsedProductValues
+>
+
+/** Keeps the rejected edit's `expectedStock`, so that saving it unchanged still asks about a conflict. */
+function getRejectedValues(
+  product: LocalProduct,
+  edit: QueuedEdit,
+  business: Business,
+): ProductValues {
+  const changes = edit.body as ProductChanges
+  const localPhotos = getEditPhotos(edit)
+  const values = toProductValues(
+    applyProductChanges(product, changes, localPhotos),
+    business,
+  )
+  return {
+    ...values,
+    photos: values.photos.map((photo) => ({
+      ...photo,
+      isLocal: localPhotos.some(({ id }) => id === photo.id),
+    })),
+    variants: values.variants.map((variant) => ({
+      ...variant,
+      expectedStock:
+        changes.variants?.find(({ id }) => id === variant.id)?.expectedStock ??
+        product.variants.find(({ id }) => id === variant.id)?.stock ??
+        null,
+    })),
+  }
+}
+
+/** `baseline` is the product that the seller's changes are relative to. It follows `product` until the first change. */
+export function useProductForm(
+  product: LocalProduct,
+  rejectedEdit: QueuedEdit | undefined,
+): { form: ProductForm; baseline: LocalProduct } {
+  const business = useActiveBusiness()
+  const [isFixing] = useState(rejectedEdit !== undefined)
+  const [initialValues] = useState(() =>
+    rejectedEdit
+      ? getRejectedValues(product, rejectedEdit, business)
+      : toProductValues(product, business),
+  )
+  const form = useZodForm(createProductSchema(business), initialValues)
+  const { isDirty, isSubmitted } = form.formState
+
+  const [baseline, setBaseline] = useState(product)
+  if (product !== baseline && !isDirty && !isSubmitted && !isFixing)
+    setBaseline(product)
+
+  const [initialProduct] = useState(product)
+  const resetForm = useEffectEvent((latest: LocalProduct) =>
+    form.reset(toProductValues(latest, business)),
+  )
+  useEffect(() => {
+    if (baseline !== initialProduct) resetForm(baseline)
+  }, [baseline, initialProduct])
+
+  return { form, baseline }
+}

@@ -1,0 +1,13 @@
+import { create } from 'zustand'
+import { persist } from 'zustand/middleware'
+
+import { createPersistOptions } from './persist-options'
+
+/** The product ids of the latest bulk add, by business id. */
+export const useBulkAddStore = create<Record<string, string[]>>()(
+  persist(() => ({}), {
+    ...createPersistOptions<Record<string, string[]>>('bulk-add'),
+    // The first screen does not depend on it.
+    skipHydration: false,
+  }),
+)
