@@ -1,6 +1,7 @@
 import { catalogSteps } from './catalog.js'
 import type { DemoStep } from './demo-step.js'
 import { emailMarketingSteps } from './email-marketing.js'
+import { orderSteps } from './orders.js'
 import { promotionSteps } from './promotions.js'
 import { shopSteps } from './shops.js'
 import { siteDesignSteps } from './site-designs.js'
@@ -13,4 +14,5 @@ export const DEMO_STEPS: DemoStep[] = [
   ...catalogSteps,
   ...promotionSteps,
   ...emailMarketingSteps,
+  ...orderSteps,
 ]
