@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test'
+import { randomUUID } from 'node:crypto'
+import { createReadStream } from 'node:fs'
 
 import {
   answerMpesaPrompt,
@@ -7,35 +8,12 @@ import {
   test,
 } from '../support'
 import {
-  buyDemoItem,
+  capturePage,
   fillCheckout,
   publishDesign,
   SITE_THEMES,
   submitCheckout,
 } from '../support/shop-pages'
-
-const VIEWPORTS = [
-  { width: 360, height: 780 },
-  { width: 1280, height: 860 },
-]
-
-/** Shop pages follow their theme, not the colour scheme, so each is captured by width. */
-async function capturePage(page: Page, name: string) {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport)
-    await page.waitForFunction(() =>
-      [...document.images].every((image) => {
-        image.loading = 'eager'
-        return image.complete
-      }),
-    )
-    await page.screenshot({
-      path: `screenshots/shop-${name}-${viewport.width}.png`,
-      fullPage: true,
-      animations: 'disabled',
-    })
-  }
-}
 
 for (const theme of SITE_THEMES) {
   test(`${theme} theme`, async ({ page, server }) => {
@@ -117,29 +95,55 @@ test('checkout states', async ({ page, server }) => {
   await capturePage(page, 'checkout-whatsapp')
 })
 
-test('order states', async ({ page, server }) => {
-  const seller = await signInDemoOwner(server)
-  const { siteUrl } = seller.business
-  async function captureState(heading: string, name: string) {
-    await page.reload()
-    await page.getByRole('heading', { name: heading }).waitFor()
-    await capturePage(page, `order-${name}`)
+test('long text, a large price, many variants and several photos', async ({
+  page,
+  server,
+}) => {
+  const seller = await createSeller(server)
+  const { id: businessId, siteUrl } = seller.business
+  const imageIds = []
+  for (const name of ['denim-jacket', 'shop-banner', 'linen-shirt']) {
+    const response = await page.request.post(
+      `${server.url}/businesses/${businessId}/images`,
+      {
+        headers: { Authorization: `Bearer ${seller.token}` },
+        multipart: {
+          file: createReadStream(`server/dev/seed/images/${name}.jpg`),
+        },
+      },
+    )
+    imageIds.push((await response.json()).id)
   }
+  await seller.api.post('/products', {
+    id: randomUUID(),
+    name: 'Hand-embroidered stonewashed denim jacket with kitenge lining',
+    price: 1_250_000_00,
+    imageIds,
+    variants: ['Indigo', 'Washed black'].flatMap((color, colorIndex) =>
+      ['S', 'M', 'L', 'XL'].map((size, sizeIndex) => ({
+        id: randomUUID(),
+        color,
+        size,
+        stock: (sizeIndex + colorIndex) % 3,
+      })),
+    ),
+  })
 
-  await answerMpesaPrompt(
-    server,
-    await buyDemoItem(page, siteUrl, 'M-Pesa'),
-    'cancel',
-  )
-  await captureState("didn't go through", 'failed')
-
-  const phone = await buyDemoItem(page, siteUrl, 'M-Pesa')
-  await server.api.post('/dev/clock', { advanceMs: 100_000 })
-  await captureState('Still checking', 'still-checking')
-  await answerMpesaPrompt(server, phone, 'lose-callback')
-  await server.api.post('/dev/clock', { advanceMs: 180_000 })
-  await captureState("Don't pay again", 'unconfirmed')
-
-  await buyDemoItem(page, siteUrl, 'Cash')
-  await captureState('Order confirmed', 'cash-confirmed')
+  const colorsByTheme = {
+    classic: '#ffff00',
+    boutique: '#ffffff',
+    bold: '#000000',
+    market: '#ffff00',
+  }
+  for (const [theme, color] of Object.entries(colorsByTheme)) {
+    await publishDesign(seller, {
+      theme,
+      colors: { primary: color, accent: color },
+    })
+    await page.goto(siteUrl)
+    await capturePage(page, `${theme}-one-product`)
+    await page.goto(`${siteUrl}/p/1`)
+    await page.getByRole('radio', { name: 'M', exact: true }).first().check()
+    await capturePage(page, `${theme}-long-product`)
+  }
 })

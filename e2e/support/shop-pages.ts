@@ -45,3 +45,26 @@ export async function buyDemoItem(page: Page, siteUrl: string, method: string) {
   await page.waitForURL((url) => !url.pathname.endsWith('/checkout'))
   return phone
 }
+
+const VIEWPORTS = [
+  { width: 360, height: 780 },
+  { width: 1280, height: 860 },
+]
+
+/** Shop pages follow their theme, not the colour scheme, so each is captured by width. */
+export async function capturePage(page: Page, name: string) {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport)
+    await page.waitForFunction(() =>
+      [...document.images].every((image) => {
+        image.loading = 'eager'
+        return image.complete
+      }),
+    )
+    await page.screenshot({
+      path: `screenshots/shop-${name}-${viewport.width}.png`,
+      fullPage: true,
+      animations: 'disabled',
+    })
+  }
+}

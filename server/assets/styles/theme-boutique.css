@@ -189,6 +189,9 @@ h2 {
     grid-template-columns: repeat(3, minmax(0, 1fr));
     gap: 56px 40px;
   }
+  .catalog .product-card:only-child {
+    grid-column: 2;
+  }
   .card-name {
     font:
       400 1.375rem/1.3 'DM Serif Display',

@@ -4,23 +4,8 @@ import { products } from '../../src/db/schema/catalog.js'
 import { subscribers } from '../../src/db/schema/email-marketing.js'
 import { BUYER_DETAILS, createBuyer } from '../support/buyer.js'
 import { createSeller } from '../support/sellers.js'
-import {
-  getDiscountUses,
-  insertDeliveryArea,
-  insertDiscount,
-  insertProduct,
-} from '../support/shop-data.js'
-import { listOrders, setUpShop } from './support.js'
-
-async function setUpCheckout(
-  overrides: Parameters<typeof setUpShop>[0] = { plan: 'starter' },
-) {
-  const setup = await setUpShop(overrides)
-  return {
-    ...setup,
-    variantId: insertProduct(setup.server, setup.shop).variantId,
-  }
-}
+import { insertDeliveryArea, insertProduct } from '../support/shop-data.js'
+import { listOrders, setUpCheckout, setUpShop } from './support.js'
 
 describe('fields', () => {
   it('shows every error beside its field and keeps the input', async () => {
@@ -169,82 +154,6 @@ describe('total', () => {
         })
       ).status,
     ).toBe(409)
-  })
-})
-
-describe('discount', () => {
-  it('applies a code from a link at checkout', async () => {
-    const { server, shop, buyer, variantId } = await setUpCheckout()
-    insertDiscount(server, shop)
-
-    const storefront = await buyer.openPage(`/${shop.slug}?code=save10`)
-    await buyer.buyNow(shop, variantId)
-
-    expect(storefront.text).toContain(
-      'Code SAVE10 gives you 10% off at checkout.',
-    )
-    expect(listOrders(server)).toMatchObject([
-      { discountCode: 'SAVE10', total: 1_800_00 },
-    ])
-  })
-
-  it('opens the shop with a notice when the code in a link is unknown', async () => {
-    const { shop, buyer } = await setUpCheckout()
-
-    const page = await buyer.openPage(`/${shop.slug}?code=NOPE`)
-
-    expect(page.status).toBe(200)
-    expect(page.text).toContain("We don't recognise that code.")
-  })
-
-  it.each([
-    [{ expiresOn: '2027-03-09' }, 'That code has expired.'],
-    [{ maxUses: 1, used: 1 }, 'That code has been used up.'],
-    [{ code: 'OTHER' }, "We don't recognise that code."],
-  ])(
-    'gives the reason for a typed code with %j',
-    async (overrides, expectedReason) => {
-      const { server, shop, buyer, variantId } = await setUpCheckout()
-      insertDiscount(server, shop, overrides)
-
-      const page = await buyer.buyNow(shop, variantId, {
-        discountCode: 'SAVE10',
-      })
-
-      expect(page.getFieldError('discountCode')).toContain(expectedReason)
-      expect(listOrders(server)).toEqual([])
-    },
-  )
-})
-
-describe('repeated submission', () => {
-  it('creates one order and uses a one-use code once', async () => {
-    const { server, shop, buyer, variantId } = await setUpCheckout()
-    const discount = insertDiscount(server, shop, { maxUses: 1 })
-    await buyer.openPage(`/${shop.slug}?code=SAVE10`)
-    const checkout = await buyer.openCheckout(shop, variantId)
-
-    const firstPage = await buyer.submitCheckout(checkout, {
-      paymentMethod: 'cod',
-    })
-    const secondPage = await buyer.submitCheckout(checkout, {
-      paymentMethod: 'cod',
-    })
-
-    expect(secondPage.url).toBe(firstPage.url)
-    expect(listOrders(server)).toMatchObject([{ discountAmount: 200_00 }])
-    expect(getDiscountUses(server, discount.id)).toBe(1)
-  })
-
-  it('places a new order when the buyer goes back and changes the method', async () => {
-    const { server, shop, buyer, variantId } = await setUpCheckout()
-    const checkout = await buyer.openCheckout(shop, variantId)
-    await buyer.submitCheckout(checkout, { paymentMethod: 'mpesa' })
-    await server.mpesa.fail()
-
-    expect(
-      (await buyer.submitCheckout(checkout, { paymentMethod: 'cod' })).heading,
-    ).toBe('Order confirmed')
   })
 })
 

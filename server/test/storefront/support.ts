@@ -1,6 +1,7 @@
 import { orders } from '../../src/db/schema/orders.js'
 import { createBuyer } from '../support/buyer.js'
 import { createSeller } from '../support/sellers.js'
+import { insertProduct } from '../support/shop-data.js'
 import { createTestServer, type TestServer } from '../support/test-server.js'
 
 export async function setUpShop(
@@ -13,4 +14,14 @@ export async function setUpShop(
 
 export function listOrders({ context }: TestServer) {
   return context.db.select().from(orders).all()
+}
+
+export async function setUpCheckout(
+  overrides: Parameters<typeof setUpShop>[0] = { plan: 'starter' },
+) {
+  const setup = await setUpShop(overrides)
+  return {
+    ...setup,
+    variantId: insertProduct(setup.server, setup.shop).variantId,
+  }
 }

@@ -142,6 +142,12 @@
   }
 }
 
+@media (max-width: 599px) {
+  .catalog .product-card:only-child {
+    grid-column: 1 / -1;
+  }
+}
+
 @media (min-width: 600px) {
   .product-grid {
     grid-template-columns: repeat(3, minmax(0, 1fr));

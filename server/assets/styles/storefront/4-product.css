@@ -6,6 +6,7 @@
 }
 
 .gallery {
+  min-width: 0;
   margin-inline: -16px;
 }
 
@@ -41,11 +42,22 @@
   height: 100%;
 }
 
+/* On a phone they overlay the photo, which keeps the price on the first screen. */
 .gallery-thumbnails {
+  position: relative;
   display: flex;
   gap: 8px;
-  padding: 10px 16px 3px;
+  max-width: fit-content;
+  margin-top: -60px;
+  padding: 4px 16px 12px;
   overflow-x: auto;
+  scrollbar-width: none;
+}
+
+.gallery-thumbnails .thumbnail {
+  width: 44px;
+  height: 44px;
+  border: 2px solid var(--page);
 }
 
 .gallery-thumbnails a {
@@ -184,11 +196,13 @@
     max-height: none;
   }
   .gallery-thumbnails {
-    padding-inline: 3px;
+    margin: 0;
+    padding: 12px 3px 3px;
   }
   .gallery-thumbnails .thumbnail {
     width: 72px;
     height: 72px;
+    border: 0;
   }
   .product-details {
     gap: 24px;

@@ -9,7 +9,7 @@ import {
 } from '../catalog/product-search.js'
 import { sortSizes } from './sizes.js'
 
-export const STOREFRONT_PAGE_SIZE = 24
+const STOREFRONT_PAGE_SIZE = 24
 const RELATED_PRODUCT_COUNT = 4
 
 export interface ListedVariant {

@@ -106,7 +106,8 @@ export function Catalog({
     hasHero &&
     (shop.theme === 'market' || page.listings.length === 0)
   )
-  const hasSizeFilter = sizes.length > 1
+  const hasSizeFilter =
+    sizes.length > 1 && (page.listings.length > 1 || query.size !== '')
   const sizeTitle = query.size
     ? t('search.sizeResults', { size: query.size })
     : t('search.all')

@@ -117,16 +117,20 @@ function ProductCard({
   )
 }
 
-export function ProductGrid({
+/** Below a product, Bold has Classic's columns. A catalogue's only product is as wide as in Bold. */
+function getGridLayout({
   shop,
   listings,
   isBelowFirstScreen,
-}: ProductGridProps): VNode {
-  // Below a product, Bold uses Classic's columns.
-  const { photoSizes, visibleCount } =
-    GRID_LAYOUTS[
-      isBelowFirstScreen && shop.theme === 'bold' ? 'classic' : shop.theme
-    ]
+}: ProductGridProps): Theme {
+  if (shop.theme === 'market') return 'market'
+  if (isBelowFirstScreen) return 'classic'
+  return listings.length === 1 ? 'bold' : shop.theme
+}
+
+export function ProductGrid(props: ProductGridProps): VNode {
+  const { shop, listings, isBelowFirstScreen } = props
+  const { photoSizes, visibleCount } = GRID_LAYOUTS[getGridLayout(props)]
   function getPriority(index: number): PhotoPriority {
     if (isBelowFirstScreen || index >= visibleCount) return 'lazy'
     return index === 0 ? 'high' : 'eager'
