@@ -82,6 +82,7 @@ export const FIELD_ERROR_CODES = [
   'image_missing',
   'invalid_account_number',
   'before_start_date',
+  'date_too_far',
 ] as const
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number]
