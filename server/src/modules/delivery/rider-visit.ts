@@ -84,7 +84,8 @@ function readCashCollected(
   { cash, extraCash }: DeliveredForm,
 ): number {
   const isDue = getAmountDue(order) > 0
-  if (!isDue && (!cash?.trim() || extraCash === 'none')) return 0
+  const hasCash = extraCash ? extraCash === 'kept' : Boolean(cash?.trim())
+  if (!isDue && !hasCash) return 0
   const amount = parseAmount(cash ?? '', order.currency, 'cash')
   if (amount > order.total) throw createFieldError({ cash: 'too_large' })
   if (!isDue && amount > 0 && extraCash !== 'kept') {

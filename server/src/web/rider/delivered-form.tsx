@@ -38,7 +38,7 @@ export function DeliveredForm({
   const translateWeb = useTranslator('web')
   const { error, values } = form
   const isDue = getAmountDue(order) > 0
-  const isStaleSubmission = !isDue && Boolean(values.cash)
+  const isStaleSubmission = !isDue && Boolean(values.cash || values.extraCash)
   const isPhotoError = error?.code.startsWith('image_')
   const isShownBesideField =
     isStaleSubmission || isPhotoError || error?.details.fields?.cash

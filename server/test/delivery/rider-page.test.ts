@@ -1,0 +1,320 @@
+import { gzipSync } from 'node:zlib'
+import { describe, expect, it } from 'vitest'
+import { insertProduct } from '../support/shop-data.js'
+import {
+  createPhoto,
+  dispatchOrder,
+  placeConfirmedOrder,
+  postRiderForm,
+  setUpDelivery,
+  setUpSeller,
+} from './support.js'
+
+const DELIVERED_FORM = '#delivered-form'
+const FAILURE_FORM = '.rider-failure form'
+
+describe('the rider page', () => {
+  it('shows the cash, buyer, phone, address, note and items', async () => {
+    const { page } = await setUpDelivery({
+      buyerPhone: '+254712345678',
+      note: 'Call at <the gate>',
+    })
+
+    expect(page.heading).toBe('Cash to collect KES 2,000')
+    for (const text of [
+      'Amina Wanjiru',
+      '0712 345 678',
+      'Mpaka Road, gate 4',
+      'Call at <the gate>',
+      '1 × Kitenge wrap dress',
+    ])
+      expect(page.text).toContain(text)
+  })
+
+  it('shows neither a cash field nor fees for a prepaid order', async () => {
+    const { page } = await setUpDelivery({ method: 'mpesa' })
+
+    expect(page.heading).toContain('Already paid')
+    expect(page.getValue('cash')).toBeUndefined()
+    expect(page.text).not.toMatch(/fee|1,930/i)
+  })
+
+  it('is not consumed by opening it', async () => {
+    const { server, path, getOrder } = await setUpDelivery()
+
+    await server.http
+      .get(path)
+      .expect(200)
+      .expect('Cache-Control', 'private, no-store')
+
+    expect(getOrder().status).toBe('out_for_delivery')
+  })
+
+  it('answers 404 for an unknown token', async () => {
+    const { server } = await setUpSeller()
+
+    const responses = [
+      await server.http.get('/r/unknown'),
+      await postRiderForm(server, '/r/unknown', { intent: 'delivered' }),
+    ]
+
+    expect(responses.map(({ status }) => status)).toEqual([404, 404])
+  })
+
+  it('switches to Swahili', async () => {
+    const { rider, path } = await setUpDelivery()
+
+    expect((await rider.openPage(`${path}?lang=sw`)).heading).toBe(
+      'Pesa za kupokea KES 2,000',
+    )
+  })
+
+  it('weighs at most 15 KB compressed, with its styles and scripts', async () => {
+    const { server, page } = await setUpDelivery()
+    const urls = page
+      .$('link[rel=stylesheet], script[src]')
+      .toArray()
+      .map(({ attribs }) => attribs.href ?? attribs.src ?? '')
+
+    const assets = await Promise.all(
+      urls.map(async (url) => (await server.http.get(url).buffer()).text),
+    )
+
+    expect(
+      [page.html, ...assets].reduce(
+        (size, text) => size + gzipSync(text).length,
+        0,
+      ),
+    ).toBeLessThan(15_000)
+  })
+})
+
+describe('Delivered', () => {
+  it('records the prefilled cash and counts it as a sale without fees', async () => {
+    const { seller, rider, page, getOrder } = await setUpDelivery()
+
+    await rider.submitForm(page, DELIVERED_FORM)
+
+    expect(getOrder()).toMatchObject({
+      status: 'delivered',
+      cashCollected: 2_000_00,
+      actionReason: null,
+    })
+    expect((await seller.api.get('/home')).body.sales.today.netAmount).toBe(
+      2_000_00,
+    )
+  })
+
+  it("ends on a closed page with the shop's name and no buyer data", async () => {
+    const { rider, page, order } = await setUpDelivery({ note: 'Blue door' })
+
+    const closedPage = await rider.submitForm(page, DELIVERED_FORM)
+
+    expect(closedPage).toMatchObject({
+      status: 410,
+      heading: 'Delivered. Thank you!',
+    })
+    expect(closedPage.text).toContain('Zuri Threads')
+    expect(closedPage.html).not.toMatch(
+      new RegExp(`Amina|Mpaka|Blue door|Kitenge|${order.buyerPhone.slice(-9)}`),
+    )
+  })
+
+  it.each(['2000', '2,000', '2 000', 'Ksh 2,000', '2000/=', '2000.00'])(
+    'reads the cash %s',
+    async (cash) => {
+      const { rider, page, getOrder } = await setUpDelivery()
+
+      await rider.submitForm(page, DELIVERED_FORM, { cash })
+
+      expect(getOrder().cashCollected).toBe(2_000_00)
+    },
+  )
+
+  it.each([
+    ['', 'Please fill this in.'],
+    ['two thousand', 'Enter an amount, like 1,500.'],
+    ['2.000', 'Check the commas and dots. Write it like 1,500.'],
+    [
+      '20000',
+      'The order is only KES 2,000. Enter what you kept after giving change.',
+    ],
+  ])(
+    'explains the cash "%s" beside the field and keeps it',
+    async (cash, message) => {
+      const { rider, page, getOrder } = await setUpDelivery()
+
+      const refusal = await rider.submitForm(page, DELIVERED_FORM, { cash })
+
+      expect([
+        refusal.getFieldError('cash'),
+        refusal.getValue('cash') ?? '',
+      ]).toEqual([message, cash])
+      expect(getOrder().status).toBe('out_for_delivery')
+    },
+  )
+
+  it.each(['1500', '0'])(
+    'puts short cash of %s in Needs action',
+    async (cash) => {
+      const { rider, page, getOrder } = await setUpDelivery()
+
+      await rider.submitForm(page, DELIVERED_FORM, { cash })
+
+      expect(getOrder()).toMatchObject({
+        status: 'delivered',
+        cashCollected: Number(cash) * 100,
+        actionReason: 'short_cash',
+      })
+    },
+  )
+
+  it('closes a prepaid order without cash', async () => {
+    const { rider, page, getOrder } = await setUpDelivery({ method: 'card' })
+
+    await rider.submitForm(page, DELIVERED_FORM)
+
+    expect(getOrder()).toMatchObject({
+      status: 'delivered',
+      cashCollected: null,
+      actionReason: null,
+    })
+  })
+
+  it('closes an order with a zero total', async () => {
+    const { server, seller } = await setUpSeller()
+    const { variantId } = insertProduct(server, seller.business, { price: 0 })
+    const path = await dispatchOrder(
+      seller,
+      await placeConfirmedOrder(server, seller, { variantId }),
+    )
+
+    expect((await server.http.get(path)).text).toContain('Nothing to pay')
+    await postRiderForm(server, path, { intent: 'delivered' }).expect(303)
+  })
+
+  it('notifies the seller', async () => {
+    const { server, rider, page, order } = await setUpDelivery()
+
+    await rider.submitForm(page, DELIVERED_FORM)
+    await server.drainOutbox()
+
+    expect(server.push.notifications.at(-1)).toMatchObject({
+      body: 'Otieno collected KES 2,000 from Amina Wanjiru.',
+      path: `/order/${order.id}`,
+    })
+  })
+
+  it('applies only one of several concurrent submissions', async () => {
+    const { server, seller, path } = await setUpDelivery()
+    const photo = await createPhoto()
+
+    const responses = await Promise.all(
+      [1, 2, 3].map(() =>
+        server.http
+          .post(path)
+          .field({ intent: 'delivered', cash: '2000' })
+          .attach('photo', photo, 'door.jpg'),
+      ),
+    )
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([
+      303, 410, 410,
+    ])
+    expect((await seller.api.get('/rider-cash')).body.totalAmount).toBe(
+      2_000_00,
+    )
+  })
+
+  it('cannot be followed by Failed', async () => {
+    const { rider, page, getOrder } = await setUpDelivery()
+    await rider.submitForm(page, DELIVERED_FORM)
+
+    const secondPage = await rider.submitForm(page, FAILURE_FORM, {
+      reason: 'refused',
+    })
+
+    expect([secondPage.status, getOrder().status]).toEqual([410, 'delivered'])
+  })
+})
+
+describe('the photo', () => {
+  it.each([
+    ['is no image', Buffer.from('not a photo'), 415, 'photo we can read'],
+    ['is too large', Buffer.alloc(16 * 1024 * 1024), 413, 'photo is too big'],
+  ])(
+    'keeps the form and the link when the file %s',
+    async (_cause, file, status, message) => {
+      const { server, path, getOrder } = await setUpDelivery()
+
+      const { text } = await server.http
+        .post(path)
+        .field({ intent: 'delivered', cash: '1,800' })
+        .attach('photo', file, 'door.jpg')
+        .expect(status)
+
+      expect(text).toContain(message)
+      expect(text).toContain('value="1,800"')
+      expect(getOrder().status).toBe('out_for_delivery')
+    },
+  )
+
+  it('is served only to members', async () => {
+    const { server, seller, order, path, getOrder } = await setUpDelivery()
+    await server.http
+      .post(path)
+      .field({ intent: 'delivered', cash: '2000' })
+      .attach('photo', await createPhoto(), 'door.jpg')
+
+    const responses = [
+      await server.http.get(`/media/${getOrder().proofImageId}/320.webp`),
+      await server.http.get(
+        `/businesses/${seller.business.id}/orders/${order.id}/delivery-photo`,
+      ),
+    ]
+
+    expect(responses.map(({ status }) => status)).toEqual([404, 401])
+  })
+})
+
+describe('Failed', () => {
+  it('records the reason, enters Needs action and closes the link', async () => {
+    const { rider, page, getOrder } = await setUpDelivery()
+
+    const closedPage = await rider.submitForm(page, FAILURE_FORM, {
+      reason: 'unreachable',
+      details: 'Waited 20 minutes',
+    })
+
+    expect(closedPage).toMatchObject({
+      status: 410,
+      heading: 'Reported as not delivered',
+    })
+    expect(getOrder()).toMatchObject({
+      status: 'failed',
+      actionReason: 'delivery_failed',
+      deliveryFailureReason: "Couldn't reach the buyer. Waited 20 minutes",
+    })
+  })
+
+  it('needs a reason', async () => {
+    const { rider, page, getOrder } = await setUpDelivery()
+
+    const refusal = await rider.submitForm(page, FAILURE_FORM)
+
+    expect(refusal.getTexts('.rider-failure[open] .field-error')).toEqual([
+      'Please fill this in.',
+    ])
+    expect(getOrder().status).toBe('out_for_delivery')
+  })
+
+  it('needs details for another reason', async () => {
+    const { rider, page } = await setUpDelivery()
+
+    const refusal = await rider.submitForm(page, FAILURE_FORM, {
+      reason: 'other',
+    })
+
+    expect(refusal.getFieldError('details')).toBe('Please fill this in.')
+  })
+})

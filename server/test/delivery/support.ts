@@ -1,0 +1,101 @@
+import sharp from 'sharp'
+import { createBuyer } from '../support/buyer.js'
+import { placeOrder, placePaidOrder, reloadOrder } from '../support/orders.js'
+import { createSeller, type Seller } from '../support/sellers.js'
+import { createTestServer, type TestServer } from '../support/test-server.js'
+
+export const OTIENO = { riderName: 'Otieno', riderPhone: '0700 000 012' }
+export const MUSA = { riderName: 'Musa', riderPhone: '0700 000 013' }
+
+type OrderOverrides = Parameters<typeof placeOrder>[2]
+
+export async function setUpSeller(
+  overrides?: Parameters<typeof createSeller>[1],
+) {
+  const server = await createTestServer()
+  return { server, seller: createSeller(server, overrides) }
+}
+
+/** A KES 2,000 order that can be dispatched: cash on delivery, unless `overrides` has an online method. */
+export function placeConfirmedOrder(
+  server: TestServer,
+  { business }: Seller,
+  overrides: OrderOverrides = {},
+) {
+  const method = overrides.method ?? 'cod'
+  return (method === 'cod' ? placeOrder : placePaidOrder)(server, business, {
+    ...overrides,
+    method,
+  })
+}
+
+/** Returns the path of the rider's link. */
+export async function dispatchOrder(
+  { api }: Seller,
+  order: { id: string },
+  rider = OTIENO,
+) {
+  await api.post(`/orders/${order.id}/dispatch`).send(rider).expect(204)
+  return getRiderPath({ api }, order)
+}
+
+export async function getRiderPath(
+  { api }: Pick<Seller, 'api'>,
+  order: { id: string },
+) {
+  const { body } = await api.get(`/orders/${order.id}/delivery`).expect(200)
+  return new URL(body.link.url).pathname
+}
+
+export function postRiderForm(
+  server: TestServer,
+  path: string,
+  fields: Record<string, string>,
+) {
+  return server.http.post(path).type('form').send(fields)
+}
+
+export async function deliverForCash(
+  server: TestServer,
+  seller: Seller,
+  { cash = '2000', rider = OTIENO } = {},
+) {
+  const order = await placeConfirmedOrder(server, seller)
+  await postRiderForm(server, await dispatchOrder(seller, order, rider), {
+    intent: 'delivered',
+    cash,
+  }).expect(303)
+  return order
+}
+
+/** An order that is out for delivery, and a rider whose browser has no JavaScript. */
+export async function setUpDelivery(overrides?: OrderOverrides) {
+  const { server, seller } = await setUpSeller()
+  const order = await placeConfirmedOrder(server, seller, overrides)
+  const path = await dispatchOrder(seller, order)
+  const rider = createBuyer(server)
+  return {
+    server,
+    seller,
+    order,
+    path,
+    rider,
+    page: await rider.openPage(path),
+    getOrder: () => reloadOrder(server, order),
+  }
+}
+
+export function createPhoto() {
+  return sharp({
+    create: { width: 640, height: 480, channels: 3, background: '#a16207' },
+  })
+    .jpeg()
+    .toBuffer()
+}
+
+export async function listTexts(server: TestServer, phone: string) {
+  await server.drainOutbox()
+  return server.sms.messages
+    .filter(({ to }) => to === phone)
+    .map(({ text }) => text)
+}
