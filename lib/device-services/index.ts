@@ -37,7 +37,7 @@ export interface ShareSheet {
 export interface LocalNotification {
   title: string
   body: string
-  data: { businessId: string; path: string }
+  data: { id: string; businessId: string; path: string }
 }
 
 export interface LocalNotifications {
