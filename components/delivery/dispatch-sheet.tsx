@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Sheet, Skeleton, SkeletonGroup } from '@/components/ui'
+import { useRecentRiders } from '@/hooks/use-delivery'
+
+import { DispatchForm, type DispatchMode } from './dispatch-form'
+
+interface DispatchSheetProps {
+  orderId: string | null
+  mode: DispatchMode
+  isOpen?: boolean
+  onClose: () => void
+}
+
+export function DispatchSheet({
+  orderId,
+  mode,
+  isOpen = orderId !== null,
+  onClose,
+}: DispatchSheetProps): ReactElement {
+  const { t } = useTranslation('delivery')
+  // Loaded before the sheet opens, so that the form starts with the last rider.
+  const ridersQuery = useRecentRiders()
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(`dispatch.${mode}.title`)}
+      description={
+        mode === 'change_rider'
+          ? t('dispatch.change_rider.description')
+          : undefined
+      }
+    >
+      {orderId === null || ridersQuery.isLoading ? (
+        <SkeletonGroup>
+          <Skeleton className="h-10 w-2/3 rounded-full" />
+          <Skeleton className="h-16" />
+          <Skeleton className="h-16" />
+          <Skeleton className="h-24" />
+        </SkeletonGroup>
+      ) : (
+        <DispatchForm
+          key={orderId}
+          orderId={orderId}
+          mode={mode}
+          recentRiders={ridersQuery.data?.items ?? []}
+          onDispatched={onClose}
+        />
+      )}
+    </Sheet>
+  )
+}

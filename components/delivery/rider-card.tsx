@@ -1,0 +1,150 @@
+import { openURL } from 'expo-linking'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { Delivery } from '@/api/generated'
+import {
+  Avatar,
+  Button,
+  Card,
+  Icon,
+  IconButton,
+  Notice,
+  Text,
+} from '@/components/ui'
+import { useActiveBusiness } from '@/hooks/use-active-business'
+import { useDelivery } from '@/hooks/use-delivery'
+import { useDeviceServices } from '@/hooks/use-device-services'
+import { useDisclosure } from '@/hooks/use-disclosure'
+import { useMoney } from '@/hooks/use-money'
+import { formatDateTime } from '@/utils/dates'
+import { formatPhone } from '@/utils/phone'
+
+import { DeliveryPhoto } from './delivery-photo'
+import { DispatchSheet } from './dispatch-sheet'
+import { ReceiveCashSheet, type CashHandover } from './receive-cash-sheet'
+
+export function RiderCard({
+  orderId,
+}: {
+  orderId: string
+}): ReactElement | null {
+  const { t } = useTranslation('delivery')
+  const { country } = useActiveBusiness()
+  const { formatMoney } = useMoney()
+  const { data: delivery } = useDelivery(orderId)
+  const [handover, setHandover] = useState<CashHandover | null>(null)
+  if (!delivery?.rider) return null
+
+  const { rider, link, failureReason, heldCash, cashReceivedAt, hasPhoto } =
+    delivery
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <Avatar name={rider.name} />
+        <View className="flex-1">
+          <Text variant="subheading" numberOfLines={2}>
+            {rider.name}
+          </Text>
+          <Text variant="caption">
+            {t('rider.caption', { phone: formatPhone(rider.phone, country) })}
+          </Text>
+        </View>
+        <IconButton
+          icon="phone"
+          label={t('rider.call', { name: rider.name })}
+          onPress={() => void openURL(`tel:${rider.phone}`)}
+        />
+      </View>
+      {link && <RiderLinkActions orderId={orderId} link={link} />}
+      {failureReason !== null && (
+        <Notice
+          tone="warning"
+          title={t('rider.notDelivered')}
+          message={failureReason}
+        />
+      )}
+      {hasPhoto && <DeliveryPhoto orderId={orderId} />}
+      {heldCash > 0 && (
+        <>
+          <Text weight="medium">
+            {t('cash.heldBy', {
+              name: rider.name,
+              amount: formatMoney(heldCash),
+            })}
+          </Text>
+          <Button
+            variant="secondary"
+            size="small"
+            icon="check"
+            label={t('cash.markReceived')}
+            onPress={() =>
+              setHandover({
+                riderName: rider.name,
+                amount: heldCash,
+                orderIds: [orderId],
+              })
+            }
+          />
+        </>
+      )}
+      {cashReceivedAt !== null && (
+        <View className="flex-row items-center gap-2">
+          <Icon name="check-circle" size={16} color="success" />
+          <Text color="success" className="flex-1">
+            {t('cash.receivedAt', { time: formatDateTime(cashReceivedAt) })}
+          </Text>
+        </View>
+      )}
+      <ReceiveCashSheet handover={handover} onClose={() => setHandover(null)} />
+    </Card>
+  )
+}
+
+function RiderLinkActions({
+  orderId,
+  link,
+}: {
+  orderId: string
+  link: NonNullable<Delivery['link']>
+}): ReactElement {
+  const { t } = useTranslation('delivery')
+  const { shareSheet } = useDeviceServices()
+  const changeSheet = useDisclosure()
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          size="small"
+          icon="share-2"
+          label={t('rider.shareLink')}
+          className="flex-1"
+          onPress={() => shareSheet.shareText(link.message)}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          icon="external-link"
+          label={t('rider.openLink')}
+          className="flex-1"
+          onPress={() => openURL(link.url)}
+        />
+      </View>
+      <Text variant="caption">{t('rider.linkHint')}</Text>
+      <Button
+        variant="link"
+        label={t('rider.change')}
+        className="-my-2.5 self-start"
+        onPress={changeSheet.open}
+      />
+      <DispatchSheet
+        orderId={orderId}
+        mode="change_rider"
+        isOpen={changeSheet.isOpen}
+        onClose={changeSheet.close}
+      />
+    </>
+  )
+}
