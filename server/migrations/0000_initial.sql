@@ -10,6 +10,47 @@ CREATE TABLE `audit_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `audit_entries_business` ON `audit_entries` (`business_id`);--> statement-breakpoint
+CREATE TABLE `bill_texts` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`bill_id` text NOT NULL,
+	`offset_days` integer,
+	`status` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`bill_id`) REFERENCES `bills`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `bill_texts_offset` ON `bill_texts` (`bill_id`,`offset_days`);--> statement-breakpoint
+CREATE TABLE `bills` (
+	`id` text PRIMARY KEY NOT NULL,
+	`business_id` text NOT NULL,
+	`number` integer NOT NULL,
+	`token` text NOT NULL,
+	`customer_name` text NOT NULL,
+	`customer_phone` text NOT NULL,
+	`language` text NOT NULL,
+	`lines` text NOT NULL,
+	`currency` text NOT NULL,
+	`total` integer NOT NULL,
+	`due_date` text NOT NULL,
+	`status` text NOT NULL,
+	`overdue_at` integer NOT NULL,
+	`next_reminder_at` integer,
+	`created_at` integer NOT NULL,
+	`closed_at` integer,
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "bills_total" CHECK(total > 0)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `bills_token_unique` ON `bills` (`token`);--> statement-breakpoint
+CREATE UNIQUE INDEX `bills_number` ON `bills` (`business_id`,`number`);--> statement-breakpoint
+CREATE INDEX `bills_status` ON `bills` (`business_id`,`status`,`number`,`total`);--> statement-breakpoint
+CREATE INDEX `bills_overdue` ON `bills` (`overdue_at`) WHERE status = 'sent';--> statement-breakpoint
+CREATE INDEX `bills_next_reminder` ON `bills` (`next_reminder_at`) WHERE next_reminder_at is not null;--> statement-breakpoint
+CREATE TABLE `job_runs` (
+	`name` text PRIMARY KEY NOT NULL,
+	`ran_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `businesses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,
@@ -536,6 +577,26 @@ CREATE UNIQUE INDEX `payouts_resultToken_unique` ON `payouts` (`result_token`);-
 CREATE UNIQUE INDEX `payouts_lateSuccessOfId_unique` ON `payouts` (`late_success_of_id`);--> statement-breakpoint
 CREATE INDEX `payouts_business` ON `payouts` (`business_id`);--> statement-breakpoint
 CREATE INDEX `payouts_status` ON `payouts` (`status`,`business_id`);--> statement-breakpoint
+CREATE TABLE `plan_notices` (
+	`business_id` text NOT NULL,
+	`expires_at` integer NOT NULL,
+	`type` text NOT NULL,
+	PRIMARY KEY(`business_id`, `expires_at`, `type`),
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `plan_purchases` (
+	`id` text PRIMARY KEY NOT NULL,
+	`business_id` text NOT NULL,
+	`plan` text NOT NULL,
+	`price` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`paid_at` integer,
+	`term` text,
+	FOREIGN KEY (`business_id`) REFERENCES `businesses`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `plan_purchases_business` ON `plan_purchases` (`business_id`);--> statement-breakpoint
 CREATE TABLE `discounts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`business_id` text NOT NULL,
