@@ -1,12 +1,15 @@
 import type { PayableType, Payment } from '../../db/schema/payments.js'
-import { requireFound } from '../../lib/errors.js'
+import { billHandler } from './bill-handler.js'
 import { orderHandler } from './order-handler.js'
 import type { PayableHandler } from './payable-handler.js'
+import { planHandler } from './plan-handler.js'
 
-const HANDLERS: Partial<Record<PayableType, PayableHandler>> = {
+const HANDLERS: Record<PayableType, PayableHandler> = {
   order: orderHandler,
+  bill: billHandler,
+  plan: planHandler,
 }
 
 export function getPayableHandler({ payableType }: Payment): PayableHandler {
-  return requireFound(HANDLERS[payableType], `A handler for ${payableType}`)
+  return HANDLERS[payableType]
 }

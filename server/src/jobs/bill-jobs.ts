@@ -1,0 +1,24 @@
+import {
+  markOverdueBills,
+  REMINDER_JOB_NAME,
+  sendBillReminders,
+} from '../modules/bills/bill-reminders.js'
+import {
+  billTextTask,
+  deliverPaymentRequest,
+  setBillTextStatus,
+} from '../modules/bills/bill-texts.js'
+import { defineTaskHandler, type Job } from './job.js'
+
+export const billJobs: Job[] = [
+  { name: 'mark-overdue-bills', intervalSeconds: 60, run: markOverdueBills },
+  { name: REMINDER_JOB_NAME, intervalSeconds: 60, run: sendBillReminders },
+]
+
+export const billHandlers = [
+  defineTaskHandler(billTextTask, {
+    run: deliverPaymentRequest,
+    onFailure: (context, { textId }) =>
+      setBillTextStatus(context, textId, 'failed'),
+  }),
+]
