@@ -1,3 +1,4 @@
+import { billJobs } from './bill-jobs.js'
 import { cleanupJobs } from './cleanup-jobs.js'
 import { invitationJobs } from './invitation-jobs.js'
 import type { Job } from './job.js'
@@ -15,4 +16,5 @@ export const JOBS: Job[] = [
   ...marketingJobs,
   ...payLinkJobs,
   ...payoutJobs,
+  ...billJobs,
 ]
