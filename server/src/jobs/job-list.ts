@@ -7,6 +7,7 @@ import { mediaJobs } from './media-jobs.js'
 import { payLinkJobs } from './pay-link-jobs.js'
 import { paymentJobs } from './payment-jobs.js'
 import { payoutJobs } from './payout-jobs.js'
+import { planJobs } from './plan-jobs.js'
 
 export const JOBS: Job[] = [
   ...cleanupJobs,
@@ -17,4 +18,5 @@ export const JOBS: Job[] = [
   ...payLinkJobs,
   ...payoutJobs,
   ...billJobs,
+  ...planJobs,
 ]
