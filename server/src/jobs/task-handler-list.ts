@@ -1,3 +1,4 @@
+import { billHandlers } from './bill-jobs.js'
 import type { TaskHandler } from './job.js'
 import { marketingHandlers } from './marketing-jobs.js'
 import { messageHandlers } from './message-handlers.js'
@@ -11,4 +12,5 @@ export const TASK_HANDLERS: TaskHandler[] = [
   ...marketingHandlers,
   ...payLinkHandlers,
   ...payoutHandlers,
+  ...billHandlers,
 ]
