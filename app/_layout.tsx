@@ -1,11 +1,10 @@
 import '@/global.css'
 
-import { PortalProvider } from '@gorhom/portal'
 import { SplashScreen, Stack } from 'expo-router'
 import { useEffect, type ReactElement } from 'react'
 
 import { ThemeRoot } from '@/components/layout/theme-root'
-import { ToastHost } from '@/components/ui'
+import { SheetHost, ToastHost } from '@/components/ui'
 import { useAppFonts } from '@/hooks/use-app-fonts'
 import { AppProviders } from '@/providers/app-providers'
 import { useSessionStore } from '@/stores/session.store'
@@ -19,7 +18,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <ThemeRoot>
-        <PortalProvider>{areFontsReady && <RootStack />}</PortalProvider>
+        <SheetHost>{areFontsReady && <RootStack />}</SheetHost>
         <ToastHost />
       </ThemeRoot>
     </AppProviders>

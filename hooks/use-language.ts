@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
 import type { Language } from '@/api/generated'
+import { getLanguage } from '@/utils/language'
 
-/** The language in use, after resolving the `system` preference. */
+/** Like `getLanguage`, and re-renders when the language changes. */
 export function useLanguage(): Language {
-  return useTranslation().i18n.language === 'sw' ? 'sw' : 'en'
+  useTranslation()
+  return getLanguage()
 }

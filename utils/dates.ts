@@ -1,12 +1,14 @@
 import dayjs, { type Dayjs } from 'dayjs'
 import 'dayjs/locale/sw'
-import i18next, { t } from 'i18next'
+import { t } from 'i18next'
+
+import { getLanguage } from './language'
 
 /** Epoch milliseconds, or a `YYYY-MM-DD` calendar date. */
 type DateValue = number | string
 
 function createLocalizedDate(value: DateValue): Dayjs {
-  return dayjs(value).locale(i18next.language === 'sw' ? 'sw' : 'en')
+  return dayjs(value).locale(getLanguage())
 }
 
 /** `20 Feb`, with the year when it is not the current one. */

@@ -8,12 +8,13 @@ import { LANGUAGE_NAMES } from '@/constants/language.constant'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import type { LanguagePreference } from '@/i18n'
 import { usePreferencesStore } from '@/stores/preferences.store'
+import { getLanguage } from '@/utils/language'
 
 const APPEARANCES = ['system', 'light', 'dark'] as const
 const LANGUAGE_PREFERENCES = ['system', 'en', 'sw'] as const
 
 export function PreferenceRows(): ReactElement {
-  const { t, i18n } = useTranslation('settings')
+  const { t } = useTranslation('settings')
   const { appearance, language, setAppearance, setLanguage } =
     usePreferencesStore()
   const appearanceSheet = useDisclosure()
@@ -33,7 +34,7 @@ export function PreferenceRows(): ReactElement {
   function changeLanguage(preference: LanguagePreference): void {
     setLanguage(preference)
     saveLanguage.mutate({
-      body: { language: i18n.language === 'sw' ? 'sw' : 'en' },
+      body: { language: getLanguage() },
     })
   }
 

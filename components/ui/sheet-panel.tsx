@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SHEET_RADIUS, SPACING } from '@/constants/theme.constant'
 import { useThemeColors } from '@/hooks/use-theme'
+import { useSheetStackStore } from '@/stores/sheet-stack.store'
 
 import { IconButton } from './icon-button'
 import { SheetBackdrop } from './sheet-backdrop'
@@ -39,6 +40,7 @@ export interface SheetProps {
 }
 
 export function SheetPanel({
+  sheetId,
   isOpen,
   onClose,
   title,
@@ -46,10 +48,13 @@ export function SheetPanel({
   children,
   isFullHeight = false,
   hasUnsavedChanges = false,
-}: SheetProps): ReactElement {
+}: SheetProps & { sheetId: string }): ReactElement {
   const { t } = useTranslation('common')
   const colors = useThemeColors()
   const insets = useSafeAreaInsets()
+  const isTopmost = useSheetStackStore(
+    (state) => state.sheetIds.at(-1) === sheetId,
+  )
   const sheetRef = useRef<BottomSheet>(null)
   const latestRef = useRef({ isOpen, onClose, hasUnsavedChanges })
   useEffect(() => {
@@ -91,9 +96,9 @@ export function SheetPanel({
   return (
     <View
       role="dialog"
-      aria-modal={isOpen}
+      aria-modal={isTopmost}
       aria-label={title}
-      aria-hidden={!isOpen}
+      aria-hidden={!isTopmost}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
       <BottomSheet

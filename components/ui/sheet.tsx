@@ -2,21 +2,25 @@ import { Portal } from '@gorhom/portal'
 import { useEffect, useId, useState, type ReactElement } from 'react'
 import { Keyboard } from 'react-native'
 
+import { pushSheet } from '@/stores/sheet-stack.store'
+
 import { SHEET_ANIMATION_MS, SheetPanel, type SheetProps } from './sheet-panel'
 
 /** A modal bottom sheet. Its content is mounted only while it is visible. */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen } = props
   // The portal host renders its nodes as an array and assigns no keys.
-  const panelKey = useId()
+  const sheetId = useId()
   // The last open props keep the content stable during the closing animation.
   const [visibleProps, setVisibleProps] = useState<SheetProps | null>(null)
   if (isOpen && props !== visibleProps) setVisibleProps(props)
   const isClosing = !isOpen && visibleProps !== null
 
   useEffect(() => {
-    if (isOpen) Keyboard.dismiss()
-  }, [isOpen])
+    if (!isOpen) return
+    Keyboard.dismiss()
+    return pushSheet(sheetId)
+  }, [isOpen, sheetId])
 
   useEffect(() => {
     if (!isClosing) return
@@ -31,7 +35,12 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (!visibleProps) return null
   return (
     <Portal>
-      <SheetPanel key={panelKey} {...visibleProps} isOpen={isOpen} />
+      <SheetPanel
+        key={sheetId}
+        sheetId={sheetId}
+        {...visibleProps}
+        isOpen={isOpen}
+      />
     </Portal>
   )
 }
