@@ -40,13 +40,14 @@ export default function EmailMarketingScreen(): ReactElement {
               },
             ]}
           />
-          {tab === 'subscribers' && (
-            <SearchField
-              value={search}
-              onChange={setSearch}
-              placeholder={t('subscribers.search')}
-            />
-          )}
+          {tab === 'subscribers' &&
+            (subscriberCount !== 0 || search !== '') && (
+              <SearchField
+                value={search}
+                onChange={setSearch}
+                placeholder={t('subscribers.search')}
+              />
+            )}
         </>
       }
       footer={

@@ -71,22 +71,22 @@ export const DiscountCard = memo(function DiscountCard({
             size="medium"
           />
           <View className="flex-1">
-            <Text variant="subheading" weight="bold">
-              {code}
-            </Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="subheading" weight="bold" className="shrink">
+                {code}
+              </Text>
+              {discount.isWaiting ? (
+                <WaitingBadge />
+              ) : (
+                status && (
+                  <Badge
+                    tone={STATUS_TONES[status]}
+                    label={t(`status.${status}`)}
+                  />
+                )
+              )}
+            </View>
             <Text color="muted">{t('amountOff', { amount })}</Text>
-          </View>
-          <View>
-            {discount.isWaiting ? (
-              <WaitingBadge />
-            ) : (
-              status && (
-                <Badge
-                  tone={STATUS_TONES[status]}
-                  label={t(`status.${status}`)}
-                />
-              )
-            )}
           </View>
         </View>
         <View className="flex-row flex-wrap justify-between gap-x-3">

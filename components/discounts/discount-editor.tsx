@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { DiscountInput } from '@/api/generated'
@@ -69,21 +69,20 @@ export function DiscountEditor({
     resourceId: discountId,
   }
 
-  function closeEditor(
+  function reportOutcome(
     { status }: EditOutcome<unknown>,
     message: string,
   ): void {
     showToast(status === 'synced' ? message : t('sync:queuedToast'))
-    navigateBack()
   }
 
   const saveDiscount = useEditMutation(saveDiscountEdit, {
     meta: { handledErrorCodes: ['validation_failed'] },
-    onSuccess: (outcome) => closeEditor(outcome, t('saved')),
+    onSuccess: (outcome) => reportOutcome(outcome, t('saved')),
     onError: (error) => setFieldErrors(form, error),
   })
   const deleteDiscount = useEditMutation(deleteDiscountEdit, {
-    onSuccess: (outcome) => closeEditor(outcome, t('delete.done')),
+    onSuccess: (outcome) => reportOutcome(outcome, t('delete.done')),
   })
   const submitForm = form.handleSubmit((body) =>
     saveDiscount.mutate({
@@ -94,6 +93,12 @@ export function DiscountEditor({
       replacesEditId: rejectedEdit?.id,
     }),
   )
+
+  // A queued edit succeeds before the next render, so leaving from onSuccess would trigger the guard.
+  const isFinished = saveDiscount.isSuccess || deleteDiscount.isSuccess
+  useEffect(() => {
+    if (isFinished) navigateBack()
+  }, [isFinished])
 
   return (
     <StackScreen
@@ -120,15 +125,13 @@ export function DiscountEditor({
       }
     >
       {isUnlocked ? (
-        <DiscountFields control={form.control} useCount={discount?.used} />
+        <DiscountFields form={form} useCount={discount?.used} />
       ) : (
         <DiscountLock />
       )}
       <UnsavedChangesGuard
         hasUnsavedChanges={form.formState.isDirty}
-        isSaving={[saveDiscount, deleteDiscount].some(
-          ({ isPending, isSuccess }) => isPending || isSuccess,
-        )}
+        isSaving={isFinished}
       />
     </StackScreen>
   )

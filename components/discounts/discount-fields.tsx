@@ -1,26 +1,34 @@
 import type { ReactElement } from 'react'
-import { useWatch, type Control } from 'react-hook-form'
+import { useWatch, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import type { DiscountInput } from '@/api/generated'
-import { ChipField, DateField, MoneyField, TextField } from '@/components/form'
-import { Card, Text } from '@/components/ui'
+import type { DiscountInput, DiscountKind } from '@/api/generated'
+import { DateField, Field, MoneyField, TextField } from '@/components/form'
+import { Card, ChipGroup, Text } from '@/components/ui'
 import type { DiscountFormValues } from '@/schemas/discount.schema'
 import { getDateFromToday } from '@/utils/dates'
 import { formatNumber } from '@/utils/money'
 
 interface DiscountFieldsProps {
-  control: Control<DiscountFormValues, unknown, DiscountInput>
+  form: UseFormReturn<DiscountFormValues, unknown, DiscountInput>
   /** Undefined for a new code. */
   useCount?: number
 }
 
 export function DiscountFields({
-  control,
+  form,
   useCount,
 }: DiscountFieldsProps): ReactElement {
   const { t } = useTranslation('discounts')
+  const { control } = form
   const kind = useWatch({ control, name: 'kind' })
+
+  // KES 100 must not turn into 100%.
+  function changeKind(nextKind: DiscountKind): void {
+    if (nextKind === kind) return
+    form.setValue('kind', nextKind, { shouldDirty: true })
+    form.setValue('value', '', { shouldDirty: true })
+  }
 
   return (
     <>
@@ -35,15 +43,16 @@ export function DiscountFields({
           autoCorrect={false}
           isEmphasized
         />
-        <ChipField
-          control={control}
-          name="kind"
-          label={t('form.kind')}
-          options={[
-            { value: 'percent', label: t('form.percent') },
-            { value: 'fixed', label: t('form.fixed') },
-          ]}
-        />
+        <Field label={t('form.kind')}>
+          <ChipGroup<DiscountKind>
+            value={kind}
+            onChange={changeKind}
+            options={[
+              { value: 'percent', label: t('form.percent') },
+              { value: 'fixed', label: t('form.fixed') },
+            ]}
+          />
+        </Field>
         {kind === 'percent' ? (
           <TextField
             control={control}

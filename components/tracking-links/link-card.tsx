@@ -35,7 +35,7 @@ function Statistic({
       accessible
       aria-label={`${label}: ${value}`}
       role="group"
-      className="grow"
+      className="min-w-[22%]"
     >
       <Text variant="caption">{label}</Text>
       <Text variant="heading">{value}</Text>

@@ -105,7 +105,7 @@ export const emailMarketingSteps: DemoStep[] = [
   createCampaignStep(4.8, 'sent', {
     subject: '15% off everything this month',
     bodyHtml:
-      '<h2>Asante for shopping with us</h2><p>Use the code <b>KARIBU</b> at checkout for 15% off.</p><ul><li>For the first 50 orders</li><li>Pay by M-Pesa, card or cash</li><li>Same-day delivery in Nairobi</li></ul><p>See you soon,<br>Savanna Home</p>',
+      '<h2>Asante for shopping with us</h2><p>Use the code <b>KARIBU</b> at checkout for 15% off.</p><ul><li>For the first 50 orders</li><li>Pay by M-Pesa, card or cash</li><li>Same-day delivery in Nairobi</li></ul><br><p>See you soon!</p>',
   }),
   createCampaignStep(0.2, 'draft', {
     subject: 'Gifts under KES 2,000',

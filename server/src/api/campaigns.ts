@@ -6,6 +6,7 @@ import {
 } from '../db/schema/email-marketing.js'
 import { cursorSchema } from '../lib/pagination.js'
 import { createTextSchema, emailSchema } from '../lib/validation.js'
+import { getExcerpt } from '../modules/campaigns/campaign-body.js'
 import {
   countFailedDeliveries,
   hasOutboxRows,
@@ -29,7 +30,6 @@ import { createPageSchema } from './framework/schemas.js'
 
 const MAX_SUBJECT_LENGTH = 120
 const MAX_BODY_LENGTH = 20_000
-const EXCERPT_LENGTH = 120
 
 const summarySchema = z
   .object({
@@ -64,10 +64,7 @@ function toSummary(
 ): z.input<typeof summarySchema> {
   return {
     ...campaign,
-    excerpt: campaign.bodyText
-      .replace(/\s+/g, ' ')
-      .slice(0, EXCERPT_LENGTH)
-      .toWellFormed(),
+    excerpt: getExcerpt(campaign.bodyText),
     failedCount: countFailedDeliveries(context, campaign),
   }
 }

@@ -46,6 +46,14 @@ describe('a draft', () => {
     expect((await setUpDraft({ bodyHtml })).draft.bodyHtml).toBe(expectedHtml)
   })
 
+  it("is previewed without the editor's blank lines", async () => {
+    const { seller, path } = await setUpDraft({
+      bodyHtml: '<br><p>One<br>two</p>\n<br>\n<br><p>Three</p><br>',
+    })
+    const $ = load((await seller.api.get(`${path}/preview`)).body.html)
+    expect($('.body div').html()).toBe('<p>One<br>two</p><p>Three</p>')
+  })
+
   it('accepts deeply nested markup', async () => {
     expect(
       (await setUpDraft({ bodyHtml: `Hi${'<b>'.repeat(6_000)}` })).draft

@@ -2,6 +2,8 @@ import { compile } from 'html-to-text'
 import sanitizeHtml from 'sanitize-html'
 import type { Campaign } from '../../db/schema/email-marketing.js'
 
+const EXCERPT_LENGTH = 160
+
 /** What the app's editor produces, without images, styles or scripts. */
 const SANITIZE_OPTIONS: sanitizeHtml.IOptions = {
   allowedTags: ['p', 'br', 'b', 'i', 'u', 's', 'h2', 'ul', 'ol', 'li', 'a'],
@@ -16,6 +18,7 @@ const SANITIZE_OPTIONS: sanitizeHtml.IOptions = {
 const convertToText = compile({
   wordwrap: false,
   selectors: [
+    { selector: 'ul', options: { itemPrefix: '• ' } },
     { selector: 'h2', options: { uppercase: false } },
     {
       selector: 'a',
@@ -24,9 +27,25 @@ const convertToText = compile({
   ],
 })
 
+/** The editor stores an empty line as a `br` between blocks. An email spaces its blocks by itself. */
+export function removeBlankLines(bodyHtml: string): string {
+  return bodyHtml.replace(/(?<=^|<\/(?:p|h2|ul|ol)>)(?:\s*<br \/>)+/g, '')
+}
+
+/** The start of `bodyText`, on one line. */
+export function getExcerpt(bodyText: string): string {
+  return bodyText
+    .slice(0, EXCERPT_LENGTH)
+    .replace(/\s*\n[\s•]*/g, ' · ')
+    .toWellFormed()
+}
+
 export function parseCampaignBody(
   editorHtml: string,
 ): Pick<Campaign, 'bodyHtml' | 'bodyText'> {
   const bodyHtml = sanitizeHtml(editorHtml, SANITIZE_OPTIONS).trim()
-  return { bodyHtml, bodyText: convertToText(bodyHtml).trim() }
+  return {
+    bodyHtml,
+    bodyText: convertToText(removeBlankLines(bodyHtml)).trim(),
+  }
 }

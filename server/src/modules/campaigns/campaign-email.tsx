@@ -13,6 +13,7 @@ import {
 } from '../email-subscribers/shop-email.js'
 import { queueEmail } from '../outbox/messages.js'
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limits.js'
+import { removeBlankLines } from './campaign-body.js'
 import { getSendableDraft } from './campaigns.js'
 
 const TEST_LIMIT: RateLimit = {
@@ -38,7 +39,13 @@ export function createCampaignEmail(
   const email = createShopEmail(context, shop, {
     language,
     subject: campaign.subject,
-    body: <div dangerouslySetInnerHTML={{ __html: campaign.bodyHtml }} />,
+    body: (
+      <div
+        dangerouslySetInnerHTML={{
+          __html: removeBlankLines(campaign.bodyHtml),
+        }}
+      />
+    ),
     bodyText: campaign.bodyText,
     button: { label: t('campaign.visitShop'), url: siteUrl },
     reason: t('campaign.reason', { shopName: shop.name }),

@@ -1,0 +1,147 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native'
+
+import {
+  createSeller,
+  listMessages,
+  renderApp,
+  setNetworkConnected,
+  setUpApp,
+} from '../support'
+import { pressButton } from '../support/products'
+import { createDraft, joinEmailList } from '../support/test-marketing'
+
+const server = setUpApp()
+
+async function openComposer(subscriberAddresses: string[] = []) {
+  const seller = await createSeller(server, { plan: 'business' })
+  for (const address of subscriberAddresses)
+    await joinEmailList(seller, address)
+  await renderApp('/email-marketing', { seller })
+  await pressButton('New campaign')
+  fireEvent.changeText(await screen.findByLabelText('Subject'), 'Big sale')
+  return seller
+}
+
+function typeBody(html: string) {
+  fireEvent.changeText(
+    screen.getByTestId('rich-text-editor'),
+    `<html>${html}</html>`,
+  )
+}
+
+describe('subscribers', () => {
+  async function openSubscribers() {
+    const seller = await createSeller(server)
+    await joinEmailList(seller, 'amina@example.com')
+    await joinEmailList(seller, 'brian@example.com')
+    await renderApp('/email-marketing', { seller })
+    await screen.findByText('amina@example.com')
+  }
+
+  it('filters the list by search', async () => {
+    await openSubscribers()
+    fireEvent.changeText(screen.getByPlaceholderText('Search by email'), 'BRI')
+    await waitFor(() =>
+      expect(screen.queryByText('amina@example.com')).toBeNull(),
+    )
+    expect(screen.getByText('brian@example.com')).toBeOnTheScreen()
+  })
+
+  it('unsubscribes a buyer after confirmation', async () => {
+    await openSubscribers()
+    await userEvent.press(screen.getByText('amina@example.com'))
+    await pressButton('Unsubscribe them')
+    await screen.findByText('Stop emailing this buyer?')
+    await pressButton('Unsubscribe them')
+    expect(
+      await screen.findByRole('tab', { name: 'Subscribers 1' }),
+    ).toBeOnTheScreen()
+  })
+})
+
+describe('campaigns', () => {
+  it('shows the plan lock on Starter', async () => {
+    await renderApp('/email-marketing', {
+      seller: await createSeller(server, { plan: 'starter' }),
+    })
+    await userEvent.press(await screen.findByRole('tab', { name: /Campaigns/ }))
+    expect(await screen.findByText('Business and Pro plans')).toBeOnTheScreen()
+    expect(screen.queryByText('New campaign')).toBeNull()
+  })
+
+  it('needs a message before the preview', async () => {
+    await openComposer()
+    typeBody('<p> </p>')
+    await pressButton('Preview')
+    expect(await screen.findByText('Write your message.')).toBeOnTheScreen()
+  })
+
+  it('saves a draft when the composer is closed', async () => {
+    const seller = await openComposer()
+    await pressButton('Back')
+    expect(await screen.findByText('Draft')).toBeOnTheScreen()
+    expect((await seller.api.get('/campaigns')).items).toMatchObject([
+      { subject: 'Big sale', status: 'draft' },
+    ])
+  })
+
+  it('saves a draft after a pause in typing', async () => {
+    const seller = await openComposer()
+    await screen.findByText('Draft saved', {}, { timeout: 15_000 })
+    expect((await seller.api.get('/campaigns')).items).toHaveLength(1)
+  })
+
+  it('asks before closing a draft that cannot be saved offline', async () => {
+    await openComposer()
+    await setNetworkConnected(false)
+    await pressButton('Back')
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
+  })
+
+  it('deletes a draft that has unsaved changes', async () => {
+    const seller = await createSeller(server, { plan: 'business' })
+    await createDraft(seller)
+    await renderApp('/email-marketing', { seller })
+    await userEvent.press(await screen.findByText('New baskets are in'))
+    fireEvent.changeText(await screen.findByLabelText('Subject'), 'Changed')
+    await pressButton('Delete draft')
+    await screen.findByText('Delete this draft?')
+    await pressButton('Delete draft')
+    expect(
+      await screen.findByText("Tell your buyers what's new"),
+    ).toBeOnTheScreen()
+  })
+
+  it('sends a test to a typed address', async () => {
+    await openComposer()
+    typeBody('<p>Come early</p>')
+    await pressButton('Preview')
+    await pressButton('Send me a test')
+    fireEvent.changeText(
+      await screen.findByLabelText('Your email'),
+      'Owner@example.com ',
+    )
+    await pressButton('Send test')
+    await waitFor(async () =>
+      expect(await listMessages(server, 'owner@example.com')).toHaveLength(1),
+    )
+  })
+
+  it('sends after confirming the recipient count, and reports the result', async () => {
+    await openComposer(['faith@example.com', 'kevin@example.com'])
+    typeBody('<p>Come <b>early</b></p>')
+    await pressButton('Preview')
+    await pressButton('Send to 2 subscribers')
+    await screen.findByText('Send to 2 subscribers?')
+    await pressButton('Send now')
+
+    expect(await screen.findByText('of 2 emails sent')).toBeOnTheScreen()
+    expect(await screen.findByText('Sent')).toBeOnTheScreen()
+    expect(await listMessages(server, 'faith@example.com')).toHaveLength(1)
+  })
+})
