@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import axios from 'axios'
 
 import type { TestSeller } from './test-seller'
+import { waitUntil, type TestServer } from './test-server'
 
 const DRAFT = {
   subject: 'New baskets are in',
@@ -31,4 +32,14 @@ export async function joinEmailList(seller: TestSeller, email: string) {
     `${seller.business.siteUrl}/subscribe`,
     `email=${encodeURIComponent(email)}`,
   )
+}
+
+/** Waits for the newest email whose text contains `textPart`. `pageUrl` serves its HTML. */
+export async function findEmail(server: TestServer, textPart: string) {
+  const { text, htmlUrl } = await waitUntil(async () => {
+    const messages: { text: string; htmlUrl: string }[] =
+      await server.api.get('/dev/messages')
+    return messages.findLast((message) => message.text.includes(textPart))
+  })
+  return { text, pageUrl: new URL(htmlUrl, server.url).href }
 }

@@ -1,5 +1,6 @@
 import {
   createDraft,
+  findEmail,
   joinEmailList,
 } from '../../__tests__/support/test-marketing'
 import {
@@ -8,16 +9,7 @@ import {
   signInDemoOwner,
   test,
   waitUntil,
-  type TestServer,
 } from '../support'
-
-function findEmail(server: TestServer, textPart: string) {
-  return waitUntil(async () => {
-    const messages: { text: string; htmlUrl: string }[] =
-      await server.api.get('/dev/messages')
-    return messages.find(({ text }) => text.includes(textPart))
-  })
-}
 
 test('subscribers', async ({ page, openApp, server }) => {
   await openApp('/email-marketing', {
@@ -63,7 +55,7 @@ test('a campaign from draft to inbox', async ({
 
   const email = await findEmail(server, '/u/')
   const buyerPage = await context.newPage()
-  await buyerPage.goto(new URL(email.htmlUrl, server.url).href)
+  await buyerPage.goto(email.pageUrl)
   await captureScreen(buyerPage, 'email-campaign', { fullPage: true })
   await buyerPage.goto(email.text.match(/\S+\/u\/\S+/)![0])
   await captureScreen(buyerPage, 'unsubscribe')
@@ -81,7 +73,7 @@ test('restock email', async ({ page, server }) => {
     variants: [{ id: product.variants[0].id, stock: 3, expectedStock: 0 }],
   })
   const email = await findEmail(server, 'Order now')
-  await page.goto(new URL(email.htmlUrl, server.url).href)
+  await page.goto(email.pageUrl)
   await captureScreen(page, 'email-restock', { fullPage: true })
 })
 
