@@ -10,6 +10,7 @@ import documents from './documents.json' with { type: 'json' }
 import marketing from './marketing.json' with { type: 'json' }
 import payouts from './payouts.json' with { type: 'json' }
 import operator from './operator.json' with { type: 'json' }
+import signIn from './sign-in.json' with { type: 'json' }
 import bills from './bills.json' with { type: 'json' }
 import account from './account.json' with { type: 'json' }
 import staff from './staff.json' with { type: 'json' }
@@ -28,6 +29,7 @@ export const sw = {
   marketing,
   payouts,
   operator,
+  'sign-in': signIn,
   bills,
   account,
   staff,

@@ -1,6 +1,7 @@
 import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Context } from '../../context.js'
+import { bills } from '../../db/schema/bills.js'
 import { ledgerEntries, type LedgerEntry } from '../../db/schema/ledger.js'
 import { orders } from '../../db/schema/orders.js'
 import { payments, type OnlineMethod } from '../../db/schema/payments.js'
@@ -11,6 +12,7 @@ import {
   PAGE_SIZE,
   type Page,
 } from '../../lib/pagination.js'
+import { formatBillNumber } from '../bills/bills.js'
 import { formatDestination } from './payout-messages.js'
 
 const BATCH_SIZE = 200
@@ -90,27 +92,29 @@ function selectEntries(
         receipt: payments.receipt,
       },
       order: { number: orders.number, buyerName: orders.buyerName },
+      bill: { number: bills.number, customerName: bills.customerName },
       payout: { destination: payouts.destination, receipt: payouts.receipt },
     })
     .from(ledgerEntries)
     .leftJoin(payments, eq(payments.id, ledgerEntries.sourceId))
     .leftJoin(orders, eq(orders.id, payments.payableId))
+    .leftJoin(bills, eq(bills.id, payments.payableId))
     .leftJoin(payouts, eq(payouts.id, ledgerEntries.sourceId))
     .where(where)
     .orderBy(...orderBy)
     .limit(limit)
     .all()
-  return rows.map(({ entry, payment, order, payout }) => {
+  return rows.map(({ entry, payment, order, bill, payout }) => {
     const id = payment?.payableId ?? entry.sourceId
     const source: StatementEntry['source'] = payout
       ? { type: 'payout', id, label: formatDestination(payout.destination) }
       : order
         ? { type: 'order', id, label: `#${order.number}` }
-        : { type: 'bill', id, label: '' }
+        : { type: 'bill', id, label: bill ? formatBillNumber(bill.number) : '' }
     return {
       ...entry,
       source,
-      customerName: order?.buyerName ?? null,
+      customerName: order?.buyerName ?? bill?.customerName ?? null,
       method: payment?.provider ?? null,
       receipt:
         (payment?.provider === 'mpesa' ? payment : payout)?.receipt ?? null,

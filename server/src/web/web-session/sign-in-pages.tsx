@@ -17,7 +17,7 @@ interface SignInPageProps {
 }
 
 export function SignInPage({ area, form }: SignInPageProps): VNode {
-  const t = useTranslator('operator')
+  const t = useTranslator('sign-in')
   const { title, message } = area.getSignInText(usePage().language)
   return (
     <RafuLayout title={title}>
@@ -28,8 +28,8 @@ export function SignInPage({ area, form }: SignInPageProps): VNode {
         <Form action={getAreaPath(area, '/sign-in')} state={form}>
           <TextField
             name="identifier"
-            label={t(area.acceptsPhone ? 'signIn.identifier' : 'signIn.email')}
-            hint={t('signIn.identifierHint')}
+            label={t(area.acceptsPhone ? 'identifier' : 'email')}
+            hint={t('identifierHint')}
             inputMode="email"
             autocomplete="username"
             autocapitalize="none"
@@ -37,7 +37,7 @@ export function SignInPage({ area, form }: SignInPageProps): VNode {
             maxLength={254}
             autofocus
           />
-          <Button>{t('signIn.sendCode')}</Button>
+          <Button>{t('sendCode')}</Button>
         </Form>
       </div>
     </RafuLayout>
@@ -49,52 +49,52 @@ export function CodePage({
   form,
   identifier,
 }: SignInPageProps & { identifier: string }): VNode {
-  const t = useTranslator('operator')
+  const t = useTranslator('sign-in')
   const signInPath = getAreaPath(area, '/sign-in')
   const recipient = identifier.includes('@')
     ? identifier
     : formatPhone(identifier)
   return (
-    <RafuLayout title={t('signIn.codeTitle')}>
-      <StatusHero tone="brand" icon="mail" title={t('signIn.codeTitle')}>
-        <RichText text={t('signIn.codeSent', { recipient })} />
+    <RafuLayout title={t('codeTitle')}>
+      <StatusHero tone="brand" icon="mail" title={t('codeTitle')}>
+        <RichText text={t('codeSent', { recipient })} />
       </StatusHero>
       <div class="card stack">
         <Form
           action={`${signInPath}/code`}
           state={form}
           errorMessage={
-            form.error?.code === 'forbidden' ? t('signIn.noAccess') : undefined
+            form.error?.code === 'forbidden' ? t('noAccess') : undefined
           }
         >
           <TextField
             name="code"
-            label={t('signIn.code')}
+            label={t('code')}
             inputMode="numeric"
             autocomplete="one-time-code"
             maxLength={20}
             autofocus
           />
-          <Button>{t('signIn.submit')}</Button>
+          <Button>{t('submit')}</Button>
         </Form>
         <Form action={signInPath}>
           <input type="hidden" name="identifier" value={identifier} />
-          <Button variant="secondary">{t('signIn.resend')}</Button>
+          <Button variant="secondary">{t('resend')}</Button>
         </Form>
       </div>
       <ButtonLink variant="text" href={signInPath}>
-        {t('signIn.startAgain')}
+        {t('startAgain')}
       </ButtonLink>
     </RafuLayout>
   )
 }
 
 export function SignOutButton({ area }: { area: WebArea }): VNode {
-  const t = useTranslator('operator')
+  const t = useTranslator('sign-in')
   return (
     <Form action={getAreaPath(area, '/sign-out')}>
       <Button variant="secondary" icon="log-out" isSmall>
-        {t('signIn.signOut')}
+        {t('signOut')}
       </Button>
     </Form>
   )
