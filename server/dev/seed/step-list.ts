@@ -2,6 +2,7 @@ import { catalogSteps } from './catalog.js'
 import type { DemoStep } from './demo-step.js'
 import { emailMarketingSteps } from './email-marketing.js'
 import { orderSteps } from './orders.js'
+import { payoutSteps } from './payouts.js'
 import { promotionSteps } from './promotions.js'
 import { shopSteps } from './shops.js'
 import { siteDesignSteps } from './site-designs.js'
@@ -15,4 +16,5 @@ export const DEMO_STEPS: DemoStep[] = [
   ...promotionSteps,
   ...emailMarketingSteps,
   ...orderSteps,
+  ...payoutSteps,
 ]
