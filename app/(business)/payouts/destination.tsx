@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { QueryState, StackScreen } from '@/components/layout'
+import { DestinationForm } from '@/components/payouts/destination-form'
+import { CardSkeleton } from '@/components/ui'
+import { usePayoutSummary } from '@/hooks/use-payouts'
+
+export default function PayoutDestinationScreen(): ReactElement {
+  const { t } = useTranslation('payouts')
+  const query = usePayoutSummary()
+  if (query.data) return <DestinationForm summary={query.data} />
+  return (
+    <StackScreen title={t('destination.title')}>
+      <QueryState query={query} skeleton={<CardSkeleton />}>
+        {() => null}
+      </QueryState>
+    </StackScreen>
+  )
+}

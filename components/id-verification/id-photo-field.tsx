@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react'
+import { useController, type Control } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Field } from '@/components/form'
+import { ActionSheet, Icon, Image, Pressable, Text } from '@/components/ui'
+import { useDisclosure } from '@/hooks/use-disclosure'
+import { pickPhotos, type PhotoSource } from '@/lib/photo-picker'
+import type { IdDocumentValues } from '@/schemas/id-document.schema'
+import { cn } from '@/utils/cn'
+
+interface IdPhotoFieldProps {
+  control: Control<IdDocumentValues>
+  name: 'frontUri' | 'backUri'
+  label: string
+}
+
+export function IdPhotoField({
+  control,
+  name,
+  label,
+}: IdPhotoFieldProps): ReactElement {
+  const { t } = useTranslation('id-verification')
+  const { field, fieldState } = useController({ control, name })
+  const sourceSheet = useDisclosure()
+
+  async function pickPhoto(source: PhotoSource): Promise<void> {
+    const [photo] = await pickPhotos(source)
+    if (photo) field.onChange(photo.uri)
+  }
+
+  return (
+    <Field label={label} error={fieldState.error?.message} className="flex-1">
+      <Pressable
+        aria-label={t(field.value ? 'photos.changeLabel' : 'photos.addLabel', {
+          side: label,
+        })}
+        onPress={sourceSheet.open}
+      >
+        {field.value ? (
+          <>
+            <Image source={field.value} contentFit="contain" className="h-28" />
+            <View className="absolute bottom-1.5 right-1.5 rounded-full bg-primary p-2">
+              <Icon name="edit-2" size={14} color="on-primary" />
+            </View>
+          </>
+        ) : (
+          <View
+            className={cn(
+              'min-h-28 items-center justify-center gap-1.5 rounded-xl border-2 border-dashed border-border-strong p-2',
+              fieldState.invalid && 'border-danger',
+            )}
+          >
+            <Icon name="camera" size={24} color="link" />
+            <Text weight="semibold" color="link" className="text-center">
+              {t('photos.add')}
+            </Text>
+          </View>
+        )}
+      </Pressable>
+      <ActionSheet
+        isOpen={sourceSheet.isOpen}
+        onClose={sourceSheet.close}
+        title={label}
+        description={t('photos.tip')}
+        actions={[
+          {
+            icon: 'camera',
+            label: t('photos.camera'),
+            onPress: () => void pickPhoto('camera'),
+          },
+          {
+            icon: 'image',
+            label: t('photos.library'),
+            onPress: () => void pickPhoto('library'),
+          },
+        ]}
+      />
+    </Field>
+  )
+}

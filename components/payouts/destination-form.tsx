@@ -1,0 +1,214 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import type { PayoutSummary } from '@/api/generated'
+import {
+  sendPayoutDestinationCodeMutation,
+  setPayoutDestinationMutation,
+} from '@/api/generated/@tanstack/react-query.gen'
+import {
+  ChipField,
+  PhoneField,
+  SelectField,
+  TextField,
+  UnsavedChangesGuard,
+} from '@/components/form'
+import { StackScreen } from '@/components/layout'
+import {
+  Button,
+  Card,
+  ListGroup,
+  ListRow,
+  Notice,
+  Sheet,
+} from '@/components/ui'
+import { useActiveBusiness } from '@/hooks/use-active-business'
+import { useZodForm } from '@/hooks/use-zod-form'
+import { setFieldErrors } from '@/lib/error-message'
+import { navigateBack } from '@/lib/navigation'
+import { showToast } from '@/lib/toast'
+import { createDestinationSchema } from '@/schemas/payout-destination.schema'
+
+import { DestinationCodeStep, type CodeRequest } from './destination-code-step'
+
+const BLANK_FIELDS = {
+  phone: '',
+  bankName: '',
+  accountName: '',
+  accountNumber: '',
+}
+
+export function DestinationForm({
+  summary,
+}: {
+  summary: PayoutSummary
+}): ReactElement {
+  const { t } = useTranslation(['payouts', 'common'])
+  const business = useActiveBusiness()
+  const path = { businessId: business.id }
+  const { allowsMpesa, bankNames, destinationLabel } = summary
+  const form = useZodForm(createDestinationSchema(business.country), {
+    ...BLANK_FIELDS,
+    type: allowsMpesa ? 'mpesa' : 'bank',
+  })
+  const { control } = form
+  const isMpesa = useWatch({ control, name: 'type' }) === 'mpesa'
+  const [codeRequest, setCodeRequest] = useState<CodeRequest | null>(null)
+
+  const sendCode = useMutation({
+    ...sendPayoutDestinationCodeMutation(),
+    meta: { handledErrorCodes: ['validation_failed'], skipInvalidation: true },
+    onSuccess: (response, { body }) =>
+      setCodeRequest({ ...response, destination: body, sentAt: Date.now() }),
+    onError: (error) => setFieldErrors(form, error),
+  })
+  const saveDestination = useMutation({
+    ...setPayoutDestinationMutation(),
+    meta: { handledErrorCodes: 'all' },
+    onSuccess: () => {
+      setCodeRequest(null)
+      showToast(t('destination.saved'))
+      navigateBack()
+    },
+  })
+  const requestCode = form.handleSubmit((body) => {
+    saveDestination.reset()
+    sendCode.mutate({ path, body })
+  })
+
+  return (
+    <StackScreen
+      title={t('destination.title')}
+      footer={
+        <Button
+          label={t('common:actions.continue')}
+          requiresConnection
+          isLoading={sendCode.isPending}
+          onPress={requestCode}
+        />
+      }
+    >
+      {destinationLabel !== null && (
+        <ListGroup>
+          <ListRow
+            icon="check"
+            tone="success"
+            title={destinationLabel}
+            subtitle={t('destination.current')}
+          />
+        </ListGroup>
+      )}
+      <Card
+        className="gap-4"
+        title={t(
+          destinationLabel === null
+            ? 'destination.question'
+            : 'destination.change',
+        )}
+      >
+        {allowsMpesa && (
+          <ChipField
+            control={control}
+            name="type"
+            label={t('destination.type')}
+            options={[
+              {
+                value: 'mpesa',
+                label: t('destination.mpesa'),
+                icon: 'smartphone',
+              },
+              {
+                value: 'bank',
+                label: t('destination.bank'),
+                icon: 'briefcase',
+              },
+            ]}
+          />
+        )}
+        {isMpesa ? (
+          <PhoneField
+            control={control}
+            name="phone"
+            label={t('destination.phone')}
+            hint={t('destination.phoneHint')}
+          />
+        ) : (
+          <>
+            {bankNames.length > 0 ? (
+              <SelectField
+                control={control}
+                name="bankName"
+                label={t('destination.bankName')}
+                options={bankNames.map((name) => ({
+                  value: name,
+                  label: name,
+                }))}
+              />
+            ) : (
+              <TextField
+                control={control}
+                name="bankName"
+                label={t('destination.bankName')}
+                hint={t('destination.bankNameHint')}
+                autoCapitalize="words"
+              />
+            )}
+            <TextField
+              control={control}
+              name="accountName"
+              label={t('destination.accountName')}
+              autoCapitalize="words"
+              returnKeyType="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => form.setFocus('accountNumber')}
+            />
+            <TextField
+              control={control}
+              name="accountNumber"
+              label={t('destination.accountNumber')}
+              inputMode={bankNames.length > 0 ? 'numeric' : 'text'}
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+          </>
+        )}
+      </Card>
+      <Notice
+        icon="shield"
+        message={t(
+          destinationLabel === null
+            ? 'destination.firstNotice'
+            : 'destination.changeNotice',
+        )}
+      />
+      <Sheet
+        isOpen={codeRequest !== null}
+        onClose={() => setCodeRequest(null)}
+        title={t('code.title')}
+      >
+        {codeRequest && (
+          <DestinationCodeStep
+            key={codeRequest.sentAt}
+            request={codeRequest}
+            error={saveDestination.error}
+            isSaving={saveDestination.isPending}
+            isResending={sendCode.isPending}
+            onResend={requestCode}
+            onSubmit={(code, onError) =>
+              saveDestination.mutate(
+                { path, body: { destination: codeRequest.destination, code } },
+                { onError },
+              )
+            }
+          />
+        )}
+      </Sheet>
+      <UnsavedChangesGuard
+        hasUnsavedChanges={form.formState.isDirty}
+        isSaving={saveDestination.isPending || saveDestination.isSuccess}
+      />
+    </StackScreen>
+  )
+}
