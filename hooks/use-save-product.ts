@@ -8,7 +8,6 @@ import type { EditOutcome } from '@/lib/edit-queue/edit-type'
 import { showOutcomeToast } from '@/lib/edit-queue/outcome-toast'
 import { createProductEdit, updateProductEdit } from '@/lib/edits/product.edit'
 import { setFieldErrors } from '@/lib/error-message'
-import { navigateBack } from '@/lib/navigation'
 import type { LocalProduct } from '@/lib/products/local-product'
 import {
   getProductChanges,
@@ -17,6 +16,7 @@ import {
 
 import { useActiveBusiness } from './use-active-business'
 import { useEditMutation } from './use-edit-queue'
+import { useLeaveScreen } from './use-leave-screen'
 import type { ProductForm } from './use-product-form'
 import { useRemainingProductCount } from './use-products'
 
@@ -63,12 +63,13 @@ export function useSaveProduct({
   const { t } = useTranslation('products')
   const { id: businessId } = useActiveBusiness()
   const remainingCount = useRemainingProductCount()
+  const { isLeaving, leaveScreen } = useLeaveScreen()
 
   function handleSuccess(outcome: EditOutcome<Product>): void {
     if (isNew && outcome.status === 'synced' && outcome.data.active)
       return onPublished(outcome.data)
     showOutcomeToast(outcome)
-    navigateBack()
+    leaveScreen()
   }
 
   function handleError(error: Error): void {
@@ -99,6 +100,9 @@ export function useSaveProduct({
 
     const { id: productId } = baseline
     const changes = getProductChanges(baseline, values)
+    if (Object.keys(changes).length === 0 && !replacesEditId)
+      return leaveScreen()
+
     const input = {
       resourceId: productId,
       title: values.name || baseline.name || t('newItem'),
@@ -120,5 +124,5 @@ export function useSaveProduct({
       })
   }
 
-  return { saveProduct, isPending, isSaved: isSuccess }
+  return { saveProduct, isPending, isSaved: isSuccess || isLeaving }
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { Card, Icon, IconButton, Image, Pressable, Text } from '@/components/ui'
 import { useMoney } from '@/hooks/use-money'
@@ -10,6 +10,7 @@ import { cn } from '@/utils/cn'
 
 import { ProductStatus } from './product-status'
 
+const NARROW_SCREEN_WIDTH = 360
 const PRICE_HIT_SLOP = { top: 4, bottom: 16, right: 12 }
 
 interface ProductRowProps {
@@ -83,7 +84,7 @@ export const ProductRow = memo(function ProductRow({
           <Pressable
             aria-label={t('row.changePrice', { name, price })}
             hitSlop={PRICE_HIT_SLOP}
-            className="flex-row items-center gap-1.5 self-start"
+            className="flex-row flex-wrap items-center gap-x-1.5 self-start"
             onPress={() => onEditPrice(product)}
             onLongPress={toggleProduct}
           >
@@ -117,11 +118,18 @@ function RowLayout({
   priceSlot,
   trailing,
 }: RowLayoutProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH
   return (
-    <Card className="flex-row items-center p-2 pr-3">
+    <Card
+      className={cn('flex-row items-center p-2', isNarrow ? 'gap-2' : 'pr-3')}
+    >
       <Image
         source={product.photos[0]?.thumbnailUrl}
-        className={cn('h-20 w-20', !product.active && 'opacity-50')}
+        className={cn(
+          'h-20',
+          isNarrow ? 'w-16' : 'w-20',
+          !product.active && 'opacity-50',
+        )}
       />
       <View className="flex-1 gap-0.5">
         {nameSlot}

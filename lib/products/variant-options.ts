@@ -36,7 +36,7 @@ export function listUniqueOptions(options: (string | null)[]): string[] {
 }
 
 export function splitOptions(text: string): string[] {
-  return listUniqueOptions(text.split(/[,;\n]/))
+  return listUniqueOptions(text.replace(/\s+/g, ' ').split(/[,;]/))
 }
 
 function isSameOption(first: string | null, second: string | null): boolean {

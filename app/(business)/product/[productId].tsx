@@ -9,6 +9,7 @@ import { ConfirmSheet, EmptyState } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { useEditMutation, useRejectedEdit } from '@/hooks/use-edit-queue'
+import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useProduct } from '@/hooks/use-products'
 import { showOutcomeToast } from '@/lib/edit-queue/outcome-toast'
 import { archiveProductEdit } from '@/lib/edits/product.edit'
@@ -24,14 +25,15 @@ export default function EditProductScreen(): ReactElement {
   const rejectedEdit = useRejectedEdit(editId)
   const { query, product: latestProduct } = useProduct(productId)
   const archiveSheet = useDisclosure()
+  const { isLeaving, leaveScreen } = useLeaveScreen()
   const archiveProduct = useEditMutation(archiveProductEdit, {
     onSuccess: (outcome) => {
       archiveSheet.close()
       showOutcomeToast(outcome, t('archive.done'))
-      navigateBack()
+      leaveScreen()
     },
   })
-  const isArchiving = archiveProduct.isPending || archiveProduct.isSuccess
+  const isArchiving = archiveProduct.isPending || isLeaving
 
   // The form must stay mounted while the product is briefly in neither the queue nor the cache.
   const [product, setProduct] = useState(latestProduct)

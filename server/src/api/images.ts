@@ -1,8 +1,20 @@
 import { z } from 'zod'
 import type { Config } from '../config.js'
+import { DAY_MS } from '../lib/dates.js'
 import { getImageUrl } from '../modules/media/image-urls.js'
 import { processImage, saveImage } from '../modules/media/images.js'
+import {
+  consumeRateLimit,
+  type RateLimit,
+} from '../modules/rate-limits/rate-limits.js'
 import { defineBusinessRoute } from './framework/route.js'
+
+/** Bounds the disk space that one business can fill. */
+const UPLOAD_RATE_LIMIT: RateLimit = {
+  name: 'image-upload',
+  maxCount: 2_000,
+  windowMs: DAY_MS,
+}
 
 export const imageSchema = z
   .object({ id: z.string(), url: z.string(), thumbnailUrl: z.string() })
@@ -30,8 +42,10 @@ export const imageRoutes = [
     upload: true,
     body: z.object({ id: z.uuid().optional() }),
     response: imageSchema,
-    prepare: ({ context, body, file }) =>
-      processImage(context, file, { visibility: 'public', id: body.id }),
+    prepare: ({ context, business, body, file }) => {
+      consumeRateLimit(context, UPLOAD_RATE_LIMIT, business.id)
+      return processImage(context, file, { visibility: 'public', id: body.id })
+    },
     handle: ({ context, business, prepared }) =>
       toImageResponse(
         context.config,

@@ -120,6 +120,15 @@ describe('image upload', () => {
     expect(body.details.fields).toEqual({ id: 'duplicate' })
   })
 
+  it('refuses uploads over the daily limit', async () => {
+    // The multiplier lowers the limit to one upload.
+    seller = createSeller(
+      await createTestServer({ rateLimitMultiplier: 1 / 2_000 }),
+    )
+    await uploadPhoto(seller)
+    await uploadImage(seller, await createPhoto()).expect(429)
+  })
+
   it('refuses the Orders role', async () => {
     await uploadImage(
       createMember(server, seller.business, 'orders'),
