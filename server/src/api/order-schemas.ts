@@ -19,7 +19,9 @@ export const paymentMethodSchema = z
   .meta({ id: 'PaymentMethod' })
 
 const actionSchema = z.enum(ORDER_ACTIONS).meta({ id: 'OrderAction' })
-const reasonSchema = z.enum(ACTION_REASONS).meta({ id: 'ActionReason' })
+export const actionReasonSchema = z
+  .enum(ACTION_REASONS)
+  .meta({ id: 'ActionReason' })
 const nullableActionSchema = z.union([actionSchema, z.null()])
 
 const orderSummarySchema = z
@@ -38,7 +40,7 @@ const orderSummarySchema = z
     riderName: z.string().nullable(),
     createdAt: z.int(),
     reason: z
-      .union([reasonSchema, z.null()])
+      .union([actionReasonSchema, z.null()])
       .describe('The most urgent reason for being in Needs action'),
     reasonAmount: z
       .int()
@@ -80,14 +82,14 @@ export const orderTotalsSchema = z.object({
 
 const noticeSchema = z
   .object({
-    reason: reasonSchema,
+    reason: actionReasonSchema,
     amount: z.int().nullable(),
     action: nullableActionSchema,
     isDismissible: z.boolean(),
   })
   .meta({ id: 'OrderNotice' })
 
-const earningsSchema = z
+export const earningsSchema = z
   .object({
     status: z.enum(EARNINGS_STATUSES),
     method: paymentMethodSchema,
@@ -100,7 +102,7 @@ const earningsSchema = z
   })
   .meta({ id: 'OrderEarnings' })
 
-const refundSchema = z
+export const refundSchema = z
   .object({
     id: z.string(),
     amount: z.int(),
@@ -165,7 +167,9 @@ export const orderDetailSchema = z
         hasUnconfirmedPayment: z.boolean(),
       })
       .describe('What cancelling, or marking the items returned, would do'),
-    deliveryFailureReason: z.string().nullable(),
+    failedTexts: z
+      .array(z.object({ id: z.int(), phone: z.string(), text: z.string() }))
+      .describe('What resend_texts would send'),
     statusUrl: z
       .string()
       .describe("The buyer's status page, which is also the pay link"),

@@ -8,6 +8,7 @@ import {
   deliverPaymentRequest,
   setBillTextStatus,
 } from '../modules/bills/bill-texts.js'
+import { raiseActionItem } from '../modules/notifications/action-items.js'
 import { defineTaskHandler, type Job } from './job.js'
 
 export const billJobs: Job[] = [
@@ -18,7 +19,9 @@ export const billJobs: Job[] = [
 export const billHandlers = [
   defineTaskHandler(billTextTask, {
     run: deliverPaymentRequest,
-    onFailure: (context, { textId }) =>
-      setBillTextStatus(context, textId, 'failed'),
+    onFailure: (context, { textId }, subject) => {
+      setBillTextStatus(context, textId, 'failed')
+      if (subject) raiseActionItem(context, subject, 'message_failed')
+    },
   }),
 ]

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js'
 import type { Business } from '../../db/schema/businesses.js'
 import type { Order, PaymentMethod } from '../../db/schema/orders.js'
-import type { OnlineMethod, Refund } from '../../db/schema/payments.js'
+import type { OnlineMethod, Payment, Refund } from '../../db/schema/payments.js'
 import { countDeductedUnits } from '../inventory/stock.js'
 import { findRefundablePayment } from '../orders/cancel-order.js'
 import {
@@ -28,6 +28,21 @@ const NO_FEES = {
   platformFee: 0,
 }
 
+export function getPaymentEarnings(
+  context: Context,
+  payment: Payment,
+): Earnings {
+  const isReversed =
+    payment.disputeLostAt !== null ||
+    findRefundOfPayment(context, payment.id) !== undefined
+  return {
+    ...payment,
+    status: isReversed ? 'reversed' : 'received',
+    method: payment.provider,
+    receipt: payment.provider === 'mpesa' ? payment.receipt : null,
+  }
+}
+
 /** Null for an order that ended before any money arrived. */
 export function getEarnings(
   context: Context,
@@ -35,17 +50,7 @@ export function getEarnings(
   order: Order,
 ): Earnings | null {
   const payment = findConfirmedPayment(context, order.id)
-  if (payment) {
-    const isReversed =
-      payment.disputeLostAt !== null ||
-      findRefundOfPayment(context, payment.id) !== undefined
-    return {
-      ...payment,
-      status: isReversed ? 'reversed' : 'received',
-      method: payment.provider,
-      receipt: payment.provider === 'mpesa' ? payment.receipt : null,
-    }
-  }
+  if (payment) return getPaymentEarnings(context, payment)
   const { method, total } = order
   if (order.status === 'delivered')
     return {

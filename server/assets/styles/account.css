@@ -1,0 +1,69 @@
+.back-link {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  width: fit-content;
+  min-height: 44px;
+  margin: -12px 0 -12px -4px;
+  color: var(--muted);
+  font-size: 0.875rem;
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.business-list {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(400px, 100%), 1fr));
+  gap: 16px;
+}
+
+.business-list > li {
+  justify-content: space-between;
+}
+
+.business-plan {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+
+.business-plan .badge {
+  flex: none;
+}
+
+.plan-card {
+  gap: 12px;
+}
+
+.plan-card-current {
+  border-color: var(--primary);
+  box-shadow: 0 0 0 1px var(--primary);
+}
+
+.plan-price {
+  color: var(--text);
+  font-size: 1.75rem;
+  font-weight: 700;
+  letter-spacing: -0.015em;
+  line-height: 1.2;
+}
+
+.plan-benefits {
+  flex: 1;
+  margin-bottom: 8px;
+}
+
+.plan-benefits li {
+  display: flex;
+  gap: 10px;
+}
+
+.plan-benefits .icon {
+  margin-top: 2px;
+  color: var(--success);
+}
+
+.payment-history li + li {
+  padding-top: 12px;
+  border-top: 1px solid var(--line);
+}

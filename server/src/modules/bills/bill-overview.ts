@@ -1,0 +1,87 @@
+import type { Context } from '../../context.js'
+import type { Bill, BillStatus } from '../../db/schema/bills.js'
+import type { Business } from '../../db/schema/businesses.js'
+import type { Payment, Refund } from '../../db/schema/payments.js'
+import { getTranslator } from '../../i18n/index.js'
+import { formatDate, formatDateTime, getLocalDate } from '../../lib/dates.js'
+import type { Language } from '../../lib/languages.js'
+import { getBusiness } from '../businesses/businesses.js'
+import { findConfirmedPayment } from '../payments/payments.js'
+import { listRefunds } from '../refunds/refunds.js'
+import { getBillTextValues } from './bill-texts.js'
+import { isBillOpen } from './bills.js'
+
+/** What the customer's page and PDFs show. */
+export interface BillOverview {
+  bill: Bill
+  business: Business
+  state: BillStatus | 'disputed'
+  payment: Payment | undefined
+  refunds: Refund[]
+  facts: { label: string; value: string }[]
+  textValues: ReturnType<typeof getBillTextValues>
+}
+
+export const BILL_STATE_TONES = {
+  sent: 'warning',
+  overdue: 'danger',
+  paid: 'success',
+  void: 'neutral',
+  disputed: 'danger',
+} as const satisfies Record<BillOverview['state'], string>
+
+export function getBillOverview(
+  context: Context,
+  bill: Bill,
+  language: Language,
+): BillOverview {
+  const business = getBusiness(context, bill.businessId)
+  const payment = findConfirmedPayment(context, bill.id)
+  return {
+    bill,
+    business,
+    state: payment?.disputeLostAt ? 'disputed' : bill.status,
+    payment,
+    refunds: listRefunds(context, bill.id),
+    facts: listFacts(bill, payment, business.timeZone, language),
+    textValues: getBillTextValues(context, bill, language),
+  }
+}
+
+function listFacts(
+  bill: Bill,
+  payment: Payment | undefined,
+  timeZone: string,
+  language: Language,
+): BillOverview['facts'] {
+  const t = getTranslator(language, 'bills')
+  const facts: BillOverview['facts'] = [
+    {
+      label: t('facts.sent'),
+      value: formatDate(getLocalDate(bill.createdAt, timeZone), language),
+    },
+  ]
+  if (isBillOpen(bill))
+    facts.push({
+      label: t('facts.due'),
+      value: formatDate(bill.dueDate, language),
+    })
+  if (payment?.settledAt) {
+    facts.push(
+      {
+        label: t('facts.paid'),
+        value: formatDateTime(payment.settledAt, timeZone, language),
+      },
+      {
+        label: t('facts.method'),
+        value: getTranslator(
+          language,
+          'web',
+        )(`payment.methods.${payment.provider}`),
+      },
+    )
+  }
+  if (payment?.provider === 'mpesa' && payment.receipt)
+    facts.push({ label: t('facts.mpesaCode'), value: payment.receipt })
+  return facts
+}

@@ -1,0 +1,113 @@
+import type { VNode } from 'preact'
+import { formatAmount, formatMoney } from '../../lib/money.js'
+import { maskPhone } from '../../lib/phone.js'
+import { getWhatsAppUrl } from '../../lib/urls.js'
+import type { BillOverview } from '../../modules/bills/bill-overview.js'
+import { getBillPath } from '../../modules/bills/bills.js'
+import { AmountList, AmountRow } from '../shared/components/amount-list.js'
+import { ButtonLink } from '../shared/components/button.js'
+import { ItemList, ItemRow } from '../shared/components/item-list.js'
+import { Notice } from '../shared/components/status.js'
+import { useTranslator } from '../shared/use-translator.js'
+
+export interface OverviewProps {
+  overview: BillOverview
+}
+
+export function BillLines({
+  overview: { bill, textValues },
+}: OverviewProps): VNode {
+  const t = useTranslator('web')
+  return (
+    <div class="card stack">
+      <ItemList>
+        {bill.lines.map(({ description, quantity, unitPrice }) => (
+          <ItemRow
+            title={description}
+            amount={formatAmount(quantity * unitPrice, bill.currency)}
+          >
+            {quantity > 1 && (
+              <span class="muted small">
+                {quantity} × {formatMoney(unitPrice, bill.currency)}
+              </span>
+            )}
+          </ItemRow>
+        ))}
+      </ItemList>
+      <AmountList>
+        <AmountRow label={t('amounts.total')} isTotal>
+          {textValues.total}
+        </AmountRow>
+      </AmountList>
+    </div>
+  )
+}
+
+export function BillFacts({ overview: { bill, facts } }: OverviewProps): VNode {
+  const t = useTranslator('bills')
+  return (
+    <section class="card card-filled" aria-label={t('page.details')}>
+      <AmountList>
+        <AmountRow label={t('facts.customer')}>{bill.customerName}</AmountRow>
+        <AmountRow label={t('facts.phone')}>
+          {maskPhone(bill.customerPhone)}
+        </AmountRow>
+        {facts.map(({ label, value }) => (
+          <AmountRow label={label}>{value}</AmountRow>
+        ))}
+      </AmountList>
+    </section>
+  )
+}
+
+export function RefundNotices({
+  overview: { bill, refunds },
+}: OverviewProps): VNode {
+  const t = useTranslator('bills')
+  return (
+    <>
+      {refunds.map(({ status, amount }) => (
+        <Notice tone="info">
+          {t(
+            status === 'succeeded' ? 'page.refund.done' : 'page.refund.pending',
+            { amount: formatMoney(amount, bill.currency) },
+          )}
+        </Notice>
+      ))}
+    </>
+  )
+}
+
+export function BillLinks({
+  overview: { bill, business, state, textValues },
+}: OverviewProps): VNode {
+  const t = useTranslator('bills')
+  const tOrderStatus = useTranslator('order-status')
+  const path = getBillPath(bill)
+  return (
+    <div class="stack stack-tight">
+      {state === 'paid' && (
+        <ButtonLink icon="download" href={`${path}/receipt.pdf`}>
+          {t('page.download.receipt')}
+        </ButtonLink>
+      )}
+      <ButtonLink
+        variant="secondary"
+        icon="file-text"
+        href={`${path}/invoice.pdf`}
+      >
+        {t('page.download.invoice')}
+      </ButtonLink>
+      <ButtonLink
+        variant="text"
+        icon="message-circle"
+        href={getWhatsAppUrl(
+          business.whatsappNumber,
+          t('page.whatsappMessage', textValues),
+        )}
+      >
+        {tOrderStatus('messageSeller')}
+      </ButtonLink>
+    </div>
+  )
+}
