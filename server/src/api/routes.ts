@@ -1,6 +1,7 @@
 import { accountRoutes } from './account.js'
 import { actionItemRoutes } from './action-items.js'
 import { authRoutes } from './auth.js'
+import { billRoutes } from './bills.js'
 import { businessRoutes } from './businesses.js'
 import { campaignRoutes } from './campaigns.js'
 import { customerRoutes } from './customers.js'
@@ -49,4 +50,5 @@ export const API_ROUTES: Route[] = [
   ...deliveryRoutes,
   ...reportRoutes,
   ...notificationRoutes,
+  ...billRoutes,
 ]
