@@ -1,5 +1,6 @@
 import type { Router } from 'express'
 import type { Context } from '../context.js'
+import { createBillRouter } from './bill/bill-router.js'
 import { createTrackingRouter } from './marketing/tracking-router.js'
 import { createUnsubscribeRouter } from './marketing/unsubscribe-router.js'
 import { createMediaRouter } from './media/media-router.js'
@@ -15,4 +16,5 @@ export const PAGE_ROUTERS: ((context: Context) => Router)[] = [
   createUnsubscribeRouter,
   createRiderRouter,
   createOperatorRouter,
+  createBillRouter,
 ]
