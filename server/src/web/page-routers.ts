@@ -1,5 +1,6 @@
 import type { Router } from 'express'
 import type { Context } from '../context.js'
+import { createAccountRouter } from './account/account-router.js'
 import { createBillRouter } from './bill/bill-router.js'
 import { createTrackingRouter } from './marketing/tracking-router.js'
 import { createUnsubscribeRouter } from './marketing/unsubscribe-router.js'
@@ -17,4 +18,5 @@ export const PAGE_ROUTERS: ((context: Context) => Router)[] = [
   createRiderRouter,
   createOperatorRouter,
   createBillRouter,
+  createAccountRouter,
 ]
