@@ -1,3 +1,4 @@
+import { billSteps } from './bills.js'
 import { catalogSteps } from './catalog.js'
 import type { DemoStep } from './demo-step.js'
 import { emailMarketingSteps } from './email-marketing.js'
@@ -17,4 +18,5 @@ export const DEMO_STEPS: DemoStep[] = [
   ...emailMarketingSteps,
   ...orderSteps,
   ...payoutSteps,
+  ...billSteps,
 ]
