@@ -1,6 +1,5 @@
 import { z } from 'zod'
 import {
-  DISMISSIBLE_PROBLEMS,
   dismissOrderProblem,
   recordReceiptClaim,
   resendOrderTexts,
@@ -15,7 +14,7 @@ import {
 import { findClaimablePayment } from '../modules/payments/payment-progress.js'
 import { claimReceipt } from '../modules/settlement/receipt-claims.js'
 import { defineBusinessRoute } from './framework/route.js'
-import { orderParamsSchema } from './order-schemas.js'
+import { actionReasonSchema, orderParamsSchema } from './order-schemas.js'
 
 const ORDER_ACTION = {
   method: 'post',
@@ -121,7 +120,7 @@ export const orderActionRoutes = [
     operationId: 'dismissOrderNotice',
     summary: 'Dismiss a notice whose isDismissible is true',
     path: '/orders/:orderId/dismiss',
-    body: z.object({ reason: z.enum(DISMISSIBLE_PROBLEMS) }),
+    body: z.object({ reason: actionReasonSchema }),
     handle: ({ context, business, actor, params, body }) =>
       dismissOrderProblem(
         context,

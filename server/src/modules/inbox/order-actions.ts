@@ -1,7 +1,10 @@
+import { and, eq } from 'drizzle-orm'
 import type { Context } from '../../context.js'
-import type { Order } from '../../db/schema/orders.js'
+import { outbox } from '../../db/schema/messaging.js'
+import type { ActionReason, Order } from '../../db/schema/orders.js'
 import type { Actor } from '../../lib/actor.js'
-import { AppError } from '../../lib/errors.js'
+import { AppError, createFieldError } from '../../lib/errors.js'
+import type { SmsMessage } from '../../providers/sms/sms-sender.js'
 import { clearOrderProblems } from '../orders/order-problems.js'
 import { publishOrderEvent } from '../orders/order-store.js'
 import { recordOrderEvent } from '../orders/order-timeline.js'
@@ -10,29 +13,54 @@ import { listRefunds } from '../refunds/refunds.js'
 import { releaseRefund } from '../settlement/settle-refund.js'
 
 /** The other problems leave money or stock unsettled, so only their own action clears them. */
-export const DISMISSIBLE_PROBLEMS = [
+const DISMISSIBLE_PROBLEMS = [
   'wrong_amount',
   'short_cash',
   'extra_cash',
   'message_failed',
 ] as const
 
-export function isDismissible(reason: string): boolean {
+export function isDismissible(
+  reason: ActionReason,
+): reason is (typeof DISMISSIBLE_PROBLEMS)[number] {
   return DISMISSIBLE_PROBLEMS.some((problem) => problem === reason)
 }
 
 export function dismissOrderProblem(
   context: Context,
   order: Order,
-  problem: (typeof DISMISSIBLE_PROBLEMS)[number],
+  problem: ActionReason,
   actor: Actor,
 ): void {
+  if (!isDismissible(problem)) throw createFieldError({ reason: 'invalid' })
   if (!order.problems.includes(problem)) return
   if (problem === 'message_failed') discardRows(context, order.id, 'failed')
   recordOrderEvent(context, order.id, 'problem_dismissed', actor, {
     reason: problem,
   })
   clearOrderProblems(context, order.id, [problem])
+}
+
+export interface FailedText {
+  id: number
+  phone: string
+  text: string
+}
+
+export function listFailedTexts(
+  context: Context,
+  orderId: string,
+): FailedText[] {
+  return context.db
+    .select()
+    .from(outbox)
+    .where(and(eq(outbox.subjectId, orderId), eq(outbox.status, 'failed')))
+    .all()
+    .filter(({ lane }) => lane === 'sms')
+    .map(({ id, payload }) => {
+      const { to, text } = payload as SmsMessage
+      return { id, phone: to, text }
+    })
 }
 
 export function resendOrderTexts(

@@ -23,7 +23,11 @@ import {
   type ClaimState,
 } from '../payments/payment-progress.js'
 import { getReasonAction, type OrderAction } from './allowed-actions.js'
-import { isDismissible } from './order-actions.js'
+import {
+  isDismissible,
+  listFailedTexts,
+  type FailedText,
+} from './order-actions.js'
 import {
   getEarnings,
   listOrderRefunds,
@@ -65,6 +69,7 @@ export interface OrderDetail extends Order, OrderSummary {
   buyerOrderOrdinal: number
   isBuyerBlocked: boolean
   trackingLinkLabel: string | null
+  failedTexts: FailedText[]
   statusUrl: string
   whatsappUrl: string
   payLinkText: string
@@ -101,6 +106,7 @@ export function getOrderDetail(
     buyerOrderOrdinal: getBuyerOrderOrdinal(context, order),
     isBuyerBlocked: getCustomer(context, business, order.buyerPhone).isBlocked,
     trackingLinkLabel: findTrackingLinkLabel(context, order),
+    failedTexts: listFailedTexts(context, order.id),
     statusUrl: getOrderUrl(context.config, order.token),
     whatsappUrl: getWhatsAppUrl(
       order.buyerPhone,

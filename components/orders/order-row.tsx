@@ -1,0 +1,113 @@
+import { replaceEqualDeep } from '@tanstack/react-query'
+import dayjs from 'dayjs'
+import { router } from 'expo-router'
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { OrderSummary } from '@/api/generated'
+import { Badge, Button, Card, Image, Pressable, Text } from '@/components/ui'
+import { useCurrentTime } from '@/hooks/use-current-time'
+import { useMoney } from '@/hooks/use-money'
+import { usePrefetchOrder } from '@/hooks/use-orders'
+import { joinLabels, listRowBadges } from '@/lib/order-labels'
+import { formatRelativeTime } from '@/utils/dates'
+
+import { RowFooter } from './row-footer'
+import type { ActionRequest } from './sheets/order-action-sheet'
+
+interface OrderRowProps {
+  order: OrderSummary
+  onAction: (request: ActionRequest) => void
+}
+
+function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
+  const { t } = useTranslation('orders')
+  const { formatMoney } = useMoney()
+  const now = useCurrentTime()
+  const prefetchOrder = usePrefetchOrder(order.id)
+  const { rowAction } = order
+  const openOrder = (): void => router.push(`/order/${order.id}`)
+
+  function getSentence(): string {
+    if (order.reason === 'unpaid') {
+      const hourCount = Math.max(dayjs(now).diff(order.createdAt, 'hour'), 1)
+      return hourCount < 48
+        ? t('row.unpaidHours', { count: hourCount })
+        : t('row.unpaidDays', { count: Math.floor(hourCount / 24) })
+    }
+    if (!order.reason)
+      return t(
+        order.status === 'pending_payment'
+          ? 'row.awaitingPayment'
+          : 'row.reason.ready_to_dispatch',
+      )
+    return t(`row.reason.${order.reason}`, {
+      amount: formatMoney(order.reasonAmount ?? 0),
+      total: formatMoney(order.total),
+      rider: order.riderName,
+    })
+  }
+
+  const actionLabel = rowAction ? t(`action.${rowAction}`) : t('row.review')
+  return (
+    <Card className="gap-0 p-0">
+      <Pressable
+        onPress={openOrder}
+        onPressIn={prefetchOrder}
+        className="flex-row gap-3 p-3"
+      >
+        <Image
+          source={order.thumbnailUrl}
+          fallbackIcon="shopping-bag"
+          className="h-[68px] w-[68px]"
+        />
+        <View className="flex-1 gap-1">
+          <View>
+            <View className="flex-row gap-2">
+              <Text variant="subheading" numberOfLines={1} className="flex-1">
+                {order.buyerName}
+              </Text>
+              <Text variant="subheading">{formatMoney(order.total)}</Text>
+            </View>
+            <View className="flex-row">
+              <Text variant="caption" numberOfLines={1} className="shrink">
+                {joinLabels([`#${order.number}`, order.areaName])}
+              </Text>
+              <Text variant="caption">{` · ${formatRelativeTime(order.createdAt, now)}`}</Text>
+            </View>
+          </View>
+          <View className="flex-row flex-wrap gap-1.5">
+            {listRowBadges(order).map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </View>
+        </View>
+      </Pressable>
+      {(order.reason !== null || rowAction !== null) && (
+        <RowFooter sentence={getSentence()}>
+          <Button
+            variant="link"
+            label={actionLabel}
+            accessibilityLabel={t('row.actionLabel', {
+              action: actionLabel,
+              number: order.number,
+            })}
+            requiresConnection={rowAction !== null}
+            onPress={
+              rowAction
+                ? () => onAction({ orderId: order.id, action: rowAction })
+                : openOrder
+            }
+          />
+        </RowFooter>
+      )}
+    </Card>
+  )
+}
+
+// A refetch keeps a row's identity only at the same index, so moved rows are compared by value.
+export const OrderRow = memo(
+  OrderRowContent,
+  (previous, next) => replaceEqualDeep(previous, next) === previous,
+)
