@@ -35,7 +35,7 @@ interface QueryListProps<Item> extends Pick<
 }
 
 // FlashList's default keeps the first visible row in place, which would hide a row inserted at the top.
-const VISIBLE_POSITION_CONFIG = { autoscrollToTopThreshold: 24 }
+const VISIBLE_POSITION_CONFIG = { disabled: true }
 
 export function QueryList<Item>({
   query,

@@ -1,5 +1,6 @@
 import { eq, gt, gte, isNull, ne, or } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { bills } from '../../db/schema/bills.js'
 import { members } from '../../db/schema/businesses.js'
 import { deliveryAreas } from '../../db/schema/catalog.js'
 import { customers } from '../../db/schema/order-summaries.js'
@@ -32,7 +33,12 @@ export function getBusinessOverview(
     balance: hasPermission(role, 'manage_payouts')
       ? getBalance(context, id)
       : null,
-    overdueBillCount: 0,
+    overdueBillCount: countRows(
+      context,
+      bills,
+      eq(bills.businessId, id),
+      eq(bills.status, 'overdue'),
+    ),
     deliveryAreaCount: countRows(
       context,
       deliveryAreas,

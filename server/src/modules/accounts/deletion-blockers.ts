@@ -1,6 +1,7 @@
 import { eq, inArray, type SQL } from 'drizzle-orm'
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import type { Context } from '../../context.js'
+import { bills } from '../../db/schema/bills.js'
 import type { Business } from '../../db/schema/businesses.js'
 import { orders } from '../../db/schema/orders.js'
 import { payments, REFUND_STATUSES, refunds } from '../../db/schema/payments.js'
@@ -46,7 +47,11 @@ export function listDeletionBlockers(
       eq(orders.businessId, id),
       inArray(orders.stage, ['open', 'paid', 'out']),
     ),
-    open_bills: false,
+    open_bills: hasRow(
+      bills,
+      eq(bills.businessId, id),
+      inArray(bills.status, ['sent', 'overdue']),
+    ),
     open_payments: hasRow(
       payments,
       eq(payments.businessId, id),

@@ -1,0 +1,97 @@
+import {
+  createPhoneNumber,
+  createSeller,
+  expect,
+  expectAccessible,
+  readOneTimeCode,
+  selectBusiness,
+  signInDemoOwner,
+  signInUser,
+  test,
+} from './support'
+
+test('a new seller signs in, creates a shop and lands on Home', async ({
+  page,
+  openApp,
+  server,
+}) => {
+  const phone = createPhoneNumber()
+  await openApp('/')
+  await page.getByLabel('Phone number').fill(phone)
+  await page.getByRole('button', { name: 'Send code' }).click()
+  await page
+    .getByLabel('6-digit code')
+    .fill(await readOneTimeCode(server, phone))
+  await page.getByLabel('Business name').fill(`Duka ${phone.slice(-6)}`)
+  await page.getByRole('button', { name: 'Create business' }).click()
+
+  await expect(
+    page.getByRole('tab', { name: 'Home', selected: true }),
+  ).toBeVisible()
+})
+
+test("removing a member closes the shop in the member's open app", async ({
+  page,
+  openApp,
+  server,
+}) => {
+  const owner = await createSeller(server, { plan: 'business' })
+  const phone = createPhoneNumber()
+  await owner.api.post('/invitations', { name: 'Brian', phone, role: 'orders' })
+  const member = await selectBusiness(
+    await signInUser(server, phone),
+    owner.business.id,
+  )
+  await openApp('/more', { seller: member })
+  await page.getByText('Customers').waitFor()
+
+  await owner.api.delete(`/staff/${member.user.id}`)
+
+  await expect(page.getByText('Set up your shop')).toBeVisible()
+})
+
+test('leaving an edited form asks first', async ({ page, openApp, seller }) => {
+  await openApp('/businesses', { seller })
+  await page.getByRole('button', { name: 'Add a business' }).click()
+  await page.getByLabel('Business name').fill('Second Shop')
+  await page.getByRole('button', { name: 'Back' }).click()
+  await page.getByRole('button', { name: 'Keep editing' }).click()
+  await expect(page.getByLabel('Business name')).toHaveValue('Second Shop')
+
+  await page.getByRole('button', { name: 'Back' }).click()
+  await page.getByRole('button', { name: 'Discard changes' }).click()
+  await expect(page.getByText('Sales this month')).toBeVisible()
+})
+
+test('a sheet stays open while the previous one finishes closing', async ({
+  page,
+  openApp,
+  seller,
+}) => {
+  await openApp('/settings', { seller })
+  await page.getByRole('button', { name: /Appearance/ }).click()
+  await page.getByRole('radio', { name: 'Dark' }).click()
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click()
+  await page
+    .getByRole('radio', { name: 'Dark', includeHidden: true })
+    .waitFor({ state: 'detached' })
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click()
+
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible()
+})
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`More has no accessibility violation in ${colorScheme} mode`, async ({
+    page,
+    openApp,
+    server,
+  }) => {
+    await page.emulateMedia({ colorScheme })
+    await openApp('/more', { seller: await signInDemoOwner(server) })
+    await page.getByText('Site designer').waitFor()
+    await expectAccessible(page)
+  })
+}
