@@ -1,0 +1,220 @@
+import { describe, expect, it } from 'vitest'
+import { DAY_MS, MINUTE_MS } from '../../src/lib/dates.js'
+import { updateBusiness } from '../../src/modules/businesses/businesses.js'
+import { getBalance } from '../../src/modules/ledger/ledger.js'
+import { CUSTOMER_PHONE, setUpBill } from '../support/bills.js'
+import { readPdfPages } from '../support/pdf.js'
+
+const UGANDAN_BILL = {
+  shop: { country: 'UG' as const },
+  customerPhone: '0772 123456',
+}
+
+async function setUpPaidBill() {
+  const setup = await setUpBill()
+  await setup.startPayment()
+  return { ...setup, receipt: await setup.server.mpesa.pay() }
+}
+
+describe('the bill page', () => {
+  it('masks the phone and starts no payment', async () => {
+    const { server, openPage } = await setUpBill()
+    const page = await openPage()
+    expect(page.text).toContain('0712 ••• 678')
+    expect(page.html).not.toMatch(/712 ?345 ?678/)
+    expect(server.mpesa.prompts).toEqual([])
+  })
+
+  it('shows markup in a line as text', async () => {
+    const description = '<img src=x> & co'
+    const { openPage } = await setUpBill({
+      lines: [{ description, quantity: 1, unitPrice: 100 }],
+    })
+    expect((await openPage()).getTexts('.item-title')).toEqual([description])
+  })
+
+  it('answers 404 for an unknown token', async () => {
+    const { server } = await setUpBill()
+    expect((await server.http.get('/b/unknown')).status).toBe(404)
+  })
+
+  it('takes only cards outside Kenya', async () => {
+    const { openPage, startPayment } = await setUpBill(UGANDAN_BILL)
+    expect((await openPage()).text).not.toContain('M-Pesa')
+    expect((await startPayment({ paymentMethod: 'mpesa' })).status).toBe(409)
+  })
+
+  it('takes no payment for a suspended shop', async () => {
+    const { server, seller, startPayment } = await setUpBill()
+    updateBusiness(server.context, seller.business.id, {
+      suspendedAt: server.clock.now(),
+    })
+    expect((await startPayment()).text).toContain(
+      "This shop isn't taking payments",
+    )
+  })
+})
+
+describe('paying', () => {
+  it("charges an order's fees and credits the net amount once", async () => {
+    const { server, seller, reloadBill, receipt } = await setUpPaidBill()
+    await server.mpesa.sendCallback()
+    expect(await reloadBill()).toMatchObject({
+      status: 'paid',
+      actions: [],
+      earnings: {
+        processorFee: 30_00,
+        platformFee: 40_00,
+        net: 1_930_00,
+        receipt,
+      },
+    })
+    expect(getBalance(server.context, seller.business.id)).toBe(1_930_00)
+  })
+
+  it('notifies the seller', async () => {
+    const { server, bill } = await setUpPaidBill()
+    await server.drainOutbox()
+    expect(server.push.notifications).toMatchObject([
+      { title: 'Bill INV-0001 is paid', path: `/bills/${bill.id}` },
+    ])
+  })
+
+  it('shows the customer the M-Pesa code', async () => {
+    const { openPage, receipt } = await setUpPaidBill()
+    expect((await openPage()).text).toContain(receipt)
+  })
+
+  it('accepts a card for an overdue bill', async () => {
+    const { server, startPayment, reloadBill } = await setUpBill({
+      dueInDays: 0,
+    })
+    await server.runJobs(DAY_MS)
+    await startPayment({ paymentMethod: 'card' })
+    await server.card.pay()
+    expect(await reloadBill()).toMatchObject({
+      status: 'paid',
+      earnings: { method: 'card', net: 1_902_00 },
+    })
+  })
+
+  it("keeps Daraja's reference and description short for a 60-character business name", async () => {
+    const { server, startPayment } = await setUpBill({
+      shop: { name: "Wanjirũ & Ng'ang'a Fashions ".padEnd(60, 'x') },
+    })
+    await startPayment()
+    expect(server.mpesa.prompts).toMatchObject([
+      {
+        phone: CUSTOMER_PHONE,
+        reference: expect.stringMatching(/^[A-Za-z0-9]{1,12}$/),
+        description: expect.stringMatching(/^.{1,13}$/),
+      },
+    ])
+  })
+})
+
+describe('payment problems', () => {
+  it('refunds a wrong amount and lists the bill in Needs action', async () => {
+    const { server, startPayment, reloadBill, listActionReasons } =
+      await setUpBill()
+    await startPayment()
+    await server.mpesa.pay(undefined, { amount: 1500 })
+    await server.drainOutbox()
+    expect((await reloadBill()).status).toBe('sent')
+    expect(server.mpesa.transfers).toMatchObject([
+      { kind: 'reversal', amount: 1500 },
+    ])
+    expect(await listActionReasons()).toEqual(['wrong_amount'])
+  })
+
+  it('refunds a payment that arrives after voiding', async () => {
+    const { server, seller, startPayment, postAction, openPage } =
+      await setUpBill()
+    await startPayment()
+    await postAction('void')
+    await server.mpesa.pay()
+    await server.drainOutbox()
+    expect(server.mpesa.transfers).toMatchObject([{ amount: 2000 }])
+    expect(getBalance(server.context, seller.business.id)).toBe(0)
+    expect((await openPage()).text).toContain('KES 2,000 is being sent back')
+  })
+
+  it('lets the seller retry a failed refund', async () => {
+    const { server, startPayment, postAction, listActionReasons } =
+      await setUpBill()
+    await startPayment()
+    await postAction('void')
+    await server.mpesa.pay()
+    await server.drainOutbox()
+    await server.mpesa.failTransfer()
+    expect(await listActionReasons()).toEqual(['refund_failed'])
+
+    await postAction('retry-refund')
+    await server.drainOutbox()
+    expect(server.mpesa.transfers).toHaveLength(2)
+    expect(await listActionReasons()).toEqual([])
+  })
+
+  it('settles a lost callback with the code that the seller types', async () => {
+    const {
+      server,
+      startPayment,
+      postAction,
+      openPage,
+      reloadBill,
+      listActionReasons,
+    } = await setUpBill()
+    await startPayment()
+    const receipt = server.mpesa.payWithoutCallback()
+    await server.runJobs(2 * MINUTE_MS)
+    expect((await openPage()).heading).toBe("Don't pay again")
+    expect(await listActionReasons()).toEqual(['missing_confirmation'])
+
+    await postAction('mpesa-code', { receipt })
+    await server.drainOutbox()
+    await server.mpesa.sendStatusResults()
+    expect((await reloadBill()).status).toBe('paid')
+    expect(await listActionReasons()).toEqual([])
+  })
+
+  it('takes back the net amount after a lost dispute', async () => {
+    const { server, seller, startPayment, reloadBill } = await setUpBill()
+    await startPayment({ paymentMethod: 'card' })
+    await server.card.pay()
+    await server.card.loseDispute()
+    expect((await reloadBill()).earnings.status).toBe('reversed')
+    expect(getBalance(server.context, seller.business.id)).toBe(0)
+  })
+})
+
+describe('PDFs', () => {
+  it('gives the customer an invoice with a masked phone', async () => {
+    const { server, path } = await setUpBill()
+    const { body } = await server.http.get(`${path}/invoice.pdf`).expect(200)
+    const [text] = await readPdfPages(body)
+    for (const expected of [
+      'Invoice',
+      'INV-0001',
+      'Kikoi scarf',
+      'KES 2,000',
+      '17 Mar 2027',
+      '0712 ••• 678',
+    ])
+      expect(text).toContain(expected)
+  })
+
+  it('has no receipt before payment', async () => {
+    const { server, path } = await setUpBill()
+    expect((await server.http.get(`${path}/receipt.pdf`)).status).toBe(404)
+  })
+
+  it('gives the seller a receipt with the M-Pesa code and without fees', async () => {
+    const { seller, bill, receipt } = await setUpPaidBill()
+    const { body } = await seller.api
+      .get(`/bills/${bill.id}/document?type=receipt`)
+      .expect(200)
+    const [text] = await readPdfPages(body)
+    expect(text).toContain(receipt)
+    expect(text).not.toContain('1,930')
+  })
+})

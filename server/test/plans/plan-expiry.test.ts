@@ -1,0 +1,71 @@
+import { expect, it } from 'vitest'
+import { DAY_MS, MINUTE_MS } from '../../src/lib/dates.js'
+import { createMember, createSeller } from '../support/sellers.js'
+import { insertProduct } from '../support/shop-data.js'
+import { createTestServer, TEST_START_TIME } from '../support/test-server.js'
+
+async function setUpPlan() {
+  const server = await createTestServer()
+  const seller = createSeller(server, {
+    plan: 'business',
+    planExpiresAt: TEST_START_TIME + 10 * DAY_MS,
+  })
+  return {
+    server,
+    seller,
+    getPlan: async () => (await seller.api.get('')).body.plan,
+  }
+}
+
+it('texts the owner once, 3 days before expiry', async () => {
+  const { server, seller } = await setUpPlan()
+  await server.runJobs(7 * DAY_MS - MINUTE_MS)
+  expect(server.sms.messages).toEqual([])
+  await server.runJobs(MINUTE_MS)
+  await server.runJobs(DAY_MS)
+  expect(server.sms.messages).toMatchObject([
+    {
+      to: seller.user.phone,
+      text: `Zuri Threads: Your Business plan ends on 20 Mar 2027. To keep it, renew at ${server.url}/account`,
+    },
+  ])
+})
+
+it('tells the owner at expiry when the grace period ends', async () => {
+  const { server } = await setUpPlan()
+  await server.runJobs(10 * DAY_MS)
+  expect(server.push.notifications).toMatchObject([
+    { body: expect.stringContaining('moves to Free on 23 Mar 2027') },
+  ])
+})
+
+it('keeps the plan for 3 days after expiry', async () => {
+  const { server, getPlan } = await setUpPlan()
+  await server.runJobs(13 * DAY_MS - MINUTE_MS)
+  expect(await getPlan()).toBe('business')
+  await server.runJobs(MINUTE_MS)
+  expect(await getPlan()).toBe('free')
+})
+
+it('hides the products over the Free limit, deletes none, and says so once', async () => {
+  const { server, seller } = await setUpPlan()
+  for (let productCount = 0; productCount < 12; productCount++)
+    insertProduct(server, seller.business)
+  await server.runJobs(13 * DAY_MS)
+  await server.runJobs()
+  expect((await seller.api.get('/products')).body.counts).toMatchObject({
+    all: 12,
+    hidden: 2,
+  })
+  expect(server.sms.messages).toMatchObject([
+    { text: expect.stringContaining('we hid 2 of your products') },
+  ])
+})
+
+it('ends staff access with the downgrade', async () => {
+  const { server, seller } = await setUpPlan()
+  const { api } = createMember(server, seller.business, 'manager')
+  await api.get('/bills').expect(200)
+  await server.runJobs(13 * DAY_MS)
+  expect((await api.get('/bills')).body.code).toBe('access_revoked')
+})
