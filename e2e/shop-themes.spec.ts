@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
 import {
@@ -99,4 +101,23 @@ test('the introduction and error pages are accessible', async ({
     await page.goto(server.url + path)
     await expectUsable(page)
   }
+})
+
+test('a gallery thumbnail shows its photo', async ({ page, demoOwner }) => {
+  const { logoImageId, bannerImageId } = demoOwner.business
+  const product = await demoOwner.api.post('/products', {
+    id: randomUUID(),
+    price: 100_00,
+    imageIds: [logoImageId, bannerImageId],
+  })
+  await page.goto(product.url)
+  await demoOwner.api.delete(`/products/${product.id}`)
+  await expectUsable(page)
+
+  await page
+    .locator('.gallery-thumbnails')
+    .getByRole('link', { name: 'Photo 2' })
+    .click()
+
+  await expect(page.locator('#photo-2')).toBeInViewport({ ratio: 0.9 })
 })
