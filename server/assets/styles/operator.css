@@ -91,6 +91,14 @@ a.console-row:hover {
   background: var(--primary-tint);
   color: var(--primary-text);
 }
+.console-row time {
+  white-space: nowrap;
+}
+
+.console .button-danger {
+  background: var(--danger-fill);
+}
+
 .console-back {
   display: inline-flex;
   align-items: center;

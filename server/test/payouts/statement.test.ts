@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { iterateStatementBatches } from '../../src/modules/payouts/statement.js'
+import { setUpBill } from '../support/bills.js'
 import { placePaidOrder } from '../support/orders.js'
 import { addToBalance, setUpPayouts } from '../support/payouts.js'
 import { createSeller } from '../support/sellers.js'
@@ -49,6 +50,18 @@ describe('the statement', () => {
         receipt: server.mpesa.prompts[0]?.receipt,
       },
     ])
+  })
+
+  it('labels a bill payment with its number and customer', async () => {
+    const { server, seller, startPayment } = await setUpBill()
+    await startPayment()
+    await server.mpesa.pay()
+    expect(
+      (await seller.api.get('/payouts/statement')).body.items[0],
+    ).toMatchObject({
+      source: { type: 'bill', label: 'INV-0001' },
+      customerName: 'Amina Wanjiru',
+    })
   })
 
   it("omits other businesses' entries", async () => {

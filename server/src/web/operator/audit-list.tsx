@@ -4,6 +4,10 @@ import type { AuditRow } from '../../modules/operator/audit-log.js'
 import { usePage } from '../shared/page-context.js'
 import { useTranslator } from '../shared/use-translator.js'
 
+export function shortenId(id: string): string {
+  return id.slice(0, 8)
+}
+
 export function AuditList({
   entries,
   showsShop,
@@ -15,26 +19,31 @@ export function AuditList({
   const { language } = usePage()
   return (
     <ol class="card console-list">
-      {entries.map(({ action, note, operatorEmail, createdAt, business }) => (
-        <li class="console-row">
-          <span class="item-text">
-            <span class="item-title">{t(`actions.${action}.logged`)}</span>
-            {note && <span class="small">{note}</span>}
-            <span class="muted small">
-              {operatorEmail} ·{' '}
-              {formatDateTime(createdAt, business.timeZone, language)}
+      {entries.map(
+        ({ action, note, targetId, operatorEmail, createdAt, business }) => (
+          <li class="console-row">
+            <span class="item-text">
+              <span class="item-title">{t(`actions.${action}.logged`)}</span>
+              {note && <span class="small">{note}</span>}
+              <span class="muted small">
+                {operatorEmail} ·{' '}
+                <time>
+                  {formatDateTime(createdAt, business.timeZone, language)}
+                </time>{' '}
+                · {shortenId(targetId)}
+              </span>
             </span>
-          </span>
-          {showsShop && (
-            <a
-              class="link small console-shop"
-              href={`/operator/shops/${business.id}`}
-            >
-              {business.name}
-            </a>
-          )}
-        </li>
-      ))}
+            {showsShop && (
+              <a
+                class="link small console-shop"
+                href={`/operator/shops/${business.id}`}
+              >
+                {business.name}
+              </a>
+            )}
+          </li>
+        ),
+      )}
     </ol>
   )
 }

@@ -129,7 +129,9 @@ function RecordList({
               <span class="item-title">{view.title}</span>
               <span class="muted small">
                 {section === 'shops' ? `/${business.slug}` : business.name} ·{' '}
-                {formatDateTime(view.createdAt, business.timeZone, language)}
+                <time>
+                  {formatDateTime(view.createdAt, business.timeZone, language)}
+                </time>
               </span>
             </span>
             <Badge tone={view.status.tone}>{view.status.label}</Badge>

@@ -12,7 +12,7 @@ import { EMPTY_FORM, type FormState } from '../shared/form-state.js'
 import { usePage } from '../shared/page-context.js'
 import { useTranslator } from '../shared/use-translator.js'
 import { ACTION_FIELDS, MAX_NOTE_LENGTH } from './action-form.js'
-import { AuditList } from './audit-list.js'
+import { AuditList, shortenId } from './audit-list.js'
 import { ConsoleLayout, type Navigation } from './console-layout.js'
 import type { ListedRecord } from './list-pages.js'
 
@@ -80,6 +80,7 @@ export function RecordPage({
                 ([label, value]) =>
                   value && <AmountRow label={label}>{value}</AmountRow>,
               )}
+              <AmountRow label={t('facts.recordId')}>{shortenId(id)}</AmountRow>
             </AmountList>
           </div>
         </div>

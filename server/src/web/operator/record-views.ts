@@ -5,7 +5,9 @@ import { formatMoney } from '../../lib/money.js'
 import { formatPhone } from '../../lib/phone.js'
 import { getSiteUrl } from '../../lib/urls.js'
 import { getUser } from '../../modules/auth/users.js'
+import { formatBillNumber, getBillById } from '../../modules/bills/bills.js'
 import { getBalance } from '../../modules/ledger/ledger.js'
+import { getOrderById } from '../../modules/orders/order-store.js'
 import { getClaimState } from '../../modules/payments/payment-progress.js'
 import { getPayment, isUnconfirmed } from '../../modules/payments/payments.js'
 import { formatDestination } from '../../modules/payouts/payout-messages.js'
@@ -174,12 +176,28 @@ function listDestinationFacts(
   ]
 }
 
+function describePayable(
+  { context, t }: ViewScope,
+  { payableType, payableId }: Payment,
+): string {
+  if (payableType === 'order')
+    return t('payables.order', {
+      number: getOrderById(context, payableId).number,
+    })
+  if (payableType === 'bill')
+    return t('payables.bill', {
+      number: formatBillNumber(getBillById(context, payableId).number),
+    })
+  return t('payables.plan')
+}
+
 function listPaymentFacts(
-  { t }: ViewScope,
+  scope: ViewScope,
   payment: Payment,
 ): RecordView['facts'] {
+  const { t } = scope
   return [
-    [t('facts.paidFor'), t(`payables.${payment.payableType}`)],
+    [t('facts.paidFor'), describePayable(scope, payment)],
     [t('facts.method'), t(`methods.${payment.provider}`)],
     [t('facts.payerPhone'), payment.phone && formatPhone(payment.phone)],
     [t('facts.paymentReference'), payment.receipt ?? payment.providerRef],
