@@ -15,7 +15,9 @@ test('an operator approves the ID that a seller sent from the app', async ({
   await openApp('/id-verification', { seller })
   await fillIdForm(page, "Wanjirũ Ng'ang'a")
   await page.getByRole('button', { name: 'Send for approval' }).click()
-  await expect(page.getByText("We're checking your ID")).toBeVisible()
+  await expect(
+    page.getByRole('heading', { name: "We're checking your ID" }),
+  ).toBeVisible()
 
   const operatorPage = await context.newPage()
   await signInOperator(operatorPage, server)

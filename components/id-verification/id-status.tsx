@@ -1,9 +1,8 @@
-import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { IdVerification } from '@/api/generated'
-import { Button, EmptyState, ListGroup, ListRow } from '@/components/ui'
+import { EmptyState, ListGroup, ListRow } from '@/components/ui'
 import { formatDate } from '@/utils/dates'
 
 import { IdBenefits } from './id-benefits'
@@ -40,11 +39,6 @@ export function IdStatus({
         </ListGroup>
       )}
       <IdBenefits verification={verification} />
-      <Button
-        variant={isApproved ? 'primary' : 'secondary'}
-        label={t(`${status}.action`)}
-        onPress={() => router.dismissTo('/payouts')}
-      />
     </>
   )
 }

@@ -39,7 +39,7 @@ test('payouts in Swahili at 320 dp', async ({ page, openApp, server }) => {
   } as const
   await page.setViewportSize({ width: 320, height: 640 })
   await openApp('/payouts', options)
-  await page.getByText('Salio lako', { exact: true }).waitFor()
+  await page.getByText('Taarifa').waitFor()
   await captureScreen(page, 'payouts-narrow')
   await page.getByText('Taarifa').click()
   await page.getByText('Ada ya Rafu').first().waitFor()
@@ -109,7 +109,7 @@ test('ID verification', async ({ page, openApp, server, seller, context }) => {
   await fillIdForm(page, 'Amani Wekesa')
   await captureScreen(page, 'id-form-filled')
   await page.getByRole('button', { name: 'Send for approval' }).click()
-  await page.getByText("We're checking your ID").waitFor()
+  await page.getByRole('heading', { name: "We're checking your ID" }).waitFor()
   await captureScreen(page, 'id-pending')
 
   const operatorPage = await context.newPage()
@@ -126,3 +126,37 @@ test('ID verification', async ({ page, openApp, server, seller, context }) => {
   await page.getByText('Your ID is approved').waitFor()
   await captureScreen(page, 'id-approved')
 })
+
+// These states take days or millions in sales to reach, so the demo's responses are edited.
+for (const [block, balance] of [
+  ['shop_suspended', 1_234_567_50],
+  ['balance_negative', -1_950_00],
+  ['balance_too_low', 72_00],
+] as const) {
+  test(`payouts blocked by ${block}`, async ({ page, openApp, server }) => {
+    const seller = await signInDemoOwner(server)
+    const summary = await seller.api.get('/payouts/summary')
+    const [payout] = (await seller.api.get('/payouts')).items
+    const items = ['held', 'checking', 'bank_transfer', 'cancelled'].map(
+      (stage) => ({
+        ...payout,
+        id: stage,
+        stage,
+        status: 'scheduled',
+        receipt: null,
+      }),
+    )
+    await page.route(`${server.url}/**/payouts/summary`, (route) =>
+      route.fulfill({ json: { ...summary, block, balance } }),
+    )
+    await page.route(`${server.url}/**/payouts`, (route) =>
+      route.fulfill({ json: { items, nextCursor: null } }),
+    )
+
+    await openApp('/payouts', { seller })
+    await page.getByText('Checking').waitFor()
+    if (block === 'balance_too_low')
+      await page.getByRole('button', { name: 'Pay out now' }).click()
+    await captureScreen(page, `payouts-${block.replaceAll('_', '-')}`)
+  })
+}
