@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import {
+  act,
   fireEvent,
   screen,
   userEvent,
@@ -8,6 +9,7 @@ import {
 } from '@testing-library/react-native'
 import axios from 'axios'
 import { setStringAsync } from 'expo-clipboard'
+import { router } from 'expo-router'
 
 import {
   createSeller,
@@ -94,6 +96,23 @@ describe('discounts', () => {
     await setNetworkConnected(true)
     await waitFor(() => expect(screen.getAllByText('Active')).toHaveLength(2))
     expect((await seller.api.get('/discounts')).items).toHaveLength(2)
+  })
+
+  it('reopens a code that was rejected after an offline save', async () => {
+    const { seller } = await openDiscounts()
+    await setNetworkConnected(false)
+    await submitNewCode('SAVE10', '15')
+    await screen.findByText('Waiting to sync')
+    await setNetworkConnected(true)
+    act(() => router.push('/pending-edits'))
+    await pressButton('Fix')
+    fireEvent.changeText(await screen.findByDisplayValue('SAVE10'), 'SAVE15')
+    await pressButton('Create code')
+    await screen.findByText('Code saved')
+    expect((await seller.api.get('/discounts')).items[0]).toMatchObject({
+      code: 'SAVE15',
+      value: 15,
+    })
   })
 
   it('deletes a code after confirmation', async () => {

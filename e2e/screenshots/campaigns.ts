@@ -77,6 +77,18 @@ test('restock email', async ({ page, server }) => {
   await captureScreen(page, 'email-restock', { fullPage: true })
 })
 
+test('an email with a logo, at desktop width', async ({ page, server }) => {
+  const seller = await signInDemoOwner(server)
+  await server.api.post('/dev/businesses/zuri-threads', { plan: 'business' })
+  const { id } = await createDraft(seller)
+  await seller.api.post(`/campaigns/${id}/test`, { email: 'owner@example.com' })
+  await seller.api.delete(`/campaigns/${id}`)
+  await server.api.post('/dev/businesses/zuri-threads', { plan: 'starter' })
+  await page.setViewportSize({ width: 800, height: 700 })
+  await page.goto((await findEmail(server, 'list of Zuri Threads')).pageUrl)
+  await captureScreen(page, 'email-campaign-desktop')
+})
+
 test('first campaign', async ({ page, openApp, server }) => {
   await openApp('/email-marketing', {
     seller: await createSeller(server, { plan: 'business' }),
