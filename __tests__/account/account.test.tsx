@@ -1,10 +1,15 @@
 import {
+  act,
   fireEvent,
   screen,
   userEvent,
   waitFor,
 } from '@testing-library/react-native'
+import { BackHandler } from 'react-native'
 
+import { getDateFromToday } from '@/utils/dates'
+
+import { submitNewProduct } from '../platform/edit-queue-support'
 import {
   createPhoneNumber,
   createSeller,
@@ -175,6 +180,41 @@ describe('Account settings', () => {
     setNetworkConnected(false)
     await pressButton(/Sign out$/)
     expect(await screen.findByText('Send code')).toBeOnTheScreen()
+  })
+
+  it('warns about unsynced edits before signing out', async () => {
+    const seller = await createSeller(server)
+    await renderApp('/settings', { seller })
+    await screen.findByText('Signed in as')
+    setNetworkConnected(false)
+    await submitNewProduct(seller)
+    await pressButton(/Sign out$/)
+    expect(
+      await screen.findByText(/1 change hasn't synced yet/),
+    ).toBeOnTheScreen()
+  })
+
+  it('closes a sheet on Android back', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener')
+    await renderApp('/settings', { seller: await createSeller(server) })
+    await pressButton(/Appearance/)
+    await screen.findByText('Dark')
+    act(() => void addListener.mock.lastCall?.[1]())
+    await waitFor(() => expect(screen.queryByText('Dark')).toBeNull())
+  })
+
+  it('names what prevents deletion', async () => {
+    const seller = await createSeller(server)
+    await seller.api.post('/bills', {
+      customerName: 'Amina',
+      customerPhone: '0712345678',
+      dueDate: getDateFromToday(7),
+      lines: [{ description: 'Tailoring', quantity: 1, unitPrice: 800_00 }],
+    })
+    await renderApp('/delete-account', { seller })
+    expect(
+      await screen.findByText('Collect or void the unpaid bills'),
+    ).toBeOnTheScreen()
   })
 
   it('signs out everywhere', async () => {

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ActionSheet, Icon, Pressable } from '@/components/ui'
-import { SHADOWS, TAB_BAR_HEIGHT } from '@/constants/theme.constant'
+import { SHADOWS } from '@/constants/theme.constant'
 import { useHasPermission } from '@/hooks/use-active-business'
 import { useDisclosure } from '@/hooks/use-disclosure'
 
-export function QuickAddButton(): ReactElement {
+export function QuickAddButton({ size }: { size: number }): ReactElement {
   const { t } = useTranslation('common')
   const sheet = useDisclosure()
   const canManageProducts = useHasPermission('manage_products')
@@ -20,10 +20,7 @@ export function QuickAddButton(): ReactElement {
         aria-label={t('quickAdd.button')}
         onPress={sheet.open}
         className="items-center justify-center rounded-full bg-primary"
-        style={[
-          SHADOWS.primary,
-          { width: TAB_BAR_HEIGHT, height: TAB_BAR_HEIGHT },
-        ]}
+        style={[SHADOWS.primary, { width: size, height: size }]}
       >
         <Icon name="plus" size={28} color="on-primary" />
       </Pressable>

@@ -2,11 +2,12 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { LinearGradient } from 'expo-linear-gradient'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { SHADOWS, SPACING, TAB_BAR_HEIGHT } from '@/constants/theme.constant'
 import { useOrderCounts } from '@/hooks/use-order-counts'
 import { useThemeColors } from '@/hooks/use-theme'
+import { cn } from '@/utils/cn'
 
 import { QuickAddButton } from './quick-add-button'
 import { TabButton } from './tab-button'
@@ -20,6 +21,9 @@ const TABS = [
 ] as const
 
 const FADE_HEIGHT = 24
+/** Below this window width, narrower margins leave room for the tab labels. */
+const COMPACT_MAX_WIDTH = 380
+const COMPACT_BUTTON_SIZE = 52
 
 export function TabBar({
   state,
@@ -29,6 +33,7 @@ export function TabBar({
   const { t } = useTranslation('common')
   const colors = useThemeColors()
   const needsActionCount = useOrderCounts().data?.needsAction ?? 0
+  const isCompact = useWindowDimensions().width < COMPACT_MAX_WIDTH
   const [rowWidth, setRowWidth] = useState(0)
 
   const tabs = TABS.filter((tab) => state.routeNames.includes(tab.name))
@@ -42,9 +47,15 @@ export function TabBar({
         locations={[0, 0.6]}
         style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT + FADE_HEIGHT }]}
       />
-      <View className="absolute inset-x-4 flex-row gap-2.5" style={{ bottom }}>
+      <View
+        className={cn(
+          'absolute flex-row items-center',
+          isCompact ? 'inset-x-2 gap-1.5' : 'inset-x-4 gap-2.5',
+        )}
+        style={{ bottom, height: TAB_BAR_HEIGHT }}
+      >
         <View
-          className="flex-1 rounded-full bg-card p-1"
+          className="flex-1 self-stretch rounded-full bg-card p-1"
           style={SHADOWS.floating}
         >
           <View
@@ -70,7 +81,9 @@ export function TabBar({
             ))}
           </View>
         </View>
-        <QuickAddButton />
+        <QuickAddButton
+          size={isCompact ? COMPACT_BUTTON_SIZE : TAB_BAR_HEIGHT}
+        />
       </View>
     </>
   )

@@ -32,5 +32,5 @@ export function TabIndicator({
 }
 
 const styles = StyleSheet.create({
-  indicator: { position: 'absolute', top: 0, bottom: 0, borderRadius: 999 },
+  indicator: { position: 'absolute', top: 0, bottom: 0, borderRadius: 26 },
 })

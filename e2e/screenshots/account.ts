@@ -28,6 +28,13 @@ test('more in Swahili at 320 dp', async ({ page, openApp, server }) => {
   await captureScreen(page, 'more-narrow')
 })
 
+test('tab bar at 320 dp', async ({ page, openApp, server }) => {
+  await page.setViewportSize({ width: 320, height: 640 })
+  await openApp('/products', { seller: await signInDemoOwner(server) })
+  await page.getByRole('tab', { name: /need action/ }).waitFor()
+  await captureScreen(page, 'tab-bar-narrow')
+})
+
 test('plan', async ({ page, openApp, server, seller }) => {
   await openApp('/plan?reason=product_limit', { seller })
   await page.getByText('Has what you need').waitFor()
