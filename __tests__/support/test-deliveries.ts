@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto'
+
+import axios from 'axios'
+
+import { createPhoneNumber, type TestSeller } from './test-seller'
+
+export const OTIENO = { riderName: 'Otieno', riderPhone: '0700 000 012' }
+
+async function createVariant(seller: TestSeller) {
+  const product = await seller.api.post('/products', {
+    id: randomUUID(),
+    name: 'Kitenge wrap dress',
+    price: 3_500_00,
+  })
+  return product.variants[0].id as string
+}
+
+/** A cash order for one unit, by default of a new KES 3,500 product. */
+export async function addCashOrder(
+  seller: TestSeller,
+  { variantId, ...fields }: Record<string, string> = {},
+) {
+  const buyerPhone = createPhoneNumber()
+  const { id, number } = await seller.api.post('/orders', {
+    buyerName: 'Amina Wanjiru',
+    buyerPhone,
+    address: 'Mpaka Road, gate 4',
+    method: 'cod',
+    lines: [
+      { variantId: variantId ?? (await createVariant(seller)), quantity: 1 },
+    ],
+    ...fields,
+  })
+  return { id: id as string, number: number as number, buyerPhone }
+}
+
+/** Returns the rider's link. */
+export async function dispatchOrder(
+  seller: TestSeller,
+  orderId: string,
+  rider = OTIENO,
+) {
+  await seller.api.post(`/orders/${orderId}/dispatch`, rider)
+  return (await seller.api.get(`/orders/${orderId}/delivery`)).link
+    .url as string
+}
+
+export async function postRiderForm(
+  riderUrl: string,
+  fields: Record<string, string>,
+) {
+  await axios.post(riderUrl, new URLSearchParams(fields).toString(), {
+    validateStatus: (status) => status === 410,
+  })
+}
+
+export async function deliverCashOrder(
+  seller: TestSeller,
+  { cash = '3500', rider = OTIENO, buyerName = 'Amina Wanjiru' } = {},
+) {
+  const order = await addCashOrder(seller, { buyerName })
+  await postRiderForm(await dispatchOrder(seller, order.id, rider), {
+    intent: 'delivered',
+    cash,
+  })
+  return order
+}

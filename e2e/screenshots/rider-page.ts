@@ -1,0 +1,92 @@
+import {
+  addCashOrder,
+  dispatchOrder,
+} from '../../__tests__/support/test-deliveries'
+import {
+  answerMpesaPrompt,
+  captureScreen,
+  PHOTO_PATH,
+  signInDemoOwner,
+  test,
+  type TestServer,
+} from '../support'
+
+async function dispatchDemoOrder(server: TestServer) {
+  const seller = await signInDemoOwner(server)
+  const { items: products } = await seller.api.get('/products?search=1')
+  const { items: areas } = await seller.api.get('/delivery-areas')
+  const { variants } = products.find(
+    ({ itemNumber }: { itemNumber: number }) => itemNumber === 1,
+  )
+  const order = await addCashOrder(seller, {
+    variantId: variants[0].id,
+    areaId: areas[0].id,
+    note: 'Call when you reach the gate',
+  })
+  return { seller, order, url: await dispatchOrder(seller, order.id) }
+}
+
+test('cash at the door', async ({ page, server }) => {
+  const capturePage = (name: string) =>
+    captureScreen(page, name, { fullPage: true })
+  await page.goto((await dispatchDemoOrder(server)).url)
+  await capturePage('rider-cash-due')
+
+  await page.getByLabel('Photo at the door').setInputFiles(PHOTO_PATH)
+  await page.getByLabel('Cash collected').fill('35000')
+  await page.getByRole('button', { name: 'Delivered', exact: true }).click()
+  await page.getByText('The order is only').waitFor()
+  await capturePage('rider-cash-refused')
+
+  await page.getByLabel('Cash collected').fill('1000')
+  await page.getByRole('button', { name: 'Delivered', exact: true }).click()
+  await page.getByText('Delivered. Thank you!').waitFor()
+  await capturePage('rider-delivered')
+})
+
+test('M-Pesa at the door', async ({ page, context, server }) => {
+  const { order, url } = await dispatchDemoOrder(server)
+  const stalePage = await context.newPage()
+  await stalePage.goto(url)
+  await page.goto(url)
+  await page.getByText('Buyer wants to pay by M-Pesa').click()
+  await captureScreen(page, 'rider-mpesa-form', { fullPage: true })
+
+  await page.getByRole('button', { name: 'Send M-Pesa prompt' }).click()
+  await page.getByText('Ask the buyer to enter').waitFor()
+  await captureScreen(page, 'rider-mpesa-waiting', { fullPage: true })
+
+  await answerMpesaPrompt(server, order.buyerPhone)
+  await page.getByRole('heading', { name: 'Already paid' }).waitFor()
+  await captureScreen(page, 'rider-already-paid', { fullPage: true })
+
+  await stalePage
+    .getByRole('button', { name: 'Delivered', exact: true })
+    .click()
+  await stalePage.getByText('Do you have cash').waitFor()
+  await captureScreen(stalePage, 'rider-extra-cash', { fullPage: true })
+})
+
+test('a failed delivery, in Swahili at 320 px', async ({ page, server }) => {
+  await page.setViewportSize({ width: 320, height: 640 })
+  await page.goto(`${(await dispatchDemoOrder(server)).url}?lang=sw`)
+  await page.getByText('Imeshindikana').click()
+  await page.getByLabel('Mnunuzi hakupatikana').check()
+  await captureScreen(page, 'rider-failure-form-swahili-320', {
+    fullPage: true,
+  })
+
+  await page.getByRole('button', { name: 'Ripoti' }).click()
+  await page.getByRole('heading', { name: 'Imeripotiwa' }).waitFor()
+  await captureScreen(page, 'rider-failed-swahili-320', { fullPage: true })
+})
+
+test('a revoked link', async ({ page, server }) => {
+  const { seller, order, url } = await dispatchDemoOrder(server)
+  await seller.api.post(`/orders/${order.id}/change-rider`, {
+    riderName: 'Musa',
+    riderPhone: '0700 000 013',
+  })
+  await page.goto(url)
+  await captureScreen(page, 'rider-link-revoked')
+})
