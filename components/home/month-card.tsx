@@ -1,13 +1,14 @@
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { SalesSummary } from '@/api/generated'
 import { Badge, Card, Text } from '@/components/ui'
-import { useMoney } from '@/hooks/use-money'
+import { cn } from '@/utils/cn'
 import { formatDate, formatWeekday } from '@/utils/dates'
 import { formatNumber } from '@/utils/money'
 
+import { LargeAmount } from './large-amount'
 import { SalesChart } from './sales-chart'
 
 export function MonthCard({
@@ -16,28 +17,29 @@ export function MonthCard({
   sales: SalesSummary
 }): ReactElement {
   const { t } = useTranslation('home')
-  const { formatMoney } = useMoney()
   const [selectedDate, setSelectedDate] = useState<string | null>(null)
   const selectedDay = days.find(({ date }) => date === selectedDate)
 
   return (
     <Card className="gap-2">
       <View>
-        <Text variant="caption">
-          {selectedDay
-            ? `${formatWeekday(selectedDay.date)}, ${formatDate(selectedDay.date)}`
-            : t('month.title')}
-        </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="title">
-            {formatMoney((selectedDay ?? month).netAmount)}
-          </Text>
-          {selectedDay ? (
-            <Badge label={t('orderCount', { count: selectedDay.orderCount })} />
-          ) : (
+        {/* Stays in the layout under a selected day, so that the chart never moves. */}
+        <View
+          aria-hidden={Boolean(selectedDay)}
+          className={cn(selectedDay && 'opacity-0')}
+        >
+          <Figure caption={t('month.title')} amount={month.netAmount}>
             <ChangeBadge percent={month.changePercent} />
-          )}
+          </Figure>
         </View>
+        {selectedDay && (
+          <View className="absolute inset-0">
+            <Figure
+              caption={`${formatWeekday(selectedDay.date)}, ${formatDate(selectedDay.date)} · ${t('orderCount', { count: selectedDay.orderCount })}`}
+              amount={selectedDay.netAmount}
+            />
+          </View>
+        )}
       </View>
       <SalesChart
         days={days}
@@ -50,6 +52,26 @@ export function MonthCard({
         <Text variant="caption">{t('chart.today')}</Text>
       </View>
     </Card>
+  )
+}
+
+interface FigureProps {
+  caption: string
+  amount: number
+  children?: ReactNode
+}
+
+function Figure({ caption, amount, children }: FigureProps): ReactElement {
+  return (
+    <>
+      <Text variant="caption" numberOfLines={1}>
+        {caption}
+      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+        <LargeAmount variant="title" amount={amount} />
+        {children}
+      </View>
+    </>
   )
 }
 

@@ -11,6 +11,7 @@ import { useMoney } from '@/hooks/use-money'
 import { formatDate, formatWeekday } from '@/utils/dates'
 
 import { AmberCard } from './amber-card'
+import { LargeAmount } from './large-amount'
 
 interface TodayCardProps {
   today: SalesSummary['today']
@@ -57,14 +58,11 @@ export function TodayCard({ today, payout }: TodayCardProps): ReactElement {
         <Text color="on-primary" weight="medium">
           {t('today.title')}
         </Text>
-        <Text
+        <LargeAmount
           variant="display"
           color="on-primary"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {formatMoney(today.netAmount)}
-        </Text>
+          amount={today.netAmount}
+        />
         <View className="flex-row items-center gap-1">
           <Icon
             name={hasTrend ? trendIcon : 'shopping-bag'}
