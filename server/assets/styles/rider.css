@@ -161,3 +161,7 @@
 .rider-failure form .button {
   border-color: var(--danger);
 }
+
+#delivered-form:has([value='kept']:not(:checked)) .field {
+  display: none;
+}

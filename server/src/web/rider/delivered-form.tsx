@@ -58,6 +58,7 @@ export function DeliveredForm({
         <TextField
           name="cash"
           inputMode="decimal"
+          required={isDue ? undefined : false}
           autocomplete="off"
           label={t('cash.label')}
           defaultValue={getDefaultCash(order, progress)}
