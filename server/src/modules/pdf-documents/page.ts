@@ -69,6 +69,20 @@ export function toPrintableText(text: string): string {
     .trim()
 }
 
+// pdfkit also takes features as an object, which its type definitions omit.
+const NO_POSITIONING = {
+  kern: false,
+  mark: false,
+  mkmk: false,
+} as unknown as PDFKit.Mixins.OpenTypeFeatures[]
+
+/** Decoding the font's positioning table takes most of a document's time, and only a combining accent needs it. */
+function getFontOptions(text: string): PDFKit.Mixins.TextOptions {
+  return /\p{M}/u.test(toPrintableText(text))
+    ? {}
+    : { features: { ...NO_POSITIONING } }
+}
+
 function applyStyle(pdf: Pdf, { size = 10.5, isBold }: TextStyle): Pdf {
   return pdf.font(isBold ? 'bold' : 'regular').fontSize(size)
 }
@@ -79,7 +93,10 @@ export function measureHeight(
   width: number,
   style: TextStyle = {},
 ): number {
-  return applyStyle(pdf, style).heightOfString(toPrintableText(text), { width })
+  return applyStyle(pdf, style).heightOfString(toPrintableText(text), {
+    ...getFontOptions(text),
+    width,
+  })
 }
 
 export function measureWidth(
@@ -87,7 +104,12 @@ export function measureWidth(
   text: string,
   style: TextStyle = {},
 ): number {
-  return Math.ceil(applyStyle(pdf, style).widthOfString(toPrintableText(text)))
+  return Math.ceil(
+    applyStyle(pdf, style).widthOfString(
+      toPrintableText(text),
+      getFontOptions(text),
+    ),
+  )
 }
 
 /** Wraps `text` inside `box`, and returns the y below it. */
@@ -100,7 +122,12 @@ export function drawText(
   const { color = COLORS.text, align, link } = style
   applyStyle(pdf, style)
     .fillColor(color)
-    .text(toPrintableText(text), x, y, { width, align, link })
+    .text(toPrintableText(text), x, y, {
+      ...getFontOptions(text),
+      width,
+      align,
+      link,
+    })
   return pdf.y
 }
 
