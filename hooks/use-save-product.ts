@@ -9,6 +9,7 @@ import { showOutcomeToast } from '@/lib/edit-queue/outcome-toast'
 import { createProductEdit, updateProductEdit } from '@/lib/edits/product.edit'
 import { setFieldErrors } from '@/lib/error-message'
 import type { LocalProduct } from '@/lib/products/local-product'
+import { showToast } from '@/lib/toast'
 import {
   getProductChanges,
   type ParsedProductValues,
@@ -60,7 +61,7 @@ export function useSaveProduct({
   onPublished,
   onStockConflict,
 }: SaveOptions): ProductSaver {
-  const { t } = useTranslation('products')
+  const { t } = useTranslation(['products', 'common'])
   const { id: businessId } = useActiveBusiness()
   const remainingCount = useRemainingProductCount()
   const { isLeaving, leaveScreen } = useLeaveScreen()
@@ -100,8 +101,10 @@ export function useSaveProduct({
 
     const { id: productId } = baseline
     const changes = getProductChanges(baseline, values)
-    if (Object.keys(changes).length === 0 && !replacesEditId)
+    if (Object.keys(changes).length === 0 && !replacesEditId) {
+      showToast(t('common:saved'))
       return leaveScreen()
+    }
 
     const input = {
       resourceId: productId,

@@ -197,6 +197,34 @@ describe('product editor, offline', () => {
     ])
   })
 
+  it('fixes a refused new product with its photo', async () => {
+    const seller = await createSeller(server)
+    await renderApp('/products', { seller })
+    mockPickedPhotos()
+    await pressButton('Add from photo')
+    await pressButton('Take a photo')
+    await screen.findByText('Cover')
+    setNetworkConnected(false)
+    await fillField('Price', '700')
+    await pressButton('Save product')
+    await screen.findByText('Waiting to sync')
+    await addProducts(seller, 10)
+    setNetworkConnected(true)
+
+    await pressButton(/1 change was not saved/)
+    await pressButton('Fix')
+    await userEvent.press(
+      await screen.findByRole('switch', { name: 'Show on my site' }),
+    )
+    await pressButton('Save product')
+    await screen.findByText('Everything is synced')
+    expect((await listProducts(seller))[0]).toMatchObject({
+      price: 700_00,
+      active: false,
+      photos: [{}],
+    })
+  })
+
   it('opens Plan for the 11th product instead of queueing it', async () => {
     const seller = await createSeller(server)
     await addProducts(seller, 10)

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
 
@@ -194,6 +196,31 @@ describe('delivery areas', () => {
     expect(
       await screen.findByRole('alert', { name: /already/ }),
     ).toBeOnTheScreen()
+  })
+
+  it('fixes an offline area that the server refused', async () => {
+    const seller = await openAreas()
+    setNetworkConnected(false)
+    await pressButton('Add area')
+    await submitArea('Karen', '450')
+    await seller.api.post('/delivery-areas', {
+      id: randomUUID(),
+      name: 'Karen',
+      fee: 0,
+    })
+    setNetworkConnected(true)
+
+    await pressButton(/1 change was not saved/)
+    await pressButton('Fix')
+    await fillField('Area name', 'Karen Hardy')
+    await pressButton('Save area')
+    await waitFor(() =>
+      expect(screen.queryByText('1 change was not saved')).toBeNull(),
+    )
+    expect((await seller.api.get('/delivery-areas')).items).toMatchObject([
+      { name: 'Karen' },
+      { name: 'Karen Hardy', fee: 450_00 },
+    ])
   })
 
   it('deletes an area after a confirmation', async () => {

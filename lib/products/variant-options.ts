@@ -29,14 +29,18 @@ export function listUniqueOptions(options: (string | null)[]): string[] {
   const optionsByKey = new Map<string, string>()
   for (const option of options) {
     const key = normalizeSearchText(option ?? '')
-    if (option && key && !optionsByKey.has(key))
-      optionsByKey.set(key, option.trim())
+    if (option && key && !optionsByKey.has(key)) optionsByKey.set(key, option)
   }
   return [...optionsByKey.values()]
 }
 
 export function splitOptions(text: string): string[] {
-  return listUniqueOptions(text.replace(/\s+/g, ' ').split(/[,;]/))
+  return listUniqueOptions(
+    text
+      .replace(/\s+/g, ' ')
+      .split(/[,;]/)
+      .map((option) => option.trim()),
+  )
 }
 
 function isSameOption(first: string | null, second: string | null): boolean {
