@@ -7,6 +7,8 @@ import type { ActionItem } from '@/api/generated'
 import { resolveActionItemMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { Button, Card, ListRow, type IconName } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
+import { useIsOnline } from '@/hooks/use-is-online'
+import { joinLabels } from '@/lib/order-labels'
 import { showToast } from '@/lib/toast'
 import { formatRelativeTime } from '@/utils/dates'
 
@@ -20,7 +22,8 @@ const SUBJECT_ICONS: Record<ActionItem['subjectType'], IconName> = {
 }
 
 export function ActionItemRow({ item }: { item: ActionItem }): ReactElement {
-  const { t } = useTranslation('orders')
+  const { t } = useTranslation(['orders', 'common'])
+  const isOnline = useIsOnline()
   const { id: businessId } = useActiveBusiness()
   const resolveItem = useMutation({
     ...resolveActionItemMutation(),
@@ -42,13 +45,18 @@ export function ActionItemRow({ item }: { item: ActionItem }): ReactElement {
         className="p-3"
         onPress={openBill}
       />
-      <RowFooter sentence={t(`item.reason.${item.reason}`)}>
+      <RowFooter
+        sentence={joinLabels([
+          t(`item.reason.${item.reason}`),
+          !isOnline && t('common:offline.needsConnection'),
+        ])}
+      >
         {item.actions.map((action) => (
           <Button
             key={action}
             variant="link"
             label={t(`item.action.${action}`)}
-            requiresConnection
+            isDisabled={!isOnline}
             isLoading={
               resolveItem.isPending &&
               resolveItem.variables.body.action === action

@@ -14,13 +14,13 @@ export function ContactButtons({
 }): ReactElement {
   const { t } = useTranslation('orders')
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         variant="secondary"
         size="small"
         icon="message-circle"
         label={t('contact.whatsapp')}
-        className="grow"
+        className="min-w-32 flex-1"
         onPress={() => openExternalUrl(whatsappUrl)}
       />
       <Button
@@ -28,7 +28,7 @@ export function ContactButtons({
         size="small"
         icon="phone"
         label={t('contact.call')}
-        className="grow"
+        className="min-w-32 flex-1"
         onPress={() => openExternalUrl(`tel:${phone}`)}
       />
     </View>

@@ -8,6 +8,7 @@ import { View } from 'react-native'
 import type { OrderSummary } from '@/api/generated'
 import { Badge, Button, Card, Image, Pressable, Text } from '@/components/ui'
 import { useCurrentTime } from '@/hooks/use-current-time'
+import { useIsOnline } from '@/hooks/use-is-online'
 import { useMoney } from '@/hooks/use-money'
 import { usePrefetchOrder } from '@/hooks/use-orders'
 import { joinLabels, listRowBadges } from '@/lib/order-labels'
@@ -26,7 +27,8 @@ function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
   const { formatMoney } = useMoney()
   const now = useCurrentTime()
   const prefetchOrder = usePrefetchOrder(order.id)
-  const { rowAction } = order
+  // Offline, the row leads to the order, whose disabled button says why.
+  const rowAction = useIsOnline() ? order.rowAction : null
   const openOrder = (): void => router.push(`/order/${order.id}`)
 
   function getSentence(): string {
@@ -64,8 +66,12 @@ function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
         />
         <View className="flex-1 gap-1">
           <View>
-            <View className="flex-row gap-2">
-              <Text variant="subheading" numberOfLines={1} className="flex-1">
+            <View className="flex-row flex-wrap gap-x-2">
+              <Text
+                variant="subheading"
+                numberOfLines={1}
+                className="min-w-24 flex-1"
+              >
                 {order.buyerName}
               </Text>
               <Text variant="subheading">{formatMoney(order.total)}</Text>
@@ -84,7 +90,7 @@ function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
           </View>
         </View>
       </Pressable>
-      {(order.reason !== null || rowAction !== null) && (
+      {(order.reason !== null || order.rowAction !== null) && (
         <RowFooter sentence={getSentence()}>
           <Button
             variant="link"
@@ -93,7 +99,7 @@ function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
               action: actionLabel,
               number: order.number,
             })}
-            requiresConnection={rowAction !== null}
+
             onPress={
               rowAction
                 ? () => onAction({ orderId: order.id, action: rowAction })

@@ -118,12 +118,16 @@ export function getOrderDetail(
 }
 
 function listNotices(context: Context, order: Order): OrderNotice[] {
-  return listActionReasons(order, context.clock.now()).map((reason) => ({
-    reason,
-    amount: getReasonAmount(context, order, reason),
-    action: getReasonAction(reason),
-    isDismissible: isDismissible(reason),
-  }))
+  // A buyer whose payment awaits confirmation must not be asked to pay again.
+  const isReportedPaid = order.problems.includes('missing_confirmation')
+  return listActionReasons(order, context.clock.now())
+    .filter((reason) => reason !== 'unpaid' || !isReportedPaid)
+    .map((reason) => ({
+      reason,
+      amount: getReasonAmount(context, order, reason),
+      action: getReasonAction(reason),
+      isDismissible: isDismissible(reason),
+    }))
 }
 
 function listDetailItems(context: Context, order: Order): DetailItem[] {

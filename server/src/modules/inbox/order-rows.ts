@@ -55,9 +55,7 @@ export type OrderRow = Pick<Order, keyof typeof ROW_COLUMNS>
 const { placeholder } = sql
 const isInBusiness = eq(orders.businessId, placeholder('businessId'))
 
-function definePageQuery(
-  condition: SQL,
-): (context: { db: Database }) => {
+function definePageQuery(condition: SQL): (context: { db: Database }) => {
   all: (values: Record<string, unknown>) => OrderRow[]
 } {
   return definePreparedQuery((db) =>
@@ -151,8 +149,8 @@ export function searchOrders(
   const exactRow = digits
     ? getNumberQuery(context).get({ businessId, number: Number(digits) })
     : undefined
-  if (exactRow && search.startsWith('#'))
-    return { items: [exactRow], nextCursor: null }
+  if (search.startsWith('#'))
+    return { items: exactRow ? [exactRow] : [], nextCursor: null }
 
   const matchQuery = buildMatchQuery(business, search)
   const rows = matchQuery

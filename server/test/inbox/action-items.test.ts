@@ -1,0 +1,74 @@
+import { expect, it } from 'vitest'
+import { raiseActionItem } from '../../src/modules/notifications/action-items.js'
+import { queueSms } from '../../src/modules/outbox/messages.js'
+import { createSeller } from '../support/sellers.js'
+import { failQueuedTexts, setUpInbox } from './support.js'
+
+async function setUpFailedText() {
+  const inbox = await setUpInbox()
+  const subject = {
+    businessId: inbox.business.id,
+    type: 'bill',
+    id: 'bill-1',
+    label: 'INV-0001',
+  } as const
+  queueSms(
+    inbox.server.context,
+    { to: '+254712345678', text: 'Reminder' },
+    subject,
+  )
+  await failQueuedTexts(inbox.server)
+  const listItems = async () =>
+    (await inbox.api.get('/action-items')).body.items
+  const [item] = await listItems()
+  return {
+    ...inbox,
+    subject,
+    item,
+    listItems,
+    resolvePath: `/action-items/${item.id}/resolve`,
+  }
+}
+
+it('lists a failed message that belongs to no order, and counts it in Needs action', async () => {
+  const { api, item } = await setUpFailedText()
+  expect(item).toMatchObject({
+    subjectLabel: 'INV-0001',
+    billId: 'bill-1',
+    actions: ['resend', 'dismiss'],
+  })
+  expect((await api.get('/order-counts')).body.needsAction).toBe(1)
+})
+
+it.each([
+  ['resend', 1],
+  ['dismiss', 0],
+])(
+  'clears the row on %s, and sends %i texts',
+  async (action, expectedCount) => {
+    const { server, api, listItems, resolvePath } = await setUpFailedText()
+    await api.post(resolvePath).send({ action }).expect(204)
+    await server.drainOutbox()
+    expect(server.sms.messages).toHaveLength(expectedCount)
+    expect(await listItems()).toEqual([])
+  },
+)
+
+it('refuses to dismiss a failed refund', async () => {
+  const { server, api, subject, listItems } = await setUpFailedText()
+  server.clock.advance(1)
+  raiseActionItem(server.context, subject, 'refund_failed')
+  const [{ id }] = await listItems()
+  await api
+    .post(`/action-items/${id}/resolve`)
+    .send({ action: 'dismiss' })
+    .expect(409)
+})
+
+it("hides another business's row", async () => {
+  const { server, resolvePath } = await setUpFailedText()
+  await createSeller(server)
+    .api.post(resolvePath)
+    .send({ action: 'dismiss' })
+    .expect(404)
+})
