@@ -1,0 +1,34 @@
+import { t } from 'i18next'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { BillStatus, BillSummary } from '@/api/generated'
+import { Badge } from '@/components/ui'
+import type { Tone } from '@/constants/theme.constant'
+import { formatDate } from '@/utils/dates'
+
+const STATUS_TONES: Record<BillStatus, Tone> = {
+  sent: 'warning',
+  overdue: 'danger',
+  paid: 'success',
+  void: 'neutral',
+}
+
+export function BillStatusBadge({
+  status,
+}: {
+  status: BillStatus
+}): ReactElement {
+  const { t: translate } = useTranslation('bills')
+  return (
+    <Badge tone={STATUS_TONES[status]} label={translate(`status.${status}`)} />
+  )
+}
+
+export function formatBillDate({
+  status,
+  closedAt,
+  dueDate,
+}: BillSummary): string {
+  return t(`bills:date.${status}`, { date: formatDate(closedAt ?? dueDate) })
+}
