@@ -4,6 +4,7 @@ import type { DemoStep } from './demo-step.js'
 import { emailMarketingSteps } from './email-marketing.js'
 import { orderSteps } from './orders.js'
 import { payoutSteps } from './payouts.js'
+import { planPurchaseSteps } from './plan-purchases.js'
 import { promotionSteps } from './promotions.js'
 import { shopSteps } from './shops.js'
 import { siteDesignSteps } from './site-designs.js'
@@ -19,4 +20,5 @@ export const DEMO_STEPS: DemoStep[] = [
   ...orderSteps,
   ...payoutSteps,
   ...billSteps,
+  ...planPurchaseSteps,
 ]
