@@ -22,7 +22,7 @@ export interface WorkQueue<Row extends QueueRow> {
   getActions: (context: Context, row: Row) => ActionHandlers
 }
 
-export interface ActionRequest {
+interface ActionRequest {
   operatorEmail: string
   action: OperatorAction
   note: string

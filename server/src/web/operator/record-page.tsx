@@ -16,7 +16,7 @@ import { AuditList, shortenId } from './audit-list.js'
 import { ConsoleLayout, type Navigation } from './console-layout.js'
 import type { ListedRecord } from './list-pages.js'
 
-export interface RecordPageProps extends ListedRecord {
+interface RecordPageProps extends ListedRecord {
   navigation: Navigation
   actions: OperatorAction[]
   history: AuditRow[]
