@@ -71,7 +71,6 @@ export const MENU_GROUPS: MenuGroup[] = [
         path: '/plan',
         icon: 'award',
         permission: 'manage_plan',
-        permission: 'manage_plan',
       },
     ],
   },

@@ -41,7 +41,6 @@ const getTextClasses = cva('', {
 })
 
 type TextVariants = VariantProps<typeof getTextClasses>
-export type TextColor = NonNullable<TextVariants['color']>
 
 export function Text({
   variant,
