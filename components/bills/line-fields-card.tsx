@@ -64,8 +64,11 @@ export function LineFieldsCard({ form }: { form: BillForm }): ReactElement {
         size="small"
         icon="plus"
         label={t('new.addLine')}
-        isDisabled={fields.length >= MAX_BILL_LINE_COUNT}
-        disabledReason={t('new.tooManyLines', { limit: MAX_BILL_LINE_COUNT })}
+        disabledReason={
+          fields.length >= MAX_BILL_LINE_COUNT
+            ? t('new.tooManyLines', { limit: MAX_BILL_LINE_COUNT })
+            : undefined
+        }
         onPress={() => append(EMPTY_BILL_LINE)}
       />
     </Card>

@@ -1,5 +1,5 @@
 import type { Bill, BillLine } from '../../src/db/schema/bills.js'
-import { addToDate, getLocalDate } from '../../src/lib/dates.js'
+import { addToDate, getLocalDate, getTimestamp } from '../../src/lib/dates.js'
 import { sendBill, voidBill } from '../../src/modules/bills/bill-actions.js'
 import {
   markOverdueBills,
@@ -103,8 +103,15 @@ const DEMO_BILLS: DemoBill[] = [
   },
 ]
 
-/** Two or more days apart, so that each run sends at once at any hour. */
 const REMINDER_RUN_DAYS_AGO = [4, 1]
+
+/** Moves the clock to `time` (`HH:mm`) of the same local date, and returns that date. */
+function setLocalTime({ context, clock }: Demo, time: string): string {
+  const { timeZone } = getDemoShop(context, 'zuri-threads')
+  const today = getLocalDate(clock.now(), timeZone)
+  clock.set(getTimestamp(today, time, timeZone))
+  return today
+}
 
 async function payBill(
   { context, standIns }: Demo,
@@ -125,10 +132,9 @@ function createSteps({
   let bill: Bill
   const sendStep: DemoStep = {
     daysAgo,
-    run: ({ context }) => {
-      const shop = getDemoShop(context, slug)
-      const today = getLocalDate(context.clock.now(), shop.timeZone)
-      bill = sendBill(context, shop, {
+    run: (demo) => {
+      const today = setLocalTime(demo, '11:20')
+      bill = sendBill(demo.context, getDemoShop(demo.context, slug), {
         ...request,
         language: 'en',
         dueDate: addToDate(today, dueInDays, 'day'),
@@ -152,9 +158,10 @@ export const billSteps: DemoStep[] = [
   ...DEMO_BILLS.flatMap(createSteps),
   ...REMINDER_RUN_DAYS_AGO.map((daysAgo) => ({
     daysAgo,
-    run: ({ context }: Demo) => {
-      markOverdueBills(context)
-      sendBillReminders(context)
+    run: (demo: Demo) => {
+      setLocalTime(demo, '09:00')
+      markOverdueBills(demo.context)
+      sendBillReminders(demo.context)
     },
   })),
 ]

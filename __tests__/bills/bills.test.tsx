@@ -1,0 +1,134 @@
+import { screen, userEvent } from '@testing-library/react-native'
+
+import {
+  answerMpesaPrompt,
+  createPhoneNumber,
+  createSeller,
+  renderApp,
+  setNetworkConnected,
+  setUpApp,
+} from '../support'
+
+const server = setUpApp()
+
+async function setUpBill() {
+  const seller = await createSeller(server)
+  const bill = await seller.api.post('/bills', {
+    customerName: 'Amina Wanjiru',
+    customerPhone: createPhoneNumber(),
+    dueDate: `${new Date().getFullYear() + 1}-01-15`,
+    lines: [{ description: 'Kikoi scarf', quantity: 2, unitPrice: 1_000_00 }],
+  })
+  return { seller, bill }
+}
+
+function startMpesaPayment(url: string) {
+  return server.api.post(
+    new URL(url).pathname,
+    new URLSearchParams({ paymentMethod: 'mpesa' }),
+  )
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }))
+}
+
+it('sends a bill with the total of its lines', async () => {
+  const seller = await createSeller(server)
+  await renderApp('/bills/new', { seller })
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Amina Wanjiru')
+  await userEvent.paste(screen.getByLabelText('Phone number'), '0712 345 678')
+  await userEvent.paste(screen.getByLabelText('Item 1'), 'Kikoi scarf')
+  await userEvent.paste(screen.getByLabelText('Price each'), 'Ksh 1,500')
+  await userEvent.paste(screen.getByLabelText('Quantity'), '3')
+  await pressButton('Send bill · KES 4,500')
+
+  expect(await screen.findByText('INV-0001')).toBeOnTheScreen()
+  expect((await seller.api.get('/bills')).items).toMatchObject([
+    { total: 4_500_00 },
+  ])
+})
+
+it('adds a second line', async () => {
+  await renderApp('/bills/new', { seller: await createSeller(server) })
+  await pressButton('Add another item')
+
+  expect(await screen.findByLabelText('Item 2')).toBeOnTheScreen()
+})
+
+it('keeps the input and sends nothing when a field is invalid', async () => {
+  const seller = await createSeller(server)
+  await renderApp('/bills/new', { seller })
+  await userEvent.paste(await screen.findByLabelText('Phone number'), '0712')
+  await pressButton('Send bill')
+
+  expect(await screen.findByText(/0712 345 678/)).toBeOnTheScreen()
+  expect(screen.getByDisplayValue('0712')).toBeOnTheScreen()
+  expect((await seller.api.get('/bills')).items).toEqual([])
+})
+
+it('disables sending while offline', async () => {
+  await renderApp('/bills/new', { seller: await createSeller(server) })
+  await screen.findByLabelText('Name')
+  await setNetworkConnected(false)
+
+  expect(
+    await screen.findByRole('button', { name: 'Send bill' }),
+  ).toBeDisabled()
+})
+
+it('filters the list by status', async () => {
+  const { seller } = await setUpBill()
+  await renderApp('/bills', { seller })
+  await screen.findByText('Amina Wanjiru')
+  await userEvent.press(await screen.findByRole('tab', { name: /^Paid/ }))
+
+  expect(await screen.findByText('No paid bills yet')).toBeOnTheScreen()
+})
+
+it('shares the link', async () => {
+  const { seller, bill } = await setUpBill()
+  const { device } = await renderApp(`/bills/${bill.id}`, { seller })
+  await pressButton('Share the bill')
+  await pressButton('Share link')
+
+  expect(device.shareSheet.shareText).toHaveBeenCalledWith(
+    expect.stringContaining(bill.url),
+  )
+})
+
+it('voids a bill after confirmation', async () => {
+  const { seller, bill } = await setUpBill()
+  await renderApp(`/bills/${bill.id}`, { seller })
+  await pressButton('More actions')
+  await pressButton('Void the bill')
+  await pressButton('Void and tell the customer')
+
+  expect(await screen.findByText('Bill voided')).toBeOnTheScreen()
+})
+
+it('shows the fees and the net amount of a paid bill', async () => {
+  const { seller, bill } = await setUpBill()
+  await startMpesaPayment(bill.url)
+  await answerMpesaPrompt(server, bill.customerPhone)
+  await renderApp(`/bills/${bill.id}`, { seller })
+
+  expect(await screen.findByText('KES 1,930')).toBeOnTheScreen()
+  expect(screen.getByText('Rafu fee, 2%')).toBeOnTheScreen()
+})
+
+it('confirms a lost callback with the M-Pesa code', async () => {
+  const { seller, bill } = await setUpBill()
+  await startMpesaPayment(bill.url)
+  await answerMpesaPrompt(server, bill.customerPhone, 'lose-callback')
+  const { receipt } = (await server.api.get('/dev/mpesa/prompts')).at(-1)
+  await server.api.post('/dev/clock', { advanceMs: 100_000 })
+  await renderApp(`/bills/${bill.id}`, { seller })
+  await pressButton('Enter the M-Pesa code')
+  await userEvent.paste(await screen.findByLabelText('M-Pesa code'), receipt)
+  await pressButton('Check with M-Pesa')
+
+  expect(
+    await screen.findByText('M-Pesa confirmed the payment.'),
+  ).toBeOnTheScreen()
+})

@@ -1,0 +1,137 @@
+import {
+  answerMpesaPrompt,
+  captureScreen,
+  createSeller,
+  signInDemoOwner,
+  signInUser,
+  test,
+} from '../support'
+import { sendBill, signInToAccount } from '../support/billing'
+import { capturePage } from '../support/shop-pages'
+
+test('bill screens', async ({ page, openApp, server }) => {
+  await openApp('/bills', { seller: await signInDemoOwner(server) })
+  await page.getByText('Waiting to be paid').waitFor()
+  await captureScreen(page, 'bills-list')
+
+  await page.getByText('Mercy Achieng').click()
+  await page.getByText('You receive').waitFor()
+  await captureScreen(page, 'bill-paid')
+  await page.goBack()
+
+  await page.getByText("Wanjirũ Ng'ang'a").click()
+  await page.getByText('Next reminder').waitFor()
+  await captureScreen(page, 'bill-overdue')
+  await page.getByRole('button', { name: 'More actions' }).click()
+  await captureScreen(page, 'bill-menu')
+  await page.getByRole('button', { name: 'Void the bill' }).click()
+  await captureScreen(page, 'bill-void-sheet')
+  await page.getByRole('button', { name: 'Keep the bill' }).click()
+  await page.getByRole('button', { name: 'Text it again' }).click()
+  await captureScreen(page, 'bill-resend-sheet')
+})
+
+test('bill editor', async ({ page, openApp, seller }) => {
+  await openApp('/bills', { seller })
+  await page.getByText('Get paid for anything').waitFor()
+  await captureScreen(page, 'bills-empty')
+
+  await page.getByRole('button', { name: 'New bill' }).click()
+  await page.getByLabel('Name').fill('Amina Wanjiru')
+  await captureScreen(page, 'bill-editor')
+  await page.getByLabel('Item 1').fill('Wedding dress deposit')
+  await page.getByLabel('Price each').fill('12,500')
+  await page.getByRole('button', { name: 'Add another item' }).click()
+  await page.getByRole('button', { name: /^Send bill/ }).click()
+  await page.getByText('Until it is paid').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'bill-editor-errors')
+})
+
+test('a large bill in Swahili on a small phone', async ({
+  page,
+  openApp,
+  seller,
+}) => {
+  await sendBill(seller, {
+    customerName: 'Mwanaisha Abdulrahman Wanjirũ-Odhiambo Events Limited',
+    lines: [
+      {
+        description: 'Sare za wafanyakazi zenye nembo ya kampuni, saizi zote',
+        quantity: 1200,
+        unitPrice: 2_450_00,
+      },
+    ],
+  })
+  await page.setViewportSize({ width: 320, height: 640 })
+  await openApp('/bills', { seller, language: 'sw' })
+  await page.getByText('Zinazosubiri kulipwa').waitFor()
+  await captureScreen(page, 'bills-list-small')
+  await page.getByText(/^Mwanaisha/).click()
+  await page.getByText('Kikumbusho kijacho').waitFor()
+  await captureScreen(page, 'bill-sent-small')
+})
+
+test('a bill with a lost callback', async ({
+  page,
+  context,
+  openApp,
+  seller,
+  server,
+}) => {
+  const bill = await sendBill(seller)
+  const customerPage = await context.newPage()
+  await customerPage.goto(bill.url)
+  await customerPage.getByRole('button', { name: /^Pay/ }).click()
+  await customerPage.getByText('Check your phone').waitFor()
+  await capturePage(customerPage, 'bill-waiting')
+  await answerMpesaPrompt(server, bill.customerPhone, 'lose-callback')
+  await server.api.post('/dev/clock', { advanceMs: 100_000 })
+  await customerPage.getByRole('heading', { name: "Don't pay again" }).waitFor()
+  await capturePage(customerPage, 'bill-unconfirmed')
+
+  await openApp(`/bills/${bill.id}`, { seller })
+  await page.getByText('Confirmation missing').waitFor()
+  await captureScreen(page, 'bill-unconfirmed')
+  await page.getByRole('button', { name: 'Enter the M-Pesa code' }).click()
+  await captureScreen(page, 'bill-code-sheet')
+})
+
+test('bill pages', async ({ page, server }) => {
+  const { api } = await signInDemoOwner(server)
+  for (const status of ['sent', 'overdue', 'paid', 'void']) {
+    const { items } = await api.get(`/bills?status=${status}`)
+    await page.goto((await api.get(`/bills/${items.at(-1).id}`)).url)
+    await capturePage(page, `bill-${status}`)
+  }
+})
+
+test('account pages', async ({ page, server }) => {
+  await signInToAccount(
+    page,
+    server,
+    (await signInDemoOwner(server)).identifier,
+  )
+  await capturePage(page, 'account')
+  await page.getByRole('link', { name: /Savanna Home/ }).click()
+  await page.waitForURL(/businesses/)
+  await capturePage(page, 'account-plans')
+  await page.getByRole('button', { name: 'Get Starter' }).click()
+  await page.waitForURL(/purchases/)
+  await capturePage(page, 'account-purchase')
+})
+
+test('a completed plan purchase', async ({ page, server }) => {
+  const { identifier } = await createSeller(server, { plan: 'starter' })
+  await signInToAccount(page, server, identifier)
+  await page.getByRole('link', { name: /Renew or change/ }).click()
+  await page.getByRole('button', { name: 'Get Business' }).click()
+  await page.getByRole('button', { name: /^Pay/ }).click()
+  await answerMpesaPrompt(server, identifier)
+  await page.getByText('Thank you!').waitFor()
+  await capturePage(page, 'account-paid')
+})
+
+test('an account without businesses', async ({ page, server }) => {
+  await signInToAccount(page, server, (await signInUser(server)).identifier)
+  await capturePage(page, 'account-empty')
+})
