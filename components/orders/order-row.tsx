@@ -38,13 +38,11 @@ function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
         ? t('row.unpaidHours', { count: hourCount })
         : t('row.unpaidDays', { count: Math.floor(hourCount / 24) })
     }
-    if (!order.reason)
-      return t(
-        order.status === 'pending_payment'
-          ? 'row.awaitingPayment'
-          : 'row.reason.ready_to_dispatch',
-      )
-    return t(`row.reason.${order.reason}`, {
+    if (order.status === 'pending_payment' && !order.reason)
+      return t('row.awaitingPayment')
+    if (order.netAmount !== null && !order.reason)
+      return t('row.net', { amount: formatMoney(order.netAmount) })
+    return t(`row.reason.${order.reason ?? 'ready_to_dispatch'}`, {
       amount: formatMoney(order.reasonAmount ?? 0),
       total: formatMoney(order.total),
       rider: order.riderName,

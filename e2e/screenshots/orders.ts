@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+import dayjs from 'dayjs'
 
 import { captureScreen, createSeller, signInDemoOwner, test } from '../support'
 import { addOrder, addProduct } from '../../__tests__/support/test-orders'
@@ -21,6 +22,13 @@ test('inbox', async ({ page, openApp, server, context }) => {
   await openApp('/orders', { seller: await signInDemoOwner(server) })
   await page.getByText('Amina Wanjiru').waitFor()
   await captureScreen(page, 'orders-needs-action')
+
+  await page.getByRole('tab', { name: /^Paid/ }).click()
+  await page
+    .getByText(/^You receive/)
+    .first()
+    .waitFor()
+  await captureScreen(page, 'orders-paid')
 
   await page.getByRole('tab', { name: /^Out/ }).click()
   await page.getByText('Dennis Kiprop').waitFor()
@@ -103,8 +111,10 @@ test('add order', async ({ page, openApp, server }) => {
   await captureScreen(page, 'order-new-empty')
 
   await pressButton(page, 'Choose a product')
-  await pressButton(page, /Kitenge wrap dress/)
+  await page.getByText('Sold out').waitFor()
   await captureScreen(page, 'order-new-products')
+  await pressButton(page, /Kitenge wrap dress/)
+  await captureScreen(page, 'order-new-variants')
   await pressButton(page, /^M\b/)
   await pressButton(page, 'Earlier buyer')
   await page.getByText('Grace Kamau').waitFor()
@@ -129,6 +139,31 @@ test('customers', async ({ page, openApp, server }) => {
   await captureScreen(page, 'customer')
   await pressButton(page, 'Block number')
   await captureScreen(page, 'customer-block')
+})
+
+test('failed texts', async ({ page, openApp, seller, server }) => {
+  const order = await addOrder(seller, { method: 'mpesa' })
+  await server.api.post('/dev/providers/sms', { mode: 'down' })
+  await seller.api.post(`/orders/${order.id}/pay-link`, { channel: 'sms' })
+  await seller.api.post('/bills', {
+    customerName: 'Mercy Achieng',
+    customerPhone: '0722 000 111',
+    dueDate: dayjs().add(7, 'day').format('YYYY-MM-DD'),
+    lines: [{ description: 'Tailoring', quantity: 1, unitPrice: 1_500_00 }],
+  })
+  for (const retryDelayMinutes of [0, 1, 2, 6, 16])
+    await server.api.post('/dev/clock', {
+      advanceMs: retryDelayMinutes * 60_000,
+    })
+  await server.api.post('/dev/providers/sms', { mode: 'up' })
+
+  await openApp('/orders', { seller })
+  await page.getByText(/^Bill INV/).waitFor()
+  await page.getByText('Text not sent').waitFor()
+  await captureScreen(page, 'orders-failed-texts')
+  await pressButton(page, /^Resend, order/)
+  await page.getByText("Don't send it").waitFor()
+  await captureScreen(page, 'order-resend')
 })
 
 test('empty inbox', async ({ page, openApp, seller }) => {

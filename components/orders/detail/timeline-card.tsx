@@ -7,9 +7,10 @@ import { Card, Text } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useMoney } from '@/hooks/use-money'
 import { joinLabels } from '@/lib/order-labels'
-import { cn } from '@/utils/cn'
 import { formatDateTime } from '@/utils/dates'
 import { formatPhone } from '@/utils/phone'
+
+import { TimelineRow } from '../timeline-row'
 
 const DOT_CLASSES: Partial<Record<OrderTimelineEntry['type'], string>> = {
   payment_confirmed: 'bg-success',
@@ -51,42 +52,31 @@ export function TimelineCard({ order }: { order: OrderDetail }): ReactElement {
   }
 
   function renderEntry(entry: OrderTimelineEntry, index: number): ReactElement {
-    const isLast = index === order.timeline.length - 1
     const body = entry.type === 'delivery_failed' ? entry.reason : entry.text
+    const title = t(`timeline.event.${entry.type}`, {
+      context: getContext(entry, order.source),
+      amount: formatMoney(entry.amount ?? 0),
+      rider: entry.riderName,
+      phone: entry.phone && formatPhone(entry.phone, country),
+    })
     return (
-      <View key={entry.id} accessible className="flex-row gap-3">
-        <View className="items-center gap-1 pt-1.5">
-          <View
-            className={cn(
-              'h-2.5 w-2.5 rounded-full',
-              DOT_CLASSES[entry.type] ?? 'bg-border-strong',
-            )}
-          />
-          {!isLast && <View className="w-px flex-1 bg-border" />}
-        </View>
-        <View className={cn('flex-1 gap-0.5', !isLast && 'pb-3')}>
-          <Text weight="medium">
-            {t(`timeline.event.${entry.type}`, {
-              context: getContext(entry, order.source),
-              amount: formatMoney(entry.amount ?? 0),
-              rider: entry.riderName,
-              phone: entry.phone && formatPhone(entry.phone, country),
-            })}
-          </Text>
-          <Text variant="caption">
-            {joinLabels([
-              formatDateTime(entry.createdAt),
-              getActorLabel(entry),
-              entry.receipt,
-            ])}
-          </Text>
-          {body ? (
-            <View className="mt-1 rounded-xl bg-control px-3 py-2">
-              <Text variant="caption">{body}</Text>
-            </View>
-          ) : null}
-        </View>
-      </View>
+      <TimelineRow
+        key={entry.id}
+        title={title}
+        caption={joinLabels([
+          formatDateTime(entry.createdAt),
+          getActorLabel(entry),
+          entry.receipt,
+        ])}
+        dotClassName={DOT_CLASSES[entry.type]}
+        isLast={index === order.timeline.length - 1}
+      >
+        {body ? (
+          <View className="mt-1 rounded-xl bg-control px-3 py-2">
+            <Text variant="caption">{body}</Text>
+          </View>
+        ) : null}
+      </TimelineRow>
     )
   }
 

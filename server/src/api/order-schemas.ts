@@ -35,6 +35,10 @@ const orderSummarySchema = z
     total: z.int(),
     method: paymentMethodSchema,
     status: z.enum(ORDER_STATUSES),
+    netAmount: z
+      .int()
+      .nullable()
+      .describe('After every fee, while the status is paid'),
     isPaidOnline: z.boolean(),
     isReturned: z.boolean(),
     riderName: z.string().nullable(),

@@ -14,6 +14,7 @@ it('marks a KES 2,000 order paid on its callback, and shows the net after fees',
 
   expect(await getDetail(order)).toMatchObject({
     status: 'paid',
+    netAmount: 1_930_00,
     earnings: {
       status: 'received',
       processorFee: 30_00,

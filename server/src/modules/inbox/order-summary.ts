@@ -1,5 +1,8 @@
+import { and, eq, isNull, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import type { ActionReason } from '../../db/schema/orders.js'
+import { payments } from '../../db/schema/payments.js'
 import type { Page } from '../../lib/pagination.js'
 import { getImageUrl } from '../media/image-urls.js'
 import { listOrderEvents } from '../orders/order-timeline.js'
@@ -25,11 +28,26 @@ export interface OrderSummary
       | 'createdAt'
     > {
   thumbnailUrl: string | null
+  netAmount: number | null
   isPaidOnline: boolean
   isReturned: boolean
   reason: ActionReason | null
   reasonAmount: number | null
 }
+
+const getNetQuery = definePreparedQuery((db) =>
+  db
+    .select({ net: payments.net })
+    .from(payments)
+    .where(
+      and(
+        eq(payments.payableId, sql.placeholder('orderId')),
+        sql`status = 'confirmed'`,
+        isNull(payments.disputeLostAt),
+      ),
+    )
+    .prepare(),
+)
 
 export function summarizeOrderPage(
   context: Context,
@@ -55,6 +73,10 @@ export function summarizeOrder(
     riderName: order.riderName,
     createdAt: order.createdAt,
     thumbnailUrl: getThumbnailUrl(context, order.coverImageId),
+    netAmount:
+      order.status === 'paid'
+        ? (getNetQuery(context).get({ orderId: order.id })?.net ?? null)
+        : null,
     isPaidOnline: order.paidAt !== null,
     isReturned: order.itemsReturnedAt !== null,
     reason: order.actionReason,
