@@ -7,7 +7,7 @@ import { Card, ChipGroup } from '@/components/ui'
 import type { BillForm } from '@/schemas/bill.schema'
 import { getDateFromToday } from '@/utils/dates'
 
-const PRESET_DAY_COUNTS = [0, 7, 14, 30]
+const PRESET_DAY_COUNTS = [0, 7, 30]
 
 export function DueDateCard({
   form: { control },

@@ -96,6 +96,27 @@ test('a bill with a lost callback', async ({
   await captureScreen(page, 'bill-code-sheet')
 })
 
+test('a bill paid in the wrong amount', async ({
+  page,
+  openApp,
+  seller,
+  server,
+}) => {
+  const bill = await sendBill(seller)
+  await page.goto(bill.url)
+  await page.getByRole('button', { name: /^Pay/ }).click()
+  await answerMpesaPrompt(server, bill.customerPhone, 'wrong-amount')
+  await page.getByText('We received a different amount').waitFor()
+  await capturePage(page, 'bill-failed')
+
+  await page.setViewportSize({ width: 390, height: 844 })
+  await openApp(`/bills/${bill.id}`, { seller })
+  await page.getByText(/^Refund of/).waitFor()
+  await captureScreen(page, 'bill-refund')
+  await page.getByRole('button', { name: 'Share the bill' }).click()
+  await captureScreen(page, 'bill-share-sheet')
+})
+
 test('bill pages', async ({ page, server }) => {
   const { api } = await signInDemoOwner(server)
   for (const status of ['sent', 'overdue', 'paid', 'void']) {
@@ -127,7 +148,7 @@ test('a completed plan purchase', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Get Business' }).click()
   await page.getByRole('button', { name: /^Pay/ }).click()
   await answerMpesaPrompt(server, identifier)
-  await page.getByText('Thank you!').waitFor()
+  await page.getByText('Your Business plan is paid').waitFor()
   await capturePage(page, 'account-paid')
 })
 

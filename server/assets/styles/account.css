@@ -35,6 +35,10 @@
   gap: 12px;
 }
 
+.plan-card > .row {
+  min-height: 24px;
+}
+
 .plan-card-current {
   border-color: var(--primary);
   box-shadow: 0 0 0 1px var(--primary);
@@ -66,4 +70,10 @@
 .payment-history li + li {
   padding-top: 12px;
   border-top: 1px solid var(--line);
+}
+
+/* An email address can be wider than the page. */
+.theme-rafu .status-hero strong {
+  display: inline-block;
+  white-space: normal;
 }

@@ -54,6 +54,16 @@ describe('access', () => {
     )
   })
 
+  it('shows when an expired plan moves to Free', async () => {
+    const { readPage } = await setUpAccount({
+      plan: 'starter',
+      planExpiresAt: TEST_START_TIME - DAY_MS,
+    })
+    expect(await readPage('/account')).toContain(
+      'Ended on 9 Mar 2027. Moves to Free on 12 Mar 2027.',
+    )
+  })
+
   it('sends a signed-out visitor to sign in', async () => {
     const { server, plansPath } = await setUpAccount()
     expect((await server.http.get(plansPath)).headers.location).toBe(
