@@ -1,4 +1,6 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
+// It keeps a reference to process.nextTick, so it must load before renderRouter fakes the timers.
+import 'socket.io-client'
 import '@/i18n'
 
 import { timeoutManager } from '@tanstack/react-query'
