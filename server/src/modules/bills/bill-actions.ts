@@ -65,7 +65,7 @@ export const billLinesSchema = z
   .min(1)
   .max(50)
 
-export interface BillRequest {
+interface BillRequest {
   customerName: string
   /** As typed. */
   customerPhone: string

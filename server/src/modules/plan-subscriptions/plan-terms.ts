@@ -25,7 +25,7 @@ export function getPlanStatus(
 }
 
 /** Calendar days from today to the expiry date, so a quote holds for the whole day. */
-export function countUnusedDays(
+function countUnusedDays(
   { plan, planExpiresAt, timeZone }: Business,
   now: number,
 ): number {
