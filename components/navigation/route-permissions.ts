@@ -6,7 +6,7 @@ const ROUTE_PERMISSIONS: Record<string, Permission> = {
   'business-settings': 'manage_site',
   campaigns: 'manage_marketing',
   customers: 'manage_customers',
-  'delivery-areas': 'manage_products',
+  'delivery-areas': 'manage_site',
   discounts: 'manage_marketing',
   'email-marketing': 'manage_marketing',
   export: 'view_sales',
