@@ -74,39 +74,3 @@
 .amount-total dt {
   color: inherit;
 }
-
-.table-scroll {
-  overflow-x: auto;
-  border: 1px solid var(--line);
-  border-radius: var(--radius-card);
-  background: var(--surface);
-}
-
-.table {
-  width: 100%;
-  border-collapse: collapse;
-  font-size: 0.875rem;
-  overflow-wrap: normal;
-}
-
-.table th,
-.table td {
-  padding: 12px 16px;
-  text-align: left;
-}
-
-.table th {
-  color: var(--muted);
-  font-size: 0.75rem;
-  font-weight: 600;
-  white-space: nowrap;
-}
-
-.table td {
-  border-top: 1px solid var(--line);
-}
-
-.table .numeric {
-  text-align: right;
-  white-space: nowrap;
-}
