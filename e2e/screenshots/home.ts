@@ -1,7 +1,4 @@
-import {
-  deliverCashOrder,
-  addCashOrder,
-} from '../../__tests__/support/test-deliveries'
+import { deliverCashOrder } from '../../__tests__/support/test-deliveries'
 import {
   captureScreen,
   createSeller,
@@ -91,8 +88,9 @@ test('export', async ({ page, openApp, seller }) => {
   await captureScreen(page, 'export-swahili-320')
 })
 
-test('a receipt', async ({ page, openApp, seller }) => {
-  const order = await addCashOrder(seller)
+test('a receipt', async ({ page, openApp, server }) => {
+  const seller = await signInDemoOwner(server)
+  const [order] = (await seller.api.get('/orders?tab=paid')).items
   const url = `/businesses/${seller.business.id}/orders/${order.id}/receipt`
   await openApp(
     `/document?${new URLSearchParams({ url, title: `Receipt #${order.number}` })}`,
@@ -104,4 +102,21 @@ test('a receipt', async ({ page, openApp, seller }) => {
   await openApp(`/document?url=${url}-missing`, { seller })
   await page.getByText('Try again').waitFor()
   await captureScreen(page, 'document-error')
+})
+
+test('Home of a suspended shop', async ({ page, openApp, server }) => {
+  const seller = await signInDemoOwner(server)
+  // Suspending the demo shop would affect the worker's other tests.
+  await page.route(
+    `${server.url}/businesses/${seller.business.id}`,
+    async (route) =>
+      route.fulfill({
+        response: await route.fetch(),
+        json: { ...seller.business, isSuspended: true },
+      }),
+  )
+  await openApp('/', { seller })
+  await page.getByText('This shop is suspended').waitFor()
+  await page.getByText('This month').waitFor()
+  await captureScreen(page, 'home-suspended')
 })

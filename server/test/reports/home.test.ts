@@ -4,6 +4,7 @@ import { addToDailySales } from '../../src/modules/ledger/daily-sales.js'
 import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
 import { deliverForCash, setUpSeller } from '../delivery/support.js'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
+import { setUpPayouts } from '../support/payouts.js'
 import { createMember, type Seller } from '../support/sellers.js'
 import { insertDeliveryArea, insertProduct } from '../support/shop-data.js'
 import type { TestServer } from '../support/test-server.js'
@@ -99,6 +100,17 @@ describe('sales', () => {
 })
 
 describe('roles', () => {
+  it('show the owner the next payout', async () => {
+    const { seller } = await setUpPayouts({ balance: 5_000_50 })
+
+    const { body: summary } = await seller.api.get('/payouts/summary')
+
+    expect((await getHome(seller)).payout).toEqual({
+      date: summary.nextPayout.date,
+      amount: 5_000_00,
+    })
+  })
+
   it('show the owner the balance while no payout is scheduled', async () => {
     const { server, seller } = await setUpSeller()
     await placePaidOrder(server, seller.business)

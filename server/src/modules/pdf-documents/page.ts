@@ -6,7 +6,7 @@ export type Pdf = PDFKit.PDFDocument
 
 // A4, in points.
 export const PAGE_WIDTH = 595.28
-export const PAGE_HEIGHT = 841.89
+const PAGE_HEIGHT = 841.89
 export const MARGIN = 48
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN
 export const CONTENT_BOTTOM = PAGE_HEIGHT - 72
