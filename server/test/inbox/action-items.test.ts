@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest'
 import { raiseActionItem } from '../../src/modules/notifications/action-items.js'
 import { queueSms } from '../../src/modules/outbox/messages.js'
+import { setUpBill } from '../support/bills.js'
 import { createSeller } from '../support/sellers.js'
 import { failQueuedTexts, setUpInbox } from './support.js'
 
@@ -71,4 +72,25 @@ it("hides another business's row", async () => {
     .api.post(resolvePath)
     .send({ action: 'dismiss' })
     .expect(404)
+})
+
+it("sends a bill's failed refund again", async () => {
+  const { server, seller, startPayment, listActionReasons } = await setUpBill()
+  await startPayment({ paymentMethod: 'mpesa' })
+  await server.mpesa.pay(undefined, { amount: 1_500 })
+  await server.drainOutbox()
+  await server.mpesa.failTransfer()
+  const { items } = (await seller.api.get('/action-items')).body
+  const { id } = items.find(
+    (item: { reason: string }) => item.reason === 'refund_failed',
+  )
+
+  await seller.api
+    .post(`/action-items/${id}/resolve`)
+    .send({ action: 'retry_refund' })
+    .expect(204)
+  await server.drainOutbox()
+
+  expect(server.mpesa.transfers).toHaveLength(2)
+  expect(await listActionReasons()).not.toContain('refund_failed')
 })
