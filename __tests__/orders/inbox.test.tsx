@@ -6,7 +6,6 @@ import {
 } from '@testing-library/react-native'
 
 import * as orderLabels from '@/lib/order-labels'
-import { invalidateBusinessQueries } from '@/lib/query-client'
 
 import {
   createSeller,
@@ -65,7 +64,6 @@ describe('the inbox', () => {
     const rowRenders = jest.spyOn(orderLabels, 'listRowBadges')
 
     await seller.api.post(`/orders/${orders[2].id}/cancel`)
-    await invalidateBusinessQueries(seller.business.id)
 
     await screen.findByText('Cancelled')
     expect(

@@ -36,7 +36,10 @@ export function BuyerCard({
     return joinLabels([
       ordinal === 1
         ? t('buyer.firstOrder')
-        : t('buyer.nthOrder', { ordinal, suffix: getOrdinalSuffix(ordinal) }),
+        : t('buyer.nthOrder', {
+            position: ordinal,
+            context: getOrdinalSuffix(ordinal),
+          }),
       label ? t('buyer.fromLink', { label }) : t(`buyer.from.${order.source}`),
     ])
   }
