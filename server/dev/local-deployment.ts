@@ -27,9 +27,10 @@ export interface LocalDeployment {
   close: () => Promise<void>
 }
 
-/** `nodeArguments` name the entry point: the build, or the source through tsx. */
+/** `commandArguments` name the entry point: the build, or the source through tsx. */
 export async function createLocalDeployment(
-  nodeArguments: string[],
+  commandArguments: string[],
+  command: string = process.execPath,
 ): Promise<LocalDeployment> {
   const directory = mkdtempSync(path.join(tmpdir(), 'rafu-deployment-'))
   const logPath = path.join(directory, 'server.log')
@@ -44,6 +45,7 @@ export async function createLocalDeployment(
   )
   const env = {
     ...getProviderVariables(standIns, kannel.url),
+    PATH: process.env.PATH,
     NODE_ENV: 'production',
     PORT: new URL(url).port,
     PUBLIC_BASE_URL: url,
@@ -65,7 +67,7 @@ export async function createLocalDeployment(
 
   async function start(): Promise<ChildProcess> {
     const logFile = openSync(logPath, 'a')
-    child = spawn(process.execPath, nodeArguments, {
+    child = spawn(command, commandArguments, {
       env,
       stdio: ['ignore', logFile, logFile],
     })
@@ -75,7 +77,7 @@ export async function createLocalDeployment(
         throw new Error(
           `The server exited:\n${readFileSync(logPath, 'utf8').slice(-2_000)}`,
         )
-      await delay(100)
+      await delay(25)
     }
     return child
   }
