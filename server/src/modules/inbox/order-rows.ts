@@ -1,7 +1,6 @@
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Context } from '../../context.js'
-import type { Database } from '../../db/connection.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
 import type { Business } from '../../db/schema/businesses.js'
 import { orders, type Order } from '../../db/schema/orders.js'
@@ -55,10 +54,25 @@ export type OrderRow = Pick<Order, keyof typeof ROW_COLUMNS>
 const { placeholder } = sql
 const isInBusiness = eq(orders.businessId, placeholder('businessId'))
 
-function definePageQuery(condition: SQL): (context: { db: Database }) => {
-  all: (values: Record<string, unknown>) => OrderRow[]
-} {
-  return definePreparedQuery((db) =>
+const ROW_COLUMN_ENTRIES = Object.entries(ROW_COLUMNS)
+
+// drizzle's own mapper inspects each column's class for every value, which costs as much as the query.
+function toOrderRow(values: unknown[]): OrderRow {
+  const row: Record<string, unknown> = {}
+  ROW_COLUMN_ENTRIES.forEach(([key, column], index) => {
+    const value = values[index]
+    row[key] = value === null ? null : column.mapFromDriverValue(value)
+  })
+  return row as OrderRow
+}
+
+type ListRows = (
+  context: Context,
+  parameters: Record<string, unknown>,
+) => OrderRow[]
+
+function definePageQuery(condition: SQL): ListRows {
+  const getQuery = definePreparedQuery((db) =>
     db
       .select(ROW_COLUMNS)
       .from(orders)
@@ -69,13 +83,15 @@ function definePageQuery(condition: SQL): (context: { db: Database }) => {
       .limit(PAGE_SIZE + 1)
       .prepare(),
   )
+  return (context, parameters) =>
+    getQuery(context).values(parameters).map(toOrderRow)
 }
 
 // Literal conditions, so that SQLite can match the partial indexes.
-const getNeedsActionQuery = definePageQuery(sql`action_reason is not null`)
-const getNoActionQuery = definePageQuery(sql`action_reason is null`)
-const getStageQuery = definePageQuery(eq(orders.stage, placeholder('stage')))
-const getBuyerQuery = definePageQuery(
+const listNeedsActionRows = definePageQuery(sql`action_reason is not null`)
+const listNoActionRows = definePageQuery(sql`action_reason is null`)
+const listStageRows = definePageQuery(eq(orders.stage, placeholder('stage')))
+const listBuyerRows = definePageQuery(
   eq(orders.buyerPhone, placeholder('phone')),
 )
 
@@ -114,8 +130,8 @@ export function listTabOrders(
   cursor?: string,
 ): Page<OrderRow> {
   if (tab === 'all') return listAllOrders(context, businessId, cursor)
-  const getQuery = tab === 'needs_action' ? getNeedsActionQuery : getStageQuery
-  const rows = getQuery(context).all({
+  const listRows = tab === 'needs_action' ? listNeedsActionRows : listStageRows
+  const rows = listRows(context, {
     businessId,
     stage: tab,
     before: decodeUpperBound(cursor),
@@ -129,7 +145,7 @@ export function listBuyerOrders(
   phone: string,
   cursor?: string,
 ): Page<OrderRow> {
-  const rows = getBuyerQuery(context).all({
+  const rows = listBuyerRows(context, {
     businessId,
     phone,
     before: decodeUpperBound(cursor),
@@ -179,11 +195,11 @@ function listAllOrders(
     NO_UPPER_BOUND,
   ]
   const rows = needsAction
-    ? getNeedsActionQuery(context).all({ businessId, before })
+    ? listNeedsActionRows(context, { businessId, before })
     : []
   if (rows.length <= PAGE_SIZE)
     rows.push(
-      ...getNoActionQuery(context).all({
+      ...listNoActionRows(context, {
         businessId,
         before: needsAction ? NO_UPPER_BOUND : before,
       }),
