@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { CODE_LENGTH, CodeInput } from '@/components/form'
+import { CODE_LENGTH, CodeInput, ResendCodeRow } from '@/components/form'
 import { StackScreen } from '@/components/layout'
 import { Button, Notice, Text } from '@/components/ui'
 import { useCodeVerification } from '@/hooks/use-code-verification'
@@ -59,20 +59,11 @@ export default function VerifyCodeScreen(): ReactElement {
             })}
           />
         ) : (
-          <View className="min-h-11 items-start justify-center">
-            {resendSeconds > 0 ? (
-              <Text color="muted">
-                {t('code.resendIn', { time: formatCountdown(resendSeconds) })}
-              </Text>
-            ) : (
-              <Button
-                variant="link"
-                label={t('code.resend')}
-                isLoading={verification.isResending}
-                onPress={verification.resendCode}
-              />
-            )}
-          </View>
+          <ResendCodeRow
+            remainingSeconds={resendSeconds}
+            isResending={verification.isResending}
+            onResend={verification.resendCode}
+          />
         )}
         <Button
           label={t('common:actions.continue')}

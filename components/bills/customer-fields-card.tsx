@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next'
 import type { Customer } from '@/api/generated'
 import { ChipField, PhoneField, TextField } from '@/components/form'
 import { CustomerPicker } from '@/components/orders/new/customer-picker'
-import { Button, Card, Sheet } from '@/components/ui'
+import { Card } from '@/components/ui'
 import { LANGUAGE_NAMES } from '@/constants/language.constant'
 import { useActiveBusiness } from '@/hooks/use-active-business'
-import { useDisclosure } from '@/hooks/use-disclosure'
 import type { BillForm } from '@/schemas/bill.schema'
 import { formatPhone } from '@/utils/phone'
 
@@ -18,11 +17,9 @@ const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
 export function CustomerFieldsCard({ form }: { form: BillForm }): ReactElement {
   const { t } = useTranslation('bills')
   const { country } = useActiveBusiness()
-  const picker = useDisclosure()
   const { control } = form
 
   function fillFromCustomer({ name, phone }: Customer): void {
-    picker.close()
     const options = { shouldDirty: true, shouldValidate: true }
     form.setValue('customerName', name, options)
     form.setValue('customerPhone', formatPhone(phone, country), options)
@@ -31,14 +28,7 @@ export function CustomerFieldsCard({ form }: { form: BillForm }): ReactElement {
   return (
     <Card
       title={t('new.customer')}
-      action={
-        <Button
-          variant="link"
-          icon="users"
-          label={t('new.chooseCustomer')}
-          onPress={picker.open}
-        />
-      }
+      action={<CustomerPicker onPick={fillFromCustomer} />}
     >
       <TextField
         control={control}
@@ -61,14 +51,6 @@ export function CustomerFieldsCard({ form }: { form: BillForm }): ReactElement {
         label={t('new.language')}
         options={LANGUAGE_OPTIONS}
       />
-      <Sheet
-        isOpen={picker.isOpen}
-        onClose={picker.close}
-        title={t('new.customer')}
-        isFullHeight
-      >
-        <CustomerPicker onPick={fillFromCustomer} />
-      </Sheet>
     </Card>
   )
 }

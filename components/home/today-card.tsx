@@ -3,15 +3,13 @@ import { router } from 'expo-router'
 import type { TFunction } from 'i18next'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { Home, SalesSummary } from '@/api/generated'
 import { Icon, Pressable, Text } from '@/components/ui'
 import { useMoney } from '@/hooks/use-money'
 import { formatDate, formatWeekday } from '@/utils/dates'
 
-import { AmberCard } from './amber-card'
-import { LargeAmount } from './large-amount'
+import { AmountCard } from './amount-card'
 
 interface TodayCardProps {
   today: SalesSummary['today']
@@ -53,27 +51,14 @@ export function TodayCard({ today, payout }: TodayCardProps): ReactElement {
   const hasTrend = today.orderCount > 0 && today.orderCountChange !== 0
   const trendIcon = today.orderCountChange > 0 ? 'trending-up' : 'trending-down'
   return (
-    <AmberCard>
-      <View className="p-4">
-        <Text color="on-primary" weight="medium">
-          {t('today.title')}
-        </Text>
-        <LargeAmount
-          variant="display"
-          color="on-primary"
-          amount={today.netAmount}
-        />
-        <View className="flex-row items-center gap-1">
-          <Icon
-            name={hasTrend ? trendIcon : 'shopping-bag'}
-            size={16}
-            color="on-primary"
-          />
-          <Text color="on-primary" className="flex-1">
-            {describeOrders(t, today)}
-          </Text>
-        </View>
-      </View>
+    <AmountCard
+      label={t('today.title')}
+      amount={today.netAmount}
+      detail={{
+        icon: hasTrend ? trendIcon : 'shopping-bag',
+        text: describeOrders(t, today),
+      }}
+    >
       {payout && (
         <Pressable
           className="min-h-11 flex-row items-center gap-2 bg-black/10 py-2 pl-4 pr-3 active:scale-100"
@@ -88,6 +73,6 @@ export function TodayCard({ today, payout }: TodayCardProps): ReactElement {
           <Icon name="chevron-right" size={16} color="on-primary" />
         </Pressable>
       )}
-    </AmberCard>
+    </AmountCard>
   )
 }

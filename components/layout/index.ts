@@ -1,3 +1,4 @@
+export { LoadingScreen } from './loading-screen'
 export { QueryList } from './query-list'
 export { QueryState } from './query-state'
 export { StackScreen } from './stack-screen'

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { PayoutSummary } from '@/api/generated'
-import { AmberCard } from '@/components/home/amber-card'
-import { Icon, Text } from '@/components/ui'
+import { AmountCard } from '@/components/home/amount-card'
+import { Text } from '@/components/ui'
 import { useMoney } from '@/hooks/use-money'
 import { formatDate, formatWeekday } from '@/utils/dates'
 
@@ -18,28 +18,18 @@ export function BalanceCard({
   const { balance, pendingAmount, nextPayout } = summary
 
   return (
-    <AmberCard>
-      <View className="gap-0.5 p-4">
-        <Text weight="medium" color="on-primary">
-          {t('balance')}
-        </Text>
-        <Text
-          variant="display"
-          color="on-primary"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {formatMoney(balance)}
-        </Text>
-        {pendingAmount > 0 && (
-          <View className="flex-row items-center gap-1.5">
-            <Icon name="send" size={14} color="on-primary" />
-            <Text color="on-primary" className="flex-1">
-              {t('pendingAmount', { amount: formatMoney(pendingAmount) })}
-            </Text>
-          </View>
-        )}
-      </View>
+    <AmountCard
+      label={t('balance')}
+      amount={balance}
+      detail={
+        pendingAmount > 0
+          ? {
+              icon: 'send',
+              text: t('pendingAmount', { amount: formatMoney(pendingAmount) }),
+            }
+          : undefined
+      }
+    >
       {nextPayout && (
         <View className="flex-row flex-wrap justify-between gap-x-3 bg-black/10 px-4 py-3">
           <Text color="on-primary">{t('nextPayout')}</Text>
@@ -48,6 +38,6 @@ export function BalanceCard({
           </Text>
         </View>
       )}
-    </AmberCard>
+    </AmountCard>
   )
 }

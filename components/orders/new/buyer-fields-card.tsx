@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next'
 
 import type { Customer, OrderQuote } from '@/api/generated'
 import { PhoneField, SelectField, TextField } from '@/components/form'
-import { Button, Card, Sheet } from '@/components/ui'
+import { Card } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
-import { useDisclosure } from '@/hooks/use-disclosure'
 import { useMoney } from '@/hooks/use-money'
 import type { OrderForm } from '@/schemas/order.schema'
 import { formatPhone } from '@/utils/phone'
@@ -22,11 +21,9 @@ export function BuyerFieldsCard({
   const { t } = useTranslation('orders')
   const { country } = useActiveBusiness()
   const { formatMoney } = useMoney()
-  const picker = useDisclosure()
   const { control } = form
 
   function fillFromCustomer({ name, phone, address, areaId }: Customer): void {
-    picker.close()
     const options = {
       shouldDirty: true,
       shouldValidate: form.formState.isSubmitted,
@@ -44,14 +41,7 @@ export function BuyerFieldsCard({
   return (
     <Card
       title={t('new.buyer')}
-      action={
-        <Button
-          variant="link"
-          icon="users"
-          label={t('new.earlierBuyer')}
-          onPress={picker.open}
-        />
-      }
+      action={<CustomerPicker onPick={fillFromCustomer} />}
     >
       <TextField
         control={control}
@@ -91,14 +81,6 @@ export function BuyerFieldsCard({
         hint={t('new.noteHint')}
         isOptional
       />
-      <Sheet
-        isOpen={picker.isOpen}
-        onClose={picker.close}
-        title={t('new.earlierBuyer')}
-        isFullHeight
-      >
-        <CustomerPicker onPick={fillFromCustomer} />
-      </Sheet>
     </Card>
   )
 }
