@@ -1,5 +1,4 @@
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -18,6 +17,7 @@ import {
   listCampaignsInfiniteOptions,
   listSubscribersInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { getNextCursor, SEARCH_QUERY_OPTIONS } from '@/lib/paged-query'
 
 import { useActiveBusiness } from './use-active-business'
 
@@ -31,7 +31,7 @@ export function useCampaigns(): UseInfiniteQueryResult<
   return useInfiniteQuery({
     ...listCampaignsInfiniteOptions({ path: { businessId } }),
     initialPageParam: { path: { businessId } },
-    getNextPageParam: (page) => page.nextCursor,
+    getNextPageParam: getNextCursor,
     refetchInterval: ({ state }) =>
       state.data?.pages[0]?.items.some(({ status }) => status === 'sending')
         ? PROGRESS_INTERVAL_MS
@@ -58,8 +58,8 @@ export function useSubscribers(
       query: { search },
     }),
     initialPageParam: { path: { businessId } },
-    getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
+    getNextPageParam: getNextCursor,
+    ...(search ? SEARCH_QUERY_OPTIONS : {}),
   })
 }
 

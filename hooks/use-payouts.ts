@@ -16,6 +16,7 @@ import {
   listPayoutsInfiniteOptions,
   listStatementEntriesInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { getNextCursor } from '@/lib/paged-query'
 
 import { useActiveBusiness } from './use-active-business'
 
@@ -31,7 +32,7 @@ export function usePayouts(): UseInfiniteQueryResult<
   return useInfiniteQuery({
     ...listPayoutsInfiniteOptions({ path }),
     initialPageParam: { path },
-    getNextPageParam: (page) => page.nextCursor,
+    getNextPageParam: getNextCursor,
   })
 }
 
@@ -42,6 +43,6 @@ export function useStatement(): UseInfiniteQueryResult<
   return useInfiniteQuery({
     ...listStatementEntriesInfiniteOptions({ path }),
     initialPageParam: { path },
-    getNextPageParam: (page) => page.nextCursor,
+    getNextPageParam: getNextCursor,
   })
 }

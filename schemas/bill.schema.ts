@@ -1,7 +1,11 @@
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
 
-import type { BillInput, Business } from '@/api/generated'
+import type { BillDetail, BillInput, Business } from '@/api/generated'
+import { getDateFromToday } from '@/utils/dates'
+import { getLanguage } from '@/utils/language'
+import { formatAmount } from '@/utils/money'
+import { formatPhone } from '@/utils/phone'
 
 import {
   createIntegerSchema,
@@ -12,6 +16,7 @@ import {
 } from './fields.schema'
 
 export const MAX_BILL_LINE_COUNT = 50
+const DEFAULT_DUE_DAY_COUNT = 7
 
 export const EMPTY_BILL_LINE = { description: '', quantity: '1', unitPrice: '' }
 
@@ -26,6 +31,26 @@ interface BillValues {
 }
 
 export type BillForm = UseFormReturn<BillValues, unknown, BillInput>
+
+/** A copy of `sourceBill` gets a new due date, since the original one may have passed. */
+export function getBillValues(
+  business: Business,
+  sourceBill?: BillDetail,
+): BillValues {
+  return {
+    customerName: sourceBill?.customerName ?? '',
+    customerPhone: sourceBill
+      ? formatPhone(sourceBill.customerPhone, business.country)
+      : '',
+    language: getLanguage(),
+    dueDate: getDateFromToday(DEFAULT_DUE_DAY_COUNT),
+    lines: sourceBill?.lines.map(({ description, quantity, unitPrice }) => ({
+      description,
+      quantity: String(quantity),
+      unitPrice: formatAmount(unitPrice, business),
+    })) ?? [EMPTY_BILL_LINE],
+  }
+}
 
 function createPriceShape(
   business: Business,

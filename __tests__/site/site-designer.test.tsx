@@ -59,7 +59,7 @@ describe('site designer', () => {
     await pressTab('Images')
     mockPickedPhotos(1)
     await userEvent.press(screen.getByText('Logo'))
-    await userEvent.press(await screen.findByText('Choose from your photos'))
+    await userEvent.press(await screen.findByText('Choose from library'))
     await screen.findByText('Change')
     await pressTab('Text')
     await replaceText(/Headline/, 'Fresh on Friday')

@@ -6,7 +6,7 @@ import type { AreaDraft } from '@/components/delivery-areas/area-form'
 import { AreaRow } from '@/components/delivery-areas/area-row'
 import { AreaSheet } from '@/components/delivery-areas/area-sheet'
 import { QueryList, StackScreen } from '@/components/layout'
-import { Button, EmptyState, Text } from '@/components/ui'
+import { Button, CardFan, EmptyState, Text } from '@/components/ui'
 import { useDeliveryAreas, type LocalArea } from '@/hooks/use-delivery-areas'
 import { isEditOfType, useRejectedEdit } from '@/hooks/use-edit-queue'
 import { createAreaEdit, updateAreaEdit } from '@/lib/edits/delivery-area.edit'
@@ -33,18 +33,18 @@ export default function DeliveryAreasScreen(): ReactElement {
     (area: LocalArea) => setDraft({ ...area, isNew: false }),
     [],
   )
-  const addButtonProps = {
-    label: t('add'),
-    icon: 'plus',
-    onPress: () => setDraft({ isNew: true }),
-  } as const
-  const hasAreas = areas.length > 0
 
   return (
     <StackScreen
       title={t('title')}
       isScrollable={false}
-      footer={(hasAreas || !query.data) && <Button {...addButtonProps} />}
+      footer={
+        <Button
+          icon="plus"
+          label={t('add')}
+          onPress={() => setDraft({ isNew: true })}
+        />
+      }
     >
       <QueryList
         query={query}
@@ -52,18 +52,17 @@ export default function DeliveryAreasScreen(): ReactElement {
         keyExtractor={(area) => area.id}
         renderItem={({ item }) => <AreaRow area={item} onPress={editArea} />}
         header={
-          hasAreas && (
-            <Text color="muted" className="px-1">
+          areas.length > 0 && (
+            <Text variant="caption" className="px-1">
               {t('intro')}
             </Text>
           )
         }
         empty={
           <EmptyState
-            icon="map-pin"
+            illustration={<CardFan icons={['home', 'map-pin', 'truck']} />}
             title={t('empty.title')}
             message={t('empty.message')}
-            action={addButtonProps}
           />
         }
       />

@@ -1,8 +1,6 @@
-import { useInfiniteQuery } from '@tanstack/react-query'
-import { useMemo, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { listTrackingLinksInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { QueryList, StackScreen } from '@/components/layout'
 import { LinkCard } from '@/components/tracking-links/link-card'
 import {
@@ -10,22 +8,15 @@ import {
   type LinkSelection,
 } from '@/components/tracking-links/link-sheets'
 import { NewLinkSheet } from '@/components/tracking-links/new-link-sheet'
-import { Button, EmptyState, Text } from '@/components/ui'
-import { useActiveBusiness } from '@/hooks/use-active-business'
+import { Button, CardFan, EmptyState, Text } from '@/components/ui'
 import { useDisclosure } from '@/hooks/use-disclosure'
+import { usePagedItems } from '@/hooks/use-paged-items'
+import { useTrackingLinks } from '@/hooks/use-tracking-links'
 
 export default function TrackingLinksScreen(): ReactElement {
   const { t } = useTranslation('tracking-links')
-  const { id: businessId } = useActiveBusiness()
-  const query = useInfiniteQuery({
-    ...listTrackingLinksInfiniteOptions({ path: { businessId } }),
-    initialPageParam: { path: { businessId } },
-    getNextPageParam: (page) => page.nextCursor,
-  })
-  const links = useMemo(
-    () => query.data?.pages.flatMap((page) => page.items) ?? [],
-    [query.data],
-  )
+  const query = useTrackingLinks()
+  const links = usePagedItems(query.data)
   const [selection, setSelection] = useState<LinkSelection | null>(null)
   const newLinkSheet = useDisclosure()
 
@@ -58,7 +49,9 @@ export default function TrackingLinksScreen(): ReactElement {
         }
         empty={
           <EmptyState
-            icon="link"
+            illustration={
+              <CardFan icons={['instagram', 'link', 'trending-up']} />
+            }
             title={t('empty.title')}
             message={t('empty.message')}
           />

@@ -1,6 +1,5 @@
 import { t } from 'i18next'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { BillStatus, BillSummary } from '@/api/generated'
 import { Badge } from '@/components/ui'
@@ -19,9 +18,8 @@ export function BillStatusBadge({
 }: {
   status: BillStatus
 }): ReactElement {
-  const { t: translate } = useTranslation('bills')
   return (
-    <Badge tone={STATUS_TONES[status]} label={translate(`status.${status}`)} />
+    <Badge tone={STATUS_TONES[status]} label={t(`bills:status.${status}`)} />
   )
 }
 

@@ -37,6 +37,7 @@ export function CustomerFieldsCard({ form }: { form: BillForm }): ReactElement {
         autoCapitalize="words"
         autoComplete="off"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('customerPhone')}
       />
       <PhoneField

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { EnrichedTextInputProps } from 'react-native-enriched-html'
 
 import { Field } from '@/components/form'
-import { FONT_FAMILIES, FONT_SIZES } from '@/constants/theme.constant'
+import { FONT_SIZES } from '@/constants/theme.constant'
 import { useDeviceServices } from '@/hooks/use-device-services'
 import { useThemeColors } from '@/hooks/use-theme'
 import type { CampaignValues } from '@/schemas/campaign.schema'
@@ -36,7 +36,8 @@ export function BodyEditor({
       <RichTextEditor
         {...eventHandlers}
         ref={editorRef}
-        aria-label={t('composer.body')}
+        // The editor passes props straight to its native view, which ignores aria-label.
+        accessibilityLabel={t('composer.body')}
         defaultValue={initialHtml}
         placeholder={t('composer.bodyPlaceholder')}
         placeholderTextColor={colors.placeholder}
@@ -49,6 +50,7 @@ export function BodyEditor({
           ul: { bulletColor: colors.foreground, bulletSize: 5 },
           ol: { markerColor: colors.foreground },
         }}
+        // No fontFamily: the app's font has no italic face, and iOS does not synthesize one.
         style={{
           minHeight: MIN_HEIGHT,
           padding: 14,
@@ -58,7 +60,6 @@ export function BodyEditor({
             ? colors.danger
             : colors['border-strong'],
           color: colors.foreground,
-          fontFamily: FONT_FAMILIES.normal,
           ...FONT_SIZES.base,
         }}
       />

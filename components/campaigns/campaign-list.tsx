@@ -1,17 +1,24 @@
 import { router } from 'expo-router'
-import { memo, useMemo, type ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { CampaignSummary } from '@/api/generated'
 import { QueryList } from '@/components/layout'
-import { Card, EmptyState, ListSkeleton, Notice, Text } from '@/components/ui'
+import {
+  Card,
+  EmptyState,
+  ListSkeleton,
+  PlanNotice,
+  Text,
+} from '@/components/ui'
 import { useHasFeature } from '@/hooks/use-active-business'
 import { useCampaigns } from '@/hooks/use-campaigns'
+import { usePagedItems } from '@/hooks/use-paged-items'
 import { formatRelativeTime } from '@/utils/dates'
 import { formatNumber } from '@/utils/money'
 
-import { CampaignLock } from './campaign-lock'
+import { CampaignIllustration, CampaignLock } from './campaign-lock'
 import { CampaignBadge, CampaignProgress } from './campaign-status'
 
 const CampaignRow = memo(function CampaignRow({
@@ -57,13 +64,10 @@ const CampaignRow = memo(function CampaignRow({
 })
 
 export function CampaignList(): ReactElement {
-  const { t } = useTranslation(['campaigns', 'common'])
+  const { t } = useTranslation('campaigns')
   const isUnlocked = useHasFeature('campaigns')
   const query = useCampaigns()
-  const campaigns = useMemo(
-    () => query.data?.pages.flatMap((page) => page.items) ?? [],
-    [query.data],
-  )
+  const campaigns = usePagedItems(query.data)
 
   return (
     <QueryList
@@ -75,21 +79,17 @@ export function CampaignList(): ReactElement {
       header={
         !isUnlocked &&
         campaigns.length > 0 && (
-          <Notice
-            tone="warning"
-            icon="lock"
-            message={t('lock.notice')}
-            action={{
-              label: t('common:planLock.seePlans'),
-              onPress: () => router.push('/plan?requiredPlan=business'),
-            }}
+          <PlanNotice
+            title={t('paused.title')}
+            message={t('paused.message')}
+            requiredPlan="business"
           />
         )
       }
       empty={
         isUnlocked ? (
           <EmptyState
-            icon="mail"
+            illustration={<CampaignIllustration />}
             title={t('empty.title')}
             message={t('empty.message')}
           />

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { PlanLock } from '@/components/ui'
+import { CardFan, PlanLock } from '@/components/ui'
+
+export function CampaignIllustration(): ReactElement {
+  return <CardFan icons={['users', 'mail', 'shopping-bag']} />
+}
 
 export function CampaignLock(): ReactElement {
   const { t } = useTranslation('campaigns')
   return (
     <PlanLock
-      icon="mail"
+      illustration={<CampaignIllustration />}
       title={t('lock.title')}
       message={t('lock.message')}
       requiredPlan="business"

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactElement } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -9,13 +9,14 @@ import {
   Avatar,
   Badge,
   Card,
+  CardFan,
   EmptyState,
-  ListSkeleton,
   NoResults,
   Text,
 } from '@/components/ui'
 import { useSubscribers } from '@/hooks/use-campaigns'
 import { useDisclosure } from '@/hooks/use-disclosure'
+import { usePagedItems } from '@/hooks/use-paged-items'
 import { formatDate } from '@/utils/dates'
 
 import { SubscriberSheet } from './subscriber-sheet'
@@ -67,10 +68,7 @@ export function SubscriberList({
 }): ReactElement {
   const { t } = useTranslation('campaigns')
   const query = useSubscribers(search)
-  const subscribers = useMemo(
-    () => query.data?.pages.flatMap((page) => page.items) ?? [],
-    [query.data],
-  )
+  const subscribers = usePagedItems(query.data)
   const [selectedSubscriber, setSelectedSubscriber] =
     useState<Subscriber | null>(null)
   const shareSheet = useDisclosure()
@@ -84,13 +82,12 @@ export function SubscriberList({
         renderItem={({ item }) => (
           <SubscriberRow subscriber={item} onPress={setSelectedSubscriber} />
         )}
-        skeleton={<ListSkeleton leading="avatar" />}
         empty={
           search ? (
             <NoResults query={search} onClear={onClearSearch} />
           ) : (
             <EmptyState
-              icon="users"
+              illustration={<CardFan icons={['at-sign', 'users', 'heart']} />}
               title={t('subscribers.empty.title')}
               message={t('subscribers.empty.message')}
               action={{

@@ -3,7 +3,6 @@ import { randomUUID } from 'expo-crypto'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { z } from 'zod'
 
 import type { DeliveryArea } from '@/api/generated'
 import { MoneyField, TextField } from '@/components/form'
@@ -16,9 +15,8 @@ import type { EditOutcome } from '@/lib/edit-queue/edit-type'
 import { showOutcomeToast } from '@/lib/edit-queue/outcome-toast'
 import { createAreaEdit, updateAreaEdit } from '@/lib/edits/delivery-area.edit'
 import { setFieldErrors } from '@/lib/error-message'
-import { createMoneySchema, createTextSchema } from '@/schemas/fields.schema'
+import { createAreaSchema } from '@/schemas/delivery-area.schema'
 
-const MAX_NAME_LENGTH = 60
 const MUTATION_META: MutationMeta = { handledErrorCodes: ['validation_failed'] }
 
 export interface AreaDraft extends Partial<DeliveryArea> {
@@ -42,16 +40,10 @@ export function AreaForm({
   const { t } = useTranslation('delivery-areas')
   const business = useActiveBusiness()
   const { formatAmount } = useMoney()
-  const form = useZodForm(
-    z.object({
-      name: createTextSchema(MAX_NAME_LENGTH),
-      fee: createMoneySchema(business, { allowsZero: true }),
-    }),
-    {
-      name: draft.name ?? '',
-      fee: draft.fee === undefined ? '' : formatAmount(draft.fee),
-    },
-  )
+  const form = useZodForm(createAreaSchema(business), {
+    name: draft.name ?? '',
+    fee: draft.fee === undefined ? '' : formatAmount(draft.fee),
+  })
   const mutationOptions = {
     meta: MUTATION_META,
     onSuccess: (outcome: EditOutcome<unknown>) => {

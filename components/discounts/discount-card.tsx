@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { DiscountStatus } from '@/api/generated'
+import { LinkShareSheet } from '@/components/sharing/link-share-sheet'
 import { WaitingBadge } from '@/components/sync/waiting-badge'
 import {
   Badge,
@@ -17,7 +18,7 @@ import {
 } from '@/components/ui'
 import type { Tone } from '@/constants/theme.constant'
 import { useActiveBusiness } from '@/hooks/use-active-business'
-import { useDeviceServices } from '@/hooks/use-device-services'
+import { useDisclosure } from '@/hooks/use-disclosure'
 import type { DiscountItem } from '@/hooks/use-discounts'
 import { useMoney } from '@/hooks/use-money'
 import { copyLink } from '@/lib/clipboard'
@@ -36,9 +37,9 @@ export const DiscountCard = memo(function DiscountCard({
 }: {
   discount: DiscountItem
 }): ReactElement {
-  const { t } = useTranslation(['discounts', 'common'])
+  const { t } = useTranslation('discounts')
   const { name: shopName } = useActiveBusiness()
-  const { shareSheet } = useDeviceServices()
+  const shareSheet = useDisclosure()
   const { formatMoney } = useMoney()
   const { code, status, url, used, maxUses, expiresOn } = discount
   const amount =
@@ -110,11 +111,15 @@ export const DiscountCard = memo(function DiscountCard({
           <IconButton
             icon="share-2"
             label={t('share', { code })}
-            onPress={() =>
-              void shareSheet.shareText(
-                t('shareMessage', { amount, shopName, code, url }),
-              )
-            }
+            onPress={shareSheet.open}
+          />
+          <LinkShareSheet
+            isOpen={shareSheet.isOpen}
+            onClose={shareSheet.close}
+            title={t('share', { code })}
+            description={t('shareDescription', { amount })}
+            url={url}
+            message={t('shareMessage', { amount, shopName, code, url })}
           />
         </View>
       )}

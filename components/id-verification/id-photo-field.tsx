@@ -3,8 +3,8 @@ import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Field } from '@/components/form'
-import { ActionSheet, Icon, Image, Pressable, Text } from '@/components/ui'
+import { Field, PhotoSourceSheet } from '@/components/form'
+import { Icon, Image, Pressable, Text } from '@/components/ui'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { pickPhotos, type PhotoSource } from '@/lib/photo-picker'
 import type { IdDocumentValues } from '@/schemas/id-document.schema'
@@ -48,34 +48,23 @@ export function IdPhotoField({
         ) : (
           <View
             className={cn(
-              'min-h-28 items-center justify-center gap-1.5 rounded-xl border-2 border-dashed border-border-strong p-2',
+              'min-h-28 items-center justify-center gap-1.5 rounded-xl border border-dashed border-placeholder p-2',
               fieldState.invalid && 'border-danger',
             )}
           >
-            <Icon name="camera" size={24} color="link" />
-            <Text weight="semibold" color="link" className="text-center">
+            <Icon name="camera" size={24} color="muted" />
+            <Text variant="label" className="text-center">
               {t('photos.add')}
             </Text>
           </View>
         )}
       </Pressable>
-      <ActionSheet
+      <PhotoSourceSheet
         isOpen={sourceSheet.isOpen}
         onClose={sourceSheet.close}
         title={label}
         description={t('photos.tip')}
-        actions={[
-          {
-            icon: 'camera',
-            label: t('photos.camera'),
-            onPress: () => void pickPhoto('camera'),
-          },
-          {
-            icon: 'image',
-            label: t('photos.library'),
-            onPress: () => void pickPhoto('library'),
-          },
-        ]}
+        onPick={pickPhoto}
       />
     </Field>
   )

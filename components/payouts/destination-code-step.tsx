@@ -6,12 +6,11 @@ import type {
   PayoutDestination,
   SendPayoutDestinationCodeResponse,
 } from '@/api/generated'
-import { CODE_LENGTH, CodeInput } from '@/components/form'
+import { CODE_LENGTH, CodeInput, ResendCodeRow } from '@/components/form'
 import { Button, Card, Text } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useCountdown } from '@/hooks/use-countdown'
 import { getErrorMessage } from '@/lib/error-message'
-import { formatCountdown } from '@/utils/dates'
 import { formatPhone } from '@/utils/phone'
 
 export interface CodeRequest extends SendPayoutDestinationCodeResponse {
@@ -72,21 +71,12 @@ export function DestinationCodeStep({
         onChange={setCode}
         error={error && code === '' ? getErrorMessage(error) : undefined}
       />
-      <View className="-my-2 min-h-11 items-start justify-center">
-        {remainingSeconds > 0 ? (
-          <Text color="muted">
-            {t('auth:code.resendIn', {
-              time: formatCountdown(remainingSeconds),
-            })}
-          </Text>
-        ) : (
-          <Button
-            variant="link"
-            label={t('auth:code.resend')}
-            isLoading={isResending}
-            onPress={onResend}
-          />
-        )}
+      <View className="-my-2">
+        <ResendCodeRow
+          remainingSeconds={remainingSeconds}
+          isResending={isResending}
+          onResend={onResend}
+        />
       </View>
       <Button
         label={t('code.confirm')}

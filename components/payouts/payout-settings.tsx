@@ -8,6 +8,8 @@ import { setPayoutScheduleMutation } from '@/api/generated/@tanstack/react-query
 import { ListGroup, ListRow, SelectSheet } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useDisclosure } from '@/hooks/use-disclosure'
+import { useIsOnline } from '@/hooks/use-is-online'
+import { joinLabels } from '@/lib/order-labels'
 import { showToast } from '@/lib/toast'
 
 const SCHEDULES: PayoutSchedule[] = ['daily', 'weekly', 'monthly']
@@ -19,6 +21,7 @@ export function PayoutSettings({
 }): ReactElement {
   const { t } = useTranslation(['payouts', 'common'])
   const { id: businessId } = useActiveBusiness()
+  const isOnline = useIsOnline()
   const scheduleSheet = useDisclosure()
   const setSchedule = useMutation({
     ...setPayoutScheduleMutation(),
@@ -42,7 +45,11 @@ export function PayoutSettings({
           icon="calendar"
           tone="info"
           title={t('schedule.title')}
-          subtitle={t(`schedule.${summary.schedule}.description`)}
+          subtitle={joinLabels([
+            t(`schedule.${summary.schedule}.description`),
+            !isOnline && t('common:offline.needsConnection'),
+          ])}
+          isDisabled={!isOnline || setSchedule.isPending}
           onPress={scheduleSheet.open}
         />
         <ListRow

@@ -1,4 +1,5 @@
 import { router } from 'expo-router'
+import type { TFunction } from 'i18next'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -14,19 +15,20 @@ import {
 } from '@/components/ui'
 import type { Tone } from '@/constants/theme.constant'
 import { useMoney } from '@/hooks/use-money'
+import { joinLabels } from '@/lib/order-labels'
 import { formatDateTime } from '@/utils/dates'
 
 import type { StatementGroup } from './statement-groups'
 
-const SALE_STYLE = { icon: 'arrow-down-left', tone: 'success' } as const
+const FEE_STYLE = { icon: 'percent', tone: 'neutral' } as const
 
 const ENTRY_STYLES: Record<
   StatementEntry['type'],
   { icon: IconName; tone: Tone }
 > = {
-  sale: SALE_STYLE,
-  processor_fee: SALE_STYLE,
-  platform_fee: SALE_STYLE,
+  sale: { icon: 'arrow-down-left', tone: 'success' },
+  processor_fee: FEE_STYLE,
+  platform_fee: FEE_STYLE,
   refund: { icon: 'corner-up-left', tone: 'danger' },
   payout: { icon: 'arrow-up-right', tone: 'info' },
   payout_return: { icon: 'rotate-ccw', tone: 'warning' },
@@ -34,32 +36,32 @@ const ENTRY_STYLES: Record<
 
 const SOURCE_PATHS = { order: '/order', bill: '/bills', payout: null } as const
 
+function getTitle(
+  t: TFunction<'payouts'>,
+  { type, source }: StatementEntry,
+): string {
+  const { label } = source
+  if (type === 'refund') return t('statement.sources.refund', { label })
+  if (source.type !== 'payout')
+    return t(`statement.sources.${source.type}`, { label })
+  return t(
+    type === 'payout'
+      ? 'statement.entries.payout'
+      : 'statement.entries.payout_return',
+  )
+}
+
 export const StatementCard = memo(function StatementCard({
-  group,
+  group: { entry, fees },
 }: {
   group: StatementGroup
 }): ReactElement {
   const { t } = useTranslation('payouts')
   const { formatMoney, formatAmount } = useMoney()
-  const [{ type, source, customerName, receipt, createdAt, balanceAfter }] =
-    group
-  const netAmount = group.reduce((sum, { amount }) => sum + amount, 0)
+  const { type, source, customerName, receipt, method, createdAt } = entry
+  const { balanceAfter } = fees.at(-1) ?? entry
+  const netAmount = fees.reduce((sum, { amount }) => sum + amount, entry.amount)
   const sourcePath = SOURCE_PATHS[source.type]
-  const title =
-    type === 'payout' || type === 'payout_return'
-      ? t(`statement.entries.${type}`)
-      : t(
-          `statement.sources.${type === 'refund' ? type : source.type === 'bill' ? 'bill' : 'order'}`,
-          { label: source.label },
-        )
-  const details = [customerName ?? source.label, formatDateTime(createdAt)]
-
-  function getEntryLabel(entry: StatementEntry): string {
-    if (entry.type === 'processor_fee')
-      return t(`statement.processorFees.${entry.method ?? 'card'}`)
-    const label = t(`statement.entries.${entry.type}`)
-    return entry.type === 'sale' && receipt ? `${label} · ${receipt}` : label
-  }
 
   return (
     <Card
@@ -71,7 +73,7 @@ export const StatementCard = memo(function StatementCard({
         <IconTile {...ENTRY_STYLES[type]} />
         <View className="flex-1">
           <View className="flex-row flex-wrap justify-between gap-x-3">
-            <Text variant="subheading">{title}</Text>
+            <Text variant="subheading">{getTitle(t, entry)}</Text>
             <Text
               variant="subheading"
               color={netAmount > 0 ? 'success' : 'foreground'}
@@ -81,17 +83,28 @@ export const StatementCard = memo(function StatementCard({
             </Text>
           </View>
           <Text variant="caption" numberOfLines={2}>
-            {details.join(' · ')}
+            {joinLabels([
+              customerName ?? source.label,
+              formatDateTime(createdAt),
+            ])}
           </Text>
         </View>
       </View>
-      {group.length > 1 && (
+      {type === 'sale' && (
         <View className="gap-1">
-          {[...group].reverse().map((entry) => (
+          <AmountRow
+            label={joinLabels([t('statement.entries.sale'), receipt])}
+            amount={formatAmount(entry.amount)}
+          />
+          {fees.map((fee) => (
             <AmountRow
-              key={entry.type}
-              label={getEntryLabel(entry)}
-              amount={formatAmount(entry.amount)}
+              key={fee.type}
+              label={
+                fee.type === 'processor_fee'
+                  ? t(`statement.processorFees.${method ?? 'card'}`)
+                  : t('statement.entries.platform_fee')
+              }
+              amount={formatAmount(fee.amount)}
             />
           ))}
         </View>

@@ -1,21 +1,27 @@
 import type { StatementEntry } from '@/api/generated'
 
-/** Newest first, like the entries. */
-export type StatementGroup = [StatementEntry, ...StatementEntry[]]
+export interface StatementGroup {
+  entry: StatementEntry
+  /** Oldest first. Only a sale has any. */
+  fees: StatementEntry[]
+}
 
-/** Joins each sale with its fees, which precede it in a newest-first list. */
+/**
+ * Joins each sale with its fees, which precede it in a newest-first list.
+ * Fees whose sale is on a page that has not loaded are omitted.
+ */
 export function groupStatementEntries(
   entries: StatementEntry[],
 ): StatementGroup[] {
   const groups: StatementGroup[] = []
-  let openGroup: StatementGroup | undefined
+  let fees: StatementEntry[] = []
   for (const entry of entries) {
-    const group: StatementGroup = openGroup ?? [entry]
-    if (openGroup) group.push(entry)
-    else groups.push(group)
-    const isFee =
-      entry.type === 'processor_fee' || entry.type === 'platform_fee'
-    openGroup = isFee ? group : undefined
+    if (entry.type === 'processor_fee' || entry.type === 'platform_fee') {
+      fees = [entry, ...fees]
+    } else {
+      groups.push({ entry, fees })
+      fees = []
+    }
   }
   return groups
 }

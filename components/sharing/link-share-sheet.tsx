@@ -46,7 +46,12 @@ export function LinkShareSheet({
         >
           <QRCode value={url} size={QR_CODE_SIZE} />
         </View>
-        <Text selectable weight="medium" className="text-center">
+        <Text
+          weight="medium"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="self-stretch text-center"
+        >
           {url.replace(/^https?:\/\//, '')}
         </Text>
       </Card>

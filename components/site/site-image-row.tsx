@@ -2,7 +2,8 @@ import type { ReactElement } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { ActionSheet, Image, ListRow } from '@/components/ui'
+import { PhotoSourceSheet } from '@/components/form'
+import { Image, ListRow } from '@/components/ui'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { pickPhotos, type PhotoSource } from '@/lib/photo-picker'
 import type { SiteValues } from '@/schemas/site.schema'
@@ -16,7 +17,7 @@ export function SiteImageRow({
   control,
   name,
 }: SiteImageRowProps): ReactElement {
-  const { t } = useTranslation(['site', 'common'])
+  const { t } = useTranslation('site')
   const {
     field: { value: image, onChange },
   } = useController({ control, name })
@@ -43,28 +44,12 @@ export function SiteImageRow({
         hasChevron
         onPress={sheet.open}
       />
-      <ActionSheet
+      <PhotoSourceSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={label}
-        actions={[
-          {
-            label: t('images.choosePhoto'),
-            icon: 'image',
-            onPress: () => void pickImage('library'),
-          },
-          {
-            label: t('images.takePhoto'),
-            icon: 'camera',
-            onPress: () => void pickImage('camera'),
-          },
-          image !== null && {
-            label: t('common:actions.remove'),
-            icon: 'trash-2',
-            isDestructive: true,
-            onPress: () => onChange(null),
-          },
-        ]}
+        onPick={pickImage}
+        onRemove={image ? () => onChange(null) : undefined}
       />
     </>
   )

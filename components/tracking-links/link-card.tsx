@@ -85,7 +85,7 @@ export const LinkCard = memo(function LinkCard({
           variant="secondary"
           size="small"
           icon="copy"
-          label={t('copy')}
+          label={t('common:actions.copyLink')}
           className="flex-1"
           onPress={() => copyLink(link.url)}
         />

@@ -3,17 +3,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { TrackingLink } from '@/api/generated'
-import {
-  deleteTrackingLinkMutation,
-  renameTrackingLinkMutation,
-} from '@/api/generated/@tanstack/react-query.gen'
-import { TextField } from '@/components/form'
+import { deleteTrackingLinkMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { LinkShareSheet } from '@/components/sharing/link-share-sheet'
-import { ActionSheet, Button, ConfirmSheet, Sheet } from '@/components/ui'
+import { ActionSheet, ConfirmSheet, Sheet } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
-import { useZodForm } from '@/hooks/use-zod-form'
 import { showToast } from '@/lib/toast'
-import { linkLabelSchema } from '@/schemas/tracking-link.schema'
+
+import { RenameForm } from './rename-form'
 
 export interface LinkSelection {
   link: TrackingLink
@@ -61,7 +57,6 @@ export function LinkSheets({
         isOpen={sheet === 'menu'}
         onClose={closeSheet}
         title={link.label}
-        description={link.url}
         actions={[
           {
             label: t('rename'),
@@ -99,46 +94,6 @@ export function LinkSheets({
             path: { businessId: business.id, linkId: link.id },
           })
         }
-      />
-    </>
-  )
-}
-
-function RenameForm({
-  link,
-  onSaved,
-}: {
-  link: TrackingLink
-  onSaved: () => void
-}): ReactElement {
-  const { t } = useTranslation(['tracking-links', 'common'])
-  const { id: businessId } = useActiveBusiness()
-  const form = useZodForm(linkLabelSchema, { label: link.label })
-  const renameLink = useMutation({
-    ...renameTrackingLinkMutation(),
-    onSuccess: () => {
-      onSaved()
-      showToast(t('common:saved'))
-    },
-  })
-  const submitForm = form.handleSubmit((body) =>
-    renameLink.mutate({ path: { businessId, linkId: link.id }, body }),
-  )
-
-  return (
-    <>
-      <TextField
-        control={form.control}
-        name="label"
-        label={t('form.label')}
-        returnKeyType="done"
-        onSubmitEditing={submitForm}
-      />
-      <Button
-        label={t('common:actions.save')}
-        isLoading={renameLink.isPending}
-        requiresConnection
-        onPress={submitForm}
       />
     </>
   )

@@ -1,27 +1,17 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import type { Product } from '@/api/generated'
-import { listProductsOptions } from '@/api/generated/@tanstack/react-query.gen'
-import { QueryState } from '@/components/layout'
-import {
-  IconTile,
-  Image,
-  ListRow,
-  ListSkeleton,
-  NoResults,
-  SearchField,
-  Sheet,
-} from '@/components/ui'
-import { useActiveBusiness } from '@/hooks/use-active-business'
+import { PickerResults } from '@/components/orders/new/picker-results'
+import { IconTile, Image, ListRow, Sheet } from '@/components/ui'
 import { useMoney } from '@/hooks/use-money'
+import { useProducts } from '@/hooks/use-products'
+
+/** A product, or null for the whole shop. */
+export type LinkTarget = { id: string; name: string } | null
 
 interface TargetListProps {
-  /** Null is the whole shop. */
-  value: Product | null
-  onChange: (product: Product | null) => void
+  value: LinkTarget
+  onChange: (target: LinkTarget) => void
 }
 
 export function LinkTargetSheet({
@@ -35,14 +25,14 @@ export function LinkTargetSheet({
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      title={t('form.target')}
+      title={t('form.targetTitle')}
       isFullHeight
     >
       <TargetList
         value={value}
-        onChange={(product) => {
+        onChange={(target) => {
           onClose()
-          onChange(product)
+          onChange(target)
         }}
       />
     </Sheet>
@@ -50,65 +40,52 @@ export function LinkTargetSheet({
 }
 
 function TargetList({ value, onChange }: TargetListProps): ReactElement {
-  const { t } = useTranslation(['tracking-links', 'common'])
-  const { id: businessId } = useActiveBusiness()
+  const { t } = useTranslation('tracking-links')
   const { formatMoney } = useMoney()
   const [search, setSearch] = useState('')
-  const query = useQuery({
-    ...listProductsOptions({ path: { businessId }, query: { search } }),
-    placeholderData: keepPreviousData,
-  })
+  const { query, products } = useProducts('all', search)
+
+  const shopRow = (
+    <ListRow
+      key="shop"
+      title={t('wholeShop')}
+      leading={<IconTile icon="home" tone="info" size="medium" />}
+      isSelected={value === null}
+      className="px-0"
+      onPress={() => onChange(null)}
+    />
+  )
+  // A product has no URL until the server has it.
+  const productRows = products
+    .filter(({ active, url }) => active && url)
+    .map((product) => (
+      <ListRow
+        key={product.id}
+        title={product.name}
+        subtitle={formatMoney(product.price)}
+        leading={
+          <Image
+            source={product.photos[0]?.thumbnailUrl ?? null}
+            className="h-11 w-11"
+          />
+        }
+        isSelected={product.id === value?.id}
+        className="px-0"
+        onPress={() => onChange(product)}
+      />
+    ))
 
   return (
-    <>
-      <SearchField
-        value={search}
-        onChange={setSearch}
-        placeholder={t('form.searchProducts')}
-      />
-      <View role="radiogroup" className="-my-2">
-        <ListRow
-          title={t('wholeShop')}
-          leading={<IconTile icon="home" tone="info" size="medium" />}
-          isSelected={value === null}
-          className="px-0"
-          onPress={() => onChange(null)}
-        />
-        <QueryState query={query} skeleton={<ListSkeleton rowCount={4} />}>
-          {({ items, nextCursor }) => (
-            <>
-              {items
-                .filter((product) => product.active)
-                .map((product) => (
-                  <ListRow
-                    key={product.id}
-                    title={product.name}
-                    subtitle={formatMoney(product.price)}
-                    leading={
-                      <Image
-                        source={product.photos[0]?.thumbnailUrl ?? null}
-                        className="h-11 w-11"
-                      />
-                    }
-                    isSelected={product.id === value?.id}
-                    className="px-0"
-                    onPress={() => onChange(product)}
-                  />
-                ))}
-              {nextCursor !== null && (
-                <ListRow
-                  title={t('common:searchForMore')}
-                  icon="search"
-                  className="px-0"
-                />
-              )}
-              {search !== '' && items.length === 0 && (
-                <NoResults query={search} onClear={() => setSearch('')} />
-              )}
-            </>
-          )}
-        </QueryState>
-      </View>
-    </>
+    <PickerResults
+      query={query}
+      search={search}
+      onSearch={setSearch}
+      placeholder={t('form.searchProducts')}
+      empty={shopRow}
+    >
+      {search || productRows.length === 0
+        ? productRows
+        : [shopRow, ...productRows]}
+    </PickerResults>
   )
 }

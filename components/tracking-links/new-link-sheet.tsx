@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, View } from 'react-native'
+import { View } from 'react-native'
 
-import type { Product, TrackingLink } from '@/api/generated'
+import type { TrackingLink } from '@/api/generated'
 import { createTrackingLinkMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { Field, TextField } from '@/components/form'
 import { PickerButton } from '@/components/form/picker-button'
@@ -13,7 +13,7 @@ import { useDisclosure } from '@/hooks/use-disclosure'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { linkLabelSchema } from '@/schemas/tracking-link.schema'
 
-import { LinkTargetSheet } from './link-target-sheet'
+import { LinkTargetSheet, type LinkTarget } from './link-target-sheet'
 
 const SUGGESTIONS = ['status', 'instagram', 'tiktok', 'group'] as const
 
@@ -31,21 +31,21 @@ export function NewLinkSheet({
   const { t } = useTranslation('tracking-links')
   const { id: businessId } = useActiveBusiness()
   const form = useZodForm(linkLabelSchema, { label: '' })
-  const [product, setProduct] = useState<Product | null>(null)
+  const [target, setTarget] = useState<LinkTarget>(null)
   const targetSheet = useDisclosure()
   const createLink = useMutation({
     ...createTrackingLinkMutation(),
     onSuccess: (link) => {
       onClose()
       form.reset()
-      setProduct(null)
+      setTarget(null)
       onCreated(link)
     },
   })
   const submitForm = form.handleSubmit(({ label }) =>
     createLink.mutate({
       path: { businessId },
-      body: { label, targetProductId: product?.id ?? null },
+      body: { label, targetProductId: target?.id ?? null },
     }),
   )
 
@@ -80,14 +80,11 @@ export function NewLinkSheet({
         <Field label={t('form.target')}>
           <PickerButton
             label={t('form.target')}
-            valueText={product?.name ?? t('wholeShop')}
+            valueText={target?.name ?? t('wholeShop')}
             placeholder={t('wholeShop')}
             icon="chevron-down"
             hasError={false}
-            onPress={() => {
-              Keyboard.dismiss()
-              targetSheet.open()
-            }}
+            onPress={targetSheet.open}
           />
         </Field>
         <Button
@@ -100,8 +97,8 @@ export function NewLinkSheet({
       <LinkTargetSheet
         isOpen={targetSheet.isOpen}
         onClose={targetSheet.close}
-        value={product}
-        onChange={setProduct}
+        value={target}
+        onChange={setTarget}
       />
     </>
   )

@@ -14,7 +14,7 @@ test('site designer', async ({ page, openApp, server, context }) => {
 
   await page.getByRole('tab', { name: 'Images' }).click()
   await page.getByText('Banner', { exact: true }).click()
-  await choosePhotos(page.getByText('Choose from your photos'))
+  await choosePhotos(page.getByText('Choose from library'))
   await page.waitForResponse(/site\/preview/)
   await captureScreen(page, 'site-designer-images')
 

@@ -1,23 +1,21 @@
 import { router } from 'expo-router'
-import { useMemo, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { BillStatus } from '@/api/generated'
 import { BillRow } from '@/components/bills/bill-row'
 import { UnpaidTotalCard } from '@/components/bills/unpaid-total-card'
 import { QueryList, StackScreen } from '@/components/layout'
-import { Button, EmptyState, FilterChips, ListSkeleton } from '@/components/ui'
+import { Button, CardFan, EmptyState, FilterChips } from '@/components/ui'
 import { useBills, useBillTotals } from '@/hooks/use-bills'
+import { usePagedItems } from '@/hooks/use-paged-items'
 
 export default function BillsScreen(): ReactElement {
   const { t } = useTranslation('bills')
   const [filter, setFilter] = useState<BillStatus | 'all'>('all')
   const query = useBills(filter === 'all' ? undefined : filter)
   const totalsQuery = useBillTotals()
-  const bills = useMemo(
-    () => query.data?.pages.flatMap((page) => page.items) ?? [],
-    [query.data],
-  )
+  const bills = usePagedItems(query.data)
   const { counts = [], amounts } = totalsQuery.data ?? {}
   const hasBills = counts.some(({ count }) => count > 0)
 
@@ -56,7 +54,6 @@ export default function BillsScreen(): ReactElement {
         keyExtractor={(bill) => bill.id}
         renderItem={({ item }) => <BillRow bill={item} />}
         onRefresh={() => Promise.all([query.refetch(), totalsQuery.refetch()])}
-        skeleton={<ListSkeleton leading="avatar" />}
         header={
           filter === 'all' && amounts && amounts.unpaid > 0 ? (
             <UnpaidTotalCard amounts={amounts} />
@@ -64,7 +61,7 @@ export default function BillsScreen(): ReactElement {
         }
         empty={
           <EmptyState
-            icon="file-text"
+            illustration={<CardFan icons={['send', 'file-text', 'check']} />}
             title={t(`empty.${filter}.title`)}
             message={t(`empty.${filter}.message`)}
           />

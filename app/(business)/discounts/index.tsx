@@ -3,14 +3,17 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { DiscountCard } from '@/components/discounts/discount-card'
-import { DiscountLock } from '@/components/discounts/discount-lock'
+import {
+  DiscountIllustration,
+  DiscountLock,
+} from '@/components/discounts/discount-lock'
 import { QueryList, StackScreen } from '@/components/layout'
-import { Button, EmptyState, Notice } from '@/components/ui'
+import { Button, EmptyState, PlanNotice } from '@/components/ui'
 import { useHasFeature } from '@/hooks/use-active-business'
 import { useDiscounts } from '@/hooks/use-discounts'
 
 export default function DiscountsScreen(): ReactElement {
-  const { t } = useTranslation(['discounts', 'common'])
+  const { t } = useTranslation('discounts')
   const isUnlocked = useHasFeature('discounts')
   const { query, discounts } = useDiscounts()
 
@@ -36,22 +39,17 @@ export default function DiscountsScreen(): ReactElement {
         header={
           !isUnlocked &&
           discounts.length > 0 && (
-            <Notice
-              tone="warning"
-              icon="lock"
+            <PlanNotice
               title={t('paused.title')}
               message={t('paused.message')}
-              action={{
-                label: t('common:planLock.seePlans'),
-                onPress: () => router.push('/plan?requiredPlan=starter'),
-              }}
+              requiredPlan="starter"
             />
           )
         }
         empty={
           isUnlocked ? (
             <EmptyState
-              icon="percent"
+              illustration={<DiscountIllustration />}
               title={t('empty.title')}
               message={t('empty.message')}
             />

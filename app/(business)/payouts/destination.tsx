@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { QueryState, StackScreen } from '@/components/layout'
+import { LoadingScreen } from '@/components/layout'
 import { DestinationForm } from '@/components/payouts/destination-form'
 import { CardSkeleton } from '@/components/ui'
 import { usePayoutSummary } from '@/hooks/use-payouts'
@@ -11,10 +11,10 @@ export default function PayoutDestinationScreen(): ReactElement {
   const query = usePayoutSummary()
   if (query.data) return <DestinationForm summary={query.data} />
   return (
-    <StackScreen title={t('destination.title')}>
-      <QueryState query={query} skeleton={<CardSkeleton />}>
-        {() => null}
-      </QueryState>
-    </StackScreen>
+    <LoadingScreen
+      title={t('destination.title')}
+      query={query}
+      skeleton={<CardSkeleton />}
+    />
   )
 }

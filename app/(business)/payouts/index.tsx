@@ -1,7 +1,7 @@
-import { useMemo, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { QueryList, QueryState, StackScreen } from '@/components/layout'
+import { LoadingScreen, QueryList, StackScreen } from '@/components/layout'
 import { BalanceCard } from '@/components/payouts/balance-card'
 import { PayOutButton } from '@/components/payouts/pay-out-button'
 import { PayoutNotice } from '@/components/payouts/payout-notice'
@@ -14,6 +14,7 @@ import {
   ListSkeleton,
   SectionTitle,
 } from '@/components/ui'
+import { usePagedItems } from '@/hooks/use-paged-items'
 import { usePayouts, usePayoutSummary } from '@/hooks/use-payouts'
 
 export default function PayoutsScreen(): ReactElement {
@@ -22,26 +23,20 @@ export default function PayoutsScreen(): ReactElement {
   const payoutsQuery = usePayouts()
   const [selectedId, setSelectedId] = useState<string>()
   const summary = summaryQuery.data
-  const payouts = useMemo(
-    () => payoutsQuery.data?.pages.flatMap((page) => page.items) ?? [],
-    [payoutsQuery.data],
-  )
+  const payouts = usePagedItems(payoutsQuery.data)
 
   if (!summary) {
     return (
-      <StackScreen title={t('title')}>
-        <QueryState
-          query={summaryQuery}
-          skeleton={
-            <>
-              <CardSkeleton lineCount={3} />
-              <ListSkeleton rowCount={4} />
-            </>
-          }
-        >
-          {() => null}
-        </QueryState>
-      </StackScreen>
+      <LoadingScreen
+        title={t('title')}
+        query={summaryQuery}
+        skeleton={
+          <>
+            <CardSkeleton lineCount={3} />
+            <ListSkeleton rowCount={4} />
+          </>
+        }
+      />
     )
   }
 

@@ -5,19 +5,15 @@ import { useTranslation } from 'react-i18next'
 import { QueryList, StackScreen } from '@/components/layout'
 import { StatementCard } from '@/components/payouts/statement-card'
 import { groupStatementEntries } from '@/components/payouts/statement-groups'
-import { EmptyState, IconButton, Text } from '@/components/ui'
+import { CardFan, EmptyState, IconButton, Text } from '@/components/ui'
+import { usePagedItems } from '@/hooks/use-paged-items'
 import { useStatement } from '@/hooks/use-payouts'
 
 export default function StatementScreen(): ReactElement {
   const { t } = useTranslation('payouts')
   const query = useStatement()
-  const groups = useMemo(
-    () =>
-      groupStatementEntries(
-        query.data?.pages.flatMap((page) => page.items) ?? [],
-      ),
-    [query.data],
-  )
+  const entries = usePagedItems(query.data)
+  const groups = useMemo(() => groupStatementEntries(entries), [entries])
   const hasEntries = groups.length > 0
 
   return (
@@ -37,8 +33,8 @@ export default function StatementScreen(): ReactElement {
       <QueryList
         query={query}
         items={groups}
-        keyExtractor={([newest]) => String(newest.id)}
-        getItemType={(group) => group.length}
+        keyExtractor={({ entry }) => String(entry.id)}
+        getItemType={({ fees }) => fees.length}
         renderItem={({ item }) => <StatementCard group={item} />}
         header={
           hasEntries && (
@@ -49,7 +45,11 @@ export default function StatementScreen(): ReactElement {
         }
         empty={
           <EmptyState
-            icon="file-text"
+            illustration={
+              <CardFan
+                icons={['arrow-up-right', 'file-text', 'arrow-down-left']}
+              />
+            }
             title={t('statement.emptyTitle')}
             message={t('statement.emptyMessage')}
           />

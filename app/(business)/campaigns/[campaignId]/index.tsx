@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { CampaignComposer } from '@/components/campaigns/campaign-composer'
 import { CampaignReport } from '@/components/campaigns/campaign-report'
-import { QueryState, StackScreen } from '@/components/layout'
+import { LoadingScreen } from '@/components/layout'
 import { CardSkeleton } from '@/components/ui'
 import { useCampaign } from '@/hooks/use-campaigns'
 
@@ -24,10 +24,10 @@ export default function CampaignScreen(): ReactElement {
     )
   if (campaign) return <CampaignReport campaign={campaign} />
   return (
-    <StackScreen title={t('report.title')}>
-      <QueryState query={query} skeleton={<CardSkeleton lineCount={5} />}>
-        {() => null}
-      </QueryState>
-    </StackScreen>
+    <LoadingScreen
+      title={t('report.title')}
+      query={query}
+      skeleton={<CardSkeleton lineCount={5} />}
+    />
   )
 }
