@@ -9,11 +9,19 @@ import { isRejection } from './api-failure'
 
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key'
 
+// Once the app has shown the server's state for this long, an identical request,
+// such as the next day's payout, is a new action instead of a retry.
+const RETRY_WINDOW_MS = 60 * 60 * 1000
+
+interface UnconfirmedRequest {
+  fingerprint: string
+  key: string
+  /** Unset until the server answers again, however long the phone is offline. */
+  expiresAt?: number
+}
+
 /** By URL, the last mutation that the server may or may not have committed. */
-const unconfirmedRequests = new Map<
-  string | undefined,
-  { fingerprint: string; key: string }
->()
+const unconfirmedRequests = new Map<string | undefined, UnconfirmedRequest>()
 
 function assignKey(
   request: InternalAxiosRequestConfig,
@@ -27,8 +35,10 @@ function assignKey(
     request.data,
   ])
   const previous = unconfirmedRequests.get(request.url)
-  const key =
-    previous?.fingerprint === fingerprint ? previous.key : randomUUID()
+  const isRetry =
+    previous?.fingerprint === fingerprint &&
+    Date.now() < (previous.expiresAt ?? Infinity)
+  const key = isRetry ? previous.key : randomUUID()
 
   unconfirmedRequests.set(request.url, { fingerprint, key })
   request.headers.set(IDEMPOTENCY_HEADER, key)
@@ -42,6 +52,16 @@ function releaseKey(request: InternalAxiosRequestConfig): void {
   }
 }
 
+function startRetryWindows(): void {
+  for (const request of unconfirmedRequests.values()) {
+    request.expiresAt ??= Date.now() + RETRY_WINDOW_MS
+  }
+}
+
+function cancelRetryWindow(request: InternalAxiosRequestConfig): void {
+  delete unconfirmedRequests.get(request.url)?.expiresAt
+}
+
 /**
  * Gives every mutation an idempotency key. Repeating a mutation whose outcome
  * is unknown reuses its key, so the server applies it once.
@@ -51,11 +71,13 @@ export function addIdempotencyInterceptors(instance: AxiosInstance): void {
   instance.interceptors.response.use(
     (response) => {
       releaseKey(response.config)
+      startRetryWindows()
       return response
     },
     (error: unknown) => {
-      if (isAxiosError(error) && error.config && isRejection(error)) {
-        releaseKey(error.config)
+      if (isAxiosError(error) && error.config) {
+        if (isRejection(error)) releaseKey(error.config)
+        else cancelRetryWindow(error.config)
       }
       throw error
     },

@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react'
 import { ThemeRoot } from '@/components/layout/theme-root'
 import { SheetHost, ToastHost } from '@/components/ui'
 import { useAppFonts } from '@/hooks/use-app-fonts'
+import { useLanguageSync } from '@/hooks/use-language-sync'
 import { AppProviders } from '@/providers/app-providers'
 import { useSessionStore } from '@/stores/session.store'
 
@@ -27,6 +28,7 @@ export default function RootLayout(): ReactElement {
 
 function RootStack(): ReactElement {
   const isSignedIn = useSessionStore((state) => Boolean(state.token))
+  useLanguageSync()
 
   useEffect(() => {
     void SplashScreen.hideAsync()

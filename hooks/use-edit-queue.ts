@@ -76,8 +76,13 @@ export function useUnsyncedEdits(): QueuedEdit[] {
   return useUserEdits((edit) => edit.status !== 'synced')
 }
 
-export function usePendingEditCount(): number {
-  return useUnsyncedEdits().length
+export function useEditCount(status: QueuedEdit['status']): number {
+  const userId = useSessionStore((state) => state.user?.id)
+  return useEditQueueStore(
+    ({ edits }) =>
+      edits.filter((edit) => edit.userId === userId && edit.status === status)
+        .length,
+  )
 }
 
 export function getEditPhotos(edit: QueuedEdit): LocalPhoto[] {
@@ -97,8 +102,4 @@ export function useUploadProgress(photoId: string): number {
   )
   const fraction = useUploadProgressStore((state) => state[photoId] ?? 0)
   return isUploaded ? 1 : fraction
-}
-
-export function useRejectedEditCount(): number {
-  return useUserEdits((edit) => edit.status === 'rejected').length
 }

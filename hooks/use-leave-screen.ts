@@ -1,15 +1,11 @@
-import { useEffect, useState } from 'react'
+import { useNavigation } from 'expo-router'
 
 import { navigateBack } from '@/lib/navigation'
 
-/** Goes back after the next render, by which time `isLeaving` has lifted the unsaved-changes guard. */
-export function useLeaveScreen(): {
-  isLeaving: boolean
-  leaveScreen: () => void
-} {
-  const [isLeaving, setIsLeaving] = useState(false)
-  useEffect(() => {
-    if (isLeaving) navigateBack()
-  }, [isLeaving])
-  return { isLeaving, leaveScreen: () => setIsLeaving(true) }
+/** For a save's success handler. If the user left during the request, going back would close another screen. */
+export function useLeaveScreen(): () => void {
+  const navigation = useNavigation()
+  return () => {
+    if (navigation.isFocused()) navigateBack()
+  }
 }

@@ -1,5 +1,6 @@
 import { onlineManager, type MutationMeta } from '@tanstack/react-query'
 import { router } from 'expo-router'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { getApiFailure } from '@/api/api-failure'
@@ -64,7 +65,8 @@ export function useSaveProduct({
   const { t } = useTranslation(['products', 'common'])
   const { id: businessId } = useActiveBusiness()
   const remainingCount = useRemainingProductCount()
-  const { isLeaving, leaveScreen } = useLeaveScreen()
+  const leaveScreen = useLeaveScreen()
+  const [isSavedUnchanged, setIsSavedUnchanged] = useState(false)
 
   function handleSuccess(outcome: EditOutcome<Product>): void {
     if (isNew && outcome.status === 'synced' && outcome.data.active)
@@ -102,6 +104,7 @@ export function useSaveProduct({
     const { id: productId } = baseline
     const changes = getProductChanges(baseline, values)
     if (Object.keys(changes).length === 0 && !replacesEditId) {
+      setIsSavedUnchanged(true)
       showToast(t('common:saved'))
       return leaveScreen()
     }
@@ -127,5 +130,5 @@ export function useSaveProduct({
       })
   }
 
-  return { saveProduct, isPending, isSaved: isSuccess || isLeaving }
+  return { saveProduct, isPending, isSaved: isSuccess || isSavedUnchanged }
 }

@@ -2,6 +2,7 @@ import {
   MutationCache,
   QueryCache,
   QueryClient,
+  type Query,
   type QueryFilters,
 } from '@tanstack/react-query'
 import { isAxiosError } from 'axios'
@@ -15,6 +16,7 @@ import {
 
 import { getDeviceServices } from './device-services'
 import { getErrorMessage } from './error-message'
+import { truncatePages } from './paged-query'
 import { showToast } from './toast'
 
 declare module '@tanstack/react-query' {
@@ -76,6 +78,25 @@ export const queryClient: QueryClient = new QueryClient({
     },
   }),
 })
+
+/** Unlike `setQueryData`, this leaves the query as stale as it was. */
+function truncateQuery(query: Query): void {
+  const data = truncatePages(query.state.data)
+  if (data !== query.state.data) query.setState({ data })
+}
+
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type === 'observerRemoved' && query.getObserversCount() === 0)
+    truncateQuery(query)
+})
+
+/** Drops the deep pages of the list that shows `data`. They must be off screen. */
+export function dropDeepPages(data: unknown): void {
+  queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ state }) => state.data === data })
+    .forEach(truncateQuery)
+}
 
 /** Matches every generated query key whose path has this `businessId`. */
 export function createBusinessFilter(businessId: string): QueryFilters {

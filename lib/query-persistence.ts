@@ -5,11 +5,14 @@ import {
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client'
+import Constants from 'expo-constants'
 
+import { truncatePages } from './paged-query'
 import { CACHE_MAX_AGE_MS, queryClient } from './query-client'
 
-// Android cannot read an AsyncStorage value larger than 2 MB.
-const MAX_CACHE_LENGTH = 1_500_000
+// Android cannot read an AsyncStorage value over 2 MB, and a character can take
+// several bytes. The whole value is also parsed before the first screen.
+const MAX_CACHE_LENGTH = 1_000_000
 
 /** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
 function serializeCache({
@@ -27,6 +30,7 @@ function serializeCache({
     // A request error holds the session token in its headers.
     const state = {
       ...query.state,
+      data: truncatePages(query.state.data),
       status: 'success',
       error: null,
       fetchFailureReason: null,
@@ -50,9 +54,10 @@ const persister = createAsyncStoragePersister({
 
 let unsubscribe: (() => void) | undefined
 
-/** Restores the cache and keeps saving it. Another user's cache is discarded. */
+/** Restores the cache and keeps saving it. The cache of another user or app version is discarded. */
 export async function startCachePersistence(userId: string): Promise<void> {
-  const options = { queryClient, persister, buster: userId }
+  const buster = `${userId}@${Constants.expoConfig?.version}`
+  const options = { queryClient, persister, buster }
   // The library deletes a cache that it cannot read, and the app refetches.
   await persistQueryClientRestore({
     ...options,

@@ -3,7 +3,7 @@ import { io } from 'socket.io-client'
 
 import { getApiUrl } from '@/api/http-client'
 
-import { invalidateBusinessQueries } from './query-client'
+import { createRefetchScheduler } from './query-refetch'
 import { forgetBusiness } from './session'
 
 interface OrderEvent {
@@ -30,8 +30,6 @@ export interface SocketEvents {
 type EventListener = (eventName: string, payload: unknown) => void
 
 const MAX_RECONNECTION_DELAY_MS = 30_000
-// One state change emits several events, which share one refetch.
-const REFETCH_DELAY_MS = 50
 
 const listeners = new Set<EventListener>()
 
@@ -50,14 +48,8 @@ export function connectSocket(token: string, businessId: string): () => void {
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
     forceNew: true,
   })
-  let refetchTimer: ReturnType<typeof setTimeout> | undefined
-
-  function scheduleRefetch(): void {
-    refetchTimer ??= setTimeout(() => {
-      refetchTimer = undefined
-      void invalidateBusinessQueries(businessId)
-    }, REFETCH_DELAY_MS)
-  }
+  const { scheduleRefetch, stop: stopRefetching } =
+    createRefetchScheduler(businessId)
 
   // Events are not replayed, so anything may have changed before a connection.
   socket.on('connect', scheduleRefetch)
@@ -65,12 +57,12 @@ export function connectSocket(token: string, businessId: string): () => void {
   // the same reason, which ends the session or removes the business.
   for (const eventName of ['connect_error', 'disconnect']) {
     socket.on(eventName, () => {
-      if (!socket.active) scheduleRefetch()
+      if (!socket.active) void scheduleRefetch()
     })
   }
   socket.onAny((eventName: string, payload: { businessId: string }) => {
     if (eventName === 'access:revoked') void forgetBusiness(payload.businessId)
-    else scheduleRefetch()
+    else void scheduleRefetch()
     listeners.forEach((listener) => listener(eventName, payload))
   })
 
@@ -81,7 +73,7 @@ export function connectSocket(token: string, businessId: string): () => void {
 
   return () => {
     unsubscribeFromConnectivity()
+    stopRefetching()
     socket.disconnect()
-    clearTimeout(refetchTimer)
   }
 }

@@ -35,7 +35,9 @@ export function startApp(): () => void {
   const stopFunctions = [
     startConnectivityMonitor(),
     startEditProcessor(),
-    usePreferencesStore.subscribe(({ language }) => applyLanguage(language)),
+    usePreferencesStore.subscribe(({ language }, previous) => {
+      if (language !== previous.language) applyLanguage(language)
+    }),
   ]
   return () => stopFunctions.forEach((stop) => stop())
 }

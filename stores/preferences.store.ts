@@ -10,6 +10,8 @@ type Appearance = 'system' | 'light' | 'dark'
 interface PreferencesState {
   appearance: Appearance
   language: LanguagePreference
+  /** True until the server has the chosen language. */
+  isLanguageUnsynced: boolean
   setAppearance: (appearance: Appearance) => void
   setLanguage: (language: LanguagePreference) => void
 }
@@ -19,8 +21,10 @@ export const usePreferencesStore = create<PreferencesState>()(
     (set) => ({
       appearance: 'system',
       language: 'system',
+      isLanguageUnsynced: false,
       setAppearance: (appearance) => void set({ appearance }),
-      setLanguage: (language) => void set({ language }),
+      setLanguage: (language) =>
+        void set({ language, isLanguageUnsynced: true }),
     }),
     createPersistOptions('preferences'),
   ),

@@ -7,9 +7,9 @@ import { PhoneField, TextField, UnsavedChangesGuard } from '@/components/form'
 import { StackScreen } from '@/components/layout'
 import { Button, Card, ListGroup, ListRow } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
+import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { setFieldErrors } from '@/lib/error-message'
-import { navigateBack } from '@/lib/navigation'
 import { showToast } from '@/lib/toast'
 import { createBusinessSettingsSchema } from '@/schemas/business-settings.schema'
 import { formatPhone } from '@/utils/phone'
@@ -21,12 +21,13 @@ export default function BusinessSettingsScreen(): ReactElement {
     name: business.name,
     whatsappNumber: formatPhone(business.whatsappNumber, business.country),
   })
+  const leaveScreen = useLeaveScreen()
   const updateSettings = useMutation({
     ...updateBusinessSettingsMutation(),
     meta: { handledErrorCodes: ['validation_failed'] },
     onSuccess: () => {
       showToast(t('common:saved'))
-      navigateBack()
+      leaveScreen()
     },
     onError: (error) => setFieldErrors(form, error),
   })

@@ -18,12 +18,12 @@ import { Button, FilterChips, IconButton } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { useEditMutation } from '@/hooks/use-edit-queue'
+import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useSiteDraft } from '@/hooks/use-site-draft'
 import { useSitePreview } from '@/hooks/use-site-preview'
 import { useSiteValues } from '@/hooks/use-site-values'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { updateSiteEdit } from '@/lib/edits/site.edit'
-import { navigateBack } from '@/lib/navigation'
 import { showToast } from '@/lib/toast'
 import {
   listLocalImages,
@@ -39,6 +39,7 @@ export default function SiteDesignerScreen(): ReactElement {
   const form = useZodForm(siteSchema, values)
   const draft = useSiteDraft(form.control, values)
   const preview = useSitePreview(draft)
+  const leaveScreen = useLeaveScreen()
   const fullPreview = useDisclosure()
   const [tab, setTab] = useState<DesignerTab>('theme')
 
@@ -47,7 +48,7 @@ export default function SiteDesignerScreen(): ReactElement {
       showToast(
         status === 'synced' ? t('designer.published') : t('sync:queuedToast'),
       )
-      navigateBack()
+      leaveScreen()
     },
   })
 

@@ -24,8 +24,8 @@ import {
 import { useActiveBusiness, useHasFeature } from '@/hooks/use-active-business'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { useDraftAutosave } from '@/hooks/use-draft-autosave'
+import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { navigateBack } from '@/lib/navigation'
 import { showToast } from '@/lib/toast'
 import { campaignSchema, MAX_SUBJECT_LENGTH } from '@/schemas/campaign.schema'
 
@@ -68,12 +68,13 @@ export function CampaignComposer({
   const linkSheet = useDisclosure()
   const deleteSheet = useDisclosure()
 
+  const leaveScreen = useLeaveScreen()
   const deleteDraft = useMutation({
     ...deleteCampaignDraftMutation(),
     onSuccess: () => {
       deleteSheet.close()
       showToast(t('delete.done'))
-      navigateBack()
+      leaveScreen()
     },
   })
   const autosave = useDraftAutosave(

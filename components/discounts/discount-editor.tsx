@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { DiscountInput } from '@/api/generated'
@@ -8,12 +8,12 @@ import { Button } from '@/components/ui'
 import { useActiveBusiness, useHasFeature } from '@/hooks/use-active-business'
 import type { DiscountItem } from '@/hooks/use-discounts'
 import { useEditMutation } from '@/hooks/use-edit-queue'
+import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useMoney } from '@/hooks/use-money'
 import { useZodForm } from '@/hooks/use-zod-form'
 import type { EditOutcome } from '@/lib/edit-queue/edit-type'
 import { deleteDiscountEdit, saveDiscountEdit } from '@/lib/edits/discount.edit'
 import { setFieldErrors } from '@/lib/error-message'
-import { navigateBack } from '@/lib/navigation'
 import { showToast } from '@/lib/toast'
 import {
   createDiscountSchema,
@@ -58,6 +58,7 @@ export function DiscountEditor({
   const { t } = useTranslation(['discounts', 'common', 'sync'])
   const business = useActiveBusiness()
   const isUnlocked = useHasFeature('discounts')
+  const leaveScreen = useLeaveScreen()
   const [isNew] = useState(!discount)
   const { formatAmount } = useMoney()
   const form = useZodForm(
@@ -74,6 +75,7 @@ export function DiscountEditor({
     message: string,
   ): void {
     showToast(status === 'synced' ? message : t('sync:queuedToast'))
+    leaveScreen()
   }
 
   const saveDiscount = useEditMutation(saveDiscountEdit, {
@@ -93,12 +95,6 @@ export function DiscountEditor({
       replacesEditId: rejectedEdit?.id,
     }),
   )
-
-  // A queued edit succeeds before the next render, so leaving from onSuccess would trigger the guard.
-  const isFinished = saveDiscount.isSuccess || deleteDiscount.isSuccess
-  useEffect(() => {
-    if (isFinished) navigateBack()
-  }, [isFinished])
 
   return (
     <StackScreen
@@ -131,7 +127,7 @@ export function DiscountEditor({
       )}
       <UnsavedChangesGuard
         hasUnsavedChanges={form.formState.isDirty}
-        isSaving={isFinished}
+        isSaving={saveDiscount.isSuccess || deleteDiscount.isSuccess}
       />
     </StackScreen>
   )

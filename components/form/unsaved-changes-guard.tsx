@@ -3,7 +3,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native'
 import { useNavigation } from 'expo-router'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ConfirmSheet } from '@/components/ui'
@@ -25,13 +25,22 @@ export function UnsavedChangesGuard({
     null,
   )
 
-  usePreventRemove(hasUnsavedChanges && !isSaving, ({ data }) =>
-    setBlockedAction(data.action),
-  )
+  // A save that needs no network can navigate before `isSaving` has rendered.
+  // TanStack Query reports a mutation's state from a timer that precedes this
+  // one, so the effect resumes that navigation and the sheet never opens.
+  usePreventRemove(hasUnsavedChanges && !isSaving, ({ data }) => {
+    setTimeout(() => setBlockedAction(data.action))
+  })
+
+  useEffect(() => {
+    if (!isSaving || !blockedAction) return
+    setBlockedAction(null)
+    navigation.dispatch(blockedAction)
+  }, [blockedAction, isSaving, navigation])
 
   return (
     <ConfirmSheet
-      isOpen={blockedAction !== null}
+      isOpen={blockedAction !== null && !isSaving}
       onClose={() => setBlockedAction(null)}
       title={t('unsavedChanges.title')}
       message={t('unsavedChanges.message')}

@@ -4,12 +4,11 @@ import { View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { RejectedEditsBanner } from '@/components/sync/rejected-edits-banner'
+import { SyncBanners } from '@/components/sync/sync-banners'
 import { IconButton, SurfaceContext, Text } from '@/components/ui'
 import { SPACING } from '@/constants/theme.constant'
 import { navigateBack } from '@/lib/navigation'
 
-import { OfflineBanner } from './offline-banner'
 import { ScreenBody, type ScreenBodyProps } from './screen-body'
 import { KEYBOARD_MARGIN, ScreenInsetsContext } from './screen-insets'
 
@@ -74,8 +73,7 @@ export function StackScreen({
             {headerRight}
           </View>
         </View>
-        <OfflineBanner />
-        <RejectedEditsBanner />
+        <SyncBanners />
         {toolbar}
       </View>
       <ScreenInsetsContext value={screenInsets}>

@@ -2,11 +2,10 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { RejectedEditsBanner } from '@/components/sync/rejected-edits-banner'
+import { SyncBanners } from '@/components/sync/sync-banners'
 import { Text } from '@/components/ui'
 import { SPACING, TAB_BAR_HEIGHT } from '@/constants/theme.constant'
 
-import { OfflineBanner } from './offline-banner'
 import { ScreenBody, type ScreenBodyProps } from './screen-body'
 import { KEYBOARD_MARGIN, ScreenInsetsContext } from './screen-insets'
 
@@ -45,8 +44,7 @@ export function TabScreen({
           </View>
           {headerRight}
         </View>
-        <OfflineBanner />
-        <RejectedEditsBanner />
+        <SyncBanners />
         {toolbar}
       </View>
       <ScreenInsetsContext value={screenInsets}>

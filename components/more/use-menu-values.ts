@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { getBusinessOverviewOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { useActiveBusiness } from '@/hooks/use-active-business'
-import { usePendingEditCount } from '@/hooks/use-edit-queue'
+import { useUnsyncedEdits } from '@/hooks/use-edit-queue'
 import { formatMoney, formatNumber } from '@/utils/money'
 
 import type { MenuItemName } from './menu-groups'
@@ -13,7 +13,7 @@ import type { MenuItemName } from './menu-groups'
 export function useMenuValues(): Partial<Record<MenuItemName, string>> {
   const { t } = useTranslation(['more', 'common'])
   const business = useActiveBusiness()
-  const pendingEditCount = usePendingEditCount()
+  const unsyncedEdits = useUnsyncedEdits()
   const { data: overview } = useQuery({
     ...getBusinessOverviewOptions({ path: { businessId: business.id } }),
     subscribed: useIsFocused(),
@@ -41,6 +41,6 @@ export function useMenuValues(): Partial<Record<MenuItemName, string>> {
       : undefined,
     staff: formatCount(overview?.staffCount),
     plan: t(`common:plans.${business.plan}`),
-    pendingEdits: formatCount(pendingEditCount),
+    pendingEdits: formatCount(unsyncedEdits.length),
   }
 }

@@ -25,9 +25,9 @@ import {
   Sheet,
 } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
+import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { setFieldErrors } from '@/lib/error-message'
-import { navigateBack } from '@/lib/navigation'
 import { showToast } from '@/lib/toast'
 import { createDestinationSchema } from '@/schemas/payout-destination.schema'
 
@@ -64,13 +64,14 @@ export function DestinationForm({
       setCodeRequest({ ...response, destination: body, sentAt: Date.now() }),
     onError: (error) => setFieldErrors(form, error),
   })
+  const leaveScreen = useLeaveScreen()
   const saveDestination = useMutation({
     ...setPayoutDestinationMutation(),
     meta: { handledErrorCodes: 'all' },
     onSuccess: () => {
       setCodeRequest(null)
       showToast(t('destination.saved'))
-      navigateBack()
+      leaveScreen()
     },
   })
   const requestCode = form.handleSubmit((body) => {

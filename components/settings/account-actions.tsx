@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next'
 
 import { signOutEverywhere } from '@/api/generated'
 import { ConfirmSheet, ListGroup, ListRow, Notice } from '@/components/ui'
-import { usePendingEditCount } from '@/hooks/use-edit-queue'
+import { useUnsyncedEdits } from '@/hooks/use-edit-queue'
 import { signOut } from '@/lib/session'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 
 export function AccountActions(): ReactElement {
   const { t } = useTranslation('settings')
-  const editCount = usePendingEditCount()
+  const editCount = useUnsyncedEdits().length
   const hasActiveBusiness = useActiveBusinessStore(
     (state) => state.businessId !== null,
   )

@@ -1,14 +1,11 @@
-import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { updateCurrentUserMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { ListGroup, ListRow, SelectSheet } from '@/components/ui'
 import { LANGUAGE_NAMES } from '@/constants/language.constant'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import type { LanguagePreference } from '@/i18n'
 import { usePreferencesStore } from '@/stores/preferences.store'
-import { getLanguage } from '@/utils/language'
 
 const APPEARANCES = ['system', 'light', 'dark'] as const
 const LANGUAGE_PREFERENCES = ['system', 'en', 'sw'] as const
@@ -19,23 +16,11 @@ export function PreferenceRows(): ReactElement {
     usePreferencesStore()
   const appearanceSheet = useDisclosure()
   const languageSheet = useDisclosure()
-  // The server writes notifications in this language.
-  const saveLanguage = useMutation({
-    ...updateCurrentUserMutation(),
-    meta: { handledErrorCodes: ['offline'] },
-  })
 
   function getLanguageLabel(preference: LanguagePreference): string {
     return preference === 'system'
       ? t('language.system')
       : LANGUAGE_NAMES[preference]
-  }
-
-  function changeLanguage(preference: LanguagePreference): void {
-    setLanguage(preference)
-    saveLanguage.mutate({
-      body: { language: getLanguage() },
-    })
   }
 
   return (
@@ -76,7 +61,7 @@ export function PreferenceRows(): ReactElement {
           label: getLanguageLabel(value),
         }))}
         value={language}
-        onChange={changeLanguage}
+        onChange={setLanguage}
       />
     </>
   )

@@ -11,7 +11,7 @@ import { useEditQueueStore, type QueuedEdit } from '@/stores/edit-queue.store'
 import { useSessionStore } from '@/stores/session.store'
 
 import { getDeviceServices } from '../device-services'
-import { invalidateBusinessQueries } from '../query-client'
+import { queryClient } from '../query-client'
 import { forgetBusiness } from '../session'
 import { showToast } from '../toast'
 import {
@@ -34,12 +34,18 @@ interface ResultListener {
 export const resultListeners = new Map<string, ResultListener>()
 
 async function completeEdit(edit: QueuedEdit, data: unknown): Promise<void> {
-  const isThisEdit = ({ id }: QueuedEdit): boolean => id === edit.id
-  await updateEdits(isThisEdit, () => ({ status: 'synced' }))
-  resultListeners.get(edit.id)?.onSynced(data)
-  void invalidateBusinessQueries(edit.businessId).then(() =>
-    removeEdits(isThisEdit),
+  await updateEdits(
+    ({ id }) => id === edit.id,
+    () => ({ status: 'synced' }),
   )
+  resultListeners.get(edit.id)?.onSynced(data)
+}
+
+/** If the connection is lost meanwhile, the synced edits stay until it returns. */
+async function refetchEditedData(): Promise<void> {
+  const syncedEdits = getEdits().filter(({ status }) => status === 'synced')
+  await queryClient.invalidateQueries()
+  await removeEdits((edit) => syncedEdits.includes(edit))
 }
 
 async function rejectEdit(edit: QueuedEdit, error: unknown): Promise<void> {
@@ -52,7 +58,6 @@ async function rejectEdit(edit: QueuedEdit, error: unknown): Promise<void> {
       failure: { code: 'earlier_edit_rejected', details: {} },
     }),
   )
-  void invalidateBusinessQueries(edit.businessId)
 
   const isThisEdit = ({ id }: QueuedEdit): boolean => id === edit.id
   const listener = resultListeners.get(edit.id)
@@ -78,12 +83,14 @@ export function startEditProcessor(): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined
   let isBusy = false
   let isStopped = false
+  let isRefetchDue = getEdits().some(({ status }) => status === 'synced')
 
   /** Returns the delay before the next attempt, in milliseconds. */
   async function attemptEdit(edit: QueuedEdit): Promise<number> {
     const result = await sendEdit(edit).catch((error: unknown) => ({ error }))
     if (result === null || isStopped) return 0
     if ('data' in result) {
+      isRefetchDue = true
       await completeEdit(edit, result.data)
       return 0
     }
@@ -102,6 +109,7 @@ export function startEditProcessor(): () => void {
       return BASE_RETRY_DELAY_MS * 2 ** (attemptCount - 1)
     }
     attemptCounts.delete(edit.id)
+    isRefetchDue = true
     await rejectEdit(edit, error)
     if (getApiFailure(error).code === 'access_revoked') {
       await forgetBusiness(edit.businessId)
@@ -112,7 +120,12 @@ export function startEditProcessor(): () => void {
   async function processNextEdit(): Promise<void> {
     if (isBusy || isStopped || !onlineManager.isOnline()) return
     const edit = getEdits().find(isSendable)
-    if (!edit) return
+    if (!edit) {
+      // Refetching only when the queue is idle makes a bulk add cost one refetch.
+      if (!isRefetchDue) return
+      isRefetchDue = false
+      return refetchEditedData()
+    }
 
     isBusy = true
     const delayMs = await attemptEdit(edit).catch((error: unknown) => {
@@ -130,7 +143,7 @@ export function startEditProcessor(): () => void {
     useSessionStore.subscribe(processNextEdit),
     onlineManager.subscribe(processNextEdit),
   ]
-  void removeEdits((edit) => edit.status === 'synced').then(processNextEdit)
+  void processNextEdit()
 
   return () => {
     isStopped = true

@@ -25,7 +25,7 @@ export default function EditProductScreen(): ReactElement {
   const rejectedEdit = useRejectedEdit(editId)
   const { query, product: latestProduct } = useProduct(productId)
   const archiveSheet = useDisclosure()
-  const { isLeaving, leaveScreen } = useLeaveScreen()
+  const leaveScreen = useLeaveScreen()
   const archiveProduct = useEditMutation(archiveProductEdit, {
     onSuccess: (outcome) => {
       archiveSheet.close()
@@ -33,7 +33,7 @@ export default function EditProductScreen(): ReactElement {
       leaveScreen()
     },
   })
-  const isArchiving = archiveProduct.isPending || isLeaving
+  const isArchiving = archiveProduct.isPending || archiveProduct.isSuccess
 
   // The form must stay mounted while the product is briefly in neither the queue nor the cache.
   const [product, setProduct] = useState(latestProduct)
