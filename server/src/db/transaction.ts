@@ -27,6 +27,35 @@ export function runTransaction<Result>(
   return result
 }
 
+/**
+ * One commit with a savepoint per row, so that a row that throws blocks no
+ * other. The errors are thrown after the commit.
+ */
+export function runBatchTransaction<Row>(
+  context: Context,
+  rows: Row[],
+  callback: (row: Row) => void,
+): void {
+  if (rows.length === 0) return
+  const errors: unknown[] = []
+  runTransaction(context, () => {
+    for (const row of rows) {
+      try {
+        runTransaction(context, () => callback(row))
+      } catch (error) {
+        // SQLite rolls back the whole transaction after errors such as a full disk.
+        if (!context.db.$client.inTransaction) throw error
+        errors.push(error)
+      }
+    }
+  })
+  if (errors.length > 0)
+    throw new AggregateError(
+      errors,
+      `${errors.length} of ${rows.length} rows failed`,
+    )
+}
+
 /** Emits the event after the enclosing transaction commits, and never after a rollback. */
 export function publishEvent<Name extends keyof ServerEvents>(
   context: Context,

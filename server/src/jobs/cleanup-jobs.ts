@@ -1,34 +1,22 @@
+import { deleteExpiredInvitations } from '../modules/accounts/invitations.js'
 import { deleteExpiredCodes } from '../modules/auth/one-time-codes.js'
 import { deleteExpiredSessions } from '../modules/auth/sessions.js'
 import { deleteExpiredDiscountReservations } from '../modules/discounts/redemption.js'
 import { deleteExpiredStockReservations } from '../modules/inventory/reservations.js'
+import { deleteExpiredFailedRows } from '../modules/outbox/outbox.js'
 import { deleteExpiredCounters } from '../modules/rate-limits/rate-limits.js'
 import type { Job } from './job.js'
 
-export const cleanupJobs: Job[] = [
-  {
-    name: 'delete-expired-codes',
-    intervalSeconds: 3_600,
-    run: deleteExpiredCodes,
-  },
-  {
-    name: 'delete-expired-sessions',
-    intervalSeconds: 3_600,
-    run: deleteExpiredSessions,
-  },
-  {
-    name: 'delete-expired-counters',
-    intervalSeconds: 3_600,
-    run: deleteExpiredCounters,
-  },
-  {
-    name: 'delete-expired-stock-reservations',
-    intervalSeconds: 3_600,
-    run: deleteExpiredStockReservations,
-  },
-  {
-    name: 'delete-expired-discount-reservations',
-    intervalSeconds: 3_600,
-    run: deleteExpiredDiscountReservations,
-  },
-]
+const CLEANUP_FUNCTIONS = {
+  'delete-expired-codes': deleteExpiredCodes,
+  'delete-expired-sessions': deleteExpiredSessions,
+  'delete-expired-counters': deleteExpiredCounters,
+  'delete-expired-invitations': deleteExpiredInvitations,
+  'delete-expired-stock-reservations': deleteExpiredStockReservations,
+  'delete-expired-discount-reservations': deleteExpiredDiscountReservations,
+  'delete-expired-failed-outbox-rows': deleteExpiredFailedRows,
+}
+
+export const cleanupJobs: Job[] = Object.entries(CLEANUP_FUNCTIONS).map(
+  ([name, run]) => ({ name, intervalSeconds: 3_600, run }),
+)

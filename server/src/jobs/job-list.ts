@@ -1,6 +1,5 @@
 import { billJobs } from './bill-jobs.js'
 import { cleanupJobs } from './cleanup-jobs.js'
-import { invitationJobs } from './invitation-jobs.js'
 import type { Job } from './job.js'
 import { marketingJobs } from './marketing-jobs.js'
 import { mediaJobs } from './media-jobs.js'
@@ -12,7 +11,7 @@ import { planJobs } from './plan-jobs.js'
 export const JOBS: Job[] = [
   ...cleanupJobs,
   ...paymentJobs,
-  ...invitationJobs,
+
   ...mediaJobs,
   ...marketingJobs,
   ...payLinkJobs,

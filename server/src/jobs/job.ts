@@ -18,7 +18,7 @@ interface TaskCallbacks<Payload> {
     payload: Payload,
     subject: Subject | null,
   ) => void
-  /** Runs in the transaction that marks the row failed for good. */
+  /** Runs in the transaction that marks the row permanently failed. */
   onFailure?: (
     context: Context,
     payload: Payload,

@@ -1,3 +1,7 @@
+import {
+  deliverDispatchText,
+  dispatchTextTask,
+} from '../modules/delivery/dispatch-texts.js'
 import { raiseActionItem } from '../modules/notifications/action-items.js'
 import {
   recordTextFailed,
@@ -20,6 +24,11 @@ export const messageHandlers = [
     },
   }),
 
+  defineTaskHandler(dispatchTextTask, {
+    run: deliverDispatchText,
+    onFailure: (context, message) =>
+      recordTextFailed(context, message.orderId, message),
+  }),
   defineTaskHandler(emailTask, {
     run: (context, message) => context.providers.email.sendEmail(message),
     onFailure: (context, _message, subject) => {

@@ -102,7 +102,7 @@ async function runHandler(
     await handler.run(context, row.payload)
     return () => {
       completeRow(context, row)
-      handler.onSuccess?.(context, row.payload, row.subject)
+      runCallback(context, row, handler.onSuccess)
     }
   } catch (error) {
     context.logger.warn(
@@ -117,8 +117,29 @@ async function runHandler(
         message: String(error),
         isRetryable,
       })
-      if (status === 'failed')
-        handler?.onFailure?.(context, row.payload, row.subject)
+      if (status === 'pending') return
+      context.logger.error(
+        { rowId: row.id, kind: row.kind },
+        'Outbox task failed permanently',
+      )
+      runCallback(context, row, handler?.onFailure)
     }
+  }
+}
+
+/** A throw must not roll back the batch's outcomes, or its messages would be sent again. */
+function runCallback(
+  context: Context,
+  row: OutboxRow,
+  callback: TaskHandler['onSuccess' | 'onFailure'],
+): void {
+  if (!callback) return
+  try {
+    runTransaction(context, () => callback(context, row.payload, row.subject))
+  } catch (error) {
+    context.logger.error(
+      { err: error, kind: row.kind },
+      'Outbox callback failed',
+    )
   }
 }

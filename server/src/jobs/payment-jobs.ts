@@ -5,6 +5,7 @@ import {
   receiptLookupTask,
   requestReceiptLookup,
 } from '../modules/settlement/receipt-claims.js'
+import { failQueuedRefund } from '../modules/settlement/settle-refund.js'
 import {
   reviewSubmittedRefunds,
   submitRefund,
@@ -24,6 +25,7 @@ export const paymentJobs: Job[] = [
 export const paymentHandlers = [
   defineTaskHandler(refundTask, {
     run: (context, { refundId }) => submitRefund(context, refundId),
+    onFailure: (context, { refundId }) => failQueuedRefund(context, refundId),
   }),
   defineTaskHandler(receiptLookupTask, {
     run: (context, { paymentId, receipt }) =>

@@ -116,3 +116,19 @@ describe('an Idempotency-Key', () => {
     expect((await create().set('Idempotency-Key', 'key-1')).status).toBe(200)
   })
 })
+
+describe('the business creation limit', () => {
+  it('refuses an eleventh business in a day', async () => {
+    const { api } = createUser(await createTestServer())
+    const postBusiness = (index: number) =>
+      api.post('/businesses').send({
+        name: 'Zuri',
+        slug: `zuri-${index}`,
+        country: 'KE',
+        whatsappNumber: '0712345678',
+      })
+    for (let index = 0; index < 10; index++)
+      await postBusiness(index).expect(200)
+    expect((await postBusiness(10)).body.code).toBe('rate_limited')
+  })
+})

@@ -1,7 +1,7 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
-import { actionItems } from '../../src/db/schema/messaging.js'
+import { actionItems, outbox } from '../../src/db/schema/messaging.js'
 import { startOutboxWorker } from '../../src/jobs/outbox-worker.js'
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/lib/dates.js'
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/lib/dates.js'
 import { queueEmail, queueSms } from '../../src/modules/outbox/messages.js'
 import { claimDueRows } from '../../src/modules/outbox/outbox.js'
 import { createSeller } from '../support/sellers.js'
@@ -64,6 +64,27 @@ describe('the outbox', () => {
     await server.drainOutbox()
     expect(server.context.db.select().from(actionItems).all()).toHaveLength(1)
   })
+
+  it.each([
+    ['deletes', 'without', 0, () => undefined],
+    ['keeps', 'with', 1, createBillSubject],
+  ])(
+    '%s a week-old failed row %s a subject',
+    async (_verb, _preposition, expectedRowCount, createSubject) => {
+      const server = await createTestServer()
+      server.email.rejectRecipient('gone@example.com')
+      queueEmail(
+        server.context,
+        { to: 'gone@example.com', subject: 'Hello', text: 'Hello' },
+        createSubject(server),
+      )
+      await server.drainOutbox()
+      await server.runJobs(7 * DAY_MS)
+      expect(server.context.db.select().from(outbox).all()).toHaveLength(
+        expectedRowCount,
+      )
+    },
+  )
 
   it('sends a row whose claim was abandoned by a crash', async () => {
     const server = await createTestServer()

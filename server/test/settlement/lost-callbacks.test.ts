@@ -214,3 +214,35 @@ describe('a query about an open prompt', () => {
     },
   )
 })
+
+describe('the code of an earlier attempt whose outcome is unknown', () => {
+  async function setUpRetry() {
+    const server = await createTestServer()
+    server.mpesa.setMode('slow')
+    const order = await placeOrder(server, createSeller(server).business)
+    server.mpesa.setMode('up')
+    const receipt = server.mpesa.payWithoutCallback()
+    await server.runJobs(2 * MINUTE_MS)
+    await startOrderPayment(server.context, order.id, {
+      method: 'mpesa',
+      phone: order.buyerPhone,
+    })
+    return { server, order, receipt }
+  }
+
+  it('settles the order although the buyer has tried again', async () => {
+    const { server, order, receipt } = await setUpRetry()
+    await typeReceipt(server, order.id, receipt)
+    expect(reloadOrder(server, order).status).toBe('paid')
+  })
+
+  it('leaves the later prompt to be refunded if it is paid too', async () => {
+    const { server, order, receipt } = await setUpRetry()
+    await typeReceipt(server, order.id, receipt)
+    await server.mpesa.pay()
+    await server.drainOutbox()
+    expect(server.mpesa.transfers).toMatchObject([
+      { kind: 'reversal', amount: 2000 },
+    ])
+  })
+})

@@ -1,18 +1,14 @@
 import { eq } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { members, type Business } from '../../db/schema/businesses.js'
-import { subscribers } from '../../db/schema/email-marketing.js'
-import { invitations } from '../../db/schema/invitations.js'
 import { notifications } from '../../db/schema/messaging.js'
 import { idempotencyKeys, users, type User } from '../../db/schema/users.js'
 import { runTransaction } from '../../db/transaction.js'
 import { AppError } from '../../lib/errors.js'
 import { deleteUserSessions } from '../auth/sessions.js'
-import { updateBusiness } from '../businesses/businesses.js'
-import { deleteIdSubmission } from '../id-verification/id-verification.js'
 import { getBalance } from '../ledger/ledger.js'
 import { listActiveMemberships } from '../members/members.js'
-import { deletePayoutSettings } from '../payouts/payout-settings.js'
+import { closeBusiness } from './close-business.js'
 import {
   listDeletionBlockers,
   type DeletionBlocker,
@@ -66,26 +62,5 @@ export function deleteAccount(context: Context, user: User): void {
       .where(eq(users.id, user.id))
       .run()
     deleteUserSessions(context, user.id)
-  })
-}
-
-/** The slug stays taken, so that old links never lead to a stranger's shop. */
-function closeBusiness(context: Context, businessId: string): void {
-  context.db
-    .delete(invitations)
-    .where(eq(invitations.businessId, businessId))
-    .run()
-  context.db.delete(members).where(eq(members.businessId, businessId)).run()
-  context.db
-    .delete(subscribers)
-    .where(eq(subscribers.businessId, businessId))
-    .run()
-  deleteIdSubmission(context, businessId)
-  deletePayoutSettings(context, businessId)
-  updateBusiness(context, businessId, {
-    deletedAt: context.clock.now(),
-    whatsappNumber: '',
-    plan: 'free',
-    planExpiresAt: null,
   })
 }

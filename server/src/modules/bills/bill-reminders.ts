@@ -1,15 +1,16 @@
-import { and, eq, isNull, lte, sql } from 'drizzle-orm'
+import { and, eq, lte, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { bills, jobRuns, type Bill } from '../../db/schema/bills.js'
 import { businesses } from '../../db/schema/businesses.js'
-import { publishEvent, runTransaction } from '../../db/transaction.js'
+import { publishEvent, runBatchTransaction } from '../../db/transaction.js'
 import {
   addToDate,
   getLocalDate,
   getLocalDateTime,
   getTimestamp,
 } from '../../lib/dates.js'
-import { getPaymentProgress } from '../payments/payment-progress.js'
+import { OPEN_FOR_SALES_CONDITION } from '../businesses/businesses.js'
+import { isBeingPaid } from '../payments/payment-progress.js'
 import { queuePaymentRequest } from './bill-texts.js'
 
 /** Days from the due date, ascending. */
@@ -47,28 +48,20 @@ export function markOverdueBills(context: Context): void {
 
 export function sendBillReminders(context: Context): void {
   const now = context.clock.now()
-  runTransaction(context, () => {
-    const previousRunAt = recordRun(context)
-    const dueRows = context.db
-      .select({ bill: bills, timeZone: businesses.timeZone })
-      .from(bills)
-      .innerJoin(businesses, eq(businesses.id, bills.businessId))
-      .where(
-        and(
-          lte(bills.nextReminderAt, now),
-          isNull(businesses.suspendedAt),
-          isNull(businesses.deletedAt),
-        ),
-      )
-      .all()
-    for (const { bill, timeZone } of dueRows) {
-      const lastCheckAt = Math.max(previousRunAt, bill.createdAt)
-      if (
-        isSendingTime(now, lastCheckAt, timeZone) &&
-        !isBeingPaid(context, bill)
-      )
-        sendLatestReminder(context, bill, timeZone)
-    }
+  const previousRunAt = recordRun(context)
+  const dueRows = context.db
+    .select({ bill: bills, timeZone: businesses.timeZone })
+    .from(bills)
+    .innerJoin(businesses, eq(businesses.id, bills.businessId))
+    .where(and(lte(bills.nextReminderAt, now), OPEN_FOR_SALES_CONDITION))
+    .all()
+  runBatchTransaction(context, dueRows, ({ bill, timeZone }) => {
+    const lastCheckAt = Math.max(previousRunAt, bill.createdAt)
+    if (
+      isSendingTime(now, lastCheckAt, timeZone) &&
+      !isBeingPaid(context, bill.id)
+    )
+      sendLatestReminder(context, bill, timeZone)
   })
 }
 
@@ -99,11 +92,6 @@ function isSendingTime(
   return (
     hasMissedDay || (time >= SENDING_WINDOW.start && time < SENDING_WINDOW.end)
   )
-}
-
-function isBeingPaid(context: Context, bill: Bill): boolean {
-  const { status } = getPaymentProgress(context, bill.id)
-  return status === 'waiting' || status === 'unconfirmed'
 }
 
 function sendLatestReminder(

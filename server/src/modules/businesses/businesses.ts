@@ -9,9 +9,11 @@ import {
 } from '../../db/schema/businesses.js'
 import { publishEvent, runTransaction } from '../../db/transaction.js'
 import { COUNTRIES, isInKenya, type CountryCode } from '../../lib/countries.js'
+import { DAY_MS } from '../../lib/dates.js'
 import { AppError, createFieldError, requireFound } from '../../lib/errors.js'
 import { requirePhone } from '../../lib/phone.js'
 import { addMember } from '../members/members.js'
+import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limits.js'
 import { getSlugStatus, normalizeSlug } from './slugs.js'
 
 export const MAX_BUSINESS_NAME_LENGTH = 60
@@ -19,6 +21,13 @@ export const MAX_BUSINESS_NAME_LENGTH = 60
 const DEFAULT_COLORS: SiteColors = { primary: '#0f4c4f', accent: '#f7b539' }
 const UNVERIFIED_CASH_LIMIT = 5_000_00
 const VERIFIED_CASH_LIMIT = 50_000_00
+
+/** Each business reserves a slug and has its own text limits. */
+const CREATION_LIMIT: RateLimit = {
+  name: 'businesses_per_user',
+  maxCount: 10,
+  windowMs: DAY_MS,
+}
 
 interface NewBusiness {
   name: string
@@ -51,6 +60,7 @@ export function createBusiness(
         slug: slugStatus === 'taken' ? 'slug_taken' : 'invalid_slug',
       })
     }
+    consumeRateLimit(context, CREATION_LIMIT, ownerId)
     const business = context.db
       .insert(businesses)
       .values({
@@ -131,9 +141,19 @@ export function updateBusiness(
   return business
 }
 
-/** A suspended or deleted shop takes no new orders or payments. */
+/** A suspended or deleted shop takes no new orders or payments, and sends no reminders or marketing. */
+export function isOpenForSales({ suspendedAt, deletedAt }: Business): boolean {
+  return suspendedAt === null && deletedAt === null
+}
+
+/** `isOpenForSales`, as a query condition. */
+export const OPEN_FOR_SALES_CONDITION = and(
+  isNull(businesses.suspendedAt),
+  isNull(businesses.deletedAt),
+)
+
 export function assertOpenForSales(business: Business): void {
-  if (business.suspendedAt !== null || business.deletedAt !== null) {
+  if (!isOpenForSales(business)) {
     throw new AppError(
       'shop_suspended',
       `Business ${business.id} is suspended or deleted`,

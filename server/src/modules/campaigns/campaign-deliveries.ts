@@ -7,7 +7,7 @@ import {
   type Campaign,
 } from '../../db/schema/email-marketing.js'
 import { outbox } from '../../db/schema/messaging.js'
-import { getBusiness } from '../businesses/businesses.js'
+import { getBusiness, isOpenForSales } from '../businesses/businesses.js'
 import { getUnsubscribeUrl } from '../email-subscribers/subscribers.js'
 import { createCampaignEmail } from './campaign-email.js'
 import { completeIfFinished, type Delivery } from './campaign-sending.js'
@@ -34,12 +34,7 @@ export async function sendCampaignEmail(
     .from(subscribers)
     .where(eq(subscribers.id, delivery.subscriberId))
     .get()
-  if (
-    !subscriber ||
-    subscriber.unsubscribed ||
-    shop.suspendedAt !== null ||
-    shop.deletedAt !== null
-  ) {
+  if (!subscriber || subscriber.unsubscribed || !isOpenForSales(shop)) {
     context.db.delete(campaignDeliveries).where(matchDelivery(delivery)).run()
     return
   }

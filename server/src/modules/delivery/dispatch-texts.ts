@@ -1,5 +1,6 @@
 import type { Context } from '../../context.js'
 import type { Business } from '../../db/schema/businesses.js'
+import type { RiderLink } from '../../db/schema/delivery.js'
 import type { Order } from '../../db/schema/orders.js'
 import { getTranslator } from '../../i18n/index.js'
 import type { Language } from '../../lib/languages.js'
@@ -7,9 +8,23 @@ import { formatMoney } from '../../lib/money.js'
 import { formatPhone } from '../../lib/phone.js'
 import { getUser } from '../auth/users.js'
 import { getAmountDue } from '../orders/order-state.js'
+import { getOrderById, getOrderSubject } from '../orders/order-store.js'
+import { sendOrderText, type OrderText } from '../orders/order-texts.js'
+import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
+import { getRiderLink, getRiderLinkUrl } from './rider-links.js'
 import type { RiderContact } from './riders.js'
 
 export type DueState = 'cash' | 'paid' | 'free'
+
+interface DispatchText extends OrderText {
+  linkToken: string
+  dueState: DueState
+}
+
+export const dispatchTextTask: OutboxTask<DispatchText> = {
+  kind: 'dispatch_text',
+  lane: 'sms',
+}
 
 export function getDueState(order: Order): DueState {
   if (getAmountDue(order) > 0) return 'cash'
@@ -63,4 +78,42 @@ export function buildRiderText(
     }),
     url,
   })
+}
+
+export function queueDispatchTexts(
+  context: Context,
+  business: Business,
+  order: Order,
+  rider: RiderContact,
+  link: RiderLink,
+): void {
+  const url = getRiderLinkUrl(context, link.token)
+  const messages = [
+    { to: order.buyerPhone, text: buildBuyerText(business, order, rider) },
+    { to: rider.phone, text: buildRiderText(context, business, order, url) },
+  ]
+  for (const message of messages) {
+    enqueueTask(
+      context,
+      dispatchTextTask,
+      {
+        ...message,
+        orderId: order.id,
+        linkToken: link.token,
+        dueState: getDueState(order),
+      },
+      getOrderSubject(order),
+    )
+  }
+}
+
+/** A retry can run after the rider has changed, the delivery has ended or the buyer has paid. */
+export async function deliverDispatchText(
+  context: Context,
+  message: DispatchText,
+): Promise<void> {
+  const isCurrent =
+    getRiderLink(context, message.linkToken).status === 'open' &&
+    getDueState(getOrderById(context, message.orderId)) === message.dueState
+  if (isCurrent) await sendOrderText(context, message)
 }

@@ -7,15 +7,13 @@ import { AppError } from '../../lib/errors.js'
 import { requirePhone } from '../../lib/phone.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { resolveStockConflict } from '../orders/confirm-order.js'
-import { clearOrderProblems } from '../orders/order-problems.js'
 import { getOrderById, updateOrder } from '../orders/order-store.js'
-import { queueOrderText } from '../orders/order-texts.js'
+import { discardFailedTexts } from '../orders/order-texts.js'
 import { recordOrderEvent } from '../orders/order-timeline.js'
 import { transitionOrder } from '../orders/order-transitions.js'
-import { discardRows } from '../outbox/outbox.js'
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limits.js'
-import { buildBuyerText, buildRiderText } from './dispatch-texts.js'
-import { createRiderLink, getRiderLinkUrl } from './rider-links.js'
+import { queueDispatchTexts } from './dispatch-texts.js'
+import { createRiderLink } from './rider-links.js'
 import { saveRider } from './riders.js'
 
 const BUSINESS_DISPATCH_LIMIT: RateLimit = {
@@ -70,12 +68,6 @@ export function changeRider(
   })
 }
 
-/** After the delivery has moved on, resending an earlier text would give a dead link or a wrong amount. */
-export function discardFailedTexts(context: Context, orderId: string): Order {
-  discardRows(context, orderId, 'failed')
-  return clearOrderProblems(context, orderId, ['message_failed'])
-}
-
 function assignRider(
   context: Context,
   order: Order,
@@ -98,13 +90,12 @@ function assignRider(
   })
   discardFailedTexts(context, order.id)
 
-  const url = getRiderLinkUrl(context, createRiderLink(context, order.id).token)
-  queueOrderText(context, order, buildBuyerText(business, order, rider))
-  queueOrderText(
+  queueDispatchTexts(
     context,
+    business,
     order,
-    buildRiderText(context, business, order, url),
-    rider.phone,
+    rider,
+    createRiderLink(context, order.id),
   )
   return updateOrder(context, order.id, {
     riderName: rider.name,

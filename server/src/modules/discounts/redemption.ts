@@ -76,13 +76,12 @@ export function createDiscountError(refusal: DiscountRefusal): AppError {
   )
 }
 
-/** Holds one use for `orderId`, or throws `discount_unavailable`. */
-export function reserveDiscountUse(
+/** Returns the refusal when no use is left for `orderId`, or null. */
+export function findDiscountUseError(
   context: Context,
   discountId: string,
   orderId: string,
-  expiresAt: number,
-): void {
+): AppError | null {
   const discount = context.db
     .select()
     .from(discounts)
@@ -93,7 +92,18 @@ export function reserveDiscountUse(
     requireFound(discount, `Discount ${discountId}`),
     orderId,
   )
-  if (refusal) throw createDiscountError(refusal)
+  return refusal && createDiscountError(refusal)
+}
+
+/** Holds one use for `orderId`, or throws `discount_unavailable`. */
+export function reserveDiscountUse(
+  context: Context,
+  discountId: string,
+  orderId: string,
+  expiresAt: number,
+): void {
+  const useError = findDiscountUseError(context, discountId, orderId)
+  if (useError) throw useError
   context.db
     .insert(discountReservations)
     .values({ orderId, discountId, expiresAt })

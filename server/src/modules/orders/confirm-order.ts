@@ -9,6 +9,7 @@ import { notifyAboutOrder } from './order-notifications.js'
 import { addOrderProblem, clearOrderProblems } from './order-problems.js'
 import { releaseReservations } from './order-reservations.js'
 import { listOrderItems } from './order-store.js'
+import { discardFailedTexts } from './order-texts.js'
 import { recordOrderEvent, SYSTEM_ACTOR } from './order-timeline.js'
 import { transitionOrder } from './order-transitions.js'
 
@@ -37,6 +38,7 @@ export function markOrderPaid(
   const hasStock = commitSale(context, order, listOrderItems(context, orderId))
   releaseReservations(context, order)
   clearOrderProblems(context, orderId, ['wrong_amount'])
+  discardFailedTexts(context, orderId)
   if (!hasStock) {
     addOrderProblem(context, orderId, 'stock_conflict')
     recordOrderEvent(context, orderId, 'stock_conflict', SYSTEM_ACTOR)

@@ -5,7 +5,7 @@ import {
   type Order,
   type OrderProblem,
 } from '../../db/schema/orders.js'
-import { runTransaction } from '../../db/transaction.js'
+import { runBatchTransaction } from '../../db/transaction.js'
 import { UNPAID_TIMEOUT_MS } from './order-state.js'
 import { getOrderById, updateOrder } from './order-store.js'
 
@@ -47,7 +47,7 @@ export function flagUnpaidOrders(context: Context): void {
       ),
     )
     .all()
-  runTransaction(context, () => {
-    for (const { id } of dueOrders) updateOrder(context, id, {})
-  })
+  runBatchTransaction(context, dueOrders, ({ id }) =>
+    updateOrder(context, id, {}),
+  )
 }

@@ -3,9 +3,11 @@ import type { Order } from '../../db/schema/orders.js'
 import { runTransaction } from '../../db/transaction.js'
 import { AppError } from '../../lib/errors.js'
 import {
+  findDiscountUseError,
   releaseDiscountReservation,
   reserveDiscountUse,
 } from '../discounts/redemption.js'
+import { findShortageError } from '../inventory/availability.js'
 import { releaseStock, reserveStock } from '../inventory/reservations.js'
 import { listOrderItems } from './order-store.js'
 
@@ -20,6 +22,17 @@ export function reserveForOrder(
   reserveStock(context, order.id, listOrderItems(context, order.id), expiresAt)
   if (order.discountId)
     reserveDiscountUse(context, order.discountId, order.id, expiresAt)
+}
+
+/** Returns the refusal that `reserveForOrder` would throw, or null. */
+export function findReservationError(
+  context: Context,
+  { id, discountId }: Order,
+): AppError | null {
+  return (
+    findShortageError(context, id, listOrderItems(context, id)) ??
+    (discountId === null ? null : findDiscountUseError(context, discountId, id))
+  )
 }
 
 /** Reserves what is still available until the order is settled or cancelled. */

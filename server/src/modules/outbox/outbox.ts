@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, sql } from 'drizzle-orm'
+import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
 import {
@@ -7,14 +7,14 @@ import {
   type Subject,
 } from '../../db/schema/messaging.js'
 import { publishEvent } from '../../db/transaction.js'
-import { MINUTE_MS, SECOND_MS } from '../../lib/dates.js'
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../lib/dates.js'
 
 /** Lanes drain independently, so a campaign or a stalled gateway delays no other kind of work. */
 export const OUTBOX_LANES = outbox.lane.enumValues
 
 export type OutboxLane = OutboxRow['lane']
 
-/** The delay before each retry. A row fails for good after the last. */
+/** The delay before each retry. A row fails permanently after the last. */
 const RETRY_DELAYS_MS = [
   15 * SECOND_MS,
   MINUTE_MS,
@@ -24,6 +24,9 @@ const RETRY_DELAYS_MS = [
 
 /** A claimed row becomes due again after this long, in case the process died. */
 const CLAIM_TIMEOUT_MS = 2 * MINUTE_MS
+
+/** How long a failed row that nobody can resend stays for diagnosis. */
+const FAILED_ROW_RETENTION_MS = 7 * DAY_MS
 
 export interface OutboxTask<Payload> {
   kind: string
@@ -149,6 +152,21 @@ export function discardRows(
     .delete(outbox)
     .where(
       and(eq(outbox.subjectId, subjectId), status && eq(outbox.status, status)),
+    )
+    .run()
+}
+
+/** A row with a subject stays until the seller resends or dismisses it. */
+export function deleteExpiredFailedRows(context: Context): void {
+  context.db
+    .delete(outbox)
+    .where(
+      and(
+        inArray(outbox.lane, OUTBOX_LANES),
+        eq(outbox.status, 'failed'),
+        lte(outbox.runAt, context.clock.now() - FAILED_ROW_RETENTION_MS),
+        isNull(outbox.subjectId),
+      ),
     )
     .run()
 }

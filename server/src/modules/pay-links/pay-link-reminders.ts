@@ -1,18 +1,16 @@
-import { and, between, eq, inArray, isNull, lt, sql } from 'drizzle-orm'
+import { and, between, eq, inArray, lt, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
-import {
-  businesses,
-  PLAN_IDS,
-  type Business,
-} from '../../db/schema/businesses.js'
+import { businesses, type Business } from '../../db/schema/businesses.js'
 import { orders, type Order } from '../../db/schema/orders.js'
-import { runTransaction } from '../../db/transaction.js'
+import { runBatchTransaction } from '../../db/transaction.js'
 import { HOUR_MS } from '../../lib/dates.js'
+import { OPEN_FOR_SALES_CONDITION } from '../businesses/businesses.js'
 import { getCustomer } from '../customers/customers.js'
-import { findShortageError } from '../inventory/availability.js'
-import { listOrderItems, updateOrder } from '../orders/order-store.js'
-import { getPaymentProgress } from '../payments/payment-progress.js'
-import { hasFeature } from '../plans/plans.js'
+import { findReservationError } from '../orders/order-reservations.js'
+import { updateOrder } from '../orders/order-store.js'
+import { tryConsumeAutomaticTextLimit } from '../orders/order-texts.js'
+import { isBeingPaid } from '../payments/payment-progress.js'
+import { listPlansWithFeature } from '../plans/plans.js'
 import { buildPayLinkText, queuePayLinkText } from './pay-links.js'
 
 /**
@@ -24,42 +22,46 @@ const REMINDER_WINDOWS = [
   { minAgeMs: 24 * HOUR_MS, maxAgeMs: 72 * HOUR_MS },
 ]
 
-const REMINDER_PLANS = PLAN_IDS.filter((plan) =>
-  hasFeature({ plan }, 'pay_link_reminders'),
-)
-
 export function sendPayLinkReminders(context: Context): void {
-  const now = context.clock.now()
-  runTransaction(context, () => {
-    REMINDER_WINDOWS.forEach(({ minAgeMs, maxAgeMs }, index) => {
-      // A missed reminder counts as sent, so it is never made up for.
-      const remindersSent = index + 1
-      const dueRows = context.db
-        .select({ order: orders, business: businesses })
-        .from(orders)
-        .innerJoin(businesses, eq(businesses.id, orders.businessId))
-        .where(
-          and(
-            // Literal, so that SQLite can match the partial index.
-            sql`${orders.status} = 'pending_payment'`,
-            between(orders.createdAt, now - maxAgeMs, now - minAgeMs),
-            lt(orders.remindersSent, remindersSent),
-            inArray(businesses.plan, REMINDER_PLANS),
-            isNull(businesses.suspendedAt),
-            isNull(businesses.deletedAt),
-          ),
-        )
-        .all()
-      for (const { order, business } of dueRows) {
-        if (!shouldRemind(context, business, order)) continue
-        updateOrder(context, order.id, { remindersSent })
+  runBatchTransaction(
+    context,
+    listDueReminders(context),
+    ({ order, business, remindersSent }) => {
+      if (!shouldRemind(context, business, order)) return
+      updateOrder(context, order.id, { remindersSent })
+      if (tryConsumeAutomaticTextLimit(context, order))
         queuePayLinkText(
           context,
           order,
           buildPayLinkText(context, business, order, 'reminder'),
         )
-      }
-    })
+    },
+  )
+}
+
+function listDueReminders(
+  context: Context,
+): { order: Order; business: Business; remindersSent: number }[] {
+  const now = context.clock.now()
+  return REMINDER_WINDOWS.flatMap(({ minAgeMs, maxAgeMs }, index) => {
+    // A missed reminder counts as sent, so it is never sent late.
+    const remindersSent = index + 1
+    return context.db
+      .select({ order: orders, business: businesses })
+      .from(orders)
+      .innerJoin(businesses, eq(businesses.id, orders.businessId))
+      .where(
+        and(
+          // Literal, so that SQLite can match the partial index.
+          sql`${orders.status} = 'pending_payment'`,
+          between(orders.createdAt, now - maxAgeMs, now - minAgeMs),
+          lt(orders.remindersSent, remindersSent),
+          inArray(businesses.plan, listPlansWithFeature('pay_link_reminders')),
+          OPEN_FOR_SALES_CONDITION,
+        ),
+      )
+      .all()
+      .map((row) => ({ ...row, remindersSent }))
   })
 }
 
@@ -68,11 +70,9 @@ function shouldRemind(
   business: Business,
   order: Order,
 ): boolean {
-  const { status } = getPaymentProgress(context, order.id)
   return (
-    status !== 'waiting' &&
-    status !== 'unconfirmed' &&
-    !findShortageError(context, order.id, listOrderItems(context, order.id)) &&
+    !isBeingPaid(context, order.id) &&
+    !findReservationError(context, order) &&
     !getCustomer(context, business, order.buyerPhone).isBlocked
   )
 }

@@ -1,23 +1,20 @@
 import type { Context } from '../../context.js'
 import type { Business } from '../../db/schema/businesses.js'
 import type { Order } from '../../db/schema/orders.js'
-import { runTransaction } from '../../db/transaction.js'
 import { getTranslator } from '../../i18n/index.js'
 import type { Actor } from '../../lib/actor.js'
 import { DAY_MS, HOUR_MS } from '../../lib/dates.js'
 import { AppError } from '../../lib/errors.js'
 import { formatMoney } from '../../lib/money.js'
 import { getOrderUrl, getWhatsAppUrl } from '../../lib/urls.js'
-import type { SmsMessage } from '../../providers/sms/sms-sender.js'
 import { assertOpenForSales } from '../businesses/businesses.js'
-import { findShortageError } from '../inventory/availability.js'
+import { findReservationError } from '../orders/order-reservations.js'
 import {
   getOrderById,
   getOrderSubject,
-  listOrderItems,
   publishOrderEvent,
 } from '../orders/order-store.js'
-import { recordTextSent } from '../orders/order-texts.js'
+import { sendOrderText, type OrderText } from '../orders/order-texts.js'
 import { recordOrderEvent } from '../orders/order-timeline.js'
 import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
 import { hasUnconfirmedPayment } from '../payments/payments.js'
@@ -25,11 +22,7 @@ import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limits.js'
 
 export const PAY_LINK_CHANNELS = ['sms', 'whatsapp'] as const
 
-interface PayLinkMessage extends SmsMessage {
-  orderId: string
-}
-
-export const payLinkTask: OutboxTask<PayLinkMessage> = {
+export const payLinkTask: OutboxTask<OrderText> = {
   kind: 'pay_link',
   lane: 'sms',
 }
@@ -104,14 +97,13 @@ export function queuePayLinkText(
 /** A retry can run long after the text was queued, and must not ask for money that is no longer due. */
 export async function deliverPayLinkText(
   context: Context,
-  { orderId, to, text }: PayLinkMessage,
+  message: OrderText,
 ): Promise<void> {
+  const { orderId } = message
   const isDue =
     getOrderById(context, orderId).status === 'pending_payment' &&
     !hasUnconfirmedPayment(context, orderId)
-  if (!isDue) return
-  await context.providers.sms.sendSms({ to, text })
-  runTransaction(context, () => recordTextSent(context, orderId, { to, text }))
+  if (isDue) await sendOrderText(context, message)
 }
 
 function assertPayable(
@@ -130,10 +122,6 @@ function assertPayable(
       'payment_in_progress',
       `Order ${order.id} was reported paid and awaits confirmation`,
     )
-  const shortageError = findShortageError(
-    context,
-    order.id,
-    listOrderItems(context, order.id),
-  )
-  if (shortageError) throw shortageError
+  const reservationError = findReservationError(context, order)
+  if (reservationError) throw reservationError
 }

@@ -61,6 +61,12 @@ export function getPaymentProgress(
   }
 }
 
+/** An attempt is open or awaits its M-Pesa code, so the payer must not be asked to pay again. */
+export function isBeingPaid(context: Context, payableId: string): boolean {
+  const { status } = getPaymentProgress(context, payableId)
+  return status === 'waiting' || status === 'unconfirmed'
+}
+
 /** An M-Pesa attempt that may hold money without a receipt. */
 export function isClaimable(payment: Payment): boolean {
   return (

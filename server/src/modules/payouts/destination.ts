@@ -2,11 +2,15 @@ import { and, eq } from 'drizzle-orm'
 import { isDeepStrictEqual } from 'node:util'
 import type { Context } from '../../context.js'
 import type { Business } from '../../db/schema/businesses.js'
-import { payouts, type PayoutDestination } from '../../db/schema/payouts.js'
+import {
+  payouts,
+  payoutSettings,
+  type PayoutDestination,
+} from '../../db/schema/payouts.js'
 import { isInKenya } from '../../lib/countries.js'
 import { DAY_MS } from '../../lib/dates.js'
 import { createFieldError } from '../../lib/errors.js'
-import { isKenyanPhone, requirePhone } from '../../lib/phone.js'
+import { isKenyanPhone, maskPhone, requirePhone } from '../../lib/phone.js'
 import { alertOwner } from '../notifications/notify.js'
 import { KENYAN_BANK_PAYBILLS } from './kenyan-banks.js'
 import { createPayoutMessage } from './payout-messages.js'
@@ -71,4 +75,35 @@ export function setPayoutDestination(
       { destination },
     ),
   )
+}
+
+/** Past payouts keep the last digits, which tie them to a provider's statement. */
+export function erasePayoutDestinations(
+  { db }: Context,
+  businessId: string,
+): void {
+  db.delete(payoutSettings)
+    .where(eq(payoutSettings.businessId, businessId))
+    .run()
+  const pastPayouts = db
+    .select()
+    .from(payouts)
+    .where(eq(payouts.businessId, businessId))
+    .all()
+  for (const { id, destination } of pastPayouts) {
+    db.update(payouts)
+      .set({ destination: maskDestination(destination) })
+      .where(eq(payouts.id, id))
+      .run()
+  }
+}
+
+function maskDestination(destination: PayoutDestination): PayoutDestination {
+  return destination.type === 'mpesa'
+    ? { ...destination, phone: maskPhone(destination.phone) }
+    : {
+        ...destination,
+        accountName: '',
+        accountNumber: destination.accountNumber.slice(-4),
+      }
 }

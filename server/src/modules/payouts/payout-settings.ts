@@ -87,13 +87,3 @@ export function setPayoutSchedule(
     nextRunAt: getNextRunTime(schedule, context.clock.now(), business.timeZone),
   })
 }
-
-export function deletePayoutSettings(
-  context: Context,
-  businessId: string,
-): void {
-  context.db
-    .delete(payoutSettings)
-    .where(eq(payoutSettings.businessId, businessId))
-    .run()
-}

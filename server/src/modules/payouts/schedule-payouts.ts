@@ -6,7 +6,7 @@ import {
   type Payout,
   type PayoutSchedule,
 } from '../../db/schema/payouts.js'
-import { runTransaction } from '../../db/transaction.js'
+import { runBatchTransaction, runTransaction } from '../../db/transaction.js'
 import { AppError, requireFound } from '../../lib/errors.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
@@ -50,14 +50,12 @@ export function scheduleDuePayouts(context: Context): void {
     .orderBy(payoutSettings.nextRunAt)
     .limit(MAX_BUSINESSES_PER_RUN)
     .all()
-  for (const { businessId, schedule } of dueSettings) {
-    runTransaction(context, () => {
-      const business = getBusiness(context, businessId)
-      const summary = getPayoutSummary(context, business)
-      if (summary.nextPayout) queuePayouts(context, business, summary, schedule)
-      setPayoutSchedule(context, business, schedule)
-    })
-  }
+  runBatchTransaction(context, dueSettings, ({ businessId, schedule }) => {
+    const business = getBusiness(context, businessId)
+    const summary = getPayoutSummary(context, business)
+    if (summary.nextPayout) queuePayouts(context, business, summary, schedule)
+    setPayoutSchedule(context, business, schedule)
+  })
 }
 
 function queuePayouts(

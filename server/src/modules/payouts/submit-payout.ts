@@ -7,13 +7,15 @@ import {
   type Payout,
 } from '../../db/schema/payouts.js'
 import { runTransaction } from '../../db/transaction.js'
-import { AppError, requireFound } from '../../lib/errors.js'
+import { requireFound } from '../../lib/errors.js'
 import { getMpesaResultUrls } from '../../lib/urls.js'
-import { isDefiniteFailure } from '../../providers/provider-error.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { getBalance } from '../ledger/ledger.js'
 import { getPaymentProvider } from '../payments/payment-methods.js'
-import { TRANSFER_RESULT_TIMEOUT_MS } from '../refunds/refunds.js'
+import {
+  getTransferErrorResult,
+  TRANSFER_RESULT_TIMEOUT_MS,
+} from '../payments/transfers.js'
 import { KENYAN_BANK_PAYBILLS } from './kenyan-banks.js'
 import { getPayoutSettings } from './payout-settings.js'
 import { getPayout, updatePayout } from './payouts.js'
@@ -84,12 +86,8 @@ export async function submitPayout(
       { err: error, payoutId },
       'The provider did not accept a payout',
     )
-    if (isDefiniteFailure(error) || error instanceof AppError) {
-      settlePayout(context, payoutId, {
-        status: 'failed',
-        reason: error.message,
-      })
-    }
+    settlePayout(context, payoutId, getTransferErrorResult(error))
+
     return false
   }
 }

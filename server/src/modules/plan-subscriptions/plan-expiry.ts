@@ -2,7 +2,7 @@ import { and, isNull, lte, ne } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { businesses, type Business } from '../../db/schema/businesses.js'
 import { planNotices } from '../../db/schema/plan-subscriptions.js'
-import { runTransaction } from '../../db/transaction.js'
+import { runBatchTransaction } from '../../db/transaction.js'
 import { updateBusiness } from '../businesses/businesses.js'
 import { hideProductsOverLimit } from '../catalog/product-limit.js'
 import { sendPlanAlert } from './plan-alerts.js'
@@ -22,19 +22,18 @@ export function reviewExpiringPlans(context: Context): void {
       ),
     )
     .all()
-  for (const business of expiringBusinesses) {
+  runBatchTransaction(context, expiringBusinesses, (business) => {
     const expiresAt = business.planExpiresAt ?? now
-    runTransaction(context, () => {
-      if (now >= expiresAt + GRACE_PERIOD_MS) downgradeToFree(context, business)
-      else
-        sendNoticeOnce(
-          context,
-          business,
-          expiresAt,
-          now >= expiresAt ? 'expired' : 'expiring',
-        )
-    })
-  }
+
+    if (now >= expiresAt + GRACE_PERIOD_MS) downgradeToFree(context, business)
+    else
+      sendNoticeOnce(
+        context,
+        business,
+        expiresAt,
+        now >= expiresAt ? 'expired' : 'expiring',
+      )
+  })
 }
 
 function sendNoticeOnce(

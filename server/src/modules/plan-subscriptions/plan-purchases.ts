@@ -18,7 +18,7 @@ import { DAY_MS } from '../../lib/dates.js'
 import { requireFound } from '../../lib/errors.js'
 import { getBusiness, updateBusiness } from '../businesses/businesses.js'
 import { listOnlineMethods } from '../payments/payment-methods.js'
-import { getPaymentProgress } from '../payments/payment-progress.js'
+import { isBeingPaid } from '../payments/payment-progress.js'
 import { PLAN_CURRENCY, PLAN_PERIOD_DAYS, PLANS } from '../plans/plans.js'
 import { sendPlanAlert } from './plan-alerts.js'
 import { calculatePlanTerm, convertDays } from './plan-terms.js'
@@ -99,10 +99,9 @@ export function findPendingPurchase(
   context: Context,
   businessId: string,
 ): PlanPurchase | undefined {
-  return listUnpaidPurchases(context, businessId).find(({ id }) => {
-    const { status } = getPaymentProgress(context, id)
-    return status === 'waiting' || status === 'unconfirmed'
-  })
+  return listUnpaidPurchases(context, businessId).find(({ id }) =>
+    isBeingPaid(context, id),
+  )
 }
 
 /** The payments that received money, newest first. */

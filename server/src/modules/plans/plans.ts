@@ -1,4 +1,4 @@
-import type { PlanId } from '../../db/schema/businesses.js'
+import { PLAN_IDS, type PlanId } from '../../db/schema/businesses.js'
 import { AppError } from '../../lib/errors.js'
 
 export const PLAN_FEATURES = [
@@ -54,6 +54,10 @@ export function hasFeature(
   feature: PlanFeature,
 ): boolean {
   return PLANS[business.plan].features.includes(feature)
+}
+
+export function listPlansWithFeature(feature: PlanFeature): PlanId[] {
+  return PLAN_IDS.filter((plan) => hasFeature({ plan }, feature))
 }
 
 export function assertFeature(

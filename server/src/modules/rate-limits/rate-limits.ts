@@ -55,21 +55,45 @@ export function consumeRateLimit(
   limit: RateLimit,
   subject: string,
 ): void {
-  const key = `${limit.name}:${subject}`
-  const { count, expiresAt } = findCounter(context, key) ?? {
-    count: 0,
-    expiresAt: context.clock.now() + limit.windowMs,
-  }
-  if (count >= limit.maxCount * context.config.rateLimitMultiplier) {
-    throw new AppError(
-      'rate_limited',
-      `Rate limit ${limit.name} allows ${limit.maxCount} per ${limit.windowMs} ms`,
-      {
-        retryAfterSeconds: getSecondsUntil(context, expiresAt),
-      },
-    )
-  }
-  saveCounter(context, { key, count: count + 1, expiresAt })
+  if (tryConsumeRateLimit(context, limit, subject)) return
+  throw new AppError(
+    'rate_limited',
+    `Rate limit ${limit.name} allows ${limit.maxCount} per ${limit.windowMs} ms`,
+    {
+      retryAfterSeconds: getSecondsUntil(
+        context,
+        getCounter(context, limit, subject).expiresAt,
+      ),
+    },
+  )
+}
+
+/** Counts one action by `subject` and returns true, or returns false at the limit. */
+export function tryConsumeRateLimit(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+): boolean {
+  const counter = getCounter(context, limit, subject)
+  if (counter.count >= limit.maxCount * context.config.rateLimitMultiplier)
+    return false
+  saveCounter(context, { ...counter, count: counter.count + 1 })
+  return true
+}
+
+function getCounter(
+  context: Context,
+  { name, windowMs }: RateLimit,
+  subject: string,
+): Counter {
+  const key = `${name}:${subject}`
+  return (
+    findCounter(context, key) ?? {
+      key,
+      count: 0,
+      expiresAt: context.clock.now() + windowMs,
+    }
+  )
 }
 
 export function deleteExpiredCounters(context: Context): void {

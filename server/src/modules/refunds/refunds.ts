@@ -7,15 +7,11 @@ import {
   type Payment,
   type Refund,
 } from '../../db/schema/payments.js'
-import { MINUTE_MS } from '../../lib/dates.js'
 import { AppError, requireFound } from '../../lib/errors.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { addToDailySales } from '../ledger/daily-sales.js'
 import { appendLedgerEntry, getBalance } from '../ledger/ledger.js'
 import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
-
-/** A refund or payout without a result after this long goes to the operator. */
-export const TRANSFER_RESULT_TIMEOUT_MS = 30 * MINUTE_MS
 
 export const refundTask: OutboxTask<{ refundId: string }> = {
   kind: 'refund',
@@ -70,7 +66,7 @@ export function queueRefund(context: Context, refund: Refund): Refund {
   })
 }
 
-export function assertRefundStatus(
+function assertRefundStatus(
   refund: Refund,
   expectedStatuses: Refund['status'][],
 ): void {

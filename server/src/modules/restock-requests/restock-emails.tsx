@@ -1,10 +1,6 @@
 import { and, eq, gt, inArray, isNull, or, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
-import {
-  businesses,
-  PLAN_IDS,
-  type Business,
-} from '../../db/schema/businesses.js'
+import { businesses, type Business } from '../../db/schema/businesses.js'
 import {
   products,
   variants,
@@ -17,6 +13,7 @@ import { getTranslator } from '../../i18n/index.js'
 import type { Language } from '../../lib/languages.js'
 import { formatMoney } from '../../lib/money.js'
 import { getProductUrl } from '../../lib/urls.js'
+import { OPEN_FOR_SALES_CONDITION } from '../businesses/businesses.js'
 import {
   createShopEmail,
   type ShopEmail,
@@ -25,15 +22,11 @@ import { restockTask } from '../inventory/stock.js'
 import { getImageUrl } from '../media/image-urls.js'
 import { queueEmail } from '../outbox/messages.js'
 import { enqueueTask } from '../outbox/outbox.js'
-import { hasFeature } from '../plans/plans.js'
+import { listPlansWithFeature } from '../plans/plans.js'
 import { isPendingRequest } from './restock-requests.js'
 
 /** Bounds the time that one transaction holds the event loop. */
 const BATCH_SIZE = 20
-
-const PLANS_WITH_RESTOCK_EMAILS = PLAN_IDS.filter((plan) =>
-  hasFeature({ plan }, 'restock_emails'),
-)
 
 interface RestockedItem {
   shop: Business
@@ -59,9 +52,8 @@ function listRestockedItems(context: Context, filter?: SQL): RestockedItem[] {
         eq(products.active, true),
         isNull(variants.archivedAt),
         isNull(products.archivedAt),
-        inArray(businesses.plan, PLANS_WITH_RESTOCK_EMAILS),
-        isNull(businesses.suspendedAt),
-        isNull(businesses.deletedAt),
+        inArray(businesses.plan, listPlansWithFeature('restock_emails')),
+        OPEN_FOR_SALES_CONDITION,
       ),
     )
     .all()

@@ -11,11 +11,8 @@ import type { PayableHandler } from './payable-handler.js'
 /** Unconfirmed payments and failed refunds are Rafu's own money, so the operator console lists them, not Needs action. */
 export const planHandler: PayableHandler = {
   getAmountDue(context, purchaseId) {
-    const { businessId, paidAt, price } = getPlanPurchase(context, purchaseId)
-    return paidAt === null &&
-      getBusiness(context, businessId).deletedAt === null
-      ? price
-      : 0
+    const { paidAt, price } = getPlanPurchase(context, purchaseId)
+    return paidAt === null ? price : 0
   },
 
   applyPayment(context, payment) {

@@ -30,18 +30,17 @@ export async function queryOpenPayments(context: Context): Promise<void> {
     // Read one at a time: a callback can settle the next attempt during this query.
     const payment = findPaymentDueForQuery(context)
     if (!payment) return
-    const { providerRef } = payment
-    const delayMs = QUERY_DELAYS_MS[payment.queryCount]
-    if (providerRef === null || delayMs === undefined) {
-      abandonPayment(context, payment.id, 'timeout')
-      continue
-    }
+    const { providerRef, queryCount } = payment
+    const delayMs = QUERY_DELAYS_MS[queryCount]
+    // Rescheduled first, so that an attempt that throws does not block the others.
     updatePayment(context, payment.id, {
-      queryCount: payment.queryCount + 1,
-      nextQueryAt: context.clock.now() + delayMs,
+      queryCount: queryCount + 1,
+      nextQueryAt: context.clock.now() + (delayMs ?? HOUR_MS),
     })
     try {
-      await queryPayment(context, payment, providerRef)
+      if (providerRef === null || delayMs === undefined)
+        abandonPayment(context, payment.id, 'timeout')
+      else await queryPayment(context, payment, providerRef)
     } catch (error) {
       context.logger.warn(
         { err: error, paymentId: payment.id },

@@ -11,10 +11,13 @@ import { isClaimable } from '../payments/payment-progress.js'
 import {
   findPaymentByReceipt,
   getPayment,
+  listPayments,
   updatePayment,
 } from '../payments/payments.js'
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limits.js'
 import { settlePayment } from './settle-payment.js'
+
+type CompletedTransaction = Extract<TransactionStatus, { status: 'completed' }>
 
 export const receiptLookupTask: OutboxTask<{
   paymentId: string
@@ -72,34 +75,48 @@ export async function requestReceiptLookup(
 
 export function applyTransactionStatus(
   context: Context,
-  payment: Payment,
+  claimedPayment: Payment,
   transaction: TransactionStatus,
   raw: unknown,
 ): void {
-  if (!isClaimable(payment)) return
-  if (
-    transaction.status === 'completed' &&
-    isPaymentOf(context, transaction, payment)
-  ) {
-    const { amount, receipt } = transaction
-    settlePayment(
-      context,
-      payment.id,
-      { status: 'succeeded', amount, currency: payment.currency, receipt },
-      raw,
-    )
-  } else {
-    updatePayment(context, payment.id, { claimStatus: 'rejected' })
-    publishEvent(context, 'business:updated', {
-      businessId: payment.businessId,
-    })
-  }
+  if (!isClaimable(claimedPayment)) return
+  const { id, businessId, currency } = claimedPayment
+  runTransaction(context, () => {
+    const paidAttempt =
+      transaction.status === 'completed' &&
+      findPaidAttempt(context, claimedPayment, transaction)
+    updatePayment(context, id, { claimStatus: paidAttempt ? null : 'rejected' })
+    if (paidAttempt) {
+      const { amount, receipt } = transaction
+      settlePayment(
+        context,
+        paidAttempt.id,
+        { status: 'succeeded', amount, currency, receipt },
+        raw,
+      )
+    } else {
+      publishEvent(context, 'business:updated', { businessId })
+    }
+  })
+}
+
+/** The payer may have tried again since paying, so the code can belong to an earlier attempt. */
+function findPaidAttempt(
+  context: Context,
+  claimedPayment: Payment,
+  transaction: CompletedTransaction,
+): Payment | undefined {
+  const attempts = listPayments(context, claimedPayment.payableId).reverse()
+  return [claimedPayment, ...attempts].find(
+    (attempt) =>
+      isClaimable(attempt) && isPaymentOf(context, transaction, attempt),
+  )
 }
 
 // The result has no account reference, so these four facts are all that ties it to the attempt.
 function isPaymentOf(
   context: Context,
-  transaction: Extract<TransactionStatus, { status: 'completed' }>,
+  transaction: CompletedTransaction,
   payment: Payment,
 ): boolean {
   return (

@@ -105,7 +105,11 @@ function receiveMoney(
     ? copyPaymentAttempt(context, attempt)
     : attempt
   const handler = getPayableHandler(payment)
-  const amountDue = handler.getAmountDue(context, payment.payableId)
+  // Nobody could withdraw money that is credited to a deleted business.
+  const amountDue =
+    getBusiness(context, payment.businessId).deletedAt === null
+      ? handler.getAmountDue(context, payment.payableId)
+      : 0
   const received: Partial<Payment> = {
     receivedAmount: result.amount,
     receipt: result.receipt,

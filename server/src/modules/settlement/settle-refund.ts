@@ -32,14 +32,16 @@ export function settleRefund(
     if (
       result.status === 'failed' &&
       (refund.status === 'submitted' || refund.status === 'unresolved')
-    ) {
-      updateRefund(context, refundId, {
-        status: 'failed',
-        failureReason: result.reason,
-      })
-      reportRefundEvent(context, refund, 'refund_failed')
-    }
+    )
+      failRefund(context, refund, result.reason)
   })
+}
+
+/** For a refund whose task failed permanently. No provider was called, so it can be sent again. */
+export function failQueuedRefund(context: Context, refundId: string): void {
+  const refund = getRefund(context, refundId)
+  if (refund.status === 'queued')
+    failRefund(context, refund, 'The refund task failed before submission')
 }
 
 /** Sends a refund that failed or awaits approval. Only a person may decide this, and only the operator may approve. */
@@ -67,6 +69,15 @@ export function settleLostDispute(context: Context, paymentId: string): void {
     })
     getPayableHandler(payment).handleEvent(context, disputed, 'dispute_lost')
   })
+}
+
+function failRefund(
+  context: Context,
+  refund: Refund,
+  failureReason: string,
+): void {
+  updateRefund(context, refund.id, { status: 'failed', failureReason })
+  reportRefundEvent(context, refund, 'refund_failed')
 }
 
 function reportRefundEvent(

@@ -1,16 +1,17 @@
 import type { Context } from '../../context.js'
 import type { Refund } from '../../db/schema/payments.js'
-import { AppError } from '../../lib/errors.js'
 import { createToken } from '../../lib/tokens.js'
 import { getMpesaResultUrls } from '../../lib/urls.js'
 import type { TransferResult } from '../../providers/payment-result.js'
-import { isDefiniteFailure } from '../../providers/provider-error.js'
 import { getPaymentProvider } from '../payments/payment-methods.js'
 import { getPayment } from '../payments/payments.js'
 import {
+  getTransferErrorResult,
+  TRANSFER_RESULT_TIMEOUT_MS,
+} from '../payments/transfers.js'
+import {
   getRefund,
   listRefundsByStatus,
-  TRANSFER_RESULT_TIMEOUT_MS,
   updateRefund,
 } from '../refunds/refunds.js'
 import { settleRefund } from './settle-refund.js'
@@ -27,24 +28,16 @@ export async function submitRefund(
     submissionToken,
     submittedAt: context.clock.now(),
   })
-  try {
-    settleRefund(
-      context,
-      refundId,
-      await sendRefund(context, refund, submissionToken),
-    )
-  } catch (error) {
-    context.logger.warn(
-      { err: error, refundId },
-      'The provider did not accept a refund',
-    )
-    if (isDefiniteFailure(error) || error instanceof AppError) {
-      settleRefund(context, refundId, {
-        status: 'failed',
-        reason: error.message,
-      })
-    }
-  }
+  const result = await sendRefund(context, refund, submissionToken).catch(
+    (error: unknown): TransferResult => {
+      context.logger.warn(
+        { err: error, refundId },
+        'The provider did not accept a refund',
+      )
+      return getTransferErrorResult(error)
+    },
+  )
+  settleRefund(context, refundId, result)
 }
 
 /** Asks the card gateway about submitted refunds, and hands overdue ones to the operator. */
