@@ -17,6 +17,7 @@ import { forgetBusiness } from '@/lib/session'
 import { connectSocket } from '@/lib/socket'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 import { useSessionStore } from '@/stores/session.store'
+import { setUtcOffset } from '@/utils/dates'
 
 export function ActiveBusinessProvider({
   children,
@@ -34,6 +35,8 @@ export function ActiveBusinessProvider({
   // Closing screens and sheets still render after a sign-out or a switch.
   const [lastBusiness, setLastBusiness] = useState(query.data)
   if (query.data && query.data !== lastBusiness) setLastBusiness(query.data)
+  // An effect would run after the screens have formatted their timestamps.
+  setUtcOffset(lastBusiness?.utcOffsetMinutes)
 
   const hasLostAccess = getApiFailure(query.error).code === 'access_revoked'
   useEffect(() => {

@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs'
 import 'dayjs/locale/sw'
+import utc from 'dayjs/plugin/utc'
 import { t } from 'i18next'
 
 import { getLanguage } from './language'
@@ -7,28 +8,47 @@ import { getLanguage } from './language'
 /** Epoch milliseconds, or a `YYYY-MM-DD` calendar date. */
 type DateValue = number | string
 
-function createLocalizedDate(value: DateValue): Dayjs {
-  return dayjs(value).locale(getLanguage())
+dayjs.extend(utc)
+
+let utcOffsetMinutes: number | undefined
+
+/**
+ * Sets the time zone of this module; without one it is the phone's. An offset
+ * stands in for the zone, because dayjs's zones need more Intl than Hermes has.
+ */
+export function setUtcOffset(offsetMinutes: number | undefined): void {
+  utcOffsetMinutes = offsetMinutes
+}
+
+/** A date whose fields read as the business's clock. Compare it only with another one. */
+export function createLocalDate(value: DateValue = Date.now()): Dayjs {
+  const offsetMinutes =
+    typeof value === 'string'
+      ? 0
+      : (utcOffsetMinutes ?? dayjs(value).utcOffset())
+  return dayjs.utc(value).add(offsetMinutes, 'minute').locale(getLanguage())
 }
 
 /** `20 Feb`, with the year when it is not the current one. */
 export function formatDate(value: DateValue, now = Date.now()): string {
-  const date = createLocalizedDate(value)
-  return date.format(date.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY')
+  const date = createLocalDate(value)
+  return date.format(
+    date.isSame(createLocalDate(now), 'year') ? 'D MMM' : 'D MMM YYYY',
+  )
 }
 
 export function formatWeekday(value: DateValue): string {
-  return createLocalizedDate(value).format('dddd')
+  return createLocalDate(value).format('dddd')
 }
 
 export function formatTime(timestamp: number): string {
-  return dayjs(timestamp).format('HH:mm')
+  return createLocalDate(timestamp).format('HH:mm')
 }
 
 /** `14:32` today, otherwise `20 Feb, 14:32`. */
 export function formatDateTime(timestamp: number, now = Date.now()): string {
   const time = formatTime(timestamp)
-  return dayjs(timestamp).isSame(now, 'day')
+  return createLocalDate(timestamp).isSame(createLocalDate(now), 'day')
     ? time
     : `${formatDate(timestamp, now)}, ${time}`
 }
@@ -44,7 +64,8 @@ export function formatRelativeTime(
 
   const hourCount = Math.floor(minuteCount / 60)
   if (hourCount < 24) return t('common:time.hoursAgo', { hourCount })
-  if (dayjs(now).subtract(1, 'day').isSame(timestamp, 'day')) {
+  const yesterday = createLocalDate(now).subtract(1, 'day')
+  if (yesterday.isSame(createLocalDate(timestamp), 'day')) {
     return t('common:time.yesterday')
   }
   return formatDate(timestamp, now)
@@ -52,7 +73,7 @@ export function formatRelativeTime(
 
 /** The `YYYY-MM-DD` date that is `dayCount` days after today. */
 export function getDateFromToday(dayCount: number): string {
-  return dayjs().add(dayCount, 'day').format('YYYY-MM-DD')
+  return createLocalDate().add(dayCount, 'day').format('YYYY-MM-DD')
 }
 
 /** `0:42` */

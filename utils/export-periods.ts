@@ -1,4 +1,4 @@
-import dayjs from 'dayjs'
+import { createLocalDate } from './dates'
 
 export const EXPORT_PERIODS = [
   'thisMonth',
@@ -14,7 +14,7 @@ export function getPeriodDates(period: ExportPeriod): {
   from: string
   to: string
 } {
-  const today = dayjs()
+  const today = createLocalDate()
   const lastMonth = today.subtract(1, 'month')
   const ranges = {
     thisMonth: [today.startOf('month'), today],

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
+import { once } from 'node:events'
 import path from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 
@@ -70,7 +71,11 @@ export async function startTestServer({ isSeeded = false } = {}) {
       },
     },
   )
-  const stop = () => void serverProcess.kill()
+  const exitEvent = once(serverProcess, 'close')
+  async function stop() {
+    serverProcess.kill()
+    await exitEvent
+  }
   let output = ''
   serverProcess.stdout.on('data', (chunk) => (output += chunk))
   serverProcess.stderr.on('data', (chunk) => (output += chunk))
@@ -82,8 +87,8 @@ export async function startTestServer({ isSeeded = false } = {}) {
       )
     }
     return output.match(/listening on port (\d+)/)?.[1]
-  }, START_TIMEOUT_MS).catch((error) => {
-    stop()
+  }, START_TIMEOUT_MS).catch(async (error) => {
+    await stop()
     throw error
   })
 

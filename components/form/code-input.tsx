@@ -77,6 +77,8 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     color: 'transparent',
+    // Any tap then lands after the text, which keeps the caret at the end.
+    fontSize: 1,
     // iOS sends no touches to a view whose opacity is 0.01 or less.
     opacity: 0.02,
   },

@@ -9,6 +9,7 @@ import { useThemeColors } from '@/hooks/use-theme'
 
 import { QueryState, type QueryStatus } from './query-state'
 import { ScreenInsetsContext } from './screen-insets'
+import { useListPosition } from './use-list-position'
 import { useRefreshControl } from './use-refresh-control'
 
 interface ListQuery extends QueryStatus<unknown> {
@@ -34,9 +35,6 @@ interface QueryListProps<Item> extends Pick<
   onRefresh?: () => Promise<unknown>
 }
 
-// FlashList's default keeps the first visible row in place, which would hide a row inserted at the top.
-const VISIBLE_POSITION_CONFIG = { disabled: true }
-
 export function QueryList<Item>({
   query,
   items,
@@ -48,6 +46,7 @@ export function QueryList<Item>({
 }: QueryListProps<Item>): ReactElement {
   const { contentBottom } = useContext(ScreenInsetsContext)
   const refreshControl = useRefreshControl(onRefresh)
+  const positionProps = useListPosition(items, query.data)
 
   function loadNextPage(): void {
     const isIdle = query.fetchStatus === 'idle' && !query.isFetchNextPageError
@@ -57,8 +56,8 @@ export function QueryList<Item>({
   return (
     <FlashList
       {...listProps}
+      {...positionProps}
       data={items}
-      maintainVisibleContentPosition={VISIBLE_POSITION_CONFIG}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { BusinessIdentity } from '@/components/businesses/business-identity'
-import { Card, Icon } from '@/components/ui'
+import { Badge, Card, Icon } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 
 export function BusinessHeader(): ReactElement {
-  const { t } = useTranslation('businesses')
+  const { t } = useTranslation(['businesses', 'more'])
   const business = useActiveBusiness()
+  const isApproved = business.verified === 'approved'
   return (
     <Card
       accessibilityLabel={`${business.name}, ${t('switchBusiness')}`}
@@ -17,6 +18,9 @@ export function BusinessHeader(): ReactElement {
       <BusinessIdentity
         business={business}
         trailing={<Icon name="repeat" size={18} color="muted" />}
+        badge={
+          isApproved && <Badge tone="success" label={t('more:idApproved')} />
+        }
       />
     </Card>
   )

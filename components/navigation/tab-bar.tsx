@@ -21,6 +21,8 @@ const TABS = [
 ] as const
 
 const FADE_HEIGHT = 24
+/** Android's three-button bar fills the whole bottom inset. */
+const SYSTEM_BAR_GAP = 8
 /** Below this window width, narrower margins leave room for the tab labels. */
 const COMPACT_MAX_WIDTH = 380
 const COMPACT_BUTTON_SIZE = 52
@@ -38,7 +40,7 @@ export function TabBar({
 
   const tabs = TABS.filter((tab) => state.routeNames.includes(tab.name))
   const selectedName = state.routes[state.index]?.name
-  const bottom = Math.max(insets.bottom, SPACING.gutter)
+  const bottom = Math.max(insets.bottom + SYSTEM_BAR_GAP, SPACING.gutter)
 
   return (
     <>

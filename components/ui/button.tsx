@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
+import Animated from 'react-native-reanimated'
 
 import { useIsOnline } from '@/hooks/use-is-online'
 import { useThemeColors } from '@/hooks/use-theme'
@@ -10,6 +11,7 @@ import { Icon, type IconName } from './icon'
 import { Pressable } from './pressable'
 import { useControlFillClass } from './surface'
 import { Text } from './text'
+import { usePressScale } from './use-press-scale'
 
 const VARIANT_STYLES = {
   primary: { className: 'bg-primary', color: 'on-primary' },
@@ -51,6 +53,7 @@ export function Button({
   const colors = useThemeColors()
   const controlFillClass = useControlFillClass()
   const isOnline = useIsOnline()
+  const { scaleStyle, pressHandlers } = usePressScale()
   // State lags one render behind, so two taps in one frame need the ref.
   const isRunningRef = useRef(false)
   const [isRunning, setIsRunning] = useState(false)
@@ -79,31 +82,34 @@ export function Button({
 
   return (
     <View className={cn('gap-1.5', className)}>
-      <Pressable
-        aria-label={accessibilityLabel}
-        aria-busy={isBusy}
-        disabled={isUnavailable || isBusy}
-        onPress={handlePress}
-        className={cn(
-          'flex-row items-center justify-center gap-2 rounded-full py-2',
-          isLarge ? 'min-h-[52px] px-6' : 'min-h-11 min-w-11 px-4',
-          variant === 'secondary' ? controlFillClass : variantClass,
-          isUnavailable && 'opacity-50',
-        )}
-      >
-        {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-        {icon && !isBusy && (
-          <Icon name={icon} size={isLarge ? 20 : 18} color={color} />
-        )}
-        <Text
-          variant={isLarge ? 'bodyLarge' : 'body'}
-          weight={isLarge && variant === 'primary' ? 'bold' : 'semibold'}
-          color={color}
-          className="shrink text-center"
+      <Animated.View style={scaleStyle}>
+        <Pressable
+          {...pressHandlers}
+          aria-label={accessibilityLabel}
+          aria-busy={isBusy}
+          disabled={isUnavailable || isBusy}
+          onPress={handlePress}
+          className={cn(
+            'flex-row items-center justify-center gap-2 rounded-full py-2 active:[transform:scale(1)]',
+            isLarge ? 'min-h-[52px] px-6' : 'min-h-11 min-w-11 px-4',
+            variant === 'secondary' ? controlFillClass : variantClass,
+            isUnavailable && 'opacity-50',
+          )}
         >
-          {label}
-        </Text>
-      </Pressable>
+          {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+          {icon && !isBusy && (
+            <Icon name={icon} size={isLarge ? 20 : 18} color={color} />
+          )}
+          <Text
+            variant={isLarge ? 'bodyLarge' : 'body'}
+            weight={isLarge && variant === 'primary' ? 'bold' : 'semibold'}
+            color={color}
+            className="shrink text-center"
+          >
+            {label}
+          </Text>
+        </Pressable>
+      </Animated.View>
       {reason ? (
         <Text variant="caption" className="text-center">
           {reason}

@@ -1,5 +1,4 @@
 import BottomSheet, {
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet'
 import {
@@ -19,6 +18,7 @@ import { useSheetStackStore } from '@/stores/sheet-stack.store'
 
 import { IconButton } from './icon-button'
 import { SheetBackdrop } from './sheet-backdrop'
+import { SheetScrollView } from './sheet-scroll-view'
 import { SurfaceContext } from './surface'
 import { Text } from './text'
 import { IsInsideSheetContext } from './text-input'
@@ -119,34 +119,27 @@ export function SheetPanel({
         style={[styles.sheet, { backgroundColor: colors.card }]}
         onClose={requestClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            className="gap-4 px-5 pt-1"
-            style={{ paddingBottom: insets.bottom + 20 }}
-          >
-            <SurfaceContext value="card">
-              <View className="flex-row items-start gap-3">
-                <View className="flex-1 gap-1">
-                  <Text role="heading" variant="heading">
-                    {title}
-                  </Text>
-                  {description ? (
-                    <Text color="muted">{description}</Text>
-                  ) : null}
-                </View>
-                {hasUnsavedChanges && (
-                  <IconButton
-                    icon="x"
-                    label={t('actions.close')}
-                    onPress={requestClose}
-                    className="-mb-4 -mt-1"
-                  />
-                )}
+        <SheetScrollView>
+          <SurfaceContext value="card">
+            <View className="flex-row items-start gap-3">
+              <View className="flex-1 gap-1">
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                {description ? <Text color="muted">{description}</Text> : null}
               </View>
-              <IsInsideSheetContext value>{children}</IsInsideSheetContext>
-            </SurfaceContext>
-          </View>
-        </BottomSheetScrollView>
+              {hasUnsavedChanges && (
+                <IconButton
+                  icon="x"
+                  label={t('actions.close')}
+                  onPress={requestClose}
+                  className="-mb-4 -mt-1"
+                />
+              )}
+            </View>
+            <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+          </SurfaceContext>
+        </SheetScrollView>
       </BottomSheet>
     </View>
   )

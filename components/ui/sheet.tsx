@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal'
+import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useId, useState, type ReactElement } from 'react'
-import { Keyboard } from 'react-native'
+import { KeyboardController } from 'react-native-keyboard-controller'
 
 import { pushSheet } from '@/stores/sheet-stack.store'
 
@@ -8,7 +9,8 @@ import { SHEET_ANIMATION_MS, SheetPanel, type SheetProps } from './sheet-panel'
 
 /** A modal bottom sheet. Its content is mounted only while it is visible. */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const { isOpen } = props
+  // The portal is above every screen, including one that a notification opens.
+  const isOpen = useIsFocused() && props.isOpen
   // The portal host renders its nodes as an array and assigns no keys.
   const sheetId = useId()
   // The last open props keep the content stable during the closing animation.
@@ -18,13 +20,14 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
   useEffect(() => {
     if (!isOpen) return
-    Keyboard.dismiss()
+    // React Native's Keyboard does not know the rich text editor.
+    void KeyboardController.dismiss()
     return pushSheet(sheetId)
   }, [isOpen, sheetId])
 
   useEffect(() => {
     if (!isClosing) return
-    Keyboard.dismiss()
+    void KeyboardController.dismiss()
     const timeoutId = setTimeout(
       () => setVisibleProps(null),
       SHEET_ANIMATION_MS,

@@ -41,6 +41,8 @@ export function TextInput({ style, ...props }: TextInputProps): ReactElement {
       placeholderTextColor={colors.placeholder}
       cursorColor={colors.foreground}
       selectionColor={colors.primary}
+      // Blurring on Next would close the keyboard before the next field opens it.
+      submitBehavior={props.returnKeyType === 'next' ? 'submit' : undefined}
       keyboardAppearance={useThemeName()}
       style={[styles.input, { color: colors.foreground }, style]}
       {...props}

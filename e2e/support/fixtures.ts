@@ -29,7 +29,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     async ({}, provide) => {
       const server = await startTestServer({ isSeeded: true })
       await provide(server)
-      server.stop()
+      await server.stop()
     },
     { scope: 'worker', timeout: 150_000 },
   ],

@@ -12,6 +12,10 @@ function getDurableFile(fileName: string): File {
   return new File(Paths.document, fileName)
 }
 
+function deleteFile(file: File): void {
+  if (file.exists) file.delete()
+}
+
 export const fileStorage: FileStorage = {
   async saveDurableFile(sourceUri, fileName) {
     new File(sourceUri).copy(getDurableFile(fileName))
@@ -20,8 +24,7 @@ export const fileStorage: FileStorage = {
   getDurableFileUri: (fileName) => getDurableFile(fileName).uri,
 
   async deleteDurableFile(fileName) {
-    const file = getDurableFile(fileName)
-    if (file.exists) file.delete()
+    deleteFile(getDurableFile(fileName))
   },
 
   writeTemporaryFile(fileName, bytes) {
@@ -33,6 +36,11 @@ export const fileStorage: FileStorage = {
 
   deleteTemporaryFiles: () =>
     ensureDirectory(Paths.cache, 'downloads').delete(),
+
+  deletePickedFile(uri) {
+    // Only a file in the app's cache is certain to be a copy.
+    if (uri.startsWith(Paths.cache.uri)) deleteFile(new File(uri))
+  },
 
   async createUploadPart(uri) {
     // React Native reports a missing file as a network error, which is retried.

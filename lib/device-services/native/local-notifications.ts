@@ -5,12 +5,17 @@ import type { LocalNotification, LocalNotifications } from '..'
 
 const CHANNEL_ID = 'shop-activity'
 
-async function requestPermission(): Promise<boolean> {
-  // Android 13 shows the prompt only after a channel exists.
+/** A repeated call only renames the channel, in the current language. */
+async function ensureChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: t('sync:notificationChannel'),
     importance: Notifications.AndroidImportance.HIGH,
   })
+}
+
+async function requestPermission(): Promise<boolean> {
+  // Android 13 shows the prompt only after a channel exists.
+  await ensureChannel()
   const permission = await Notifications.getPermissionsAsync()
   if (permission.granted || !permission.canAskAgain) return permission.granted
   return (await Notifications.requestPermissionsAsync()).granted
@@ -20,6 +25,8 @@ async function showNotification(
   notification: LocalNotification,
 ): Promise<void> {
   if (!(await Notifications.getPermissionsAsync()).granted) return
+  // Before Android 13, permission is granted without a request.
+  await ensureChannel()
   await Notifications.scheduleNotificationAsync({
     content: { ...notification, sound: true },
     trigger: { channelId: CHANNEL_ID },

@@ -60,12 +60,19 @@ export function PdfViewer({ uri, onError }: PdfViewerProps): ReactElement {
   )
 }
 
+/** A preview has no back button, so its links must not leave it. */
+function canLoadUrl({ source }: WebViewProps, url: string): boolean {
+  if ('uri' in source) return true
+  return ['about:blank', source.baseUrl, `${source.baseUrl}/`].includes(url)
+}
+
 export function WebView(props: WebViewProps): ReactElement {
   return (
     <NativeWebView
       {...props}
       nestedScrollEnabled
       style={styles.fill}
+      onShouldStartLoadWithRequest={({ url }) => canLoadUrl(props, url)}
       onHttpError={props.onError}
     />
   )

@@ -7,6 +7,7 @@ import {
   VERIFICATION_STATUSES,
 } from '../db/schema/businesses.js'
 import { ONLINE_METHODS } from '../db/schema/payments.js'
+import { getUtcOffsetMinutes } from '../lib/dates.js'
 import { getAmountStep, getCurrencyExponent } from '../lib/money.js'
 import { getSiteUrl } from '../lib/urls.js'
 import { getCashLimit } from '../modules/businesses/businesses.js'
@@ -40,6 +41,7 @@ export const businessSchema = z
     siteUrl: z.string(),
     country: z.string(),
     timeZone: z.string(),
+    utcOffsetMinutes: z.int(),
     currency: z.string(),
     currencyExponent: z.int(),
     amountStep: z.int(),
@@ -74,6 +76,10 @@ export function toBusinessResponse(
   return {
     ...business,
     siteUrl: getSiteUrl(config, business.slug),
+    utcOffsetMinutes: getUtcOffsetMinutes(
+      context.clock.now(),
+      business.timeZone,
+    ),
     currencyExponent: getCurrencyExponent(business.currency),
     amountStep: getAmountStep(business.currency),
     logoUrl:
