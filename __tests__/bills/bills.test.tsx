@@ -8,6 +8,7 @@ import {
   setNetworkConnected,
   setUpApp,
 } from '../support'
+import { fillField, pressButton } from '../support/products'
 
 const server = setUpApp()
 
@@ -27,10 +28,6 @@ function startMpesaPayment(url: string) {
     new URL(url).pathname,
     new URLSearchParams({ paymentMethod: 'mpesa' }),
   )
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }))
 }
 
 it('sends a bill with the total of its lines', async () => {
@@ -105,6 +102,48 @@ it('voids a bill after confirmation', async () => {
   await pressButton('Void and tell the customer')
 
   expect(await screen.findByText('Bill voided')).toBeOnTheScreen()
+})
+
+it('prefills a new bill from an earlier one', async () => {
+  const { seller, bill } = await setUpBill()
+  await renderApp(`/bills/${bill.id}`, { seller })
+  await pressButton('More actions')
+  await pressButton('Copy to a new bill')
+  await pressButton('Send bill · KES 2,000')
+  await screen.findByText('INV-0002')
+
+  const [copy] = (await seller.api.get('/bills')).items
+  expect(await seller.api.get(`/bills/${copy.id}`)).toMatchObject({
+    customerName: bill.customerName,
+    customerPhone: bill.customerPhone,
+    lines: bill.lines,
+  })
+})
+
+it('opens the invoice PDF', async () => {
+  const { seller, bill } = await setUpBill()
+  await renderApp(`/bills/${bill.id}`, { seller })
+  await pressButton('More actions')
+  await pressButton('Invoice PDF')
+
+  expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen()
+})
+
+it('reads a Ugandan phone number and a price without minor units', async () => {
+  const seller = await createSeller(server, { country: 'UG' })
+  await renderApp('/bills/new', { seller })
+  await fillField('Name', 'Nakato Ssempala')
+  await fillField('Phone number', '0772 123 456')
+  await fillField('Item 1', 'Basket')
+  await fillField('Price each', '45,000/=')
+  await pressButton('Send bill · UGX 45,000')
+  await screen.findByText('INV-0001')
+
+  const [bill] = (await seller.api.get('/bills')).items
+  expect(await seller.api.get(`/bills/${bill.id}`)).toMatchObject({
+    customerPhone: '+256772123456',
+    total: 45_000,
+  })
 })
 
 it('shows the fees and the net amount of a paid bill', async () => {

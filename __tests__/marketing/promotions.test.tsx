@@ -87,6 +87,15 @@ describe('discounts', () => {
     )
   })
 
+  it('shares the link with the code', async () => {
+    const { seller, device } = await openDiscounts()
+    await pressButton('Share SAVE10')
+    await pressButton('Share link')
+    expect(device.shareSheet.shareText).toHaveBeenCalledWith(
+      expect.stringContaining(`${seller.business.siteUrl}?code=SAVE10`),
+    )
+  })
+
   it('lists a code created offline as waiting, and sends it on reconnection', async () => {
     const { seller } = await openDiscounts()
     await setNetworkConnected(false)

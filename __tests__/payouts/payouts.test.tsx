@@ -10,12 +10,9 @@ import {
   signInDemoOwner,
   type TestSeller,
 } from '../support'
+import { pressButton } from '../support/products'
 
 const server = setUpApp({ isSeeded: true })
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }))
-}
 
 async function requestMpesaCode(seller: TestSeller) {
   await renderApp('/payouts', { seller })

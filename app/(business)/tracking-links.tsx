@@ -8,7 +8,13 @@ import {
   type LinkSelection,
 } from '@/components/tracking-links/link-sheets'
 import { NewLinkSheet } from '@/components/tracking-links/new-link-sheet'
-import { Button, CardFan, EmptyState, Text } from '@/components/ui'
+import {
+  Button,
+  CardFan,
+  CardSkeleton,
+  EmptyState,
+  Text,
+} from '@/components/ui'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { usePagedItems } from '@/hooks/use-paged-items'
 import { useTrackingLinks } from '@/hooks/use-tracking-links'
@@ -46,6 +52,13 @@ export default function TrackingLinksScreen(): ReactElement {
               {t('attribution')}
             </Text>
           )
+        }
+        skeleton={
+          <>
+            <CardSkeleton />
+            <CardSkeleton />
+            <CardSkeleton />
+          </>
         }
         empty={
           <EmptyState

@@ -9,6 +9,7 @@ import { EarningsLines, RefundNotices } from '@/components/orders/earnings'
 import { AmountRow, Card, Divider, Text } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useMoney } from '@/hooks/use-money'
+import { formatNumber } from '@/utils/money'
 import { formatPhone } from '@/utils/phone'
 
 import { BillStatusBadge, formatBillDate } from './bill-status'
@@ -47,7 +48,7 @@ export function BillLinesCard({ bill }: { bill: BillDetail }): ReactElement {
         <View key={index} className="flex-row gap-3">
           <View className="flex-1 gap-0.5">
             <Text weight="medium">{description}</Text>
-            <Text variant="caption">{`${quantity} × ${formatMoney(unitPrice)}`}</Text>
+            <Text variant="caption">{`${formatNumber(quantity)} × ${formatMoney(unitPrice)}`}</Text>
           </View>
           <Text weight="medium">{formatAmount(amount)}</Text>
         </View>

@@ -33,8 +33,12 @@ export const BillRow = memo(function BillRow({
       <Avatar name={bill.customerName} />
       <View className="flex-1 gap-1.5">
         <View>
-          <View className="flex-row gap-2">
-            <Text variant="subheading" numberOfLines={1} className="flex-1">
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text
+              variant="subheading"
+              numberOfLines={1}
+              className="min-w-20 flex-1"
+            >
               {bill.customerName}
             </Text>
             <Text

@@ -51,9 +51,9 @@ const CampaignRow = memo(function CampaignRow({
       {campaign.status === 'sending' && (
         <CampaignProgress campaign={campaign} />
       )}
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <CampaignBadge campaign={campaign} />
-        <Text variant="caption" className="flex-1 text-right">
+        <Text variant="caption">
           {campaign.status === 'draft'
             ? time
             : `${t('sentOf', counts)} · ${time}`}

@@ -23,7 +23,7 @@ import {
 } from '@/components/ui'
 import { useActiveBusiness, useHasFeature } from '@/hooks/use-active-business'
 import { showToast } from '@/lib/toast'
-import { formatDate, formatTime } from '@/utils/dates'
+import { formatDateTime } from '@/utils/dates'
 import { formatNumber } from '@/utils/money'
 
 import { CampaignBadge, CampaignProgress } from './campaign-status'
@@ -38,7 +38,7 @@ function DeliveryCard({ campaign }: { campaign: Campaign }): ReactElement {
     <Card>
       <View className="flex-row items-center justify-between gap-3">
         <CampaignBadge campaign={campaign} />
-        <Text variant="caption">{`${formatDate(updatedAt)}, ${formatTime(updatedAt)}`}</Text>
+        <Text variant="caption">{formatDateTime(updatedAt)}</Text>
       </View>
       <Text role="heading" variant="heading">
         {campaign.subject}

@@ -8,7 +8,8 @@ import {
   getCampaignQueryKey,
   sendCampaignMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
-import { Button, Card, ConfirmSheet, Sheet, Text } from '@/components/ui'
+import { MessagePreview } from '@/components/orders/sheets/action-form'
+import { Button, ConfirmSheet, Sheet } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useSubscriberCount } from '@/hooks/use-campaigns'
 import { useDisclosure } from '@/hooks/use-disclosure'
@@ -76,10 +77,7 @@ export function SendActions({ draft }: { draft: Campaign }): ReactElement {
         requiresConnection
         onConfirm={() => sendCampaign.mutate({ path })}
       >
-        <Card className="gap-1">
-          <Text variant="label">{t('composer.subject')}</Text>
-          <Text variant="bodyLarge">{draft.subject}</Text>
-        </Card>
+        <MessagePreview label={t('composer.subject')} text={draft.subject} />
       </ConfirmSheet>
     </>
   )

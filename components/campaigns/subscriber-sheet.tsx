@@ -4,18 +4,12 @@ import { useTranslation } from 'react-i18next'
 
 import type { Subscriber } from '@/api/generated'
 import { removeSubscriptionMutation } from '@/api/generated/@tanstack/react-query.gen'
-import {
-  Button,
-  Card,
-  ConfirmSheet,
-  Notice,
-  Sheet,
-  Text,
-} from '@/components/ui'
+import { MessagePreview } from '@/components/orders/sheets/action-form'
+import { Button, ConfirmSheet, Notice, Sheet } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { showToast } from '@/lib/toast'
-import { formatDate, formatTime } from '@/utils/dates'
+import { formatDateTime } from '@/utils/dates'
 
 interface SubscriberSheetProps {
   subscriber: Subscriber | null
@@ -46,14 +40,14 @@ export function SubscriberSheet({
         title={subscriber?.email ?? ''}
         description={
           subscriber
-            ? `${t(`subscribers.source.${subscriber.source}`)} · ${formatDate(subscriber.consentedAt)}, ${formatTime(subscriber.consentedAt)}`
+            ? `${t(`subscribers.source.${subscriber.source}`)} · ${formatDateTime(subscriber.consentedAt)}`
             : undefined
         }
       >
-        <Card className="gap-1">
-          <Text variant="label">{t('subscribers.consent')}</Text>
-          <Text>{subscriber?.consentText}</Text>
-        </Card>
+        <MessagePreview
+          label={t('subscribers.consent')}
+          text={subscriber?.consentText ?? ''}
+        />
         {subscriber?.unsubscribed ? (
           <Notice
             tone="neutral"

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { DiscountStatus } from '@/api/generated'
+import { LinkButtons } from '@/components/sharing/link-buttons'
 import { LinkShareSheet } from '@/components/sharing/link-share-sheet'
 import { WaitingBadge } from '@/components/sync/waiting-badge'
 import {
   Badge,
-  Button,
   Card,
-  IconButton,
   IconTile,
   Pressable,
   ProgressBar,
@@ -21,7 +20,6 @@ import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import type { DiscountItem } from '@/hooks/use-discounts'
 import { useMoney } from '@/hooks/use-money'
-import { copyLink } from '@/lib/clipboard'
 import { formatDate } from '@/utils/dates'
 import { formatNumber } from '@/utils/money'
 
@@ -99,19 +97,12 @@ export const DiscountCard = memo(function DiscountCard({
         )}
       </Pressable>
       {status === 'active' && url && (
-        <View className="flex-row items-center gap-2">
-          <Button
-            variant="secondary"
-            size="small"
-            icon="copy"
-            label={t('copyLink')}
-            className="flex-1"
-            onPress={() => copyLink(url)}
-          />
-          <IconButton
-            icon="share-2"
-            label={t('share', { code })}
-            onPress={shareSheet.open}
+        <>
+          <LinkButtons
+            url={url}
+            name={code}
+            copyLabel={t('copyLink')}
+            onShare={shareSheet.open}
           />
           <LinkShareSheet
             isOpen={shareSheet.isOpen}
@@ -121,7 +112,7 @@ export const DiscountCard = memo(function DiscountCard({
             url={url}
             message={t('shareMessage', { amount, shopName, code, url })}
           />
-        </View>
+        </>
       )}
     </Card>
   )

@@ -48,8 +48,7 @@ export function LinkShareSheet({
         </View>
         <Text
           weight="medium"
-          numberOfLines={1}
-          ellipsizeMode="middle"
+          numberOfLines={2}
           className="self-stretch text-center"
         >
           {url.replace(/^https?:\/\//, '')}

@@ -3,16 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { TrackingLink } from '@/api/generated'
-import {
-  Button,
-  Card,
-  IconButton,
-  IconTile,
-  Image,
-  Text,
-} from '@/components/ui'
+import { LinkButtons } from '@/components/sharing/link-buttons'
+import { Card, IconButton, IconTile, Image, Text } from '@/components/ui'
 import { useMoney } from '@/hooks/use-money'
-import { copyLink } from '@/lib/clipboard'
 import { formatDate } from '@/utils/dates'
 import { formatNumber } from '@/utils/money'
 
@@ -47,7 +40,7 @@ export const LinkCard = memo(function LinkCard({
   link,
   onSelect,
 }: LinkCardProps): ReactElement {
-  const { t } = useTranslation(['tracking-links', 'common'])
+  const { t } = useTranslation('tracking-links')
   const { formatMoney } = useMoney()
   const { targetProduct } = link
 
@@ -80,24 +73,11 @@ export const LinkCard = memo(function LinkCard({
         <Statistic label={t('orders')} value={formatNumber(link.orderCount)} />
         <Statistic label={t('sales')} value={formatMoney(link.salesAmount)} />
       </View>
-      <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          size="small"
-          icon="copy"
-          label={t('common:actions.copyLink')}
-          className="flex-1"
-          onPress={() => copyLink(link.url)}
-        />
-        <Button
-          variant="secondary"
-          size="small"
-          icon="share-2"
-          label={t('common:actions.share')}
-          className="flex-1"
-          onPress={() => onSelect({ link, sheet: 'share' })}
-        />
-      </View>
+      <LinkButtons
+        url={link.url}
+        name={link.label}
+        onShare={() => onSelect({ link, sheet: 'share' })}
+      />
     </Card>
   )
 })

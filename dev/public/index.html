@@ -10,6 +10,7 @@
         height: 100%;
         margin: 0;
         overflow: hidden;
+        font-family: system-ui, sans-serif;
       }
       /* On a wide screen, the preview keeps the width of a large phone. */
       #root {

@@ -23,6 +23,8 @@ test('subscribers', async ({ page, openApp, server }) => {
   await captureScreen(page, 'subscribers')
   await page.getByText('lucy.wambui@example.com').click()
   await captureScreen(page, 'subscriber')
+  await page.getByRole('button', { name: 'Unsubscribe them' }).click()
+  await captureScreen(page, 'subscriber-remove')
 })
 
 test('a campaign from draft to inbox', async ({
@@ -110,6 +112,21 @@ test('campaigns locked by plan', async ({ page, openApp, seller }) => {
   await page.getByRole('tab', { name: 'Campaigns' }).click()
   await page.getByText('Email offers to your buyers').waitFor()
   await captureScreen(page, 'campaigns-locked')
+})
+
+test('campaigns paused by a lower plan', async ({ page, openApp, server }) => {
+  const seller = await createSeller(server, { plan: 'business' })
+  const { subject } = await createDraft(seller)
+  await server.api.post(`/dev/businesses/${seller.business.id}`, {
+    plan: 'free',
+  })
+  await openApp('/email-marketing', { seller })
+  await page.getByRole('tab', { name: 'Campaigns' }).click()
+  await page.getByText('Your campaigns are paused').waitFor()
+  await captureScreen(page, 'campaigns-paused')
+  await page.getByText(subject).click()
+  await page.getByRole('button', { name: 'Delete draft' }).click()
+  await captureScreen(page, 'campaign-delete')
 })
 
 test('composer at 320 dp in Swahili', async ({ page, openApp, server }) => {

@@ -102,10 +102,27 @@ test('payout account', async ({ page, openApp, server }) => {
   await captureScreen(page, 'payouts-held')
 })
 
+test('payouts of a Ugandan shop', async ({ page, openApp, server }) => {
+  await openApp('/payouts', {
+    seller: await signInDemoOwner(server, 'kampala-crafts'),
+  })
+  await page.getByText('On its way', { exact: true }).waitFor()
+  await captureScreen(page, 'payouts-uganda')
+  await page.getByText('Payout account').click()
+  await page.getByLabel('Bank name').waitFor()
+  await captureScreen(page, 'payouts-account-uganda')
+  await page.goBack()
+  await page.getByText('On its way', { exact: true }).click()
+  await captureScreen(page, 'payouts-bank-transfer')
+})
+
 test('ID verification', async ({ page, openApp, server, seller, context }) => {
   await openApp('/id-verification', { seller })
   await page.getByText('Passport').waitFor()
   await captureScreen(page, 'id-form')
+  await page.getByRole('button', { name: 'Add photo: Front' }).click()
+  await captureScreen(page, 'id-photo-sheet')
+  await page.reload()
   await fillIdForm(page, 'Amani Wekesa')
   await captureScreen(page, 'id-form-filled')
   await page.getByRole('button', { name: 'Send for approval' }).click()

@@ -6,11 +6,19 @@ test('discounts', async ({ page, openApp, server }) => {
   await page.getByText('SAVE10').waitFor()
   await captureScreen(page, 'discounts')
 
+  await page.getByRole('button', { name: 'Share SAVE10' }).click()
+  await captureScreen(page, 'discount-share')
+  await page.reload()
+
   await page.getByText('FIRST1').click()
   await page.getByText('Edit code').waitFor()
   await captureScreen(page, 'discount-editor')
   await page.getByRole('button', { name: 'Delete code' }).click()
   await captureScreen(page, 'discount-delete')
+
+  await page.goto('/discounts/deleted')
+  await page.getByText('This code was deleted').waitFor()
+  await captureScreen(page, 'discount-deleted')
 })
 
 test('first discount', async ({ page, openApp, server, context }) => {
@@ -70,6 +78,10 @@ test('tracking links', async ({ page, openApp, server }) => {
   await captureScreen(page, 'tracking-link-menu')
   await page.getByRole('button', { name: 'Delete link' }).click()
   await captureScreen(page, 'tracking-link-delete')
+  await page.getByRole('button', { name: 'Cancel' }).click()
+  await page.getByRole('button', { name: 'More actions for TikTok' }).click()
+  await page.getByRole('button', { name: 'Rename' }).click()
+  await captureScreen(page, 'tracking-link-rename')
 })
 
 test('no tracking links', async ({ page, openApp, seller }) => {

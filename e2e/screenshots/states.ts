@@ -100,11 +100,13 @@ function failRequest(route: Route) {
 /** Leaves API requests pending. Returns the function that fails them, and all later ones. */
 async function delayRequests(page: Page, { server, business }: TestSeller) {
   // Every screen of a business needs the business itself.
-  const passedPaths = [`/businesses/${business.id}`, '/health', '/socket.io/']
+  const passedPaths = [`/businesses/${business.id}`, '/health']
   const isDelayed = ({ origin, pathname }: URL) =>
     origin === server.url &&
     !passedPaths.includes(pathname) &&
     !pathname.startsWith('/media/')
+  // A socket connection would refetch the failed queries.
+  await page.routeWebSocket(/socket\.io/, () => undefined)
   const pendingRoutes: Route[] = []
   let isFailing = false
   await page.route(isDelayed, (route) =>

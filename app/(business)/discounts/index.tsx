@@ -8,7 +8,7 @@ import {
   DiscountLock,
 } from '@/components/discounts/discount-lock'
 import { QueryList, StackScreen } from '@/components/layout'
-import { Button, EmptyState, PlanNotice } from '@/components/ui'
+import { Button, CardSkeleton, EmptyState, PlanNotice } from '@/components/ui'
 import { useHasFeature } from '@/hooks/use-active-business'
 import { useDiscounts } from '@/hooks/use-discounts'
 
@@ -45,6 +45,13 @@ export default function DiscountsScreen(): ReactElement {
               requiredPlan="starter"
             />
           )
+        }
+        skeleton={
+          <>
+            <CardSkeleton />
+            <CardSkeleton />
+            <CardSkeleton />
+          </>
         }
         empty={
           isUnlocked ? (

@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next'
 import { QueryList, StackScreen } from '@/components/layout'
 import { StatementCard } from '@/components/payouts/statement-card'
 import { groupStatementEntries } from '@/components/payouts/statement-groups'
-import { CardFan, EmptyState, IconButton, Text } from '@/components/ui'
+import {
+  CardFan,
+  CardSkeleton,
+  EmptyState,
+  IconButton,
+  Text,
+} from '@/components/ui'
 import { usePagedItems } from '@/hooks/use-paged-items'
 import { useStatement } from '@/hooks/use-payouts'
 
@@ -42,6 +48,13 @@ export default function StatementScreen(): ReactElement {
               {t('statement.cashNote')}
             </Text>
           )
+        }
+        skeleton={
+          <>
+            <CardSkeleton />
+            <CardSkeleton />
+            <CardSkeleton />
+          </>
         }
         empty={
           <EmptyState
