@@ -2,8 +2,10 @@ import { randomUUID } from 'expo-crypto'
 import { useTranslation } from 'react-i18next'
 
 import { createProductEdit } from '@/lib/edits/product.edit'
+import { deleteBulkDraft, getDraftPhoto } from '@/lib/products/bulk-draft'
 import type { BulkValues } from '@/schemas/product.schema'
 import { useBulkAddStore } from '@/stores/bulk-add.store'
+import { useBulkDraftStore } from '@/stores/bulk-draft.store'
 
 import { useActiveBusiness } from './use-active-business'
 import {
@@ -18,6 +20,12 @@ export interface BulkProgress {
   productIds: string[]
   waitingCount: number
   dismiss: () => void
+}
+
+/** The number of photos that are picked but not yet submitted. */
+export function useBulkDraftCount(): number {
+  const { id: businessId } = useActiveBusiness()
+  return useBulkDraftStore((drafts) => drafts[businessId]?.length ?? 0)
 }
 
 export function useBulkProgress(): BulkProgress {
@@ -62,22 +70,23 @@ export function useQueueBulkItems(): (
     })
     try {
       // Sequential, so that item numbers follow the order of the photos.
-      for (const { productId, photo, price, size } of items) {
+      for (const { productId, photoId, price, size } of items) {
         await createProduct.mutateAsync({
           path: { businessId },
           body: {
             id: productId,
             price,
-            imageIds: [photo.id],
+            imageIds: [photoId],
             variants: [{ id: randomUUID(), size: size || null, stock: 1 }],
           },
           resourceId: productId,
           title: `${t('newItem')}, ${formatMoney(price)}`,
-          photos: [photo],
+          photos: [getDraftPhoto(photoId)],
           fixPath: '/product/new',
           isBackground: true,
         })
       }
+      deleteBulkDraft(businessId)
       return true
     } catch {
       // The mutation has shown the reason.

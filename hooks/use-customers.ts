@@ -12,39 +12,67 @@ import {
   getCustomerOptions,
   listCustomerOrdersInfiniteOptions,
   listCustomersInfiniteOptions,
+  listCustomersInfiniteQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen'
-import {
-  getNextCursor,
-  listUniqueItems,
-  SEARCH_QUERY_OPTIONS,
-} from '@/lib/paged-query'
+import { listCachedItems } from '@/lib/cached-lists'
+import { getNextCursor, listUniqueItems } from '@/lib/paged-query'
+import { formatPhone } from '@/utils/phone'
+import { containsWords } from '@/utils/text'
 
 import { useActiveBusiness } from './use-active-business'
 import type { OrderPagesQuery } from './use-orders'
+import { useSearchOptions } from './use-search-options'
 
 interface CustomerList {
   query: UseInfiniteQueryResult<InfiniteData<ListCustomersResponse>>
   customers: Customer[]
 }
 
+function getCustomerKey({ phone }: Customer): string {
+  return phone
+}
+
+function listCachedCustomers(businessId: string): Customer[] {
+  return listCachedItems(
+    listCustomersInfiniteQueryKey({ path: { businessId } }),
+    getCustomerKey,
+  )
+}
+
 export function useCustomers(search: string): CustomerList {
-  const path = { businessId: useActiveBusiness().id }
+  const { id: businessId, country } = useActiveBusiness()
+  const path = { businessId }
+  const searchOptions = useSearchOptions(search, () =>
+    listCachedCustomers(businessId).filter(({ name, phone }) =>
+      containsWords(
+        `${name} ${phone} ${formatPhone(phone, country).replaceAll(' ', '')}`,
+        search,
+      ),
+    ),
+  )
   const query = useInfiniteQuery({
     ...listCustomersInfiniteOptions({ path, query: { search } }),
     initialPageParam: { path },
     getNextPageParam: getNextCursor,
-    ...(search ? SEARCH_QUERY_OPTIONS : {}),
+    ...searchOptions,
   })
   const customers = useMemo(
-    () => listUniqueItems(query.data, ({ phone }) => phone),
+    () => listUniqueItems(query.data, getCustomerKey),
     [query.data],
   )
   return { query, customers }
 }
 
+/** Starts from the customer's row, so the screen opens at once and offline. */
 export function useCustomer(phone: string): UseQueryResult<Customer> {
   const { id: businessId } = useActiveBusiness()
-  return useQuery(getCustomerOptions({ path: { businessId, phone } }))
+  return useQuery({
+    ...getCustomerOptions({ path: { businessId, phone } }),
+    placeholderData: () =>
+      listCachedCustomers(businessId).find(
+        (customer) => customer.phone === phone,
+      ),
+  })
 }
 
 export function useCustomerOrders(phone: string): OrderPagesQuery {

@@ -23,6 +23,7 @@ import {
   listRiderCashInfiniteOptions,
   receiveRiderCashMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { getNextCursor } from '@/lib/paged-query'
 import { showToast } from '@/lib/toast'
 
 import { useActiveBusiness } from './use-active-business'
@@ -65,7 +66,7 @@ export function useRiderCash(): UseInfiniteQueryResult<
   return useInfiniteQuery({
     ...listRiderCashInfiniteOptions({ path: { businessId } }),
     initialPageParam: { path: { businessId } },
-    getNextPageParam: (page) => page.nextCursor,
+    getNextPageParam: getNextCursor,
   })
 }
 

@@ -14,6 +14,7 @@ import {
   listNotificationsInfiniteOptions,
   markNotificationsReadMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { getNextCursor } from '@/lib/paged-query'
 
 import { useActiveBusiness } from './use-active-business'
 
@@ -24,7 +25,7 @@ export function useNotifications(): UseInfiniteQueryResult<
   return useInfiniteQuery({
     ...listNotificationsInfiniteOptions({ path: { businessId } }),
     initialPageParam: { path: { businessId } },
-    getNextPageParam: (page) => page.nextCursor,
+    getNextPageParam: getNextCursor,
   })
 }
 

@@ -7,6 +7,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query'
+import { useEffect } from 'react'
 
 import type {
   InboxTab,
@@ -17,23 +18,41 @@ import type {
   OrderSummary,
 } from '@/api/generated'
 import {
+  getDeliveryOptions,
   getOrderOptions,
   listActionItemsOptions,
   listOrdersInfiniteOptions,
   listOrdersInfiniteQueryKey,
   quoteOrderOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
-import { getNextCursor, SEARCH_QUERY_OPTIONS } from '@/lib/paged-query'
+import { listCachedItems } from '@/lib/cached-lists'
+import { getNextCursor } from '@/lib/paged-query'
+import { containsWords } from '@/utils/text'
 
 import { useActiveBusiness } from './use-active-business'
+import { useSearchOptions } from './use-search-options'
 
 export type OrderPagesQuery = UseInfiniteQueryResult<InfiniteData<OrderPage>>
 
 const CODE_POLL_INTERVAL_MS = 5_000
 
+function listCachedOrders(businessId: string): OrderSummary[] {
+  return listCachedItems<OrderSummary>(
+    listOrdersInfiniteQueryKey({ path: { businessId } }),
+    ({ id }) => id,
+  )
+}
+
 /** A search covers every tab. */
 export function useOrders(tab: InboxTab, search: string): OrderPagesQuery {
   const path = { businessId: useActiveBusiness().id }
+  const searchOptions = useSearchOptions(search, () =>
+    listCachedOrders(path.businessId)
+      .filter(({ number, buyerName }) =>
+        containsWords(`#${number} ${buyerName}`, search),
+      )
+      .sort((first, second) => second.number - first.number),
+  )
   return useInfiniteQuery({
     ...listOrdersInfiniteOptions({
       path,
@@ -41,7 +60,7 @@ export function useOrders(tab: InboxTab, search: string): OrderPagesQuery {
     }),
     initialPageParam: { path },
     getNextPageParam: getNextCursor,
-    ...(search ? SEARCH_QUERY_OPTIONS : {}),
+    ...searchOptions,
   })
 }
 
@@ -72,18 +91,35 @@ export function usePrefetchOrder(orderId: string): () => void {
 /** The order's row from the most recently fetched inbox list that has it. */
 export function useListedOrder(orderId: string): OrderSummary | undefined {
   const { id: businessId } = useActiveBusiness()
-  return useQueryClient()
-    .getQueryCache()
-    .findAll({ queryKey: listOrdersInfiniteQueryKey({ path: { businessId } }) })
-    .sort(
-      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-    )
-    .flatMap(
-      ({ state }) =>
-        (state.data as InfiniteData<OrderPage> | undefined)?.pages ?? [],
-    )
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === orderId)
+  return listCachedOrders(businessId).find(({ id }) => id === orderId)
+}
+
+/** Caches an unfinished order, so that its address and phone open offline, and replaces a copy that the row has outdated. */
+export function useOfflineCopy({
+  id: orderId,
+  status,
+  reason,
+  riderName,
+}: OrderSummary): void {
+  const { id: businessId } = useActiveBusiness()
+  const queryClient = useQueryClient()
+  useEffect(() => {
+    const path = { businessId, orderId }
+    const options = getOrderOptions({ path })
+    const copy = queryClient.getQueryData(options.queryKey)
+    const isUnfinished =
+      reason !== null || status === 'paid' || status === 'out_for_delivery'
+    const shouldFetch = copy
+      ? copy.status !== status || copy.reason !== reason
+      : isUnfinished
+    if (!shouldFetch) return
+    void queryClient.prefetchQuery({ ...options, staleTime: 0 })
+    if (riderName !== null)
+      void queryClient.prefetchQuery({
+        ...getDeliveryOptions({ path }),
+        staleTime: 0,
+      })
+  }, [queryClient, businessId, orderId, status, reason, riderName])
 }
 
 interface QuoteInput {

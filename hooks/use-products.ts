@@ -20,6 +20,11 @@ import {
   listProductsInfiniteQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen'
 import { createProductEdit } from '@/lib/edits/product.edit'
+import {
+  getNextCursor,
+  listUniqueItems,
+  SEARCH_QUERY_OPTIONS,
+} from '@/lib/paged-query'
 import type { LocalProduct } from '@/lib/products/local-product'
 import {
   adjustCounts,
@@ -35,8 +40,13 @@ import { isEditOfType, usePendingEdits } from './use-edit-queue'
 type ProductPages = InfiniteData<ListProductsResponse>
 type ProductPagesQuery = UseInfiniteQueryResult<ProductPages>
 
+export interface ProductResults {
+  query: ProductPagesQuery
+  products: LocalProduct[]
+}
+
 function getPageItems(data: ProductPages | undefined): Product[] {
-  return data?.pages.flatMap((page) => page.items) ?? []
+  return listUniqueItems(data, ({ id }) => id)
 }
 
 function useProductPages(
@@ -50,7 +60,8 @@ function useProductPages(
       query: { filter, search },
     }),
     initialPageParam: { path: { businessId } },
-    getNextPageParam: (page) => page.nextCursor,
+    getNextPageParam: getNextCursor,
+    ...(search ? { gcTime: SEARCH_QUERY_OPTIONS.gcTime } : {}),
   })
 }
 
@@ -58,7 +69,7 @@ function useProductPages(
 export function useProducts(
   filter: ProductFilter,
   search: string,
-): { query: ProductPagesQuery; products: LocalProduct[] } {
+): ProductResults {
   const unfilteredQuery = useProductPages()
   const filteredQuery = useProductPages(filter, search)
   const edits = usePendingEdits()

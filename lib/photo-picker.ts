@@ -56,10 +56,12 @@ async function compressPhoto({
 /**
  * Returns resized JPEGs, or none when the user cancels. A denied camera falls
  * back to the library, and a photo that cannot be read is reported in a toast.
+ * `onPhoto` receives each photo as soon as it is resized.
  */
 export async function pickPhotos(
   source: PhotoSource,
   maxCount = 1,
+  onPhoto?: (photo: LocalPhoto) => Promise<void>,
 ): Promise<LocalPhoto[]> {
   const reportFailure = (): void =>
     showToast(t('errors:photoUnreadable'), 'error')
@@ -69,7 +71,9 @@ export async function pickPhotos(
   // Sequential, because several decoded photos exhaust a small phone's memory.
   for (const asset of result?.assets?.slice(0, maxCount) ?? []) {
     const photo = await compressPhoto(asset).catch(reportFailure)
-    if (photo) photos.push(photo)
+    if (!photo) continue
+    photos.push(photo)
+    await onPhoto?.(photo).catch(reportFailure)
   }
   return photos
 }

@@ -6,6 +6,7 @@ import { useSessionStore, type Session } from '@/stores/session.store'
 
 import { getDeviceServices } from './device-services'
 import { removeEdits } from './edit-queue/queue-storage'
+import { deleteAllBulkDrafts, deleteBulkDraft } from './products/bulk-draft'
 import { createBusinessFilter, queryClient } from './query-client'
 import { deleteCache, startCachePersistence } from './query-persistence'
 import { showToast } from './toast'
@@ -51,6 +52,7 @@ export async function signOut(): Promise<void> {
   const { token, user } = useSessionStore.getState()
   await endSession()
   await removeEdits((edit) => edit.userId === user?.id)
+  deleteAllBulkDrafts()
   // Offline, the token is still gone from the phone and expires on the server.
   await revokeSession({
     headers: { Authorization: `Bearer ${token}` },
@@ -68,6 +70,7 @@ export async function forgetBusiness(businessId: string): Promise<void> {
     showToast(t('errors:codes.access_revoked'), 'info')
   }
   queryClient.removeQueries(createBusinessFilter(businessId))
+  deleteBulkDraft(businessId)
   getDeviceServices().fileStorage.deleteTemporaryFiles()
   await removeEdits(
     (edit) => edit.userId === user?.id && edit.businessId === businessId,

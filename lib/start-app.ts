@@ -1,6 +1,7 @@
 import { configureHttpClient } from '@/api/http-client'
 import { applyLanguage } from '@/i18n'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
+import { useBulkDraftStore } from '@/stores/bulk-draft.store'
 import { useEditQueueStore } from '@/stores/edit-queue.store'
 import { usePreferencesStore } from '@/stores/preferences.store'
 import { useSessionStore } from '@/stores/session.store'
@@ -24,6 +25,7 @@ export async function restoreApp(
     usePreferencesStore.persist.rehydrate(),
     useActiveBusinessStore.persist.rehydrate(),
     useEditQueueStore.persist.rehydrate(),
+    useBulkDraftStore.persist.rehydrate(),
     // An unreadable keychain leads to Sign in instead of blocking the start.
     restoreSession().catch(deviceServices.crashReporter.reportError),
   ])

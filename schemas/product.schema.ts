@@ -46,7 +46,7 @@ export function createProductSchema(
 }
 
 export interface BulkValues<Price = string> {
-  items: { productId: string; photo: LocalPhoto; price: Price; size: string }[]
+  items: { productId: string; photoId: string; price: Price; size: string }[]
 }
 
 export function createBulkSchema(
@@ -56,7 +56,7 @@ export function createBulkSchema(
     items: z.array(
       z.object({
         productId: z.string(),
-        photo: z.custom<LocalPhoto>(),
+        photoId: z.string(),
         price: createMoneySchema(business),
         size: createOptionalTextSchema(MAX_OPTION_LENGTH),
       }),

@@ -10,6 +10,8 @@ export const EXPORT_PERIODS = [
 export type ExportPeriod = (typeof EXPORT_PERIODS)[number]
 
 /** Inclusive `YYYY-MM-DD` dates. */
+export const DEFAULT_EXPORT_PERIOD: ExportPeriod = 'thisMonth'
+
 export function getPeriodDates(period: ExportPeriod): {
   from: string
   to: string

@@ -15,3 +15,13 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
 }
+
+/** True when every word of `search` occurs in `text`, ignoring case, accents and apostrophes. */
+export function containsWords(text: string, search: string): boolean {
+  const normalize = (value: string): string =>
+    normalizeSearchText(value).replace(/['’]/g, '')
+  const normalizedText = normalize(text)
+  return normalize(search)
+    .split(' ')
+    .every((word) => normalizedText.includes(word))
+}

@@ -12,6 +12,7 @@ import { setApiUrl } from '@/api/http-client'
 import { DeviceServicesContext } from '@/hooks/use-device-services'
 import { deleteCache } from '@/lib/query-persistence'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
+import { useBulkDraftStore } from '@/stores/bulk-draft.store'
 import { useEditQueueStore } from '@/stores/edit-queue.store'
 import { usePreferencesStore } from '@/stores/preferences.store'
 import { useSessionStore } from '@/stores/session.store'
@@ -27,6 +28,7 @@ export const PHOTO_PATH = path.join(__dirname, 'photo.jpg')
 const STORES = [
   useSessionStore,
   useActiveBusinessStore,
+  useBulkDraftStore,
   useEditQueueStore,
   usePreferencesStore,
   useToastStore,
@@ -45,7 +47,9 @@ async function terminateApp() {
     await AsyncStorage.getAllKeys(),
   )
   await deleteCache()
-  STORES.forEach((store) => store.setState(store.getInitialState() as never))
+  STORES.forEach((store) =>
+    store.setState(store.getInitialState() as never, true),
+  )
   onlineManager.setOnline(true)
   await AsyncStorage.multiSet(storedItems as [string, string][])
 }

@@ -31,12 +31,13 @@ export default function DocumentScreen(): ReactElement {
       title={title}
       isScrollable={false}
       footer={
-        <Button
-          icon="share-2"
-          label={t('common:actions.share')}
-          isDisabled={!file}
-          onPress={() => file && shareSheet.shareFile(file)}
-        />
+        file && (
+          <Button
+            icon="share-2"
+            label={t('common:actions.share')}
+            onPress={() => shareSheet.shareFile(file)}
+          />
+        )
       }
     >
       <QueryState

@@ -1,19 +1,12 @@
 import { useMutation } from '@tanstack/react-query'
 import { useLocalSearchParams } from 'expo-router'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { DateField } from '@/components/form'
+import { PeriodCard } from '@/components/export/period-card'
 import { StackScreen } from '@/components/layout'
-import {
-  Button,
-  Card,
-  ChipGroup,
-  ListGroup,
-  ListRow,
-  Text,
-} from '@/components/ui'
+import { Button, ListGroup, ListRow, Text } from '@/components/ui'
 import {
   useActiveBusiness,
   useHasPermission,
@@ -22,11 +15,7 @@ import { useDeviceServices } from '@/hooks/use-device-services'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { downloadFile } from '@/lib/file-transfer'
 import { exportSchema, type ExportRequest } from '@/schemas/export.schema'
-import {
-  EXPORT_PERIODS,
-  getPeriodDates,
-  type ExportPeriod,
-} from '@/utils/export-periods'
+import { DEFAULT_EXPORT_PERIOD, getPeriodDates } from '@/utils/export-periods'
 
 const KIND_ICONS = { orders: 'inbox', statement: 'credit-card' } as const
 
@@ -39,15 +28,11 @@ export default function ExportScreen(): ReactElement {
     ? ['orders', 'statement']
     : ['orders']
 
-  const [period, setPeriod] = useState<ExportPeriod>('thisMonth')
-  const periodDates = getPeriodDates(period)
   const form = useZodForm(exportSchema, {
     kind: kinds.find((kind) => kind === params.kind) ?? 'orders',
-    ...periodDates,
+    ...getPeriodDates(DEFAULT_EXPORT_PERIOD),
   })
-  const values = useWatch({ control: form.control })
-  const hasPeriodDates =
-    values.from === periodDates.from && values.to === periodDates.to
+  const selectedKind = useWatch({ control: form.control, name: 'kind' })
 
   const exportFile = useMutation({
     mutationFn: async ({ kind, from, to }: ExportRequest) =>
@@ -59,11 +44,6 @@ export default function ExportScreen(): ReactElement {
       ),
     meta: { skipInvalidation: true },
   })
-
-  function selectPeriod(nextPeriod: ExportPeriod): void {
-    setPeriod(nextPeriod)
-    form.reset({ ...form.getValues(), ...getPeriodDates(nextPeriod) })
-  }
 
   return (
     <StackScreen
@@ -83,35 +63,15 @@ export default function ExportScreen(): ReactElement {
           <ListRow
             key={kind}
             icon={KIND_ICONS[kind]}
-            tone={kind === values.kind ? 'warning' : 'neutral'}
+            tone={kind === selectedKind ? 'warning' : 'neutral'}
             title={t(`export.kinds.${kind}.title`)}
             subtitle={t(`export.kinds.${kind}.hint`)}
-            isSelected={kind === values.kind}
+            isSelected={kind === selectedKind}
             onPress={() => form.setValue('kind', kind)}
           />
         ))}
       </ListGroup>
-      <Card title={t('export.dates')} className="gap-4">
-        <ChipGroup
-          options={EXPORT_PERIODS.map((value) => ({
-            value,
-            label: t(`export.periods.${value}`),
-          }))}
-          value={hasPeriodDates ? period : null}
-          onChange={selectPeriod}
-        />
-        <DateField
-          control={form.control}
-          name="from"
-          label={t('export.from')}
-        />
-        <DateField
-          control={form.control}
-          name="to"
-          label={t('export.to')}
-          minimumDate={values.from}
-        />
-      </Card>
+      <PeriodCard form={form} />
       <Text variant="caption" className="px-1">
         {t('export.hint')}
       </Text>

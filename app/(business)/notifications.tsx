@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { QueryList, StackScreen } from '@/components/layout'
@@ -7,15 +7,13 @@ import { SiteShareSheet } from '@/components/sharing/site-share-sheet'
 import { EmptyState } from '@/components/ui'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { useMarkListRead, useNotifications } from '@/hooks/use-notifications'
+import { usePagedItems } from '@/hooks/use-paged-items'
 import { requestNotificationPermissionOnce } from '@/lib/notification-permission'
 
 export default function NotificationsScreen(): ReactElement {
   const { t } = useTranslation('notifications')
   const query = useNotifications()
-  const notifications = useMemo(
-    () => query.data?.pages.flatMap((page) => page.items) ?? [],
-    [query.data],
-  )
+  const notifications = usePagedItems(query.data)
   const newIds = useMarkListRead(notifications)
   const shareSheet = useDisclosure()
 

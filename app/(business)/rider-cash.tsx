@@ -7,18 +7,18 @@ import {
   type CashHandover,
 } from '@/components/delivery/receive-cash-sheet'
 import { RiderCashCard } from '@/components/delivery/rider-cash-card'
+import { AmountCard } from '@/components/home/amount-card'
 import { QueryList, StackScreen } from '@/components/layout'
-import { Card, EmptyState, ListSkeleton, Text } from '@/components/ui'
+import { EmptyState, ListSkeleton } from '@/components/ui'
 import { useRiderCash } from '@/hooks/use-delivery'
-import { useMoney } from '@/hooks/use-money'
+import { listUniqueItems } from '@/lib/paged-query'
 
 export default function RiderCashScreen(): ReactElement {
   const { t } = useTranslation('delivery')
-  const { formatMoney } = useMoney()
   const query = useRiderCash()
   const [handover, setHandover] = useState<CashHandover | null>(null)
   const riders = useMemo(
-    () => query.data?.pages.flatMap((page) => page.items) ?? [],
+    () => listUniqueItems(query.data, ({ phone }) => phone),
     [query.data],
   )
   const totalAmount = query.data?.pages[0]?.totalAmount ?? 0
@@ -35,10 +35,7 @@ export default function RiderCashScreen(): ReactElement {
         skeleton={<ListSkeleton rowCount={3} />}
         header={
           totalAmount > 0 && (
-            <Card className="gap-0">
-              <Text color="muted">{t('cash.total')}</Text>
-              <Text variant="display">{formatMoney(totalAmount)}</Text>
-            </Card>
+            <AmountCard label={t('cash.total')} amount={totalAmount} />
           )
         }
         empty={

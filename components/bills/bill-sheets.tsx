@@ -9,7 +9,7 @@ import {
   retryBillRefundMutation,
   voidBillMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
-import { MessagePreview } from '@/components/orders/sheets/action-form'
+import { MessagePreview } from '@/components/orders/sheets/message-preview'
 import { ReceiptCodeForm } from '@/components/orders/sheets/receipt-code-form'
 import { LinkShareSheet } from '@/components/sharing/link-share-sheet'
 import { ConfirmSheet, Notice, Sheet } from '@/components/ui'

@@ -8,7 +8,7 @@ import {
   getCampaignQueryKey,
   sendCampaignMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
-import { MessagePreview } from '@/components/orders/sheets/action-form'
+import { MessagePreview } from '@/components/orders/sheets/message-preview'
 import { Button, ConfirmSheet, Sheet } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useSubscriberCount } from '@/hooks/use-campaigns'

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { Subscriber } from '@/api/generated'
 import { removeSubscriptionMutation } from '@/api/generated/@tanstack/react-query.gen'
-import { MessagePreview } from '@/components/orders/sheets/action-form'
+import { MessagePreview } from '@/components/orders/sheets/message-preview'
 import { Button, ConfirmSheet, Notice, Sheet } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useDisclosure } from '@/hooks/use-disclosure'

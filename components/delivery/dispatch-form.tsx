@@ -10,14 +10,8 @@ import {
   dispatchOrderMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
 import { PhoneField, TextField } from '@/components/form'
-import {
-  Button,
-  Card,
-  ChipGroup,
-  Notice,
-  Skeleton,
-  Text,
-} from '@/components/ui'
+import { MessagePreview } from '@/components/orders/sheets/message-preview'
+import { Button, ChipGroup, Notice, Skeleton } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useDispatchPreview } from '@/hooks/use-delivery'
 import { useZodForm } from '@/hooks/use-zod-form'
@@ -146,12 +140,10 @@ function BuyerTextPreview({
   if (isLoading) return <Skeleton className="h-[90px] rounded-2xl" />
   if (!preview) return null
   return (
-    <Card className="gap-1 p-3.5">
-      <Text variant="label" numberOfLines={1}>
-        {t('dispatch.preview', { name: preview.buyerName.split(' ')[0] })}
-      </Text>
-      <Text>{preview.text}</Text>
-    </Card>
+    <MessagePreview
+      label={t('dispatch.preview', { name: preview.buyerName.split(' ')[0] })}
+      text={preview.text}
+    />
   )
 }
 

@@ -7,16 +7,15 @@ import { useRecentRiders } from '@/hooks/use-delivery'
 import { DispatchForm, type DispatchMode } from './dispatch-form'
 
 interface DispatchSheetProps {
+  /** Null while the sheet is closed. */
   orderId: string | null
   mode: DispatchMode
-  isOpen?: boolean
   onClose: () => void
 }
 
 export function DispatchSheet({
   orderId,
   mode,
-  isOpen = orderId !== null,
   onClose,
 }: DispatchSheetProps): ReactElement {
   const { t } = useTranslation('delivery')
@@ -25,7 +24,7 @@ export function DispatchSheet({
 
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen={orderId !== null}
       onClose={onClose}
       title={t(`dispatch.${mode}.title`)}
       description={

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -16,19 +15,20 @@ import {
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useDelivery } from '@/hooks/use-delivery'
 import { useDeviceServices } from '@/hooks/use-device-services'
-import { useDisclosure } from '@/hooks/use-disclosure'
 import { useMoney } from '@/hooks/use-money'
+import { openExternalUrl } from '@/lib/external-links'
 import { formatDateTime } from '@/utils/dates'
 import { formatPhone } from '@/utils/phone'
 
 import { DeliveryPhoto } from './delivery-photo'
-import { DispatchSheet } from './dispatch-sheet'
 import { ReceiveCashSheet, type CashHandover } from './receive-cash-sheet'
 
 export function RiderCard({
   orderId,
+  onChangeRider,
 }: {
   orderId: string
+  onChangeRider: () => void
 }): ReactElement | null {
   const { t } = useTranslation('delivery')
   const { country } = useActiveBusiness()
@@ -54,10 +54,10 @@ export function RiderCard({
         <IconButton
           icon="phone"
           label={t('rider.call', { name: rider.name })}
-          onPress={() => void openURL(`tel:${rider.phone}`)}
+          onPress={() => openExternalUrl(`tel:${rider.phone}`)}
         />
       </View>
-      {link && <RiderLinkActions orderId={orderId} link={link} />}
+      {link && <RiderLinkActions link={link} onChangeRider={onChangeRider} />}
       {failureReason !== null && (
         <Notice
           tone="warning"
@@ -103,24 +103,23 @@ export function RiderCard({
 }
 
 function RiderLinkActions({
-  orderId,
   link,
+  onChangeRider,
 }: {
-  orderId: string
   link: NonNullable<Delivery['link']>
+  onChangeRider: () => void
 }): ReactElement {
   const { t } = useTranslation('delivery')
   const { shareSheet } = useDeviceServices()
-  const changeSheet = useDisclosure()
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           size="small"
           icon="share-2"
           label={t('rider.shareLink')}
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={() => shareSheet.shareText(link.message)}
         />
         <Button
@@ -128,8 +127,8 @@ function RiderLinkActions({
           size="small"
           icon="external-link"
           label={t('rider.openLink')}
-          className="flex-1"
-          onPress={() => openURL(link.url)}
+          className="min-w-[45%] grow"
+          onPress={() => openExternalUrl(link.url)}
         />
       </View>
       <Text variant="caption">{t('rider.linkHint')}</Text>
@@ -137,13 +136,7 @@ function RiderLinkActions({
         variant="link"
         label={t('rider.change')}
         className="-my-2.5 self-start"
-        onPress={changeSheet.open}
-      />
-      <DispatchSheet
-        orderId={orderId}
-        mode="change_rider"
-        isOpen={changeSheet.isOpen}
-        onClose={changeSheet.close}
+        onPress={onChangeRider}
       />
     </>
   )

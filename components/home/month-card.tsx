@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { SalesSummary } from '@/api/generated'
-import { Badge, Card, Text } from '@/components/ui'
+import { Card, Text } from '@/components/ui'
 import { cn } from '@/utils/cn'
 import { formatDate, formatWeekday } from '@/utils/dates'
 import { formatNumber } from '@/utils/money'
@@ -63,15 +63,15 @@ interface FigureProps {
 
 function Figure({ caption, amount, children }: FigureProps): ReactElement {
   return (
-    <>
-      <Text variant="caption" numberOfLines={1}>
-        {caption}
-      </Text>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+    <View className="flex-row flex-wrap items-end gap-x-2 gap-y-1">
+      <View className="max-w-full">
+        <Text variant="caption" numberOfLines={1}>
+          {caption}
+        </Text>
         <LargeAmount variant="title" amount={amount} />
-        {children}
       </View>
-    </>
+      {children}
+    </View>
   )
 }
 
@@ -82,12 +82,24 @@ function ChangeBadge({
 }): ReactElement | null {
   const { t } = useTranslation('home')
   if (percent === null) return null
-  if (percent === 0) return <Badge label={t('month.same')} />
   const change = `${percent > 0 ? '+' : '−'}${formatNumber(Math.abs(percent))}%`
   return (
-    <Badge
-      tone={percent > 0 ? 'success' : 'neutral'}
-      label={t('month.change', { change })}
-    />
+    // Beside a long amount the label takes two lines, which Badge does not allow.
+    <View className="mb-1 min-w-[84px] flex-1 items-end">
+      <View
+        className={cn(
+          'rounded-xl px-2.5 py-[3px]',
+          percent > 0 ? 'bg-success-fill' : 'bg-neutral-fill',
+        )}
+      >
+        <Text
+          variant="label"
+          color={percent > 0 ? 'success' : 'neutral'}
+          className="text-center"
+        >
+          {percent === 0 ? t('month.same') : t('month.change', { change })}
+        </Text>
+      </View>
+    </View>
   )
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import type { SetupStep } from '@/api/generated'
 import { ListGroup, ListRow, Text, type IconName } from '@/components/ui'
+import { useActiveBusiness } from '@/hooks/use-active-business'
 import { cn } from '@/utils/cn'
 
 import { AmberCard } from './amber-card'
@@ -29,6 +30,13 @@ export function SetupChecklist({
 }: SetupChecklistProps): ReactElement {
   const { t } = useTranslation('home')
   const doneCount = steps.filter(({ isDone }) => isDone).length
+  const isIdPending = useActiveBusiness().verified === 'pending'
+
+  function getSubtitle({ id, isDone }: SetupStep): string {
+    if (!isDone) return t(`setup.steps.${id}.hint`)
+    return t(id === 'verify_id' && isIdPending ? 'setup.idSent' : 'setup.done')
+  }
+
   return (
     <>
       <AmberCard>
@@ -62,7 +70,7 @@ export function SetupChecklist({
               icon={isDone ? 'check' : icon}
               tone={isDone ? 'success' : 'warning'}
               title={t(`setup.steps.${id}.title`)}
-              subtitle={isDone ? t('setup.done') : t(`setup.steps.${id}.hint`)}
+              subtitle={getSubtitle({ id, isDone })}
               onPress={path ? () => router.push(path) : onShareSite}
             />
           )

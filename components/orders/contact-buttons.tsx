@@ -20,7 +20,7 @@ export function ContactButtons({
         size="small"
         icon="message-circle"
         label={t('contact.whatsapp')}
-        className="min-w-32 flex-1"
+        className="min-w-[45%] grow"
         onPress={() => openExternalUrl(whatsappUrl)}
       />
       <Button
@@ -28,7 +28,7 @@ export function ContactButtons({
         size="small"
         icon="phone"
         label={t('contact.call')}
-        className="min-w-32 flex-1"
+        className="min-w-[45%] grow"
         onPress={() => openExternalUrl(`tel:${phone}`)}
       />
     </View>

@@ -8,9 +8,10 @@ import { View } from 'react-native'
 import type { OrderSummary } from '@/api/generated'
 import { Badge, Button, Card, Image, Pressable, Text } from '@/components/ui'
 import { useCurrentTime } from '@/hooks/use-current-time'
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen'
 import { useIsOnline } from '@/hooks/use-is-online'
 import { useMoney } from '@/hooks/use-money'
-import { usePrefetchOrder } from '@/hooks/use-orders'
+import { useOfflineCopy, usePrefetchOrder } from '@/hooks/use-orders'
 import { joinLabels, listRowBadges } from '@/lib/order-labels'
 import { formatRelativeTime } from '@/utils/dates'
 
@@ -27,6 +28,8 @@ function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
   const { formatMoney } = useMoney()
   const now = useCurrentTime()
   const prefetchOrder = usePrefetchOrder(order.id)
+  useOfflineCopy(order)
+  const isNarrow = useIsNarrowScreen()
   // Offline, the row leads to the order, whose disabled button says why.
   const rowAction = useIsOnline() ? order.rowAction : null
   const openOrder = (): void => router.push(`/order/${order.id}`)
@@ -60,7 +63,7 @@ function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
         <Image
           source={order.thumbnailUrl}
           fallbackIcon="shopping-bag"
-          className="h-[68px] w-[68px]"
+          className={isNarrow ? 'h-12 w-12' : 'h-[68px] w-[68px]'}
         />
         <View className="flex-1 gap-1">
           <View>
@@ -68,18 +71,19 @@ function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
               <Text
                 variant="subheading"
                 numberOfLines={1}
-                className="min-w-24 flex-1"
+                className="min-w-20 flex-1"
               >
                 {order.buyerName}
               </Text>
               <Text variant="subheading">{formatMoney(order.total)}</Text>
             </View>
-            <View className="flex-row">
-              <Text variant="caption" numberOfLines={1} className="shrink">
-                {joinLabels([`#${order.number}`, order.areaName])}
-              </Text>
-              <Text variant="caption">{` · ${formatRelativeTime(order.createdAt, now)}`}</Text>
-            </View>
+            <Text variant="caption" numberOfLines={2}>
+              {joinLabels([
+                `#${order.number}`,
+                order.areaName,
+                formatRelativeTime(order.createdAt, now),
+              ])}
+            </Text>
           </View>
           <View className="flex-row flex-wrap gap-1.5">
             {listRowBadges(order).map((badge) => (
@@ -97,7 +101,6 @@ function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
               action: actionLabel,
               number: order.number,
             })}
-
             onPress={
               rowAction
                 ? () => onAction({ orderId: order.id, action: rowAction })

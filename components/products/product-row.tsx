@@ -1,16 +1,16 @@
 import { router } from 'expo-router'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Card, Icon, IconButton, Image, Pressable, Text } from '@/components/ui'
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen'
 import { useMoney } from '@/hooks/use-money'
 import type { LocalProduct } from '@/lib/products/local-product'
 import { cn } from '@/utils/cn'
 
 import { ProductStatus } from './product-status'
 
-const NARROW_SCREEN_WIDTH = 360
 const PRICE_HIT_SLOP = { top: 4, bottom: 16, right: 12 }
 
 interface ProductRowProps {
@@ -118,7 +118,7 @@ function RowLayout({
   priceSlot,
   trailing,
 }: RowLayoutProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH
+  const isNarrow = useIsNarrowScreen()
   return (
     <Card
       className={cn('flex-row items-center p-2', isNarrow ? 'gap-2' : 'pr-3')}

@@ -29,7 +29,7 @@ export function ProductsMenu({
           {
             label: t('menu.bulk'),
             description: t('menu.bulkHint'),
-            icon: 'grid',
+            icon: 'layers',
             tone: 'warning',
             onPress: () => router.push('/product/bulk'),
           },

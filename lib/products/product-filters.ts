@@ -1,5 +1,5 @@
 import type { ProductCounts, ProductFilter } from '@/api/generated'
-import { normalizeSearchText } from '@/utils/text'
+import { containsWords } from '@/utils/text'
 
 import type { LocalProduct } from './local-product'
 
@@ -21,12 +21,7 @@ export function matchesSearch(
   { name, itemNumber }: LocalProduct,
   search: string,
 ): boolean {
-  const searchText = normalizeSearchText(search)
-  const nameText = normalizeSearchText(name)
-  return (
-    searchText === String(itemNumber) ||
-    searchText.split(' ').every((word) => nameText.includes(word))
-  )
+  return search === String(itemNumber) || containsWords(name, search)
 }
 
 /** Moves the server's `counts` by the difference between the loaded products and their edited versions. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { HomeNotices } from '@/components/home/home-notices'
 import { HomeTitle } from '@/components/home/home-title'
+import { LatestOrders } from '@/components/home/latest-orders'
 import { MonthCard } from '@/components/home/month-card'
 import { OpenOrders } from '@/components/home/open-orders'
 import { RiderCashRow } from '@/components/home/rider-cash-row'
@@ -77,7 +78,11 @@ export default function HomeScreen(): ReactElement {
               <OpenOrders />
               {sales && <MonthCard sales={sales} />}
               <Shortcuts />
-              {sales && <RiderCashRow amount={sales.riderCashAmount} />}
+              {sales ? (
+                <RiderCashRow amount={sales.riderCashAmount} />
+              ) : (
+                <LatestOrders />
+              )}
             </>
           )
         }

@@ -7,14 +7,14 @@ import { RiderCard } from '@/components/delivery/rider-card'
 import { QueryState, StackScreen } from '@/components/layout'
 import { BuyerCard } from '@/components/orders/detail/buyer-card'
 import { ItemsCard } from '@/components/orders/detail/items-card'
-import { ACTION_ICONS, OrderMenu } from '@/components/orders/detail/order-menu'
+import { NextActionButtons } from '@/components/orders/detail/next-action-buttons'
+import { OrderMenu } from '@/components/orders/detail/order-menu'
 import { OrderNotices } from '@/components/orders/detail/order-notices'
 import { TimelineCard } from '@/components/orders/detail/timeline-card'
 import {
   OrderActionSheet,
   type ActionRequest,
 } from '@/components/orders/sheets/order-action-sheet'
-import { Button } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useListedOrder, useOrder } from '@/hooks/use-orders'
 
@@ -37,7 +37,6 @@ export default function OrderScreen(): ReactElement {
   const listedOrder = useListedOrder(orderId)
   const detail = query.data
   const order = detail ?? listedOrder
-  const nextAction = order?.nextAction
 
   function startAction(action: OrderAction): void {
     if (action !== 'view_receipt') return setRequest({ orderId, action })
@@ -52,29 +51,18 @@ export default function OrderScreen(): ReactElement {
 
   return (
     <StackScreen
-      title={order && t('orderTitle', { number: order.number })}
+      title={order ? t('orderTitle', { number: order.number }) : t('order')}
       headerRight={
         detail && <OrderMenu order={detail} onAction={startAction} />
       }
       onRefresh={query.refetch}
       footer={
-        nextAction && (
-          <>
-            <Button
-              icon={ACTION_ICONS[nextAction]}
-              label={t(`action.${nextAction}`)}
-              requiresConnection
-              onPress={() => startAction(nextAction)}
-            />
-            {order.actions.includes('return_items') && (
-              <Button
-                variant="secondary"
-                label={t('action.return_items')}
-                requiresConnection
-                onPress={() => startAction('return_items')}
-              />
-            )}
-          </>
+        order?.nextAction && (
+          <NextActionButtons
+            nextAction={order.nextAction}
+            canReturnItems={order.actions.includes('return_items')}
+            onAction={startAction}
+          />
         )
       }
     >
@@ -83,7 +71,12 @@ export default function OrderScreen(): ReactElement {
         {(loadedOrder) => (
           <>
             <OrderNotices order={loadedOrder} onAction={startAction} />
-            {loadedOrder.riderName !== null && <RiderCard orderId={orderId} />}
+            {loadedOrder.riderName !== null && (
+              <RiderCard
+                orderId={orderId}
+                onChangeRider={() => startAction('change_rider')}
+              />
+            )}
             <ItemsCard order={loadedOrder} />
             <TimelineCard order={loadedOrder} />
           </>

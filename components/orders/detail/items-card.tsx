@@ -29,7 +29,12 @@ export function ItemsCard({ order }: { order: OrderDetail }): ReactElement {
         <View key={item.variantId} className="flex-row items-center gap-3">
           <Image source={item.thumbnailUrl} className="h-12 w-12" />
           <View className="flex-1 gap-0.5">
-            <Text weight="medium">{item.name}</Text>
+            <View className="flex-row flex-wrap justify-between gap-x-3">
+              <Text weight="medium" className="min-w-32 flex-1">
+                {item.name}
+              </Text>
+              <Text weight="medium">{formatAmount(item.amount)}</Text>
+            </View>
             <Text variant="caption">
               {joinLabels([
                 item.size,
@@ -41,7 +46,6 @@ export function ItemsCard({ order }: { order: OrderDetail }): ReactElement {
               <Badge tone="danger" label={t('problem.stock_conflict')} />
             )}
           </View>
-          <Text weight="medium">{formatAmount(item.amount)}</Text>
         </View>
       ))}
       <Divider />

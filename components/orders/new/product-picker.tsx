@@ -22,6 +22,8 @@ export function ProductPicker({
   const [search, setSearch] = useState('')
   const [expandedId, setExpandedId] = useState<string | null>(null)
   const { query, products } = useProducts('all', search)
+  // The server cannot quote a product that still waits in the edit queue.
+  const savedProducts = products.filter(({ itemNumber }) => itemNumber !== null)
 
   function renderProduct(product: LocalProduct): ReactElement {
     const thumbnailUrl = product.photos[0]?.thumbnailUrl ?? null
@@ -94,7 +96,7 @@ export function ProductPicker({
         />
       }
     >
-      {products.map(renderProduct)}
+      {savedProducts.map(renderProduct)}
     </PickerResults>
   )
 }

@@ -13,7 +13,8 @@ import { showToast } from '@/lib/toast'
 import { formatDateTime } from '@/utils/dates'
 import { formatPhone } from '@/utils/phone'
 
-import { MessagePreview, type ActionFormProps } from './action-form'
+import type { ActionFormProps } from './action-form'
+import { MessagePreview } from './message-preview'
 
 export function PayLinkForm({
   order,

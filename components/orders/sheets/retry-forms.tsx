@@ -14,7 +14,8 @@ import { useMoney } from '@/hooks/use-money'
 import { showToast } from '@/lib/toast'
 import { formatPhone } from '@/utils/phone'
 
-import { MessagePreview, type ActionFormProps } from './action-form'
+import type { ActionFormProps } from './action-form'
+import { MessagePreview } from './message-preview'
 
 export function RetryRefundForm({
   order,

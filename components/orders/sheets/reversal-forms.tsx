@@ -76,6 +76,9 @@ function ReversalForm({
           className="px-0"
         />
       </View>
+      {refund?.needsApproval && (
+        <Notice tone="warning" message={t('reversal.needsApproval')} />
+      )}
       {(hasUnconfirmedPayment || order.isPaymentInProgress) && (
         <Notice
           tone="warning"

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react'
-import { useController, type UseFormReturn } from 'react-hook-form'
+import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -7,13 +7,12 @@ import { FieldError } from '@/components/form'
 import { Card, IconButton, Image, Input } from '@/components/ui'
 import { MAX_OPTION_LENGTH } from '@/constants/product.constant'
 import { useActiveBusiness } from '@/hooks/use-active-business'
-import type { BulkValues } from '@/schemas/product.schema'
-
-type BulkForm = UseFormReturn<BulkValues, unknown, BulkValues<number>>
+import type { BulkForm } from '@/hooks/use-bulk-form'
+import { getDraftPhoto } from '@/lib/products/bulk-draft'
 
 interface BulkItemRowProps extends Pick<BulkForm, 'control' | 'setFocus'> {
   index: number
-  photoUri: string
+  photoId: string
   isLast: boolean
   onRemove: (index: number) => void
 }
@@ -22,7 +21,7 @@ export const BulkItemRow = memo(function BulkItemRow({
   control,
   setFocus,
   index,
-  photoUri,
+  photoId,
   isLast,
   onRemove,
 }: BulkItemRowProps): ReactElement {
@@ -48,7 +47,10 @@ export const BulkItemRow = memo(function BulkItemRow({
 
   return (
     <Card className="flex-row p-2.5">
-      <Image source={photoUri} className="h-[104px] w-[88px]" />
+      <Image
+        source={getDraftPhoto(photoId).uri}
+        className="h-[104px] w-[88px]"
+      />
       <View className="flex-1 gap-2">
         <Input
           {...returnKeyProps}

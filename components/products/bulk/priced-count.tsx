@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react'
-import { useWatch, type Control } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { ProgressBar, Text } from '@/components/ui'
-import type { BulkValues } from '@/schemas/product.schema'
+import type { BulkForm } from '@/hooks/use-bulk-form'
 
 export function PricedCount({
   control,
 }: {
-  control: Control<BulkValues, unknown, BulkValues<number>>
+  control: BulkForm['control']
 }): ReactElement {
   const { t } = useTranslation('products')
   const items = useWatch({ control, name: 'items' })

@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, ScrollView, View } from 'react-native'
 
-import { FieldError } from '@/components/form'
-import { ActionSheet, Icon, Image, Pressable, Text } from '@/components/ui'
+import { FieldError, PhotoSourceSheet } from '@/components/form'
+import { Icon, Image, Pressable, Text } from '@/components/ui'
 import { MAX_PHOTO_COUNT } from '@/constants/product.constant'
 import type { ProductForm } from '@/hooks/use-product-form'
 import { useThemeColors } from '@/hooks/use-theme'
@@ -93,24 +93,11 @@ export function PhotoStrip({
         )}
       </ScrollView>
       <FieldError message={fieldState.error?.message} />
-      <ActionSheet
+      <PhotoSourceSheet
         isOpen={isSourceSheetOpen}
         onClose={() => setIsSourceSheetOpen(false)}
         title={t('photos.sourceTitle')}
-        actions={[
-          {
-            label: t('photos.camera'),
-            icon: 'camera',
-            tone: 'warning',
-            onPress: () => void addPhotos('camera'),
-          },
-          {
-            label: t('photos.library'),
-            icon: 'image',
-            tone: 'info',
-            onPress: () => void addPhotos('library'),
-          },
-        ]}
+        onPick={addPhotos}
       />
       <PhotoActionsSheet
         photos={photos}

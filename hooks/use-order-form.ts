@@ -1,0 +1,103 @@
+import {
+  useMutation,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query'
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import type { OrderQuote } from '@/api/generated'
+import {
+  createOrderMutation,
+  getOrderQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen'
+import { setFieldErrors } from '@/lib/error-message'
+import { showToast } from '@/lib/toast'
+import { createOrderSchema, type OrderForm } from '@/schemas/order.schema'
+
+import { useActiveBusiness } from './use-active-business'
+import { useDebouncedValue } from './use-debounced-value'
+import { useOrderQuote } from './use-orders'
+import { useZodForm } from './use-zod-form'
+
+const CODE_DEBOUNCE_MS = 500
+
+interface OrderFormState {
+  form: OrderForm
+  quoteQuery: UseQueryResult<OrderQuote>
+  isSaving: boolean
+  submitForm: () => Promise<void>
+}
+
+/** The Add order form with the server's quote for it. A saved order opens on its next action. */
+export function useOrderForm(): OrderFormState {
+  const { t } = useTranslation(['orders', 'errors'])
+  const { id: businessId, country, onlineMethods } = useActiveBusiness()
+  const queryClient = useQueryClient()
+  const [hasAreas, setHasAreas] = useState(false)
+  const form = useZodForm(createOrderSchema(country, hasAreas), {
+    lines: [],
+    buyerName: '',
+    buyerPhone: '',
+    areaId: '',
+    address: '',
+    note: '',
+    method: onlineMethods[0] ?? 'cod',
+    discountCode: '',
+  })
+  const [lines, areaId, typedCode] = useWatch({
+    control: form.control,
+    name: ['lines', 'areaId', 'discountCode'],
+  })
+  const discountCode = useDebouncedValue(typedCode, CODE_DEBOUNCE_MS)
+  const quoteQuery = useOrderQuote({ lines, areaId, discountCode })
+  const quote = quoteQuery.data
+  if (quote && hasAreas !== quote.areas.length > 0) setHasAreas(!hasAreas)
+  const isQuoteCurrent =
+    !quoteQuery.isPlaceholderData && discountCode === typedCode
+
+  const createOrder = useMutation({
+    ...createOrderMutation(),
+    onSuccess: (order) => {
+      queryClient.setQueryData(
+        getOrderQueryKey({ path: { businessId, orderId: order.id } }),
+        order,
+      )
+      showToast(t('new.added', { number: order.number }))
+      router.replace({
+        pathname: `/order/${order.id}`,
+        params: { action: order.nextAction },
+      })
+    },
+    onError: (error) => {
+      setFieldErrors(form, error)
+      // A new quote shows the changed price or stock beside its line.
+      void quoteQuery.refetch()
+    },
+  })
+
+  const submitForm = form.handleSubmit(
+    (values) =>
+      createOrder.mutate({
+        path: { businessId },
+        body: {
+          ...values,
+          lines: values.lines.map(({ variantId, quantity }) => ({
+            variantId,
+            quantity,
+          })),
+          expectedTotal: isQuoteCurrent ? quote?.total : undefined,
+        },
+      }),
+    () => showToast(t('errors:codes.validation_failed'), 'error'),
+  )
+
+  return {
+    form,
+    quoteQuery,
+    isSaving: createOrder.isPending || createOrder.isSuccess,
+    submitForm,
+  }
+}
