@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router'
 import { useCallback, useState } from 'react'
-import { BackHandler } from 'react-native'
+
+import { useBackHandler } from './use-back-handler'
 
 interface Selection {
   /** Null outside selection mode. */
@@ -16,21 +16,8 @@ export function useSelection(): Selection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
     null,
   )
-  const isSelecting = selectedIds !== null
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) return
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          setSelectedIds(null)
-          return true
-        },
-      )
-      return () => subscription.remove()
-    }, [isSelecting]),
-  )
+  const endSelection = useCallback(() => setSelectedIds(null), [])
+  useBackHandler(selectedIds !== null, endSelection)
 
   const toggleId = useCallback((id: string) => {
     setSelectedIds((previousIds) => {
@@ -44,6 +31,6 @@ export function useSelection(): Selection {
     selectedIds,
     toggleId,
     startSelection: () => setSelectedIds(new Set()),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
   }
 }

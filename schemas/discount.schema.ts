@@ -1,8 +1,8 @@
 import { t } from 'i18next'
 import { z } from 'zod'
 
-import type { DiscountInput, DiscountKind } from '@/api/generated'
-import type { CurrencyRules } from '@/utils/money'
+import type { Business, DiscountInput, DiscountKind } from '@/api/generated'
+import { formatAmount, type CurrencyRules } from '@/utils/money'
 
 import {
   allowBlank,
@@ -54,4 +54,22 @@ export function createDiscountSchema(
       value: createMoneySchema(rules),
     }),
   ])
+}
+
+export function getDiscountValues(
+  business: Business,
+  discount?: DiscountInput,
+): DiscountFormValues {
+  if (!discount)
+    return { code: '', kind: 'percent', value: '', expiresOn: '', maxUses: '' }
+  return {
+    code: discount.code,
+    kind: discount.kind,
+    value:
+      discount.kind === 'fixed'
+        ? formatAmount(discount.value, business)
+        : String(discount.value),
+    expiresOn: discount.expiresOn ?? '',
+    maxUses: String(discount.maxUses ?? ''),
+  }
 }

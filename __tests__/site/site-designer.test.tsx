@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { BackHandler } from 'react-native'
 
 import {
   createSeller,
@@ -8,6 +9,7 @@ import {
   setNetworkConnected,
   setUpApp,
 } from '../support'
+import { pressButton } from '../support/products'
 
 const server = setUpApp()
 
@@ -29,9 +31,7 @@ async function replaceText(label: string | RegExp, text: string) {
 }
 
 function publishSite() {
-  return userEvent.press(
-    screen.getByRole('button', { name: 'Save and publish' }),
-  )
+  return pressButton('Save and publish')
 }
 
 function getPreviewHtml(): string {
@@ -87,6 +87,18 @@ describe('site designer', () => {
       await screen.findByText('Enter a colour code like #0F4C4F.'),
     ).toBeOnTheScreen()
     expect(screen.getByDisplayValue('teal')).toBeOnTheScreen()
+  })
+
+  it("closes the full preview on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener')
+    await openDesigner()
+    await pressButton('Open the full preview')
+    await screen.findByRole('button', { name: 'Back to editing' })
+
+    const [, handleBackPress] = addListener.mock.lastCall!
+    act(() => void handleBackPress())
+
+    expect(screen.getByRole('radio', { name: 'Classic' })).toBeOnTheScreen()
   })
 
   it('keeps an offline save across a restart, and publishes it on reconnection', async () => {

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next'
 import { updateBusinessSettingsMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { PhoneField, TextField, UnsavedChangesGuard } from '@/components/form'
 import { StackScreen } from '@/components/layout'
+import { SiteShareSheet } from '@/components/sharing/site-share-sheet'
 import { Button, Card, ListGroup, ListRow } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
+import { useDisclosure } from '@/hooks/use-disclosure'
 import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { setFieldErrors } from '@/lib/error-message'
@@ -21,6 +23,7 @@ export default function BusinessSettingsScreen(): ReactElement {
     name: business.name,
     whatsappNumber: formatPhone(business.whatsappNumber, business.country),
   })
+  const shareSheet = useDisclosure()
   const leaveScreen = useLeaveScreen()
   const updateSettings = useMutation({
     ...updateBusinessSettingsMutation(),
@@ -67,15 +70,19 @@ export default function BusinessSettingsScreen(): ReactElement {
       <ListGroup footnote={t('settings.fixedHint')}>
         <ListRow
           icon="link"
+          tone="info"
           title={t('settings.siteAddress')}
           subtitle={business.siteUrl}
+          onPress={shareSheet.open}
         />
         <ListRow
-          icon="dollar-sign"
+          icon="credit-card"
+          tone="success"
           title={t('settings.currency')}
           subtitle={business.currency}
         />
       </ListGroup>
+      <SiteShareSheet isOpen={shareSheet.isOpen} onClose={shareSheet.close} />
       <UnsavedChangesGuard
         hasUnsavedChanges={form.formState.isDirty}
         isSaving={updateSettings.isPending || updateSettings.isSuccess}

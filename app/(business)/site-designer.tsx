@@ -15,59 +15,26 @@ import {
 } from '@/components/site/site-preview'
 import { WaitingBadge } from '@/components/sync/waiting-badge'
 import { Button, FilterChips, IconButton } from '@/components/ui'
-import { useActiveBusiness } from '@/hooks/use-active-business'
+import { useBackHandler } from '@/hooks/use-back-handler'
 import { useDisclosure } from '@/hooks/use-disclosure'
-import { useEditMutation } from '@/hooks/use-edit-queue'
-import { useLeaveScreen } from '@/hooks/use-leave-screen'
+import { usePublishSite } from '@/hooks/use-publish-site'
 import { useSiteDraft } from '@/hooks/use-site-draft'
 import { useSitePreview } from '@/hooks/use-site-preview'
 import { useSiteValues } from '@/hooks/use-site-values'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { updateSiteEdit } from '@/lib/edits/site.edit'
-import { showToast } from '@/lib/toast'
-import {
-  listLocalImages,
-  siteSchema,
-  type SiteValues,
-} from '@/schemas/site.schema'
+import { siteSchema } from '@/schemas/site.schema'
 
 export default function SiteDesignerScreen(): ReactElement {
-  const { t } = useTranslation(['site', 'sync'])
+  const { t } = useTranslation('site')
   const { editId } = useLocalSearchParams<{ editId?: string }>()
-  const { id: businessId } = useActiveBusiness()
   const { values, isWaitingToSync } = useSiteValues(editId)
   const form = useZodForm(siteSchema, values)
   const draft = useSiteDraft(form.control, values)
   const preview = useSitePreview(draft)
-  const leaveScreen = useLeaveScreen()
   const fullPreview = useDisclosure()
   const [tab, setTab] = useState<DesignerTab>('theme')
-
-  const updateSite = useEditMutation(updateSiteEdit, {
-    onSuccess: ({ status }) => {
-      showToast(
-        status === 'synced' ? t('designer.published') : t('sync:queuedToast'),
-      )
-      leaveScreen()
-    },
-  })
-
-  function publishSite(site: SiteValues): void {
-    const { logo, banner, ...design } = site
-    updateSite.mutate({
-      path: { businessId },
-      body: {
-        ...design,
-        logoImageId: logo?.id ?? null,
-        bannerImageId: banner?.id ?? null,
-      },
-      photos: listLocalImages(site),
-      resourceId: businessId,
-      title: t('designer.title'),
-      fixPath: '/site-designer',
-      replacesEditId: editId,
-    })
-  }
+  const { publishSite, isPublishing } = usePublishSite(editId)
+  useBackHandler(fullPreview.isOpen, fullPreview.close)
 
   const submitForm = form.handleSubmit(publishSite, (errors) => {
     fullPreview.close()
@@ -78,20 +45,13 @@ export default function SiteDesignerScreen(): ReactElement {
     <StackScreen
       title={t('designer.title')}
       isScrollable={!fullPreview.isOpen}
+      hasBackButton={!fullPreview.isOpen}
       headerRight={
-        fullPreview.isOpen ? (
-          <IconButton
-            icon="minimize-2"
-            label={t('preview.close')}
-            onPress={fullPreview.close}
-          />
-        ) : (
-          <IconButton
-            icon="maximize-2"
-            label={t('preview.open')}
-            onPress={fullPreview.open}
-          />
-        )
+        <IconButton
+          icon={fullPreview.isOpen ? 'minimize-2' : 'maximize-2'}
+          label={t(fullPreview.isOpen ? 'preview.close' : 'preview.open')}
+          onPress={fullPreview.isOpen ? fullPreview.close : fullPreview.open}
+        />
       }
       toolbar={
         !fullPreview.isOpen && (
@@ -108,7 +68,7 @@ export default function SiteDesignerScreen(): ReactElement {
       footer={
         <Button
           label={t('designer.publish')}
-          isLoading={updateSite.isPending}
+          isLoading={isPublishing}
           onPress={submitForm}
         />
       }
@@ -129,7 +89,7 @@ export default function SiteDesignerScreen(): ReactElement {
       )}
       <UnsavedChangesGuard
         hasUnsavedChanges={form.formState.isDirty}
-        isSaving={updateSite.isPending || updateSite.isSuccess}
+        isSaving={isPublishing}
       />
     </StackScreen>
   )

@@ -37,7 +37,6 @@ export function CustomerFieldsCard({ form }: { form: BillForm }): ReactElement {
         autoCapitalize="words"
         autoComplete="off"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('customerPhone')}
       />
       <PhoneField

@@ -29,7 +29,6 @@ export function LineFieldsCard({ form }: { form: BillForm }): ReactElement {
               placeholder={t('new.descriptionPlaceholder')}
               className="flex-1"
               returnKeyType="next"
-              submitBehavior="submit"
               onSubmitEditing={() => form.setFocus(`lines.${index}.unitPrice`)}
             />
             {fields.length > 1 && (

@@ -27,7 +27,6 @@ export function BodyLinkForm({
         label={t('link.text')}
         placeholder={t('link.textPlaceholder')}
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('url')}
       />
       <TextField

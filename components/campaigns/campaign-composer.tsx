@@ -11,18 +11,10 @@ import type {
 
 import type { Campaign } from '@/api/generated'
 import { deleteCampaignDraftMutation } from '@/api/generated/@tanstack/react-query.gen'
-import { TextField, UnsavedChangesGuard } from '@/components/form'
+import { DeleteButton, TextField, UnsavedChangesGuard } from '@/components/form'
 import { StackScreen } from '@/components/layout'
-import {
-  Button,
-  Card,
-  ConfirmSheet,
-  IconButton,
-  Sheet,
-  Text,
-} from '@/components/ui'
+import { Button, Card, Text } from '@/components/ui'
 import { useActiveBusiness, useHasFeature } from '@/hooks/use-active-business'
-import { useDisclosure } from '@/hooks/use-disclosure'
 import { useDraftAutosave } from '@/hooks/use-draft-autosave'
 import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
@@ -30,7 +22,6 @@ import { showToast } from '@/lib/toast'
 import { campaignSchema, MAX_SUBJECT_LENGTH } from '@/schemas/campaign.schema'
 
 import { BodyEditor } from './body-editor'
-import { BodyLinkForm } from './body-link-form'
 import { CampaignLock } from './campaign-lock'
 import { FormatToolbar } from './format-toolbar'
 
@@ -65,14 +56,10 @@ export function CampaignComposer({
     end: 0,
     text: '',
   })
-  const linkSheet = useDisclosure()
-  const deleteSheet = useDisclosure()
-
   const leaveScreen = useLeaveScreen()
   const deleteDraft = useMutation({
     ...deleteCampaignDraftMutation(),
     onSuccess: () => {
-      deleteSheet.close()
       showToast(t('delete.done'))
       leaveScreen()
     },
@@ -83,6 +70,7 @@ export function CampaignComposer({
     !deleteDraft.isPending && !deleteDraft.isSuccess,
   )
   const openPreview = form.handleSubmit(async () => {
+    editorRef.current?.blur()
     if (await autosave.saveDraft())
       router.push(`/campaigns/${campaignId}/preview`)
   })
@@ -92,11 +80,15 @@ export function CampaignComposer({
       title={draft ? t('composer.editTitle') : t('newCampaign')}
       headerRight={
         draft && (
-          <IconButton
-            icon="trash-2"
-            color="danger"
+          <DeleteButton
             label={t('delete.action')}
-            onPress={deleteSheet.open}
+            title={t('delete.title')}
+            message={t('delete.message')}
+            isDeleting={deleteDraft.isPending}
+            requiresConnection
+            onConfirm={() =>
+              deleteDraft.mutate({ path: { businessId, campaignId } })
+            }
           />
         )
       }
@@ -106,7 +98,7 @@ export function CampaignComposer({
             <FormatToolbar
               editorRef={editorRef}
               formatState={formatState}
-              onAddLink={linkSheet.open}
+              selection={selection}
             />
             <Button
               label={t('composer.continue')}
@@ -126,7 +118,6 @@ export function CampaignComposer({
             placeholder={t('composer.subjectPlaceholder')}
             maxLength={MAX_SUBJECT_LENGTH}
             returnKeyType="next"
-            submitBehavior="submit"
             onSubmitEditing={() => editorRef.current?.focus()}
           />
           <BodyEditor
@@ -146,37 +137,6 @@ export function CampaignComposer({
       ) : (
         <CampaignLock />
       )}
-      <Sheet
-        isOpen={linkSheet.isOpen}
-        onClose={linkSheet.close}
-        title={t('link.title')}
-      >
-        <BodyLinkForm
-          selectedText={selection.text}
-          onSubmit={({ text, url }) => {
-            linkSheet.close()
-            editorRef.current?.setLink(
-              selection.start,
-              selection.end,
-              text,
-              url,
-            )
-          }}
-        />
-      </Sheet>
-      <ConfirmSheet
-        isOpen={deleteSheet.isOpen}
-        onClose={deleteSheet.close}
-        title={t('delete.title')}
-        message={t('delete.message')}
-        confirmLabel={t('delete.action')}
-        isDestructive
-        isLoading={deleteDraft.isPending}
-        requiresConnection
-        onConfirm={() =>
-          deleteDraft.mutate({ path: { businessId, campaignId } })
-        }
-      />
       <UnsavedChangesGuard hasUnsavedChanges={autosave.status === 'unsaved'} />
     </StackScreen>
   )

@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type {
   EnrichedTextInputInstance,
+  OnChangeSelectionEvent,
   OnChangeStateEvent,
 } from 'react-native-enriched-html'
 
-import { Icon, IconButton, Pressable } from '@/components/ui'
+import { Icon, IconButton, Pressable, Sheet } from '@/components/ui'
+import { useDisclosure } from '@/hooks/use-disclosure'
 import { cn } from '@/utils/cn'
+
+import { BodyLinkForm } from './body-link-form'
 
 const FORMATS = [
   { name: 'bold', icon: 'bold', command: 'toggleBold' },
@@ -21,15 +25,17 @@ interface FormatToolbarProps {
   editorRef: RefObject<EnrichedTextInputInstance | null>
   /** The formats at the cursor. */
   formatState: OnChangeStateEvent | null
-  onAddLink: () => void
+  /** The text that a link replaces. */
+  selection: OnChangeSelectionEvent
 }
 
 export function FormatToolbar({
   editorRef,
   formatState,
-  onAddLink,
+  selection,
 }: FormatToolbarProps): ReactElement {
   const { t } = useTranslation('campaigns')
+  const linkSheet = useDisclosure()
   return (
     <View role="toolbar" className="flex-row justify-between">
       {FORMATS.map(({ name, icon, command }) => {
@@ -50,7 +56,29 @@ export function FormatToolbar({
           </Pressable>
         )
       })}
-      <IconButton icon="link" label={t('link.title')} onPress={onAddLink} />
+      <IconButton
+        icon="link"
+        label={t('link.title')}
+        onPress={linkSheet.open}
+      />
+      <Sheet
+        isOpen={linkSheet.isOpen}
+        onClose={linkSheet.close}
+        title={t('link.title')}
+      >
+        <BodyLinkForm
+          selectedText={selection.text}
+          onSubmit={({ text, url }) => {
+            linkSheet.close()
+            editorRef.current?.setLink(
+              selection.start,
+              selection.end,
+              text,
+              url,
+            )
+          }}
+        />
+      </Sheet>
     </View>
   )
 }

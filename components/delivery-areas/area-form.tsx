@@ -89,7 +89,6 @@ export function AreaForm({
         placeholder={t('namePlaceholder')}
         autoCapitalize="words"
         returnKeyType="next"
-        submitBehavior="submit"
         onChangeText={onChange}
         onSubmitEditing={() => form.setFocus('fee')}
       />

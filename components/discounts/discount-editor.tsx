@@ -2,25 +2,23 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { DiscountInput } from '@/api/generated'
-import { UnsavedChangesGuard } from '@/components/form'
+import { DeleteButton, UnsavedChangesGuard } from '@/components/form'
 import { StackScreen } from '@/components/layout'
 import { Button } from '@/components/ui'
 import { useActiveBusiness, useHasFeature } from '@/hooks/use-active-business'
 import type { DiscountItem } from '@/hooks/use-discounts'
 import { useEditMutation } from '@/hooks/use-edit-queue'
 import { useLeaveScreen } from '@/hooks/use-leave-screen'
-import { useMoney } from '@/hooks/use-money'
 import { useZodForm } from '@/hooks/use-zod-form'
 import type { EditOutcome } from '@/lib/edit-queue/edit-type'
+import { showOutcomeToast } from '@/lib/edit-queue/outcome-toast'
 import { deleteDiscountEdit, saveDiscountEdit } from '@/lib/edits/discount.edit'
 import { setFieldErrors } from '@/lib/error-message'
-import { showToast } from '@/lib/toast'
 import {
   createDiscountSchema,
-  type DiscountFormValues,
+  getDiscountValues,
 } from '@/schemas/discount.schema'
 
-import { DeleteDiscountButton } from './delete-discount-button'
 import { DiscountFields } from './discount-fields'
 import { DiscountLock } from './discount-lock'
 
@@ -32,59 +30,37 @@ interface DiscountEditorProps {
   rejectedEdit?: { id: string; body: DiscountInput }
 }
 
-function getFormValues(
-  discount: DiscountInput | undefined,
-  formatAmount: (amount: number) => string,
-): DiscountFormValues {
-  if (!discount)
-    return { code: '', kind: 'percent', value: '', expiresOn: '', maxUses: '' }
-  return {
-    code: discount.code,
-    kind: discount.kind,
-    value:
-      discount.kind === 'fixed'
-        ? formatAmount(discount.value)
-        : String(discount.value),
-    expiresOn: discount.expiresOn ?? '',
-    maxUses: String(discount.maxUses ?? ''),
-  }
-}
-
 export function DiscountEditor({
   discountId,
   discount,
   rejectedEdit,
 }: DiscountEditorProps): ReactElement {
-  const { t } = useTranslation(['discounts', 'common', 'sync'])
+  const { t } = useTranslation(['discounts', 'common'])
   const business = useActiveBusiness()
   const isUnlocked = useHasFeature('discounts')
   const leaveScreen = useLeaveScreen()
   const [isNew] = useState(!discount)
-  const { formatAmount } = useMoney()
   const form = useZodForm(
     createDiscountSchema(business),
-    getFormValues(rejectedEdit?.body ?? discount, formatAmount),
+    getDiscountValues(business, rejectedEdit?.body ?? discount),
   )
   const target = {
     path: { businessId: business.id, discountId },
     resourceId: discountId,
   }
 
-  function reportOutcome(
-    { status }: EditOutcome<unknown>,
-    message: string,
-  ): void {
-    showToast(status === 'synced' ? message : t('sync:queuedToast'))
+  function finishEditing(outcome: EditOutcome<unknown>, message: string): void {
+    showOutcomeToast(outcome, message)
     leaveScreen()
   }
 
   const saveDiscount = useEditMutation(saveDiscountEdit, {
     meta: { handledErrorCodes: ['validation_failed'] },
-    onSuccess: (outcome) => reportOutcome(outcome, t('saved')),
+    onSuccess: (outcome) => finishEditing(outcome, t('saved')),
     onError: (error) => setFieldErrors(form, error),
   })
   const deleteDiscount = useEditMutation(deleteDiscountEdit, {
-    onSuccess: (outcome) => reportOutcome(outcome, t('delete.done')),
+    onSuccess: (outcome) => finishEditing(outcome, t('delete.done')),
   })
   const submitForm = form.handleSubmit((body) =>
     saveDiscount.mutate({
@@ -101,9 +77,11 @@ export function DiscountEditor({
       title={isNew ? t('newTitle') : t('editTitle')}
       headerRight={
         discount && (
-          <DeleteDiscountButton
-            code={discount.code}
-            isLoading={deleteDiscount.isPending}
+          <DeleteButton
+            label={t('delete.action')}
+            title={t('delete.title', { code: discount.code })}
+            message={t('delete.message')}
+            isDeleting={deleteDiscount.isPending}
             onConfirm={() =>
               deleteDiscount.mutate({ ...target, title: discount.code })
             }

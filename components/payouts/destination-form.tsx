@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
-import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import type { PayoutSummary } from '@/api/generated'
@@ -8,13 +7,7 @@ import {
   sendPayoutDestinationCodeMutation,
   setPayoutDestinationMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
-import {
-  ChipField,
-  PhoneField,
-  SelectField,
-  TextField,
-  UnsavedChangesGuard,
-} from '@/components/form'
+import { UnsavedChangesGuard } from '@/components/form'
 import { StackScreen } from '@/components/layout'
 import {
   Button,
@@ -32,6 +25,7 @@ import { showToast } from '@/lib/toast'
 import { createDestinationSchema } from '@/schemas/payout-destination.schema'
 
 import { DestinationCodeStep, type CodeRequest } from './destination-code-step'
+import { DestinationFields } from './destination-fields'
 
 const BLANK_FIELDS = {
   phone: '',
@@ -48,13 +42,11 @@ export function DestinationForm({
   const { t } = useTranslation(['payouts', 'common'])
   const business = useActiveBusiness()
   const path = { businessId: business.id }
-  const { allowsMpesa, bankNames, destinationLabel } = summary
+  const { allowsMpesa, destinationLabel } = summary
   const form = useZodForm(createDestinationSchema(business.country), {
     ...BLANK_FIELDS,
     type: allowsMpesa ? 'mpesa' : 'bank',
   })
-  const { control } = form
-  const isMpesa = useWatch({ control, name: 'type' }) === 'mpesa'
   const [codeRequest, setCodeRequest] = useState<CodeRequest | null>(null)
 
   const sendCode = useMutation({
@@ -109,72 +101,7 @@ export function DestinationForm({
             : 'destination.change',
         )}
       >
-        {allowsMpesa && (
-          <ChipField
-            control={control}
-            name="type"
-            label={t('destination.type')}
-            options={[
-              {
-                value: 'mpesa',
-                label: t('destination.mpesa'),
-                icon: 'smartphone',
-              },
-              {
-                value: 'bank',
-                label: t('destination.bank'),
-                icon: 'briefcase',
-              },
-            ]}
-          />
-        )}
-        {isMpesa ? (
-          <PhoneField
-            control={control}
-            name="phone"
-            label={t('destination.phone')}
-            hint={t('destination.phoneHint')}
-          />
-        ) : (
-          <>
-            {bankNames.length > 0 ? (
-              <SelectField
-                control={control}
-                name="bankName"
-                label={t('destination.bankName')}
-                options={bankNames.map((name) => ({
-                  value: name,
-                  label: name,
-                }))}
-              />
-            ) : (
-              <TextField
-                control={control}
-                name="bankName"
-                label={t('destination.bankName')}
-                hint={t('destination.bankNameHint')}
-                autoCapitalize="words"
-              />
-            )}
-            <TextField
-              control={control}
-              name="accountName"
-              label={t('destination.accountName')}
-              autoCapitalize="words"
-              returnKeyType="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.setFocus('accountNumber')}
-            />
-            <TextField
-              control={control}
-              name="accountNumber"
-              label={t('destination.accountNumber')}
-              inputMode={bankNames.length > 0 ? 'numeric' : 'text'}
-              autoCapitalize="characters"
-              autoCorrect={false}
-            />
-          </>
-        )}
+        <DestinationFields form={form} summary={summary} />
       </Card>
       <Notice
         icon="shield"

@@ -47,8 +47,23 @@ test('site designer in Swahili at 320 dp', async ({
   await captureScreen(page, 'site-designer-colors-sw')
 })
 
+test('site designer when the preview fails', async ({
+  page,
+  openApp,
+  seller,
+}) => {
+  await page.route(/site\/preview/, (route) => route.fulfill({ status: 500 }))
+  await openApp('/site-designer', { seller })
+  await page.getByRole('progressbar', { includeHidden: true }).waitFor()
+  await captureScreen(page, 'site-designer-loading')
+  await page.getByText("We couldn't load the preview.").waitFor()
+  await captureScreen(page, 'site-designer-error')
+})
+
 test('business settings', async ({ page, openApp, server }) => {
   await openApp('/business-settings', { seller: await signInDemoOwner(server) })
   await page.getByLabel('Business name').waitFor()
   await captureScreen(page, 'business-settings')
+  await page.getByText('Site address').click()
+  await captureScreen(page, 'site-share')
 })
