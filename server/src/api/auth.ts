@@ -2,12 +2,10 @@ import { z } from 'zod'
 import { LANGUAGES } from '../lib/languages.js'
 import { signIn } from '../modules/accounts/sign-in.js'
 import { parseIdentifier } from '../modules/auth/identifiers.js'
-import {
-  CODE_RESEND_DELAY_SECONDS,
-  sendOneTimeCode,
-} from '../modules/auth/one-time-codes.js'
+import { sendOneTimeCode } from '../modules/auth/one-time-codes.js'
 import { deleteSession } from '../modules/auth/sessions.js'
 import { updateUserPreferences } from '../modules/auth/users.js'
+import { sentCodeSchema, toSentCodeResponse } from './code-response.js'
 import { definePublicRoute, defineUserRoute } from './framework/route.js'
 
 const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' })
@@ -37,11 +35,7 @@ export const authRoutes = [
     method: 'post',
     path: '/auth/code',
     body: codeRequestSchema,
-    response: z.object({
-      identifier: z.string(),
-      channel: z.enum(['phone', 'email']),
-      resendAfterSeconds: z.int(),
-    }),
+    response: sentCodeSchema,
     prepare: async ({ context, body }) => {
       const identifier = parseIdentifier(body.identifier)
       await sendOneTimeCode(
@@ -52,11 +46,7 @@ export const authRoutes = [
       )
       return identifier
     },
-    handle: ({ prepared: { value, channel } }) => ({
-      identifier: value,
-      channel,
-      resendAfterSeconds: CODE_RESEND_DELAY_SECONDS,
-    }),
+    handle: ({ prepared }) => toSentCodeResponse(prepared),
   }),
 
   definePublicRoute({

@@ -11,11 +11,9 @@ import { getWhatsAppUrl } from '../lib/urls.js'
 import { BILL_ACTIONS, listBillActions } from '../modules/bills/bill-actions.js'
 import { buildBillText, listBillTexts } from '../modules/bills/bill-texts.js'
 import { formatBillNumber, getBillUrl } from '../modules/bills/bills.js'
+import { getPaymentEarnings } from '../modules/inbox/order-money.js'
 import {
-  getPaymentEarnings,
-  listOrderRefunds,
-} from '../modules/inbox/order-money.js'
-import {
+  CLAIM_STATES,
   findClaimablePayment,
   getClaimState,
 } from '../modules/payments/payment-progress.js'
@@ -23,6 +21,7 @@ import {
   findConfirmedPayment,
   hasUnconfirmedPayment,
 } from '../modules/payments/payments.js'
+import { listRefunds } from '../modules/refunds/refunds.js'
 import { earningsSchema, refundSchema } from './order-schemas.js'
 
 export const billStatusSchema = z.enum(BILL_STATUSES).meta({ id: 'BillStatus' })
@@ -58,7 +57,7 @@ export const billDetailSchema = z
     earnings: z.union([earningsSchema, z.null()]).describe('Set once paid'),
     refunds: z.array(refundSchema),
     hasUnconfirmedPayment: z.boolean(),
-    mpesaCodeState: z.enum(['none', 'checking', 'rejected']),
+    mpesaCodeState: z.enum(CLAIM_STATES),
     texts: z
       .array(
         z.object({
@@ -108,7 +107,7 @@ export function toBillDetail(
     })),
     actions: listBillActions(context, bill),
     earnings: payment ? getPaymentEarnings(context, payment) : null,
-    refunds: listOrderRefunds(context, bill.id),
+    refunds: listRefunds(context, bill.id),
     hasUnconfirmedPayment: isUnconfirmed,
     mpesaCodeState: claimablePayment
       ? getClaimState(context, claimablePayment)

@@ -17,7 +17,6 @@ import {
   summarizeBills,
 } from '../modules/bills/bills.js'
 import { buyerTextSchema } from '../modules/checkout/place-order.js'
-import { retryFailedRefunds } from '../modules/inbox/order-actions.js'
 import { hasPermission } from '../modules/members/permissions.js'
 import { findClaimablePayment } from '../modules/payments/payment-progress.js'
 import {
@@ -25,6 +24,7 @@ import {
   renderBillDocument,
 } from '../modules/pdf-documents/bill-documents.js'
 import { claimReceipt } from '../modules/settlement/receipt-claims.js'
+import { retryFailedRefunds } from '../modules/settlement/settle-refund.js'
 import {
   billDetailSchema,
   billStatusSchema,
@@ -34,6 +34,7 @@ import {
 } from './bill-responses.js'
 import { defineBusinessRoute } from './framework/route.js'
 import { createPageSchema, typedPhoneSchema } from './framework/schemas.js'
+import { receiptClaimSchema } from './order-schemas.js'
 
 const paramsSchema = z.object({ billId: z.string().max(64) })
 
@@ -180,7 +181,7 @@ export const billRoutes = [
     summary:
       "Ask M-Pesa about a typed code. Only M-Pesa's answer can confirm the payment.",
     path: '/bills/:billId/mpesa-code',
-    body: z.object({ receipt: z.string().max(500) }),
+    body: receiptClaimSchema,
     // A refused code still counts toward the rate limit, so this runs outside the transaction.
     prepare: ({ context, business, params, body }) => {
       const bill = getBill(context, business.id, params.billId)

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { COUNTRIES, COUNTRY_CODES } from '../lib/countries.js'
 import { getSiteUrl } from '../lib/urls.js'
 import { createTextSchema } from '../lib/validation.js'
+import { acceptInvitations } from '../modules/accounts/invitations.js'
 import {
   createBusiness,
   MAX_BUSINESS_NAME_LENGTH,
@@ -81,6 +82,8 @@ export const businessRoutes = [
     method: 'get',
     path: '/businesses',
     response: z.object({ items: z.array(businessSummarySchema) }),
+    // An invitee who is already signed in would otherwise have to sign in again.
+    prepare: ({ context, user }) => acceptInvitations(context, user),
     handle: ({ context, user }) => ({
       items: listActiveMemberships(context, user.id).map((membership) => ({
         ...toBusinessResponse(context, membership),

@@ -7,10 +7,7 @@ import {
 import { cursorSchema } from '../lib/pagination.js'
 import { createTextSchema, emailSchema } from '../lib/validation.js'
 import { getExcerpt } from '../modules/campaigns/campaign-body.js'
-import {
-  countFailedDeliveries,
-  hasOutboxRows,
-} from '../modules/campaigns/campaign-deliveries.js'
+import { countFailedDeliveries } from '../modules/campaigns/campaign-deliveries.js'
 import {
   createCampaignEmail,
   queueTestEmail,
@@ -25,6 +22,7 @@ import {
   listCampaigns,
   saveDraft,
 } from '../modules/campaigns/campaigns.js'
+import { hasOutboxRows } from '../modules/outbox/outbox.js'
 import { defineBusinessRoute } from './framework/route.js'
 import { createPageSchema } from './framework/schemas.js'
 
@@ -76,8 +74,8 @@ function toCampaignResponse(
   return {
     ...toSummary(context, campaign),
     bodyHtml: campaign.bodyHtml,
-    canResend: hasOutboxRows(context, campaign, 'failed'),
-    hasPendingEmails: hasOutboxRows(context, campaign, 'pending'),
+    canResend: hasOutboxRows(context, campaign.id, 'failed'),
+    hasPendingEmails: hasOutboxRows(context, campaign.id, 'pending'),
   }
 }
 

@@ -25,12 +25,12 @@ import { getOrder } from '../modules/orders/order-store.js'
 import { encodeSms } from '../providers/sms/sms-encoding.js'
 import { defineBusinessRoute } from './framework/route.js'
 import { createPageSchema, typedPhoneSchema } from './framework/schemas.js'
+import { orderParamsSchema } from './order-schemas.js'
 
 const MAX_RIDER_NAME_LENGTH = 40
 /** Stands in the preview for a value that the seller has not typed yet. */
 const PREVIEW_PLACEHOLDER = '___'
 
-const orderParamsSchema = z.object({ orderId: z.string() })
 const riderNameSchema = createTextSchema(MAX_RIDER_NAME_LENGTH)
 const riderInputSchema = z
   .object({ riderName: riderNameSchema.min(1), riderPhone: typedPhoneSchema })

@@ -11,7 +11,7 @@ import { defineBusinessRoute } from './framework/route.js'
 
 /** Bounds the disk space that one business can fill. */
 const UPLOAD_RATE_LIMIT: RateLimit = {
-  name: 'image-upload',
+  name: 'image_uploads',
   maxCount: 2_000,
   windowMs: DAY_MS,
 }

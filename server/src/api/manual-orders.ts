@@ -13,7 +13,7 @@ import {
   type QuoteLine,
 } from '../modules/checkout/quote.js'
 import { getOrderDetail } from '../modules/inbox/order-detail.js'
-import { getThumbnailUrl } from '../modules/inbox/order-summary.js'
+import { getThumbnailUrl } from '../modules/media/image-urls.js'
 import { defineBusinessRoute } from './framework/route.js'
 import { typedPhoneSchema } from './framework/schemas.js'
 import {
@@ -71,7 +71,7 @@ function toQuoteLineResponse(
     name: product.name,
     size: variant.size,
     color: variant.color,
-    thumbnailUrl: getThumbnailUrl(context, product.photos[0] ?? null),
+    thumbnailUrl: getThumbnailUrl(context.config, product.photos[0]),
     unitPrice: product.price,
     available: product.unlimited ? null : line.available,
   }

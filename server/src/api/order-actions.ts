@@ -3,7 +3,6 @@ import {
   dismissOrderProblem,
   recordReceiptClaim,
   resendOrderTexts,
-  retryFailedRefunds,
 } from '../modules/inbox/order-actions.js'
 import { cancelOrder, returnItems } from '../modules/orders/cancel-order.js'
 import { getOrder } from '../modules/orders/order-store.js'
@@ -13,8 +12,13 @@ import {
 } from '../modules/pay-links/pay-links.js'
 import { findClaimablePayment } from '../modules/payments/payment-progress.js'
 import { claimReceipt } from '../modules/settlement/receipt-claims.js'
+import { retryFailedRefunds } from '../modules/settlement/settle-refund.js'
 import { defineBusinessRoute } from './framework/route.js'
-import { actionReasonSchema, orderParamsSchema } from './order-schemas.js'
+import {
+  actionReasonSchema,
+  orderParamsSchema,
+  receiptClaimSchema,
+} from './order-schemas.js'
 
 const ORDER_ACTION = {
   method: 'post',
@@ -75,7 +79,7 @@ export const orderActionRoutes = [
     summary:
       "Ask M-Pesa about a typed code. Only M-Pesa's answer can confirm the payment.",
     path: '/orders/:orderId/mpesa-code',
-    body: z.object({ receipt: z.string().max(500) }),
+    body: receiptClaimSchema,
     // A refused code still counts toward the rate limit, so this runs outside the transaction.
     prepare: ({ context, business, params, body }) => {
       const order = getOrder(context, business.id, params.orderId)

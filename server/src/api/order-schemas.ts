@@ -10,10 +10,14 @@ import { REFUND_STATUSES } from '../db/schema/payments.js'
 import { ORDER_ACTIONS } from '../modules/inbox/allowed-actions.js'
 import { EARNINGS_STATUSES } from '../modules/inbox/order-money.js'
 import { TIMELINE_ACTORS } from '../modules/inbox/timeline-entries.js'
+import { CLAIM_STATES } from '../modules/payments/payment-progress.js'
 import { onlineMethodSchema } from './business-response.js'
 import { createPageSchema } from './framework/schemas.js'
 
 export const orderParamsSchema = z.object({ orderId: z.string().max(64) })
+/** Long enough for M-Pesa's whole confirmation text. */
+export const receiptClaimSchema = z.object({ receipt: z.string().max(500) })
+
 export const paymentMethodSchema = z
   .enum(PAYMENT_METHODS)
   .meta({ id: 'PaymentMethod' })
@@ -159,7 +163,7 @@ export const orderDetailSchema = z
     ),
     amountDue: z.int(),
     isPaymentInProgress: z.boolean(),
-    mpesaCodeState: z.enum(['none', 'checking', 'rejected']),
+    mpesaCodeState: z.enum(CLAIM_STATES),
     earnings: z.union([earningsSchema, z.null()]),
     refunds: z.array(refundSchema),
     reversal: z

@@ -7,7 +7,6 @@ import {
   type Identifier,
 } from '../modules/auth/identifiers.js'
 import {
-  CODE_RESEND_DELAY_SECONDS,
   sendOneTimeCode,
   verifyOneTimeCode,
 } from '../modules/auth/one-time-codes.js'
@@ -19,6 +18,7 @@ import { setPayoutSchedule } from '../modules/payouts/payout-settings.js'
 import { listPayouts } from '../modules/payouts/payouts.js'
 import { requestPayout } from '../modules/payouts/schedule-payouts.js'
 import { listStatement } from '../modules/payouts/statement.js'
+import { sentCodeSchema, toSentCodeResponse } from './code-response.js'
 import { defineBusinessRoute } from './framework/route.js'
 import { createPageSchema } from './framework/schemas.js'
 import {
@@ -102,11 +102,7 @@ export const payoutRoutes = [
     path: '/payouts/destination/code',
     permission: 'manage_payouts',
     body: destinationSchema,
-    response: z.object({
-      identifier: z.string(),
-      channel: z.enum(['phone', 'email']),
-      resendAfterSeconds: z.int(),
-    }),
+    response: sentCodeSchema,
     prepare: async ({ context, business, user, body }) => {
       parseDestination(business, body)
       const recipient = getCodeRecipient(user)
@@ -118,11 +114,7 @@ export const payoutRoutes = [
       )
       return recipient
     },
-    handle: ({ prepared }) => ({
-      identifier: prepared.value,
-      channel: prepared.channel,
-      resendAfterSeconds: CODE_RESEND_DELAY_SECONDS,
-    }),
+    handle: ({ prepared }) => toSentCodeResponse(prepared),
   }),
 
   defineBusinessRoute({

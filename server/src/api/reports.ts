@@ -14,6 +14,7 @@ import {
 } from '../modules/reports/setup-steps.js'
 import { exportStatement } from '../modules/reports/statement-export.js'
 import { defineBusinessRoute } from './framework/route.js'
+import { orderParamsSchema } from './order-schemas.js'
 
 const CSV_RESPONSE = { contentType: 'text/csv' }
 
@@ -111,7 +112,7 @@ export const reportRoutes = [
     method: 'get',
     path: '/orders/:orderId/receipt',
     permission: 'manage_orders',
-    params: z.object({ orderId: z.string() }),
+    params: orderParamsSchema,
     response: { contentType: 'application/pdf' },
     handle: ({ context, business, params }) => {
       const order = getOrder(context, business.id, params.orderId)

@@ -76,7 +76,8 @@ export const staffRoutes = [
 
   defineBusinessRoute({
     operationId: 'inviteStaffMember',
-    summary: 'Invite a phone number, which joins at its next sign-in',
+    summary:
+      'Invite a phone number, which joins when it next signs in or lists its businesses',
     method: 'post',
     path: '/invitations',
     permission: 'manage_staff',

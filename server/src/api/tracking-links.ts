@@ -2,7 +2,7 @@ import { z } from 'zod'
 import type { Context } from '../context.js'
 import { cursorSchema } from '../lib/pagination.js'
 import { createTextSchema } from '../lib/validation.js'
-import { getImageUrl } from '../modules/media/image-urls.js'
+import { getThumbnailUrl } from '../modules/media/image-urls.js'
 import {
   archiveTrackingLink,
   createTrackingLink,
@@ -44,13 +44,12 @@ function toLinkResponse(
   { config }: Context,
   link: TrackingLinkDetails,
 ): z.input<typeof trackingLinkSchema> {
-  const coverId = link.targetProduct?.photos[0]
   return {
     ...link,
     url: getTrackingUrl(config, link),
     targetProduct: link.targetProduct && {
       ...link.targetProduct,
-      thumbnailUrl: coverId ? getImageUrl(config, coverId, 160) : null,
+      thumbnailUrl: getThumbnailUrl(config, link.targetProduct.photos[0]),
     },
   }
 }

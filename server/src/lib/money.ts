@@ -14,6 +14,11 @@ export function getCurrencyExponent(currency: string): number {
   return CURRENCY_EXPONENTS[currency as Currency]
 }
 
+/** For display only: the result can be fractional. */
+export function toMajorUnits(amount: number, currency: string): number {
+  return amount / 10 ** getCurrencyExponent(currency)
+}
+
 /** M-Pesa charges only whole shillings, so KES amounts are multiples of 100. */
 export function getAmountStep(currency: string): number {
   return currency === 'KES' ? MINOR_UNITS_PER_SHILLING : 1
@@ -40,7 +45,7 @@ const fractionFormat = new Intl.NumberFormat('en', { minimumFractionDigits: 2 })
 
 /** `1,500` or `1,500.50`. */
 export function formatAmount(amount: number, currency: string): string {
-  const majorUnits = amount / 10 ** getCurrencyExponent(currency)
+  const majorUnits = toMajorUnits(amount, currency)
   return (Number.isInteger(majorUnits) ? wholeFormat : fractionFormat).format(
     majorUnits,
   )

@@ -1,6 +1,7 @@
 import sharp from 'sharp'
 import { expect, it } from 'vitest'
-import { createPhoto, setUpDelivery } from '../delivery/support.js'
+import { setUpDelivery } from '../delivery/support.js'
+import { createPhoto } from '../support/catalog.js'
 
 it('delivers a dispatched cash order from the rider link, stores the photo and closes the link', async () => {
   const { server, seller, order, path, getOrder } = await setUpDelivery()
@@ -8,7 +9,7 @@ it('delivers a dispatched cash order from the rider link, stores the photo and c
   await server.http
     .post(path)
     .field({ intent: 'delivered', cash: 'KES 2,000' })
-    .attach('photo', await createPhoto(), 'door.jpg')
+    .attach('photo', await createPhoto(640, 480), 'door.jpg')
     .expect(303)
 
   expect(getOrder()).toMatchObject({

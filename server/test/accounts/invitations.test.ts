@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest'
 import { DAY_MS } from '../../src/lib/dates.js'
-import { createMember, createPhone, createSeller } from '../support/sellers.js'
+import {
+  createMember,
+  createPhone,
+  createSeller,
+  createUser,
+} from '../support/sellers.js'
 import { signInByPhone } from '../support/sign-in.js'
 import { createTestServer } from '../support/test-server.js'
 
@@ -89,6 +94,12 @@ describe('accepting', () => {
   it('gives the role when the invited phone signs in', async () => {
     const { signInAndListRoles } = await setUpInvitation()
     expect(await signInAndListRoles()).toEqual(['orders'])
+  })
+
+  it('gives the role to a signed-in invitee who lists their businesses', async () => {
+    const { server } = await setUpInvitation()
+    const { body } = await createUser(server, PHONE).api.get('/businesses')
+    expect(body.items).toMatchObject([{ role: 'orders' }])
   })
 
   it('moves the invitation to the staff list with its name', async () => {

@@ -1,8 +1,8 @@
 import { gzipSync } from 'node:zlib'
 import { describe, expect, it } from 'vitest'
+import { createPhoto } from '../support/catalog.js'
 import { insertProduct } from '../support/shop-data.js'
 import {
-  createPhoto,
   dispatchOrder,
   placeConfirmedOrder,
   postRiderForm,

@@ -1,4 +1,3 @@
-import sharp from 'sharp'
 import { createBuyer } from '../support/buyer.js'
 import { placeOrder, placePaidOrder, reloadOrder } from '../support/orders.js'
 import { createSeller, type Seller } from '../support/sellers.js'
@@ -83,14 +82,6 @@ export async function setUpDelivery(overrides?: OrderOverrides) {
     page: await rider.openPage(path),
     getOrder: () => reloadOrder(server, order),
   }
-}
-
-export function createPhoto() {
-  return sharp({
-    create: { width: 640, height: 480, channels: 3, background: '#a16207' },
-  })
-    .jpeg()
-    .toBuffer()
 }
 
 export async function listTexts(server: TestServer, phone: string) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import sharp from 'sharp'
 import { describe, expect, it } from 'vitest'
-import { createMember, createSeller, type Seller } from '../support/sellers.js'
+import { uploadPhoto } from '../support/catalog.js'
+import { createMember, createSeller } from '../support/sellers.js'
 import { setUpShop } from './support.js'
 
 const DESIGN = {
@@ -20,20 +20,10 @@ const DRAFT = {
   about: '',
 }
 
-async function uploadImage(seller: Seller): Promise<string> {
-  const file = await sharp({
-    create: { width: 40, height: 40, channels: 3, background: 'teal' },
-  })
-    .jpeg()
-    .toBuffer()
-  return (await seller.api.post('/images').attach('file', file, 'logo.jpg'))
-    .body.id
-}
-
 describe('site design', () => {
   it('publishes on save', async () => {
     const { seller, shop, buyer } = await setUpShop()
-    const logoImageId = await uploadImage(seller)
+    const logoImageId = await uploadPhoto(seller)
 
     await seller.api
       .put('/site')
@@ -66,7 +56,7 @@ describe('site design', () => {
 
     for (const bannerImageId of [
       randomUUID(),
-      await uploadImage(createSeller(server)),
+      await uploadPhoto(createSeller(server)),
     ]) {
       const response = await seller.api
         .put('/site')

@@ -189,13 +189,7 @@ export const ORDER_EVENT_TYPES = [
   'text_failed',
 ] as const
 
-export const ACTOR_TYPES = [
-  'member',
-  'buyer',
-  'rider',
-  'operator',
-  'system',
-] as const
+const ACTOR_TYPES = ['member', 'buyer', 'rider', 'operator', 'system'] as const
 
 export type OrderEventType = (typeof ORDER_EVENT_TYPES)[number]
 

@@ -13,7 +13,7 @@ import { businesses } from './businesses.js'
 export const ONLINE_METHODS = ['mpesa', 'card'] as const
 
 /** `unapplied` money arrived in the wrong amount or when nothing was due, and is refunded. */
-export const PAYMENT_STATUSES = [
+const PAYMENT_STATUSES = [
   'initiated',
   'confirmed',
   'failed',

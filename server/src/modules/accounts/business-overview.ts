@@ -1,5 +1,7 @@
-import { eq, gt, gte, isNull, ne, or } from 'drizzle-orm'
+import { and, eq, gt, gte, isNull, ne, or, type SQL } from 'drizzle-orm'
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import type { Context } from '../../context.js'
+import { countRows } from '../../db/row-count.js'
 import { bills } from '../../db/schema/bills.js'
 import { members } from '../../db/schema/businesses.js'
 import { deliveryAreas } from '../../db/schema/catalog.js'
@@ -9,7 +11,8 @@ import { getLocalDate } from '../../lib/dates.js'
 import { getBalance } from '../ledger/ledger.js'
 import type { Membership } from '../members/members.js'
 import { hasPermission } from '../members/permissions.js'
-import { countRows, MAX_ROW_COUNT } from './row-count.js'
+
+const MAX_ROW_COUNT = 1_000
 
 /** A figure is null when the role lacks the permission for its screen. */
 interface BusinessOverview {
@@ -29,25 +32,29 @@ export function getBusinessOverview(
   const { id } = business
   const today = getLocalDate(context.clock.now(), business.timeZone)
 
+  function countMatches(
+    table: SQLiteTable,
+    ...conditions: (SQL | undefined)[]
+  ): number {
+    return countRows(context, table, and(...conditions), MAX_ROW_COUNT)
+  }
+
   return {
     balance: hasPermission(role, 'manage_payouts')
       ? getBalance(context, id)
       : null,
-    overdueBillCount: countRows(
-      context,
+    overdueBillCount: countMatches(
       bills,
       eq(bills.businessId, id),
       eq(bills.status, 'overdue'),
     ),
-    deliveryAreaCount: countRows(
-      context,
+    deliveryAreaCount: countMatches(
       deliveryAreas,
       eq(deliveryAreas.businessId, id),
     ),
-    customerCount: countRows(context, customers, eq(customers.businessId, id)),
+    customerCount: countMatches(customers, eq(customers.businessId, id)),
     activeDiscountCount: hasPermission(role, 'manage_marketing')
-      ? countRows(
-          context,
+      ? countMatches(
           discounts,
           eq(discounts.businessId, id),
           isNull(discounts.archivedAt),
@@ -56,8 +63,7 @@ export function getBusinessOverview(
         )
       : null,
     staffCount: hasPermission(role, 'manage_staff')
-      ? countRows(
-          context,
+      ? countMatches(
           members,
           eq(members.businessId, id),
           ne(members.role, 'owner'),

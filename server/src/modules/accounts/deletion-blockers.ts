@@ -1,14 +1,15 @@
-import { eq, inArray, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, type SQL } from 'drizzle-orm'
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import type { Context } from '../../context.js'
+import { hasRows } from '../../db/row-count.js'
 import { bills } from '../../db/schema/bills.js'
 import type { Business } from '../../db/schema/businesses.js'
 import { orders } from '../../db/schema/orders.js'
 import { payments, REFUND_STATUSES, refunds } from '../../db/schema/payments.js'
+import { OPEN_BILL_STATUSES } from '../bills/bills.js'
 import { getBalance } from '../ledger/ledger.js'
 import { hasOpenPayouts } from '../payouts/payouts.js'
 import { getPayableAmount } from '../payouts/transfer-amounts.js'
-import { countRows } from './row-count.js'
 
 export const DELETION_BLOCKERS = [
   'open_orders',
@@ -38,7 +39,7 @@ export function listDeletionBlockers(
     table: SQLiteTable,
     ...conditions: (SQL | undefined)[]
   ): boolean {
-    return countRows(context, table, ...conditions) > 0
+    return hasRows(context, table, and(...conditions))
   }
 
   const isBlocking: Record<DeletionBlocker, boolean> = {
@@ -50,7 +51,7 @@ export function listDeletionBlockers(
     open_bills: hasRow(
       bills,
       eq(bills.businessId, id),
-      inArray(bills.status, ['sent', 'overdue']),
+      inArray(bills.status, OPEN_BILL_STATUSES),
     ),
     open_payments: hasRow(
       payments,

@@ -4,7 +4,7 @@ import type { Context } from '../../context.js'
 import { members, type Business } from '../../db/schema/businesses.js'
 import { invitations, type Invitation } from '../../db/schema/invitations.js'
 import type { User } from '../../db/schema/users.js'
-import { publishEvent } from '../../db/transaction.js'
+import { publishEvent, runTransaction } from '../../db/transaction.js'
 import { getTranslator } from '../../i18n/index.js'
 import { DAY_MS } from '../../lib/dates.js'
 import { createFieldError, requireFound } from '../../lib/errors.js'
@@ -114,22 +114,26 @@ export function cancelInvitation(
 export function acceptInvitations(context: Context, user: User): void {
   if (!user.phone) return
   const now = context.clock.now()
-  const acceptedInvitations = context.db
-    .delete(invitations)
+  const pendingInvitations = context.db
+    .select()
+    .from(invitations)
     .where(
       and(eq(invitations.phone, user.phone), gt(invitations.expiresAt, now)),
     )
-    .returning()
     .all()
+  if (pendingInvitations.length === 0) return
 
-  for (const invitation of acceptedInvitations) {
-    const { businessId, name, role } = invitation
-    context.db
-      .insert(members)
-      .values({ businessId, userId: user.id, name, role, createdAt: now })
-      .run()
-    announceNewMember(context, invitation)
-  }
+  runTransaction(context, () => {
+    for (const invitation of pendingInvitations) {
+      const { id, businessId, name, role } = invitation
+      context.db.delete(invitations).where(eq(invitations.id, id)).run()
+      context.db
+        .insert(members)
+        .values({ businessId, userId: user.id, name, role, createdAt: now })
+        .run()
+      announceNewMember(context, invitation)
+    }
+  })
 }
 
 export function deleteExpiredInvitations(context: Context): void {

@@ -23,7 +23,7 @@ import { queueSms } from '../outbox/messages.js'
 import { findClaimablePayment } from '../payments/payment-progress.js'
 import { hasUnconfirmedPayment } from '../payments/payments.js'
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limits.js'
-import { listRefunds } from '../refunds/refunds.js'
+import { hasFailedRefund } from '../refunds/refunds.js'
 import { getNextReminderTime } from './bill-reminders.js'
 import { buildBillText, queuePaymentRequest } from './bill-texts.js'
 import {
@@ -159,9 +159,7 @@ export function listBillActions(
       isUnconfirmed ||
       (isBillOpen(bill) &&
         findClaimablePayment(context, bill.id) !== undefined),
-    retry_refund: listRefunds(context, bill.id).some(
-      ({ status }) => status === 'failed',
-    ),
+    retry_refund: hasFailedRefund(context, bill.id),
   }
   return BILL_ACTIONS.filter((action) => isAllowed[action])
 }

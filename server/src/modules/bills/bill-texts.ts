@@ -12,7 +12,10 @@ import { getBusiness } from '../businesses/businesses.js'
 import { notifyMembers } from '../notifications/notify.js'
 import { queueSms } from '../outbox/messages.js'
 import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
-import { hasUnconfirmedPayment } from '../payments/payments.js'
+import {
+  getReceivedAmount,
+  hasUnconfirmedPayment,
+} from '../payments/payments.js'
 import {
   formatBillNumber,
   getBillById,
@@ -137,10 +140,7 @@ export function queueRefundNotice(
 ): void {
   const text = getTranslator(bill.language, 'bills')(`text.${reason}`, {
     ...getBillTextValues(context, bill, bill.language),
-    amount: formatMoney(
-      payment.receivedAmount ?? payment.amount,
-      payment.currency,
-    ),
+    amount: formatMoney(getReceivedAmount(payment), payment.currency),
   })
   queueSms(
     context,

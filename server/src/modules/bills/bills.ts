@@ -1,18 +1,13 @@
 import { and, count, desc, eq, inArray, lt, sql } from 'drizzle-orm'
-import { z } from 'zod'
 import type { Context } from '../../context.js'
 import { bills, type Bill, type BillStatus } from '../../db/schema/bills.js'
 import type { Subject } from '../../db/schema/messaging.js'
 import { publishEvent } from '../../db/transaction.js'
+import { decodeUpperBound } from '../../lib/descending-cursor.js'
 import { AppError, requireFound } from '../../lib/errors.js'
-import {
-  createPage,
-  decodeCursor,
-  PAGE_SIZE,
-  type Page,
-} from '../../lib/pagination.js'
+import { createPage, PAGE_SIZE, type Page } from '../../lib/pagination.js'
 import { clearActionItem } from '../notifications/action-items.js'
-import { discardRows } from '../outbox/outbox.js'
+import { discardFailedRows } from '../outbox/outbox.js'
 
 export const OPEN_BILL_STATUSES: BillStatus[] = ['sent', 'overdue']
 
@@ -84,7 +79,6 @@ export function listBills(
   businessId: string,
   { status, cursor }: { status?: BillStatus; cursor?: string },
 ): Page<Bill> {
-  const lastNumber = decodeCursor(cursor, z.int())
   const rows = db
     .select()
     .from(bills)
@@ -92,7 +86,7 @@ export function listBills(
       and(
         eq(bills.businessId, businessId),
         status && eq(bills.status, status),
-        lastNumber === undefined ? undefined : lt(bills.number, lastNumber),
+        lt(bills.number, decodeUpperBound(cursor)),
       ),
     )
     .orderBy(desc(bills.number))
@@ -135,6 +129,6 @@ export function closeBill(
 }
 
 export function clearFailedTexts(context: Context, bill: Bill): void {
-  discardRows(context, bill.id, 'failed')
+  discardFailedRows(context, bill.id)
   clearActionItem(context, bill.id, 'message_failed')
 }

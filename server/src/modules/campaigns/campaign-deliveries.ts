@@ -1,12 +1,12 @@
-import { and, count, eq, sql, type SQL } from 'drizzle-orm'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { countRows } from '../../db/row-count.js'
 import {
   campaignDeliveries,
   campaigns,
   subscribers,
   type Campaign,
 } from '../../db/schema/email-marketing.js'
-import { outbox } from '../../db/schema/messaging.js'
 import { getBusiness, isOpenForSales } from '../businesses/businesses.js'
 import { getUnsubscribeUrl } from '../email-subscribers/subscribers.js'
 import { createCampaignEmail } from './campaign-email.js'
@@ -80,29 +80,12 @@ export function countFailedDeliveries(
   context: Context,
   campaign: Campaign,
 ): number {
-  const row = context.db
-    .select({ deliveryCount: count() })
-    .from(campaignDeliveries)
-    .where(
-      and(
-        eq(campaignDeliveries.campaignId, campaign.id),
-        eq(campaignDeliveries.status, 'failed'),
-      ),
-    )
-    .get()
-  return row?.deliveryCount ?? 0
-}
-
-/** `failed` rows can be resent. `pending` rows of a sent campaign are being resent. */
-export function hasOutboxRows(
-  context: Context,
-  campaign: Campaign,
-  status: 'pending' | 'failed',
-): boolean {
-  const row = context.db
-    .select({ id: outbox.id })
-    .from(outbox)
-    .where(and(eq(outbox.subjectId, campaign.id), eq(outbox.status, status)))
-    .get()
-  return row !== undefined
+  return countRows(
+    context,
+    campaignDeliveries,
+    and(
+      eq(campaignDeliveries.campaignId, campaign.id),
+      eq(campaignDeliveries.status, 'failed'),
+    ),
+  )
 }

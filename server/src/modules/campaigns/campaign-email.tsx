@@ -17,7 +17,7 @@ import { removeBlankLines } from './campaign-body.js'
 import { getSendableDraft } from './campaigns.js'
 
 const TEST_LIMIT: RateLimit = {
-  name: 'campaign-test',
+  name: 'campaign_tests',
   maxCount: 5,
   windowMs: HOUR_MS,
 }

@@ -26,7 +26,7 @@ import { getCampaign, getSendableDraft } from './campaigns.js'
 
 const BATCH_SIZE = 20
 const CAMPAIGN_LIMIT: RateLimit = {
-  name: 'campaign',
+  name: 'campaigns',
   maxCount: 5,
   windowMs: DAY_MS,
 }

@@ -1,5 +1,4 @@
 import { and, desc, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm'
-import { z } from 'zod'
 import type { Context } from '../../context.js'
 import {
   products,
@@ -7,13 +6,9 @@ import {
   type Product,
   type Variant,
 } from '../../db/schema/catalog.js'
+import { decodeUpperBound } from '../../lib/descending-cursor.js'
 import { requireFound } from '../../lib/errors.js'
-import {
-  createPage,
-  decodeCursor,
-  PAGE_SIZE,
-  type Page,
-} from '../../lib/pagination.js'
+import { createPage, PAGE_SIZE, type Page } from '../../lib/pagination.js'
 import {
   getSearchParameters,
   hasEveryWord,
@@ -81,7 +76,6 @@ export function listProducts(
     cursor,
   }: { filter?: ProductFilter; search?: string; cursor?: string },
 ): Page<Product> {
-  const lastItemNumber = decodeCursor(cursor, z.int())
   const rows = context.db
     .select()
     .from(products)
@@ -90,7 +84,7 @@ export function listProducts(
         isCurrentProduct(businessId),
         FILTER_CONDITIONS[filter],
         or(hasItemNumber, hasEveryWord),
-        lastItemNumber ? lt(products.itemNumber, lastItemNumber) : undefined,
+        lt(products.itemNumber, decodeUpperBound(cursor)),
       ),
     )
     .orderBy(desc(products.itemNumber))

@@ -1,5 +1,6 @@
-import { and, count, eq, gt, isNull, lte, ne, sql } from 'drizzle-orm'
+import { and, eq, gt, isNull, lte, ne, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { countRows } from '../../db/row-count.js'
 import type { Business } from '../../db/schema/businesses.js'
 import { discountReservations } from '../../db/schema/inventory.js'
 import { discounts, type Discount } from '../../db/schema/promotions.js'
@@ -151,18 +152,16 @@ function getUseRefusal(
 ): DiscountRefusal | null {
   if (discount.maxUses === null) return null
   if (discount.used >= discount.maxUses) return 'used_up'
-  const reservations = context.db
-    .select({ rowCount: count() })
-    .from(discountReservations)
-    .where(
-      and(
-        eq(discountReservations.discountId, discount.id),
-        gt(discountReservations.expiresAt, context.clock.now()),
-        ne(discountReservations.orderId, orderId),
-      ),
-    )
-    .get()
-  return discount.used + (reservations?.rowCount ?? 0) >= discount.maxUses
+  const reservationCount = countRows(
+    context,
+    discountReservations,
+    and(
+      eq(discountReservations.discountId, discount.id),
+      gt(discountReservations.expiresAt, context.clock.now()),
+      ne(discountReservations.orderId, orderId),
+    ),
+  )
+  return discount.used + reservationCount >= discount.maxUses
     ? 'reserved'
     : null
 }

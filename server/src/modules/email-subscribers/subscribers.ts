@@ -1,35 +1,19 @@
-import { and, count, desc, eq, lt, sql } from 'drizzle-orm'
-import { z } from 'zod'
+import { and, desc, eq, lt, sql } from 'drizzle-orm'
 import type { Config } from '../../config.js'
 import type { Context } from '../../context.js'
+import { countRows } from '../../db/row-count.js'
 import {
   subscribers,
   type Subscriber,
 } from '../../db/schema/email-marketing.js'
 import { publishEvent, runTransaction } from '../../db/transaction.js'
 import { getTranslator } from '../../i18n/index.js'
-import { DAY_MS, HOUR_MS } from '../../lib/dates.js'
+import { decodeUpperBound } from '../../lib/descending-cursor.js'
 import { requireFound } from '../../lib/errors.js'
-import {
-  createPage,
-  decodeCursor,
-  PAGE_SIZE,
-  type Page,
-} from '../../lib/pagination.js'
+import { createPage, PAGE_SIZE, type Page } from '../../lib/pagination.js'
 import { createToken } from '../../lib/tokens.js'
 import { getBusiness } from '../businesses/businesses.js'
-import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limits.js'
-
-const ADDRESS_LIMIT: RateLimit = {
-  name: 'subscribe-address',
-  maxCount: 10,
-  windowMs: DAY_MS,
-}
-const BUSINESS_LIMIT: RateLimit = {
-  name: 'subscribe-business',
-  maxCount: 500,
-  windowMs: HOUR_MS,
-}
+import { consumeEmailFormLimits } from './email-form-limits.js'
 
 type Consent = Pick<Subscriber, 'email' | 'source' | 'language'>
 
@@ -70,8 +54,7 @@ export function subscribeFromSite(
   consent: Omit<Consent, 'source'>,
 ): void {
   runTransaction(context, () => {
-    consumeRateLimit(context, ADDRESS_LIMIT, consent.email)
-    consumeRateLimit(context, BUSINESS_LIMIT, businessId)
+    consumeEmailFormLimits(context, 'subscriptions', businessId, consent.email)
     addSubscriber(context, businessId, { ...consent, source: 'site' })
     publishEvent(context, 'business:updated', { businessId })
   })
@@ -122,14 +105,13 @@ export function listSubscribers(
   businessId: string,
   { search, cursor }: { search?: string; cursor?: string },
 ): Page<Subscriber> {
-  const lastId = decodeCursor(cursor, z.int())
   const rows = context.db
     .select()
     .from(subscribers)
     .where(
       and(
         eq(subscribers.businessId, businessId),
-        lastId === undefined ? undefined : lt(subscribers.id, lastId),
+        lt(subscribers.id, decodeUpperBound(cursor)),
         search
           ? sql`instr(${subscribers.email}, ${search.toLowerCase()}) > 0`
           : undefined,
@@ -143,15 +125,12 @@ export function listSubscribers(
 
 /** Excludes those who unsubscribed. */
 export function countSubscribers(context: Context, businessId: string): number {
-  const row = context.db
-    .select({ subscriberCount: count() })
-    .from(subscribers)
-    .where(
-      and(
-        eq(subscribers.businessId, businessId),
-        eq(subscribers.unsubscribed, false),
-      ),
-    )
-    .get()
-  return row?.subscriberCount ?? 0
+  return countRows(
+    context,
+    subscribers,
+    and(
+      eq(subscribers.businessId, businessId),
+      eq(subscribers.unsubscribed, false),
+    ),
+  )
 }

@@ -4,8 +4,8 @@ import { actionItems, type ActionItem } from '../../db/schema/messaging.js'
 import { AppError, requireFound } from '../../lib/errors.js'
 import { PAGE_SIZE } from '../../lib/pagination.js'
 import { clearActionItem } from '../notifications/action-items.js'
-import { discardRows, retryFailedRows } from '../outbox/outbox.js'
-import { retryFailedRefunds } from './order-actions.js'
+import { discardFailedRows, retryFailedRows } from '../outbox/outbox.js'
+import { retryFailedRefunds } from '../settlement/settle-refund.js'
 
 export const ITEM_ACTIONS = ['resend', 'retry_refund', 'dismiss'] as const
 
@@ -67,7 +67,6 @@ export function resolveActionItem(
 
   if (action === 'resend') retryFailedRows(context, subjectId)
   else if (action === 'retry_refund') retryFailedRefunds(context, subjectId)
-  else if (reason === 'message_failed')
-    discardRows(context, subjectId, 'failed')
+  else if (reason === 'message_failed') discardFailedRows(context, subjectId)
   clearActionItem(context, subjectId, reason)
 }

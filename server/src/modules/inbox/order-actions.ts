@@ -1,16 +1,16 @@
-import { and, eq } from 'drizzle-orm'
 import type { Context } from '../../context.js'
-import { outbox } from '../../db/schema/messaging.js'
 import type { ActionReason, Order } from '../../db/schema/orders.js'
 import type { Actor } from '../../lib/actor.js'
-import { AppError, createFieldError } from '../../lib/errors.js'
+import { createFieldError } from '../../lib/errors.js'
 import type { SmsMessage } from '../../providers/sms/sms-sender.js'
 import { clearOrderProblems } from '../orders/order-problems.js'
 import { publishOrderEvent } from '../orders/order-store.js'
 import { recordOrderEvent } from '../orders/order-timeline.js'
-import { discardRows, retryFailedRows } from '../outbox/outbox.js'
-import { listRefunds } from '../refunds/refunds.js'
-import { releaseRefund } from '../settlement/settle-refund.js'
+import {
+  discardFailedRows,
+  listFailedRows,
+  retryFailedRows,
+} from '../outbox/outbox.js'
 
 /** The other problems leave money or stock unsettled, so only their own action clears them. */
 const DISMISSIBLE_PROBLEMS = [
@@ -34,7 +34,7 @@ export function dismissOrderProblem(
 ): void {
   if (!isDismissible(problem)) throw createFieldError({ reason: 'invalid' })
   if (!order.problems.includes(problem)) return
-  if (problem === 'message_failed') discardRows(context, order.id, 'failed')
+  if (problem === 'message_failed') discardFailedRows(context, order.id)
   recordOrderEvent(context, order.id, 'problem_dismissed', actor, {
     reason: problem,
   })
@@ -51,11 +51,7 @@ export function listFailedTexts(
   context: Context,
   orderId: string,
 ): FailedText[] {
-  return context.db
-    .select()
-    .from(outbox)
-    .where(and(eq(outbox.subjectId, orderId), eq(outbox.status, 'failed')))
-    .all()
+  return listFailedRows(context, orderId)
     .filter(({ lane }) => lane === 'sms')
     .map(({ id, payload }) => {
       const { to, text } = payload as SmsMessage
@@ -72,19 +68,6 @@ export function resendOrderTexts(
   retryFailedRows(context, order.id)
   recordOrderEvent(context, order.id, 'texts_resent', actor)
   clearOrderProblems(context, order.id, ['message_failed'])
-}
-
-/** Only failed refunds: one that awaits approval is the operator's to release. */
-export function retryFailedRefunds(context: Context, payableId: string): void {
-  const failedRefunds = listRefunds(context, payableId).filter(
-    ({ status }) => status === 'failed',
-  )
-  if (failedRefunds.length === 0)
-    throw new AppError(
-      'invalid_refund_status',
-      `Payable ${payableId} has no failed refund`,
-    )
-  for (const refund of failedRefunds) releaseRefund(context, refund.id)
 }
 
 export function recordReceiptClaim(

@@ -1,5 +1,6 @@
-import { and, count, eq, lte } from 'drizzle-orm'
+import { and, eq, lte } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { countRows } from '../../db/row-count.js'
 import type { Business } from '../../db/schema/businesses.js'
 import {
   orders,
@@ -13,6 +14,7 @@ import { formatMoney } from '../../lib/money.js'
 import { getOrderUrl, getWhatsAppUrl } from '../../lib/urls.js'
 import { getCustomer } from '../customers/customers.js'
 import { findStockedVariant } from '../inventory/availability.js'
+import { getThumbnailUrl } from '../media/image-urls.js'
 import { getAmountDue, listActionReasons } from '../orders/order-state.js'
 import { listOrderItems } from '../orders/order-store.js'
 import { buildPayLinkText } from '../pay-links/pay-links.js'
@@ -22,6 +24,7 @@ import {
   getPaymentProgress,
   type ClaimState,
 } from '../payments/payment-progress.js'
+import { listRefunds, type RefundWithMethod } from '../refunds/refunds.js'
 import { getReasonAction, type OrderAction } from './allowed-actions.js'
 import {
   isDismissible,
@@ -30,15 +33,12 @@ import {
 } from './order-actions.js'
 import {
   getEarnings,
-  listOrderRefunds,
   previewReversal,
   type Earnings,
-  type OrderRefund,
   type Reversal,
 } from './order-money.js'
 import {
   getReasonAmount,
-  getThumbnailUrl,
   summarizeOrder,
   type OrderSummary,
 } from './order-summary.js'
@@ -62,7 +62,7 @@ export interface OrderDetail extends Order, OrderSummary {
   items: DetailItem[]
   amountDue: number
   earnings: Earnings | null
-  refunds: OrderRefund[]
+  refunds: RefundWithMethod[]
   reversal: Reversal
   isPaymentInProgress: boolean
   mpesaCodeState: ClaimState
@@ -95,7 +95,7 @@ export function getOrderDetail(
     items: listDetailItems(context, order),
     amountDue: getAmountDue(order),
     earnings: getEarnings(context, business, order),
-    refunds: listOrderRefunds(context, order.id),
+    refunds: listRefunds(context, order.id),
     reversal: previewReversal(context, order.id),
     isPaymentInProgress:
       getAmountDue(order) > 0 &&
@@ -141,7 +141,7 @@ function listDetailItems(context: Context, order: Order): DetailItem[] {
     return {
       ...item,
       amount: item.unitPrice * item.quantity,
-      thumbnailUrl: getThumbnailUrl(context, item.imageId),
+      thumbnailUrl: getThumbnailUrl(context.config, item.imageId),
       shortProductId:
         stocked && stocked.available < item.quantity
           ? stocked.product.id
@@ -154,18 +154,15 @@ function getBuyerOrderOrdinal(
   context: Context,
   { businessId, buyerPhone, number }: Order,
 ): number {
-  const row = context.db
-    .select({ orderCount: count() })
-    .from(orders)
-    .where(
-      and(
-        eq(orders.businessId, businessId),
-        eq(orders.buyerPhone, buyerPhone),
-        lte(orders.number, number),
-      ),
-    )
-    .get()
-  return row?.orderCount ?? 1
+  return countRows(
+    context,
+    orders,
+    and(
+      eq(orders.businessId, businessId),
+      eq(orders.buyerPhone, buyerPhone),
+      lte(orders.number, number),
+    ),
+  )
 }
 
 function findTrackingLinkLabel(

@@ -1,16 +1,16 @@
 import type { Context } from '../../context.js'
 import type { Business } from '../../db/schema/businesses.js'
 import type { Order, PaymentMethod } from '../../db/schema/orders.js'
-import type { OnlineMethod, Payment, Refund } from '../../db/schema/payments.js'
+import type { OnlineMethod, Payment } from '../../db/schema/payments.js'
 import { countDeductedUnits } from '../inventory/stock.js'
 import { findRefundablePayment } from '../orders/cancel-order.js'
 import {
   findConfirmedPayment,
-  getPayment,
+  getMpesaReceipt,
   hasUnconfirmedPayment,
 } from '../payments/payments.js'
 import { calculateFees, type Fees } from '../plans/fees.js'
-import { findRefundOfPayment, listRefunds } from '../refunds/refunds.js'
+import { findRefundOfPayment } from '../refunds/refunds.js'
 
 /** `reversed`: a refund or a lost dispute took the net amount back. */
 export const EARNINGS_STATUSES = ['expected', 'received', 'reversed'] as const
@@ -39,7 +39,7 @@ export function getPaymentEarnings(
     ...payment,
     status: isReversed ? 'reversed' : 'received',
     method: payment.provider,
-    receipt: payment.provider === 'mpesa' ? payment.receipt : null,
+    receipt: getMpesaReceipt(payment),
   }
 }
 
@@ -66,20 +66,6 @@ export function getEarnings(
       ? { ...NO_FEES, net: total }
       : calculateFees(total, method, business.plan)
   return { ...fees, status: 'expected', method, receipt: null }
-}
-
-export interface OrderRefund extends Refund {
-  method: OnlineMethod
-}
-
-export function listOrderRefunds(
-  context: Context,
-  orderId: string,
-): OrderRefund[] {
-  return listRefunds(context, orderId).map((refund) => ({
-    ...refund,
-    method: getPayment(context, refund.paymentId).provider,
-  }))
 }
 
 /** What cancelling the order, or marking its items returned, would do. */

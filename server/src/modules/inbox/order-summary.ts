@@ -4,10 +4,10 @@ import { definePreparedQuery } from '../../db/prepared-query.js'
 import type { ActionReason } from '../../db/schema/orders.js'
 import { payments } from '../../db/schema/payments.js'
 import type { Page } from '../../lib/pagination.js'
-import { getImageUrl } from '../media/image-urls.js'
+import { getThumbnailUrl } from '../media/image-urls.js'
 import { listOrderEvents } from '../orders/order-timeline.js'
 import { listPayments } from '../payments/payments.js'
-import { listRefunds } from '../refunds/refunds.js'
+import { listFailedRefunds } from '../refunds/refunds.js'
 import { getAllowedActions, type AllowedActions } from './allowed-actions.js'
 import type { OrderRow } from './order-rows.js'
 
@@ -72,7 +72,7 @@ export function summarizeOrder(
     status: order.status,
     riderName: order.riderName,
     createdAt: order.createdAt,
-    thumbnailUrl: getThumbnailUrl(context, order.coverImageId),
+    thumbnailUrl: getThumbnailUrl(context.config, order.coverImageId),
     netAmount:
       order.status === 'paid'
         ? (getNetQuery(context).get({ orderId: order.id })?.net ?? null)
@@ -85,13 +85,6 @@ export function summarizeOrder(
     nextAction,
     rowAction,
   }
-}
-
-export function getThumbnailUrl(
-  context: Context,
-  imageId: string | null,
-): string | null {
-  return imageId && getImageUrl(context.config, imageId, 160)
 }
 
 /** The amount that the reason's sentence names. */
@@ -116,9 +109,10 @@ export function getReasonAmount(
         )?.receivedAmount ?? null
       )
     case 'refund_failed':
-      return listRefunds(context, order.id)
-        .filter(({ status }) => status === 'failed')
-        .reduce((sum, { amount }) => sum + amount, 0)
+      return listFailedRefunds(context, order.id).reduce(
+        (sum, { amount }) => sum + amount,
+        0,
+      )
     default:
       return null
   }

@@ -19,6 +19,13 @@ export function getImageUrl(
   return `${config.publicBaseUrl}/media/${imageId}/${getImageFileName(size)}`
 }
 
+export function getThumbnailUrl(
+  config: Config,
+  imageId: string | null | undefined,
+): string | null {
+  return imageId ? getImageUrl(config, imageId, 160) : null
+}
+
 export function getImageSrcSet(config: Config, imageId: string): string {
   return IMAGE_WIDTHS.map(
     (width) => `${getImageUrl(config, imageId, width)} ${width}w`,

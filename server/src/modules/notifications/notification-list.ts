@@ -1,13 +1,9 @@
-import { and, count, desc, eq, lt, lte, sql, type SQL } from 'drizzle-orm'
-import { z } from 'zod'
+import { and, desc, eq, lt, lte, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { countRows } from '../../db/row-count.js'
 import { notifications } from '../../db/schema/messaging.js'
-import {
-  createPage,
-  decodeCursor,
-  PAGE_SIZE,
-  type Page,
-} from '../../lib/pagination.js'
+import { decodeUpperBound } from '../../lib/descending-cursor.js'
+import { createPage, PAGE_SIZE, type Page } from '../../lib/pagination.js'
 
 /** The badge shows "99+" from here on, so counting further would only cost time. */
 const MAX_UNREAD_COUNT = 100
@@ -36,14 +32,13 @@ export function listNotifications(
   recipient: Recipient,
   cursor: string | undefined,
 ): Page<typeof notifications.$inferSelect> {
-  const lastId = decodeCursor(cursor, z.int())
   const rows = context.db
     .select()
     .from(notifications)
     .where(
       and(
         getRecipientFilter(recipient),
-        lastId === undefined ? undefined : lt(notifications.id, lastId),
+        lt(notifications.id, decodeUpperBound(cursor)),
       ),
     )
     .orderBy(desc(notifications.id))
@@ -56,13 +51,12 @@ export function countUnreadNotifications(
   context: Context,
   recipient: Recipient,
 ): number {
-  const unread = context.db
-    .select({ id: notifications.id })
-    .from(notifications)
-    .where(and(getRecipientFilter(recipient), IS_UNREAD))
-    .limit(MAX_UNREAD_COUNT)
-    .as('unread')
-  return context.db.select({ value: count() }).from(unread).get()?.value ?? 0
+  return countRows(
+    context,
+    notifications,
+    and(getRecipientFilter(recipient), IS_UNREAD),
+    MAX_UNREAD_COUNT,
+  )
 }
 
 /** A notification that arrived after `id` stays unread. */

@@ -1,14 +1,9 @@
 import { and, desc, eq, lt } from 'drizzle-orm'
-import { z } from 'zod'
 import type { Context } from '../../context.js'
 import { auditEntries, type AuditEntry } from '../../db/schema/audit-log.js'
 import { businesses, type Business } from '../../db/schema/businesses.js'
-import {
-  createPage,
-  decodeCursor,
-  PAGE_SIZE,
-  type Page,
-} from '../../lib/pagination.js'
+import { decodeUpperBound } from '../../lib/descending-cursor.js'
+import { createPage, PAGE_SIZE, type Page } from '../../lib/pagination.js'
 
 export type AuditRow = AuditEntry & { business: Business }
 
@@ -31,7 +26,6 @@ export function listAuditEntries(
     cursor,
   }: { businessId?: string; targetId?: string; cursor?: string },
 ): Page<AuditRow> {
-  const lastId = decodeCursor(cursor, z.int())
   const rows = context.db
     .select({ entry: auditEntries, business: businesses })
     .from(auditEntries)
@@ -40,7 +34,7 @@ export function listAuditEntries(
       and(
         businessId ? eq(auditEntries.businessId, businessId) : undefined,
         targetId ? eq(auditEntries.targetId, targetId) : undefined,
-        lastId ? lt(auditEntries.id, lastId) : undefined,
+        lt(auditEntries.id, decodeUpperBound(cursor)),
       ),
     )
     .orderBy(desc(auditEntries.id))

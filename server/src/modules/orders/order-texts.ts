@@ -4,7 +4,7 @@ import { runTransaction } from '../../db/transaction.js'
 import { DAY_MS } from '../../lib/dates.js'
 import type { SmsMessage } from '../../providers/sms/sms-sender.js'
 import { queueSms } from '../outbox/messages.js'
-import { discardRows } from '../outbox/outbox.js'
+import { discardFailedRows } from '../outbox/outbox.js'
 import {
   tryConsumeRateLimit,
   type RateLimit,
@@ -84,6 +84,6 @@ export function recordTextFailed(
 
 /** Once the order has changed, resending an earlier text would give an expired link or a wrong amount. */
 export function discardFailedTexts(context: Context, orderId: string): Order {
-  discardRows(context, orderId, 'failed')
+  discardFailedRows(context, orderId)
   return clearOrderProblems(context, orderId, ['message_failed'])
 }

@@ -1,6 +1,7 @@
-import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm'
+import { and, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
+import { hasRows } from '../../db/row-count.js'
 import {
   outbox,
   type OutboxRow,
@@ -135,25 +136,41 @@ export function retryFailedRows(context: Context, subjectId: string): void {
   const rows = context.db
     .update(outbox)
     .set({ status: 'pending', attemptCount: 0, runAt: context.clock.now() })
-    .where(and(eq(outbox.subjectId, subjectId), eq(outbox.status, 'failed')))
+    .where(matchSubjectRows(subjectId, 'failed'))
     .returning({ lane: outbox.lane })
     .all()
   for (const lane of new Set(rows.map((row) => row.lane)))
     publishEvent(context, 'outbox:added', { lane })
 }
 
-/** Drops the unsent rows about `subjectId`, such as a pay link for an order that was since cancelled. */
-export function discardRows(
+export function discardFailedRows(context: Context, subjectId: string): void {
+  context.db.delete(outbox).where(matchSubjectRows(subjectId, 'failed')).run()
+}
+
+export function listFailedRows(
   context: Context,
   subjectId: string,
-  status?: OutboxRow['status'],
-): void {
-  context.db
-    .delete(outbox)
-    .where(
-      and(eq(outbox.subjectId, subjectId), status && eq(outbox.status, status)),
-    )
-    .run()
+): OutboxRow[] {
+  return context.db
+    .select()
+    .from(outbox)
+    .where(matchSubjectRows(subjectId, 'failed'))
+    .all()
+}
+
+export function hasOutboxRows(
+  context: Context,
+  subjectId: string,
+  status: OutboxRow['status'],
+): boolean {
+  return hasRows(context, outbox, matchSubjectRows(subjectId, status))
+}
+
+function matchSubjectRows(
+  subjectId: string,
+  status: OutboxRow['status'],
+): SQL | undefined {
+  return and(eq(outbox.subjectId, subjectId), eq(outbox.status, status))
 }
 
 /** A row with a subject stays until the seller resends or dismisses it. */

@@ -9,7 +9,9 @@ import { isUnconfirmed, listPayments } from './payments.js'
 const CLAIM_TIMEOUT_MS = 2 * MINUTE_MS
 
 /** The state of an M-Pesa code that someone typed. */
-export type ClaimState = 'none' | 'checking' | 'rejected'
+export const CLAIM_STATES = ['none', 'checking', 'rejected'] as const
+
+export type ClaimState = (typeof CLAIM_STATES)[number]
 
 /** Where the payer stands, while something is still due. */
 export type PaymentProgress =

@@ -91,6 +91,18 @@ export function updatePayment(
     .get()
 }
 
+/** What arrived, or else what the attempt asked for. */
+export function getReceivedAmount(payment: Payment): number {
+  return payment.receivedAmount ?? payment.amount
+}
+
+/** A card payment's receipt is the gateway's id, which means nothing to a person. */
+export function getMpesaReceipt(
+  payment: Pick<Payment, 'provider' | 'receipt'> | null | undefined,
+): string | null {
+  return payment?.provider === 'mpesa' ? payment.receipt : null
+}
+
 /** The provider reported a success that no callback has confirmed. */
 export function isUnconfirmed(payment: Payment): boolean {
   return payment.status === 'initiated' && payment.reportedPaidAt !== null

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto'
 import { and, desc, eq, inArray, lt } from 'drizzle-orm'
-import { z } from 'zod'
 import type { Context } from '../../context.js'
 import {
   OPEN_PAYOUT_STATUSES,
@@ -8,13 +7,9 @@ import {
   type Payout,
 } from '../../db/schema/payouts.js'
 import { publishEvent } from '../../db/transaction.js'
+import { decodeUpperBound } from '../../lib/descending-cursor.js'
 import { AppError, requireFound } from '../../lib/errors.js'
-import {
-  createPage,
-  decodeCursor,
-  PAGE_SIZE,
-  type Page,
-} from '../../lib/pagination.js'
+import { createPage, PAGE_SIZE, type Page } from '../../lib/pagination.js'
 import { createToken } from '../../lib/tokens.js'
 import { appendLedgerEntry } from '../ledger/ledger.js'
 
@@ -117,14 +112,13 @@ export function listPayouts(
   businessId: string,
   cursor?: string,
 ): Page<Payout> {
-  const lastRowId = decodeCursor(cursor, z.int())
   const rows = context.db
     .select()
     .from(payouts)
     .where(
       and(
         eq(payouts.businessId, businessId),
-        lastRowId ? lt(payouts.rowId, lastRowId) : undefined,
+        lt(payouts.rowId, decodeUpperBound(cursor)),
       ),
     )
     .orderBy(desc(payouts.rowId))

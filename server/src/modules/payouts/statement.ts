@@ -1,18 +1,14 @@
 import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm'
-import { z } from 'zod'
 import type { Context } from '../../context.js'
 import { bills } from '../../db/schema/bills.js'
 import { ledgerEntries, type LedgerEntry } from '../../db/schema/ledger.js'
 import { orders } from '../../db/schema/orders.js'
 import { payments, type OnlineMethod } from '../../db/schema/payments.js'
 import { payouts } from '../../db/schema/payouts.js'
-import {
-  createPage,
-  decodeCursor,
-  PAGE_SIZE,
-  type Page,
-} from '../../lib/pagination.js'
+import { decodeUpperBound } from '../../lib/descending-cursor.js'
+import { createPage, PAGE_SIZE, type Page } from '../../lib/pagination.js'
 import { formatBillNumber } from '../bills/bills.js'
+import { getMpesaReceipt } from '../payments/payments.js'
 import { formatDestination } from './payout-messages.js'
 
 const BATCH_SIZE = 200
@@ -39,11 +35,10 @@ export function listStatement(
   businessId: string,
   cursor?: string,
 ): Page<StatementEntry> {
-  const lastId = decodeCursor(cursor, z.int())
   const entries = selectEntries(context, {
     where: and(
       eq(ledgerEntries.businessId, businessId),
-      lastId ? lt(ledgerEntries.id, lastId) : undefined,
+      lt(ledgerEntries.id, decodeUpperBound(cursor)),
     ),
     orderBy: [desc(ledgerEntries.id)],
     limit: PAGE_SIZE + 1,
@@ -116,8 +111,7 @@ function selectEntries(
       source,
       customerName: order?.buyerName ?? bill?.customerName ?? null,
       method: payment?.provider ?? null,
-      receipt:
-        (payment?.provider === 'mpesa' ? payment : payout)?.receipt ?? null,
+      receipt: payout ? payout.receipt : getMpesaReceipt(payment),
     }
   })
 }

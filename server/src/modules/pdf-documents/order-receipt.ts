@@ -9,7 +9,7 @@ import { maskPhone } from '../../lib/phone.js'
 import { getOrderUrl } from '../../lib/urls.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { listOrderItems } from '../orders/order-store.js'
-import { findConfirmedPayment } from '../payments/payments.js'
+import { findConfirmedPayment, getMpesaReceipt } from '../payments/payments.js'
 import { findRefundOfPayment } from '../refunds/refunds.js'
 import type {
   DocumentContent,
@@ -128,7 +128,7 @@ function listFacts({
     },
     {
       label: t('receipt.mpesaCode'),
-      value: payment?.provider === 'mpesa' ? payment.receipt : null,
+      value: getMpesaReceipt(payment),
     },
   ].flatMap(({ label, value }) => (value === null ? [] : [{ label, value }]))
 }

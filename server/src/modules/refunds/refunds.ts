@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { eq, inArray } from 'drizzle-orm'
+import { eq, getTableColumns, inArray } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import {
   payments,
   refunds,
+  type OnlineMethod,
   type Payment,
   type Refund,
 } from '../../db/schema/payments.js'
@@ -12,6 +13,7 @@ import { getBusiness } from '../businesses/businesses.js'
 import { addToDailySales } from '../ledger/daily-sales.js'
 import { appendLedgerEntry, getBalance } from '../ledger/ledger.js'
 import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
+import { getReceivedAmount } from '../payments/payments.js'
 
 export const refundTask: OutboxTask<{ refundId: string }> = {
   kind: 'refund',
@@ -32,7 +34,7 @@ export function createRefund(context: Context, payment: Payment): Refund {
       id: randomUUID(),
       businessId: payment.businessId,
       paymentId: payment.id,
-      amount: payment.receivedAmount ?? payment.amount,
+      amount: getReceivedAmount(payment),
       status: 'awaiting_approval',
       createdAt: context.clock.now(),
     })
@@ -120,18 +122,35 @@ export function findRefundOfPayment(
     .get()
 }
 
+export interface RefundWithMethod extends Refund {
+  method: OnlineMethod
+}
+
 /** The refunds of an order's, bill's or plan purchase's payments. */
-export function listRefunds(context: Context, payableId: string): Refund[] {
-  const paymentIds = context.db
-    .select({ id: payments.id })
-    .from(payments)
-    .where(eq(payments.payableId, payableId))
+export function listRefunds(
+  context: Context,
+  payableId: string,
+): RefundWithMethod[] {
   return context.db
-    .select()
-    .from(refunds)
-    .where(inArray(refunds.paymentId, paymentIds))
+    .select({ ...getTableColumns(refunds), method: payments.provider })
+    .from(payments)
+    .innerJoin(refunds, eq(refunds.paymentId, payments.id))
+    .where(eq(payments.payableId, payableId))
     .orderBy(refunds.createdAt)
     .all()
+}
+
+export function listFailedRefunds(
+  context: Context,
+  payableId: string,
+): Refund[] {
+  return listRefunds(context, payableId).filter(
+    ({ status }) => status === 'failed',
+  )
+}
+
+export function hasFailedRefund(context: Context, payableId: string): boolean {
+  return listFailedRefunds(context, payableId).length > 0
 }
 
 export function listRefundsByStatus(

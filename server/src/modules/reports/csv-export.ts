@@ -4,7 +4,6 @@ import { stringify, type Options } from 'csv-stringify/sync'
 import type { Business } from '../../db/schema/businesses.js'
 import { addToDate, getTimestamp } from '../../lib/dates.js'
 import { createFieldError } from '../../lib/errors.js'
-import { getCurrencyExponent } from '../../lib/money.js'
 
 /** Both dates are inclusive, in the business's time zone. */
 export interface DateRange {
@@ -39,11 +38,6 @@ export function getTimeRange(
     fromTime: getTimestamp(from, '00:00', timeZone),
     toTime: getTimestamp(addToDate(to, 1, 'day'), '00:00', timeZone),
   }
-}
-
-/** A plain number, which a spreadsheet can add up. */
-export function toMajorUnits(amount: number, currency: string): number {
-  return amount / 10 ** getCurrencyExponent(currency)
 }
 
 /** Reads the next batch only when the client has taken the last, and lets other requests run in between. */

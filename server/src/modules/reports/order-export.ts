@@ -9,12 +9,13 @@ import { getTranslator } from '../../i18n/index.js'
 import { getLocalDateTime } from '../../lib/dates.js'
 import { getItemName } from '../../lib/item-name.js'
 import type { Language } from '../../lib/languages.js'
+import { toMajorUnits } from '../../lib/money.js'
 import { formatPhone } from '../../lib/phone.js'
 import { listOrderItems } from '../orders/order-store.js'
+import { getMpesaReceipt } from '../payments/payments.js'
 import {
   createCsvStream,
   getTimeRange,
-  toMajorUnits,
   type CsvColumn,
   type DateRange,
   type TimeRange,
@@ -171,9 +172,7 @@ function listColumns(
       'method',
       ({ order, payment }) => methods[payment?.provider ?? order.method],
     ),
-    defineColumn('receipt', ({ payment }) =>
-      payment?.provider === 'mpesa' ? payment.receipt : null,
-    ),
+    defineColumn('receipt', ({ payment }) => getMpesaReceipt(payment)),
     defineAmountColumn(
       'fees',
       (row) => getKeptPayment(row).amount - getKeptPayment(row).net,

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { hasRows } from '../../db/row-count.js'
 import type { Business, Role } from '../../db/schema/businesses.js'
 import { products } from '../../db/schema/catalog.js'
 import { dailySales } from '../../db/schema/order-summaries.js'
@@ -36,25 +37,11 @@ export function listSetupSteps(
   business: Business,
   role: Role,
 ): SetupStep[] {
-  const { db } = context
-  if (
-    db
-      .select()
-      .from(dailySales)
-      .where(eq(dailySales.businessId, business.id))
-      .limit(1)
-      .get()
-  )
+  if (hasRows(context, dailySales, eq(dailySales.businessId, business.id)))
     return []
 
   const completion: Record<SetupStepId, boolean> = {
-    add_product:
-      db
-        .select({ id: products.id })
-        .from(products)
-        .where(isCurrentProduct(business.id))
-        .limit(1)
-        .get() !== undefined,
+    add_product: hasRows(context, products, isCurrentProduct(business.id)),
     add_delivery_areas: listDeliveryAreas(context, business.id).length > 0,
     design_site: Boolean(
       business.logoImageId ||

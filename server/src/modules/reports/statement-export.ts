@@ -4,6 +4,7 @@ import type { Business } from '../../db/schema/businesses.js'
 import { getTranslator } from '../../i18n/index.js'
 import { getLocalDateTime } from '../../lib/dates.js'
 import type { Language } from '../../lib/languages.js'
+import { toMajorUnits } from '../../lib/money.js'
 import {
   iterateStatementBatches,
   type StatementEntry,
@@ -11,7 +12,6 @@ import {
 import {
   createCsvStream,
   getTimeRange,
-  toMajorUnits,
   type CsvColumn,
   type DateRange,
 } from './csv-export.js'

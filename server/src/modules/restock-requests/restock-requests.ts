@@ -3,23 +3,11 @@ import type { Context } from '../../context.js'
 import type { Business } from '../../db/schema/businesses.js'
 import { restockRequests } from '../../db/schema/email-marketing.js'
 import { publishEvent, runTransaction } from '../../db/transaction.js'
-import { DAY_MS, HOUR_MS } from '../../lib/dates.js'
 import { AppError } from '../../lib/errors.js'
 import type { Language } from '../../lib/languages.js'
+import { consumeEmailFormLimits } from '../email-subscribers/email-form-limits.js'
 import { findStockedVariant } from '../inventory/availability.js'
 import { assertFeature } from '../plans/plans.js'
-import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limits.js'
-
-const ADDRESS_LIMIT: RateLimit = {
-  name: 'restock-address',
-  maxCount: 10,
-  windowMs: DAY_MS,
-}
-const BUSINESS_LIMIT: RateLimit = {
-  name: 'restock-business',
-  maxCount: 500,
-  windowMs: HOUR_MS,
-}
 
 /** A literal, because SQLite does not match a bound parameter to the partial index. */
 export const isPendingRequest = sql`${restockRequests.notified} = 0`
@@ -52,8 +40,12 @@ export function addRestockRequest(
   if (stocked.product.unlimited || stocked.variant.stock > 0) return 'in_stock'
 
   runTransaction(context, () => {
-    consumeRateLimit(context, ADDRESS_LIMIT, request.email)
-    consumeRateLimit(context, BUSINESS_LIMIT, business.id)
+    consumeEmailFormLimits(
+      context,
+      'restock_requests',
+      business.id,
+      request.email,
+    )
     const renewal = {
       language: request.language,
       notified: false,

@@ -13,7 +13,7 @@ import {
   raiseActionItem,
 } from '../notifications/action-items.js'
 import { hasUnconfirmedPayment } from '../payments/payments.js'
-import { listRefunds } from '../refunds/refunds.js'
+import { hasFailedRefund } from '../refunds/refunds.js'
 import type { PayableHandler } from './payable-handler.js'
 
 export const billHandler: PayableHandler = {
@@ -68,6 +68,6 @@ function reportProblem(
 function clearSettledProblems(context: Context, { id }: Bill): void {
   if (!hasUnconfirmedPayment(context, id))
     clearActionItem(context, id, 'missing_confirmation')
-  if (!listRefunds(context, id).some(({ status }) => status === 'failed'))
+  if (!hasFailedRefund(context, id))
     clearActionItem(context, id, 'refund_failed')
 }

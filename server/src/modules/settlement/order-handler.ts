@@ -22,8 +22,13 @@ import {
 } from '../orders/order-store.js'
 import { queueOrderText } from '../orders/order-texts.js'
 import { recordOrderEvent, SYSTEM_ACTOR } from '../orders/order-timeline.js'
-import { hasUnconfirmedPayment, listPayments } from '../payments/payments.js'
-import { listRefunds } from '../refunds/refunds.js'
+import {
+  getMpesaReceipt,
+  getReceivedAmount,
+  hasUnconfirmedPayment,
+  listPayments,
+} from '../payments/payments.js'
+import { hasFailedRefund } from '../refunds/refunds.js'
 import type { PayableHandler, PaymentEvent } from './payable-handler.js'
 
 const TIMELINE_EVENT_TYPES: Record<PaymentEvent, OrderEventType> = {
@@ -72,10 +77,10 @@ export const orderHandler: PayableHandler = {
       case 'wrong_amount':
         releaseUnlessPaying(context, order)
         reportProblem(context, order, 'wrong_amount')
-        textRefundNotice(context, order, payment, event)
+        queueRefundNotice(context, order, payment, event)
         break
       case 'extra_payment':
-        textRefundNotice(context, order, payment, event)
+        queueRefundNotice(context, order, payment, event)
         break
       case 'refund_failed':
         reportProblem(context, order, 'refund_failed')
@@ -100,10 +105,9 @@ function recordPaymentEvent(
   type: OrderEventType,
 ): void {
   recordOrderEvent(context, payment.payableId, type, SYSTEM_ACTOR, {
-    amount: payment.receivedAmount ?? payment.amount,
+    amount: getReceivedAmount(payment),
     method: payment.provider,
-    receipt:
-      payment.provider === 'mpesa' ? (payment.receipt ?? undefined) : undefined,
+    receipt: getMpesaReceipt(payment) ?? undefined,
     reason: payment.failureReason ?? undefined,
   })
 }
@@ -128,7 +132,7 @@ function clearSettledProblems(context: Context, orderId: string): void {
   }
   if (
     problems.includes('refund_failed') &&
-    !listRefunds(context, orderId).some(({ status }) => status === 'failed')
+    !hasFailedRefund(context, orderId)
   ) {
     clearOrderProblems(context, orderId, ['refund_failed'])
   }
@@ -141,7 +145,7 @@ function releaseUnlessPaying(context: Context, order: Order): void {
     releaseReservations(context, order)
 }
 
-function textRefundNotice(
+function queueRefundNotice(
   context: Context,
   order: Order,
   payment: Payment,
@@ -152,10 +156,7 @@ function textRefundNotice(
     {
       shop: getBusiness(context, order.businessId).name,
       number: order.number,
-      amount: formatMoney(
-        payment.receivedAmount ?? payment.amount,
-        payment.currency,
-      ),
+      amount: formatMoney(getReceivedAmount(payment), payment.currency),
       total: formatMoney(order.total, order.currency),
     },
   )

@@ -1,5 +1,6 @@
 import { formatMoney } from '../../lib/money.js'
 import { getBusiness } from '../businesses/businesses.js'
+import { getReceivedAmount } from '../payments/payments.js'
 import { sendPlanAlert } from '../plan-subscriptions/plan-alerts.js'
 import {
   completePlanPurchase,
@@ -24,10 +25,7 @@ export const planHandler: PayableHandler = {
     if (business.deletedAt !== null) return
     if (event === 'wrong_amount' || event === 'extra_payment')
       sendPlanAlert(context, business, 'refunding', {
-        amount: formatMoney(
-          payment.receivedAmount ?? payment.amount,
-          payment.currency,
-        ),
+        amount: formatMoney(getReceivedAmount(payment), payment.currency),
       })
     if (event === 'dispute_lost' && payment.status === 'confirmed')
       revokePlanPurchase(context, getPlanPurchase(context, payment.payableId))

@@ -1,12 +1,14 @@
 import type { Context } from '../../context.js'
 import type { Refund } from '../../db/schema/payments.js'
 import { runTransaction } from '../../db/transaction.js'
+import { AppError } from '../../lib/errors.js'
 import type { TransferResult } from '../../providers/payment-result.js'
 import { getPayment, updatePayment } from '../payments/payments.js'
 import {
   debitSale,
   findRefundOfPayment,
   getRefund,
+  listFailedRefunds,
   queueRefund,
   updateRefund,
 } from '../refunds/refunds.js'
@@ -53,6 +55,17 @@ export function releaseRefund(context: Context, refundId: string): void {
       'refund_queued',
     )
   })
+}
+
+/** For the seller: a refund that awaits approval is the operator's to release. */
+export function retryFailedRefunds(context: Context, payableId: string): void {
+  const failedRefunds = listFailedRefunds(context, payableId)
+  if (failedRefunds.length === 0)
+    throw new AppError(
+      'invalid_refund_status',
+      `Payable ${payableId} has no failed refund`,
+    )
+  for (const refund of failedRefunds) releaseRefund(context, refund.id)
 }
 
 /** The card issuer has returned the money, so the seller is debited and nothing is sent. */
