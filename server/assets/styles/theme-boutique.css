@@ -5,11 +5,13 @@
   unicode-range: U+0100-02BA, U+1E00-1E9F;
 }
 
+/* The typeface has no ĩ or ũ, so the browser composes them from this file's letters and tilde. */
 @font-face {
   font-family: 'DM Serif Display';
   font-display: swap;
   src: url('dm-serif-display-latin-400-normal.woff2');
-  unicode-range: U+0000-00FF, U+2000-206F;
+  unicode-range:
+    U+0000-00FF, U+0128-0129, U+0131, U+0168-0169, U+0303, U+2000-206F;
 }
 
 .theme-boutique {

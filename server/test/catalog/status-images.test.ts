@@ -98,6 +98,10 @@ describe('wrapText', () => {
     ).toBeLessThanOrEqual(400)
   })
 
+  it.each(['የሐበሻ ቀሚስ', 'عباية Dubai 2'])('keeps the letters of %s', (text) => {
+    expect(wrapText(text, style, 900, 2)).toEqual([text])
+  })
+
   it('keeps accents and drops emoji', () => {
     expect(wrapText('Wanjirũ 😍 Ɔdɛ', style, 900, 2)).toEqual(['Wanjirũ Ɔdɛ'])
   })

@@ -86,6 +86,17 @@ it('keeps accents and drops emoji', async () => {
   expect(text).toContain("Wanjirũ Ng'ang'a Kĩmani 07")
 })
 
+it.each([
+  ['Amharic', 'አበበ ቢቂላ'],
+  ['Arabic', 'محمد'],
+  ['Amharic beside Latin', 'Wanjirũ አበበ'],
+])('prints a name in %s', async (_script, buyerName) => {
+  const { server, seller } = await setUpSeller()
+  const order = await placePaidOrder(server, seller.business, { buyerName })
+
+  expect(await readReceipt(server, order)).toContain(buyerName)
+})
+
 it('continues 50 long lines over pages that repeat the headings', async () => {
   const { server, seller } = await setUpSeller({
     name: 'Mama Wanjirũ Kitenge, Ankara and Beadwork Emporium Nairobi KE',

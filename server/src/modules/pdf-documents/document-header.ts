@@ -6,12 +6,11 @@ import {
   COLORS,
   CONTENT_WIDTH,
   drawRule,
-  drawText,
   MARGIN,
-  measureWidth,
   PAGE_WIDTH,
   type Pdf,
 } from './page.js'
+import { drawText, measureWidth } from './text.js'
 
 const LOGO_SIZE = 52
 const TITLE_WIDTH = 190

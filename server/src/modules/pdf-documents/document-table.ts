@@ -5,15 +5,17 @@ import {
   COLORS,
   CONTENT_WIDTH,
   drawRule,
-  drawText,
   MARGIN,
-  measureHeight,
-  measureWidth,
   PAGE_WIDTH,
   reserveHeight,
   type Pdf,
-  type TextStyle,
 } from './page.js'
+import {
+  drawText,
+  measureHeight,
+  measureWidth,
+  type TextStyle,
+} from './text.js'
 
 const PADDING = 10
 const HEADING_HEIGHT = 26

@@ -14,14 +14,12 @@ import {
   CONTENT_WIDTH,
   createPdf,
   drawRule,
-  drawText,
   MARGIN,
-  measureHeight,
   PAGE_WIDTH,
   reserveHeight,
-  toPrintableText,
   type Pdf,
 } from './page.js'
+import { drawText, measureHeight, toPrintableText } from './text.js'
 
 const COLOR_BAR_HEIGHT = 10
 const QR_CODE_SIZE = 76

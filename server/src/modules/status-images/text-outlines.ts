@@ -1,24 +1,19 @@
-import { createRequire } from 'node:module'
-import { openSync, type Font } from 'fontkit'
+import { openSync, type Font, type GlyphRun } from 'fontkit'
+import {
+  getFontPath,
+  splitTextRuns,
+  type FontFamily,
+  type FontWeight,
+  type TextRun,
+} from '../../lib/text-runs.js'
 
 // Text becomes SVG paths, so rendering needs neither system fonts nor fontconfig.
 
-const require = createRequire(import.meta.url)
-
-/** The brand typeface first. Noto Sans has the letters that it lacks, such as ɛ and ṣ. */
-const FONT_FILES = {
-  medium: [
-    'be-vietnam-pro/500Medium/BeVietnamPro_500Medium.ttf',
-    'noto-sans/500Medium/NotoSans_500Medium.ttf',
-  ],
-  bold: [
-    'be-vietnam-pro/700Bold/BeVietnamPro_700Bold.ttf',
-    'noto-sans/700Bold/NotoSans_700Bold.ttf',
-  ],
-} as const
+/** Of every bundled font. */
+const UNITS_PER_EM = 1000
 
 export interface TextStyle {
-  weight: keyof typeof FONT_FILES
+  weight: FontWeight
   size: number
   color: string
 }
@@ -31,13 +26,14 @@ interface TextPosition {
   isCentered?: boolean
 }
 
-const fontsByFile = new Map<string, Font>()
+const fontsByName = new Map<string, Font>()
 
-function loadFont(file: string): Font {
-  let font = fontsByFile.get(file)
+function loadFont(family: FontFamily, weight: FontWeight): Font {
+  const name = `${family}-${weight}`
+  let font = fontsByName.get(name)
   if (!font) {
-    font = openSync(require.resolve(`@expo-google-fonts/${file}`)) as Font
-    fontsByFile.set(file, font)
+    font = openSync(getFontPath(family, weight)) as Font
+    fontsByName.set(name, font)
   }
   return font
 }
@@ -46,29 +42,40 @@ function hasGlyph(font: Font, character: string): boolean {
   return font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)
 }
 
-/** Picks the font for `text`, and drops what it cannot draw, such as emoji. */
-function prepareText(
-  text: string,
-  { weight }: TextStyle,
-): { font: Font; drawableText: string } {
-  const [brandFile, extendedFile] = FONT_FILES[weight]
-  const letters = text.match(/\p{L}/gu) ?? []
-  const font = loadFont(
-    letters.every((letter) => hasGlyph(loadFont(brandFile), letter))
-      ? brandFile
-      : extendedFile,
+/** Latin text takes the brand typeface, unless that lacks one of its letters, such as ɛ or ṣ. */
+function selectFont({ family, text }: TextRun, { weight }: TextStyle): Font {
+  const brandFont = loadFont('brand', weight)
+  const isCovered = [...text].every((character) =>
+    hasGlyph(brandFont, character),
   )
-  const drawableText = [...text]
-    .filter((character) => /\s/.test(character) || hasGlyph(font, character))
+  return isCovered ? brandFont : loadFont(family, weight)
+}
+
+/** Drops what no bundled font can draw, such as emoji. */
+function toDrawableText(text: string, style: TextStyle): string {
+  const isDrawable = (character: string): boolean =>
+    splitTextRuns(character).every((run) =>
+      hasGlyph(selectFont(run, style), character),
+    )
+  return [...text.replace(/\s/g, ' ')]
+    .filter(isDrawable)
     .join('')
-    .replace(/\s+/g, ' ')
+    .replace(/ +/g, ' ')
     .trim()
-  return { font, drawableText }
+}
+
+function shapeText(text: string, style: TextStyle): GlyphRun[] {
+  return splitTextRuns(toDrawableText(text, style)).map((run) =>
+    selectFont(run, style).layout(run.text),
+  )
+}
+
+function sumAdvanceWidths(runs: GlyphRun[]): number {
+  return runs.reduce((width, run) => width + run.advanceWidth, 0)
 }
 
 export function measureText(text: string, style: TextStyle): number {
-  const { font, drawableText } = prepareText(text, style)
-  return (font.layout(drawableText).advanceWidth * style.size) / font.unitsPerEm
+  return (sumAdvanceWidths(shapeText(text, style)) * style.size) / UNITS_PER_EM
 }
 
 /** Breaks `text` at spaces. The last line ends in an ellipsis when the rest does not fit. */
@@ -81,7 +88,7 @@ export function wrapText(
   const isTooWide = (line: string): boolean =>
     measureText(line, style) > maxWidth
   const lines: string[] = []
-  for (const word of prepareText(text, style).drawableText.split(' ')) {
+  for (const word of toDrawableText(text, style).split(' ')) {
     const lastLine = lines.pop()
     if (lastLine === undefined) lines.push(word)
     else if (
@@ -105,9 +112,11 @@ export function drawText(
   style: TextStyle,
   { x, baseline, maxWidth, isCentered }: TextPosition,
 ): string {
-  const { font, drawableText } = prepareText(text, style)
-  const { glyphs, positions, advanceWidth } = font.layout(drawableText)
-  const scale = Math.min(style.size / font.unitsPerEm, maxWidth / advanceWidth)
+  const runs = shapeText(text, style)
+  const glyphs = runs.flatMap((run) => run.glyphs)
+  const positions = runs.flatMap((run) => run.positions)
+  const advanceWidth = sumAdvanceWidths(runs)
+  const scale = Math.min(style.size / UNITS_PER_EM, maxWidth / advanceWidth)
   const left = isCentered ? x - (advanceWidth * scale) / 2 : x
 
   let penX = 0
