@@ -1,4 +1,4 @@
-import { addOrder, addProduct } from '../__tests__/support/test-orders'
+import { addOrder, addVariant } from '../__tests__/support/test-orders'
 
 import { expect, test } from './support'
 
@@ -7,7 +7,7 @@ test('the inbox keeps its scroll position when an order changes', async ({
   openApp,
   seller,
 }) => {
-  const variantId = await addProduct(seller)
+  const variantId = await addVariant(seller)
   const orders = []
   for (let index = 0; index < 15; index++)
     orders.push(

@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import * as ImagePicker from 'expo-image-picker'
 import { t } from 'i18next'
 
+import { getDeviceServices } from './device-services'
 import { showToast } from './toast'
 
 const MAX_SIDE_PIXELS = 1600
@@ -16,20 +17,28 @@ export interface LocalPhoto {
   uri: string
 }
 
-async function launchPicker(
-  source: PhotoSource,
+function launchLibrary(
   maxCount: number,
 ): Promise<ImagePicker.ImagePickerResult> {
-  if (source === 'camera') {
-    const { granted } = await ImagePicker.requestCameraPermissionsAsync()
-    if (granted) return ImagePicker.launchCameraAsync()
-    showToast(t('errors:cameraDenied'), 'info')
-  }
   return ImagePicker.launchImageLibraryAsync({
     allowsMultipleSelection: maxCount > 1,
     selectionLimit: maxCount,
     orderedSelection: true,
   })
+}
+
+async function launchPicker(
+  source: PhotoSource,
+  maxCount: number,
+): Promise<ImagePicker.ImagePickerResult> {
+  if (source === 'library') return launchLibrary(maxCount)
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync()
+  if (granted) return ImagePicker.launchCameraAsync()
+
+  const result = await launchLibrary(maxCount)
+  // The system's picker would cover an earlier toast.
+  showToast(t('errors:cameraDenied'), 'info')
+  return result
 }
 
 async function compressPhoto({
@@ -50,6 +59,8 @@ async function compressPhoto({
   })
   image.release()
   context.release()
+  // A bulk add would otherwise leave over 100 MB on the phone.
+  getDeviceServices().fileStorage.deletePickedFile(uri)
   return { id: randomUUID(), uri: result.uri }
 }
 

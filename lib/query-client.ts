@@ -43,6 +43,8 @@ export const queryClient: QueryClient = new QueryClient({
     queries: {
       staleTime: STALE_TIME_MS,
       gcTime: CACHE_MAX_AGE_MS,
+      // The socket reconnects and refetches.
+      refetchOnReconnect: false,
       // A connection error sets the app offline, which pauses the retry.
       retry: (failureCount, error) =>
         isConnectionError(error) ||

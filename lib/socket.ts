@@ -67,8 +67,9 @@ export function connectSocket(token: string, businessId: string): () => void {
   })
 
   const unsubscribeFromConnectivity = onlineManager.subscribe((isOnline) => {
-    // Restarting the connection skips the rest of the backoff delay.
-    if (isOnline && !socket.connected) socket.disconnect().connect()
+    // A socket can seem connected for a while after its network is gone.
+    // Restarting it also skips the backoff delay, and refetches.
+    if (isOnline) socket.disconnect().connect()
   })
 
   return () => {

@@ -1,12 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { createSeller, mockPickedPhotos, renderApp, setUpApp } from '../support'
 import {
   addProducts,
+  createSeller,
   fillField,
   listProducts,
+  mockPickedPhotos,
   pressButton,
-} from '../support/products'
+  renderApp,
+  setUpApp,
+} from '../support'
 
 const server = setUpApp()
 

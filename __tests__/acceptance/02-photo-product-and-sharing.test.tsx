@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native'
 
-import { createSeller, mockPickedPhotos, renderApp, setUpApp } from '../support'
-import { fillField, listProducts, pressButton } from '../support/products'
+import {
+  createSeller,
+  fillField,
+  listProducts,
+  mockPickedPhotos,
+  pressButton,
+  renderApp,
+  setUpApp,
+} from '../support'
 
 const server = setUpApp()
 

@@ -11,30 +11,18 @@ import { getDateFromToday } from '@/utils/dates'
 
 import { submitNewProduct } from '../platform/edit-queue-support'
 import {
-  createPhoneNumber,
+  addStaffMember,
   createSeller,
+  pressButton,
   renderApp,
-  selectBusiness,
   setNetworkConnected,
   setUpApp,
   signInUser,
-  type TestSeller,
 } from '../support'
 
 const server = setUpApp()
 
 /** Presses the last match, since an open sheet comes after its screen. */
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name })
-  await userEvent.press(buttons[buttons.length - 1]!)
-}
-
-async function addStaffMember(owner: TestSeller, role: string) {
-  const phone = createPhoneNumber()
-  await owner.api.post('/invitations', { name: 'Brian', phone, role })
-  return selectBusiness(await signInUser(server, phone), owner.business.id)
-}
-
 describe('More', () => {
   it('switches the active business', async () => {
     const seller = await createSeller(server)

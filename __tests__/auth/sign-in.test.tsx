@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native'
 import {
   createPhoneNumber,
   createSeller,
+  pressButton,
   readOneTimeCode,
   renderApp,
   setUpApp,
@@ -10,10 +11,6 @@ import {
 } from '../support'
 
 const server = setUpApp()
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }))
-}
 
 async function enterText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text)

@@ -4,11 +4,12 @@ import {
   answerMpesaPrompt,
   createPhoneNumber,
   createSeller,
+  fillField,
+  pressButton,
   renderApp,
   setNetworkConnected,
   setUpApp,
 } from '../support'
-import { fillField, pressButton } from '../support/products'
 
 const server = setUpApp()
 

@@ -9,6 +9,7 @@ import {
 
 import {
   createSeller,
+  pressButton,
   renderApp,
   setNetworkConnected,
   setUpApp,
@@ -20,10 +21,6 @@ import {
 } from '../support/test-deliveries'
 
 const server = setUpApp()
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }))
-}
 
 async function openDispatchSheet({ hasRecentRider = false } = {}) {
   const seller = await createSeller(server)

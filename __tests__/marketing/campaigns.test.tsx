@@ -8,11 +8,11 @@ import {
 import {
   createSeller,
   listMessages,
+  pressButton,
   renderApp,
   setNetworkConnected,
   setUpApp,
 } from '../support'
-import { pressButton } from '../support/products'
 import { createDraft, joinEmailList } from '../support/test-marketing'
 
 const server = setUpApp()

@@ -13,11 +13,11 @@ import { router } from 'expo-router'
 
 import {
   createSeller,
+  pressButton,
   renderApp,
   setNetworkConnected,
   setUpApp,
 } from '../support'
-import { pressButton } from '../support/products'
 import { createDiscount } from '../support/test-marketing'
 
 const server = setUpApp()

@@ -9,27 +9,22 @@ import * as orderLabels from '@/lib/order-labels'
 
 import {
   createSeller,
+  pressButton,
   renderApp,
   setNetworkConnected,
   setUpApp,
 } from '../support'
-import { addOrder, addProduct } from '../support/test-orders'
+import { addOrder, addVariant } from '../support/test-orders'
 
 const server = setUpApp()
 
 async function createSellerWithOrders(buyerNames: string[], method = 'cod') {
   const seller = await createSeller(server)
-  const variantId = await addProduct(seller)
+  const variantId = await addVariant(seller)
   const orders = []
   for (const buyerName of buyerNames)
     orders.push(await addOrder(seller, { variantId, buyerName, method }))
   return { seller, orders, variantId }
-}
-
-function pressButton(name: string | RegExp) {
-  return screen
-    .findAllByRole('button', { name })
-    .then((buttons) => userEvent.press(buttons.at(-1)!))
 }
 
 describe('the inbox', () => {

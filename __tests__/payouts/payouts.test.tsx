@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import {
   createSeller,
   mockPickedPhotos,
+  pressButton,
   readOneTimeCode,
   renderApp,
   setNetworkConnected,
@@ -10,7 +11,6 @@ import {
   signInDemoOwner,
   type TestSeller,
 } from '../support'
-import { pressButton } from '../support/products'
 
 const server = setUpApp({ isSeeded: true })
 

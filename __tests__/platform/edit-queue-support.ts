@@ -56,10 +56,6 @@ export function waitForEmptyQueue(timeoutMs?: number) {
   return waitUntil(() => getEdits().length === 0, timeoutMs)
 }
 
-export async function listProducts(seller) {
-  return (await seller.api.get('/products')).items
-}
-
 /** The server commits the next mutation, but the app gets `status` or no response. */
 export function failNextResponse(status?: number) {
   const { request: requestInterceptors } = client.instance.interceptors

@@ -9,6 +9,7 @@ import { forgetBusiness, signIn, signOut } from '@/lib/session'
 
 import {
   createSeller,
+  listProducts,
   restartApp,
   setNetworkConnected,
   setUpApp,
@@ -17,7 +18,6 @@ import {
 } from '../support'
 import {
   failNextResponse,
-  listProducts,
   renderQueue,
   ROUTE,
   submitNewProduct,

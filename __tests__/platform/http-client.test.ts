@@ -77,6 +77,35 @@ describe('idempotency keys', () => {
     },
   )
 
+  describe('a day after a lost response', () => {
+    afterEach(() => jest.useRealTimers())
+
+    async function repeatOrderNextDay({ hasReconnected }) {
+      statuses = [null]
+      await postOrders({ total: 1 })
+      if (hasReconnected) await client.get({ url: '/me' })
+      jest.useFakeTimers({ now: Date.now() + 86_400_000 })
+      await postOrders({ total: 1 })
+      return [requests[0], requests.at(-1)].map(
+        ({ headers }) => headers['Idempotency-Key'],
+      )
+    }
+
+    it('repeats the key if the phone stayed offline', async () => {
+      const [firstKey, lastKey] = await repeatOrderNextDay({
+        hasReconnected: false,
+      })
+      expect(lastKey).toBe(firstKey)
+    })
+
+    it('uses a new key if the phone reconnected', async () => {
+      const [firstKey, lastKey] = await repeatOrderNextDay({
+        hasReconnected: true,
+      })
+      expect(lastKey).not.toBe(firstKey)
+    })
+  })
+
   it('uses a new key when the body changes after a lost response', async () => {
     statuses = [null]
     expect((await postOrders({ total: 1 }, { total: 2 })).size).toBe(2)

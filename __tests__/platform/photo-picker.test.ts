@@ -1,8 +1,12 @@
 import { ImageManipulator } from 'expo-image-manipulator'
 import * as ImagePicker from 'expo-image-picker'
 
+import { registerDeviceServices } from '@/lib/device-services'
 import { pickPhotos } from '@/lib/photo-picker'
 import { useToastStore } from '@/stores/toast.store'
+
+const fileStorage = { deletePickedFile: jest.fn() }
+registerDeviceServices({ fileStorage } as never)
 
 function mockLibraryPhotos(...sizes) {
   const assets = sizes.map(([width, height], index) => ({
@@ -40,6 +44,12 @@ it.each([
     expect(context.resize.mock.calls).toEqual(expectedCalls)
   },
 )
+
+it("deletes the picker's full-size copy", async () => {
+  mockLibraryPhotos([4000, 3000])
+  await pickPhotos('library')
+  expect(fileStorage.deletePickedFile).toHaveBeenCalledWith('photo-0')
+})
 
 it('reports an unreadable photo and keeps the others', async () => {
   mockLibraryPhotos([800, 600], [800, 600])

@@ -1,8 +1,13 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import {
+  addProduct,
+  addProducts,
   createSeller,
+  fillField,
+  listProducts,
   mockPickedPhotos,
+  pressButton,
   renderApp,
   restartApp,
   setNetworkConnected,
@@ -10,13 +15,6 @@ import {
   waitUntil,
   type TestSeller,
 } from '../support'
-import {
-  addProduct,
-  addProducts,
-  fillField,
-  listProducts,
-  pressButton,
-} from '../support/products'
 
 const server = setUpApp()
 

@@ -4,19 +4,17 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
 
 import {
+  addProduct,
+  addProducts,
   createSeller,
+  fillField,
+  listProducts,
   mockPickedPhotos,
+  pressButton,
   renderApp,
   setNetworkConnected,
   setUpApp,
 } from '../support'
-import {
-  addProduct,
-  addProducts,
-  fillField,
-  listProducts,
-  pressButton,
-} from '../support/products'
 
 const server = setUpApp()
 

@@ -1,3 +1,5 @@
 export * from './render-app'
+export * from './test-products'
 export * from './test-seller'
 export * from './test-server'
+export * from './user-actions'

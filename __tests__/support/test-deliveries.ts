@@ -1,18 +1,17 @@
-import { randomUUID } from 'node:crypto'
-
 import axios from 'axios'
 
+import { addOrder } from './test-orders'
+import { addProduct } from './test-products'
 import { createPhoneNumber, type TestSeller } from './test-seller'
 
 export const OTIENO = { riderName: 'Otieno', riderPhone: '0700 000 012' }
 
 async function createVariant(seller: TestSeller) {
-  const product = await seller.api.post('/products', {
-    id: randomUUID(),
+  const product = await addProduct(seller, {
     name: 'Kitenge wrap dress',
     price: 3_500_00,
   })
-  return product.variants[0].id as string
+  return product.variants[0]!.id
 }
 
 /** A cash order for one unit, by default of a new KES 3,500 product. */
@@ -21,14 +20,10 @@ export async function addCashOrder(
   { variantId, ...fields }: Record<string, string> = {},
 ) {
   const buyerPhone = createPhoneNumber()
-  const { id, number } = await seller.api.post('/orders', {
-    buyerName: 'Amina Wanjiru',
+  const { id, number } = await addOrder(seller, {
     buyerPhone,
     address: 'Mpaka Road, gate 4',
-    method: 'cod',
-    lines: [
-      { variantId: variantId ?? (await createVariant(seller)), quantity: 1 },
-    ],
+    variantId: variantId ?? (await createVariant(seller)),
     ...fields,
   })
   return { id: id as string, number: number as number, buyerPhone }

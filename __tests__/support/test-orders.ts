@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
+import { addProduct } from './test-products'
 import type { TestSeller } from './test-seller'
 
 /** A KES 2,000 product with one variant. Returns the variant's id. */
-export async function addProduct(
+export async function addVariant(
   seller: TestSeller,
   {
     stock = 100,
@@ -11,8 +12,7 @@ export async function addProduct(
   }: { stock?: number; name?: string; price?: number } = {},
 ) {
   const variantId = randomUUID()
-  await seller.api.post('/products', {
-    id: randomUUID(),
+  await addProduct(seller, {
     name: 'Kikoi scarf',
     price: 2_000_00,
     variants: [{ id: variantId, size: null, color: null, stock }],
@@ -31,7 +31,7 @@ export async function addOrder(
     buyerPhone: '0712 345 678',
     method: 'cod',
     lines: [
-      { variantId: variantId ?? (await addProduct(seller)), quantity: 1 },
+      { variantId: variantId ?? (await addVariant(seller)), quantity: 1 },
     ],
     ...fields,
   })

@@ -73,6 +73,15 @@ export async function createSeller(
   return selectBusiness(user, business.id)
 }
 
+export async function addStaffMember(owner: TestSeller, role: string) {
+  const phone = createPhoneNumber()
+  await owner.api.post('/invitations', { name: 'Brian', phone, role })
+  return selectBusiness(
+    await signInUser(owner.server, phone),
+    owner.business.id,
+  )
+}
+
 const demoOwners = new WeakMap<TestServer, TestUser>()
 
 /** Needs a seeded server. The session is reused, as codes are rate-limited. */

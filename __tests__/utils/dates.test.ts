@@ -7,6 +7,7 @@ import {
   formatDateTime,
   formatRelativeTime,
   formatWeekday,
+  setUtcOffset,
 } from '@/utils/dates'
 
 function createTimestamp(localTime: string) {
@@ -41,6 +42,24 @@ it.each([
   ['2027-03-20T14:32', '20 Mar, 14:32'],
 ])('formats the date and time %s as %s', (localTime, expectedText) => {
   expect(formatDateTime(createTimestamp(localTime), NOW)).toBe(expectedText)
+})
+
+describe("with the business's UTC offset", () => {
+  const now = Date.parse('2027-03-21T22:00Z')
+  beforeEach(() => setUtcOffset(180))
+  afterEach(() => setUtcOffset(undefined))
+
+  it.each([
+    ['2027-03-21T21:30Z', '00:30'],
+    ['2027-03-21T20:30Z', '21 Mar, 23:30'],
+  ])('formats %s as %s', (time, expectedText) => {
+    expect(formatDateTime(Date.parse(time), now)).toBe(expectedText)
+  })
+
+  it('leaves a calendar date as it is', () => {
+    setUtcOffset(-300)
+    expect(formatDate('2027-03-01', now)).toBe('1 Mar')
+  })
 })
 
 it('names weekdays in the current language', async () => {

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query'
-import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -14,8 +13,8 @@ import {
   EmptyState,
   ListGroup,
   ListSkeleton,
-  Notice,
   PlanLock,
+  PlanNotice,
 } from '@/components/ui'
 import { useActiveBusiness, useHasFeature } from '@/hooks/use-active-business'
 import { useDisclosure } from '@/hooks/use-disclosure'
@@ -51,7 +50,7 @@ export default function StaffScreen(): ReactElement {
 }
 
 function StaffList({ members, invitations }: ListStaffResponse): ReactElement {
-  const { t } = useTranslation(['staff', 'common'])
+  const { t } = useTranslation('staff')
   const isUnlocked = useHasFeature('staff')
 
   if (members.length + invitations.length === 0) {
@@ -74,15 +73,10 @@ function StaffList({ members, invitations }: ListStaffResponse): ReactElement {
   return (
     <>
       {!isUnlocked && (
-        <Notice
-          tone="warning"
-          icon="lock"
+        <PlanNotice
           title={t('pausedNotice.title')}
           message={t('pausedNotice.message')}
-          action={{
-            label: t('common:planLock.seePlans'),
-            onPress: () => router.push('/plan?requiredPlan=business'),
-          }}
+          requiredPlan="business"
         />
       )}
       <ListGroup title={t('team')}>

@@ -90,7 +90,7 @@ export function Button({
           disabled={isUnavailable || isBusy}
           onPress={handlePress}
           className={cn(
-            'flex-row items-center justify-center gap-2 rounded-full py-2 active:[transform:scale(1)]',
+            'flex-row items-center justify-center gap-2 rounded-full py-2 active:scale-100',
             isLarge ? 'min-h-[52px] px-6' : 'min-h-11 min-w-11 px-4',
             variant === 'secondary' ? controlFillClass : variantClass,
             isUnavailable && 'opacity-50',

@@ -4,9 +4,8 @@ import { Pressable as NativePressable, type PressableProps } from 'react-native'
 
 import { cn } from '@/utils/cn'
 
-// `scale-*` sets CSS variables, so a press would restyle every descendant.
 const PRESSED_CLASSES =
-  'active:opacity-80 active:[transform:scale(0.97)] motion-reduce:active:[transform:scale(1)]'
+  'active:scale-[0.97] active:opacity-80 motion-reduce:active:scale-100'
 
 export function Pressable({
   className,

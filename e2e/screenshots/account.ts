@@ -89,3 +89,9 @@ test('account deletion', async ({ page, openApp, server, seller }) => {
   await page.getByText(/can't be deleted yet/).waitFor()
   await captureScreen(page, 'delete-account-blocked')
 })
+
+test('unknown route', async ({ page, openApp, seller }) => {
+  await openApp('/no-such-screen', { seller })
+  await page.getByRole('heading').waitFor()
+  await captureScreen(page, 'not-found')
+})

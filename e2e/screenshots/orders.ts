@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import dayjs from 'dayjs'
 
 import { captureScreen, createSeller, signInDemoOwner, test } from '../support'
-import { addOrder, addProduct } from '../../__tests__/support/test-orders'
+import { addOrder, addVariant } from '../../__tests__/support/test-orders'
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last().click()
@@ -175,7 +175,7 @@ test('empty inbox', async ({ page, openApp, seller }) => {
 test('orders in Swahili at 320 dp', async ({ page, openApp, server }) => {
   await page.setViewportSize({ width: 320, height: 640 })
   const seller = await createSeller(server)
-  const variantId = await addProduct(seller, {
+  const variantId = await addVariant(seller, {
     price: 1_250_000_00,
     name: 'Handwoven Maasai beaded wedding collar, large',
   })

@@ -1,4 +1,10 @@
-import { captureScreen, createSeller, signInDemoOwner, test } from '../support'
+import {
+  addStaffMember,
+  captureScreen,
+  createSeller,
+  signInDemoOwner,
+  test,
+} from '../support'
 
 test('staff list', async ({ page, openApp, server }) => {
   await openApp('/staff', {
@@ -38,4 +44,15 @@ test('staff locked by plan', async ({ page, openApp, seller }) => {
   await openApp('/staff', { seller })
   await page.getByText('Run the shop together').waitFor()
   await captureScreen(page, 'staff-locked')
+})
+
+test('staff paused by a lower plan', async ({ page, openApp, server }) => {
+  const seller = await createSeller(server, { plan: 'business' })
+  await addStaffMember(seller, 'manager')
+  await server.api.post(`/dev/businesses/${seller.business.id}`, {
+    plan: 'free',
+  })
+  await openApp('/staff', { seller })
+  await page.getByText('Brian').waitFor()
+  await captureScreen(page, 'staff-paused')
 })

@@ -4,16 +4,12 @@ import { useTranslation } from 'react-i18next'
 
 import { listCountriesOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { NewBusinessForm } from '@/components/businesses/new-business-form'
-import { QueryState, StackScreen } from '@/components/layout'
+import { LoadingScreen } from '@/components/layout'
 
 export default function NewBusinessScreen(): ReactElement {
   const { t } = useTranslation('businesses')
   const query = useQuery(listCountriesOptions())
 
   if (query.data) return <NewBusinessForm countries={query.data.items} />
-  return (
-    <StackScreen title={t('create.title')}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </StackScreen>
-  )
+  return <LoadingScreen title={t('create.title')} query={query} />
 }

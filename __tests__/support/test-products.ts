@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto'
 
-import { screen, userEvent } from '@testing-library/react-native'
-
 import type { Product } from '@/api/generated'
 
 import type { TestSeller } from './test-seller'
@@ -24,17 +22,4 @@ export async function addProducts(seller: TestSeller, productCount: number) {
 
 export async function listProducts(seller: TestSeller): Promise<Product[]> {
   return (await seller.api.get('/products')).items
-}
-
-/** Presses the last match, since a sheet renders after its screen. */
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(
-    (await screen.findAllByRole('button', { name })).at(-1)!,
-  )
-}
-
-export async function fillField(label: string, text: string) {
-  const input = await screen.findByLabelText(label)
-  await userEvent.clear(input)
-  await userEvent.paste(input, text)
 }

@@ -1,0 +1,26 @@
+import { NavigationContext } from '@react-navigation/native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+
+import { Button } from '@/components/ui'
+
+it('ignores a second tap in the same frame while onPress is pending', () => {
+  const onPress = jest.fn(() => new Promise(() => undefined))
+  render(<Button label="Pay out" onPress={onPress} />)
+  const button = screen.getByRole('button')
+  act(() => {
+    fireEvent.press(button)
+    fireEvent.press(button)
+  })
+  expect(onPress).toHaveBeenCalledTimes(1)
+})
+
+it('ignores a tap on a screen that has lost focus', () => {
+  const onPress = jest.fn()
+  render(
+    <NavigationContext value={{ isFocused: () => false } as never}>
+      <Button label="Open" onPress={onPress} />
+    </NavigationContext>,
+  )
+  fireEvent.press(screen.getByRole('button'))
+  expect(onPress).not.toHaveBeenCalled()
+})
