@@ -1,16 +1,3 @@
-.back-link {
-  display: flex;
-  align-items: center;
-  gap: 4px;
-  width: fit-content;
-  min-height: 44px;
-  margin: -12px 0 -12px -4px;
-  color: var(--muted);
-  font-size: 0.875rem;
-  font-weight: 600;
-  text-decoration: none;
-}
-
 .business-list {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(400px, 100%), 1fr));
@@ -70,10 +57,4 @@
 .payment-history li + li {
   padding-top: 12px;
   border-top: 1px solid var(--line);
-}
-
-/* An email address can be wider than the page. */
-.theme-rafu .status-hero strong {
-  display: inline-block;
-  white-space: normal;
 }

@@ -99,17 +99,6 @@ a.console-row:hover {
   background: var(--danger-fill);
 }
 
-.console-back {
-  display: inline-flex;
-  align-items: center;
-  gap: 2px;
-  min-height: 44px;
-  margin: -12px 0 0 -4px;
-  color: var(--muted);
-  font-size: 0.875rem;
-  font-weight: 600;
-  text-decoration: none;
-}
 .console-record {
   display: grid;
   grid-template-columns: minmax(0, 1fr);

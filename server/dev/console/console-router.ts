@@ -16,6 +16,7 @@ import type { StandIns } from '../stand-ins/index.js'
 import { STAND_IN_MODES } from '../stand-ins/mode.js'
 import { PROVIDER_NAMES, type ConsoleContext } from './console-context.js'
 import { renderConsolePage } from './console-page.js'
+import { createErrorPreviewRouter } from './error-preview-router.js'
 import { listMessages } from './messages.js'
 import {
   CARD_PAYMENTS,
@@ -75,6 +76,8 @@ export function createConsoleRouter(consoleContext: ConsoleContext): Router {
       requireFound(email?.html, `HTML email ${request.params.sequence}`),
     )
   })
+
+  router.use('/error-pages', createErrorPreviewRouter(context))
 
   addCollectionRoutes(router, standIns, MPESA_PROMPTS)
   addCollectionRoutes(router, standIns, MPESA_TRANSFERS)

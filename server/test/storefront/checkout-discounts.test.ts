@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest'
-import { getDiscountUses, insertDiscount } from '../support/shop-data.js'
+import {
+  getDiscountUses,
+  insertDiscount,
+  insertProduct,
+} from '../support/shop-data.js'
 import { listOrders, setUpCheckout } from './support.js'
 
 describe('discount', () => {
@@ -16,6 +20,40 @@ describe('discount', () => {
     expect(listOrders(server)).toMatchObject([
       { discountCode: 'SAVE10', total: 1_800_00 },
     ])
+  })
+
+  it('names the attached code in the cart', async () => {
+    const { server, shop, buyer } = await setUpCheckout()
+    insertDiscount(server, shop)
+    await buyer.openPage(`/${shop.slug}?code=SAVE10`)
+
+    const cart = await buyer.addToCart(shop, { itemNumber: 1 })
+
+    expect(cart.text).toContain('Code SAVE10 gives you 10% off at checkout.')
+  })
+
+  it('charges 900 for a subtotal of 999 with 10% off', async () => {
+    const { server, shop, buyer } = await setUpCheckout()
+    const { variantId } = insertProduct(server, shop, { price: 999_00 })
+    insertDiscount(server, shop)
+    await buyer.openPage(`/${shop.slug}?code=SAVE10`)
+
+    const { url } = await buyer.buyNow(shop, variantId)
+    await server.mpesa.pay()
+
+    expect(server.mpesa.prompts).toMatchObject([{ amount: 900 }])
+    expect((await buyer.openPage(url)).text).toContain('We received KES 900.')
+  })
+
+  it('offers no payment method when the code covers the whole total', async () => {
+    const { server, shop, buyer, variantId } = await setUpCheckout()
+    insertDiscount(server, shop, { value: 100 })
+    await buyer.openPage(`/${shop.slug}?code=SAVE10`)
+
+    const checkout = await buyer.openCheckout(shop, variantId)
+
+    expect(checkout.$('[type=radio]')).toHaveLength(0)
+    expect(checkout.getTexts('.action-bar')).toEqual(['Place order · KES 0'])
   })
 
   it('opens the shop with a notice when the code in a link is unknown', async () => {

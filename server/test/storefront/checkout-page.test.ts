@@ -73,6 +73,9 @@ describe('fields', () => {
   it.each([
     [{}, 0],
     [{ emailOptIn: 'on' }, 1],
+    [{ emailOptIn: 'true' }, 1],
+    [{ emailOptIn: 'false' }, 0],
+    [{ emailOptIn: '0' }, 0],
   ])('with %j adds %i subscribers', async (values, expectedCount) => {
     const { server, shop, buyer, variantId } = await setUpCheckout()
 

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../src/lib/dates.js'
 import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
 import { transitionOrder } from '../../src/modules/orders/order-transitions.js'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
-import { insertProduct } from '../support/shop-data.js'
+import { insertDiscount, insertProduct } from '../support/shop-data.js'
 import { setUpShop } from './support.js'
 
 async function setUpOrder(overrides: Parameters<typeof placeOrder>[2] = {}) {
@@ -92,6 +92,24 @@ describe('awaiting payment', () => {
     ])
   })
 
+  it('takes another number once the first prompt has gone unanswered', async () => {
+    const { server, buyer, openOrder } = await setUpOrder()
+    server.clock.advance(2 * MINUTE_MS)
+
+    await buyer.submitForm(await openOrder(), '[name=phone]', {
+      phone: '0722 000 111',
+    })
+
+    expect(server.mpesa.prompts.at(-1)?.phone).toBe('+254722000111')
+  })
+
+  it('stops promising a hold once the reservation has expired', async () => {
+    const { server, openOrder } = await setUpOrder()
+    server.clock.advance(6 * MINUTE_MS)
+
+    expect((await openOrder()).text).not.toContain('Held for you')
+  })
+
   it('offers a retry when M-Pesa is unreachable at checkout', async () => {
     const { server, shop, buyer } = await setUpShop()
     server.mpesa.setMode('down')
@@ -155,6 +173,50 @@ describe('after confirmation', () => {
       transitionOrder(server.context, order.id, status)
 
     expect((await openOrder()).heading).toBe(expectedHeading)
+  })
+
+  it('says that a failed delivery was returned', async () => {
+    const { server, seller, order, openOrder } = await setUpOrder({
+      method: 'cod',
+    })
+    transitionOrder(server.context, order.id, 'out_for_delivery')
+    transitionOrder(server.context, order.id, 'failed')
+    await seller.api.post(`/orders/${order.id}/return-items`).expect(204)
+
+    expect((await openOrder()).heading).toBe('Returned to the seller')
+  })
+
+  it('explains a payment that arrived after the last unit sold', async () => {
+    const { server, shop, buyer } = await setUpShop()
+    const { variantId } = insertProduct(server, shop, { stock: 1 })
+    const { url } = await buyer.buyNow(shop, variantId)
+    server.clock.advance(6 * MINUTE_MS)
+    await placeOrder(server, shop, { variantId, method: 'cod' })
+    await server.mpesa.pay()
+
+    expect((await buyer.openPage(url)).heading).toBe(
+      'Paid, but an item ran out',
+    )
+  })
+
+  it('asks for nothing when the total is zero', async () => {
+    const { server, shop, buyer } = await setUpShop({ plan: 'starter' })
+    insertDiscount(server, shop, { value: 100 })
+    const order = await placeOrder(server, shop, { discountCode: 'SAVE10' })
+
+    expect((await buyer.openPage(`/o/${order.token}`)).text).toContain(
+      'There is nothing to pay.',
+    )
+  })
+
+  it('announces the refund of a payment for a cancelled order', async () => {
+    const { server, seller, order, openOrder } = await setUpOrder()
+    cancelOrder(server.context, order.id, seller.actor)
+    await server.mpesa.pay()
+
+    expect((await openOrder()).text).toContain(
+      'A payment of KES 2,000 is being sent back to you.',
+    )
   })
 
   it('says Refunded only once the refund has succeeded', async () => {

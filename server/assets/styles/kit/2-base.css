@@ -54,13 +54,11 @@ body {
 
 h1,
 h2,
-h3,
 p,
 ul,
 ol,
 dl,
 dd,
-figure,
 fieldset {
   margin: 0;
 }
@@ -79,8 +77,7 @@ fieldset {
 }
 
 h1,
-h2,
-h3 {
+h2 {
   font-weight: 700;
   line-height: 1.2;
   letter-spacing: -0.015em;
@@ -92,10 +89,6 @@ h1 {
 
 h2 {
   font-size: 1.125rem;
-}
-
-h3 {
-  font-size: 1rem;
 }
 
 a {

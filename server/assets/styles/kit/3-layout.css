@@ -28,10 +28,6 @@ main {
   gap: 8px;
 }
 
-.stack-loose {
-  gap: 28px;
-}
-
 .row {
   display: flex;
   flex-wrap: wrap;

@@ -87,6 +87,19 @@
   }
 }
 
+.back-link {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  width: fit-content;
+  min-height: 44px;
+  margin: -12px 0 -12px -4px;
+  color: var(--muted);
+  font-size: 0.875rem;
+  font-weight: 600;
+  text-decoration: none;
+}
+
 .chip {
   display: inline-flex;
   flex: none;

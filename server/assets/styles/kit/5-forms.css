@@ -161,12 +161,6 @@ textarea.input {
   box-shadow: 0 0 0 1px var(--primary-text);
 }
 
-.radio-card input:disabled + .radio-card-body {
-  border-style: dashed;
-  color: var(--muted);
-  cursor: not-allowed;
-}
-
 form:has([name='paymentMethod'][value='card']:checked) .mpesa-only {
   display: none;
 }

@@ -81,9 +81,10 @@
   text-wrap: balance;
 }
 
+/* Moves to the next line whole, and wraps only when it is wider than the page. */
 .status-hero strong {
+  display: inline-block;
   color: var(--text);
-  white-space: nowrap;
 }
 
 .status-icon {

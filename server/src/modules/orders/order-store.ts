@@ -49,9 +49,16 @@ const getByTokenQuery = definePreparedQuery((db) =>
     .prepare(),
 )
 
+export function findOrderByToken(
+  context: Context,
+  token: string,
+): Order | undefined {
+  return getByTokenQuery(context).get({ token })
+}
+
 export function getOrderByToken(context: Context, token: string): Order {
   return requireFound(
-    getByTokenQuery(context).get({ token }),
+    findOrderByToken(context, token),
     'An order with this token',
   )
 }

@@ -6,7 +6,6 @@ import {
   getPlanStatus,
   type PlanStatus,
 } from '../../modules/plan-subscriptions/plan-terms.js'
-import { Icon } from '../shared/components/icon.js'
 import { Badge, type Tone } from '../shared/components/status.js'
 import { RafuLayout } from '../shared/layouts/rafu-layout.js'
 import { ShopLogo } from '../shared/layouts/shop-layout.js'
@@ -49,21 +48,6 @@ export function AccountLayout(props: Parameters<typeof RafuLayout>[0]): VNode {
       headerActions={<SignOutButton area={ACCOUNT_AREA} />}
       stylesheets={['account']}
     />
-  )
-}
-
-export function BackLink({
-  href,
-  label,
-}: {
-  href: string
-  label: string
-}): VNode {
-  return (
-    <a class="back-link" href={href}>
-      <Icon name="chevron-left" size={18} />
-      {label}
-    </a>
   )
 }
 

@@ -13,6 +13,7 @@ import {
   PLAN_PERIOD_DAYS,
   PLANS,
 } from '../../modules/plans/plans.js'
+import { BackLink } from '../shared/components/back-link.js'
 import { Button } from '../shared/components/button.js'
 import { Form } from '../shared/components/form.js'
 import { Icon } from '../shared/components/icon.js'
@@ -22,7 +23,6 @@ import { useTranslator } from '../shared/use-translator.js'
 import {
   ACCOUNT_PATH,
   AccountLayout,
-  BackLink,
   BusinessPlan,
   getPlansPath,
   getPurchasePath,

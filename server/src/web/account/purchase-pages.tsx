@@ -15,6 +15,7 @@ import {
   PLANS,
 } from '../../modules/plans/plans.js'
 import { AmountList, AmountRow } from '../shared/components/amount-list.js'
+import { BackLink } from '../shared/components/back-link.js'
 import { ButtonLink } from '../shared/components/button.js'
 import { RichText } from '../shared/components/rich-text.js'
 import { Notice, StatusHero } from '../shared/components/status.js'
@@ -28,7 +29,6 @@ import { useTranslator } from '../shared/use-translator.js'
 import {
   ACCOUNT_PATH,
   AccountLayout,
-  BackLink,
   getPlansPath,
   getPurchasePath,
 } from './account-layout.js'

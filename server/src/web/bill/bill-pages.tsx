@@ -14,12 +14,12 @@ import {
   getPaymentLiveUpdate,
   PaymentPanel,
 } from '../shared/payment/payment-panel.js'
+import { RefundNotices } from '../shared/payment/refund-notices.js'
 import { useTranslator } from '../shared/use-translator.js'
 import {
   BillFacts,
   BillLines,
   BillLinks,
-  RefundNotices,
   type OverviewProps,
 } from './bill-parts.js'
 
@@ -110,7 +110,10 @@ export function ClosedBillPage({
       >
         <RichText text={t(`page.${state}.body`, overview.textValues)} />
       </StatusHero>
-      <RefundNotices overview={overview} />
+      <RefundNotices
+        refunds={overview.refunds}
+        currency={overview.bill.currency}
+      />
       <BillLines overview={overview} />
     </BillLayout>
   )

@@ -1,13 +1,12 @@
 import type { VNode } from 'preact'
 import { formatAmount, formatMoney } from '../../lib/money.js'
 import { maskPhone } from '../../lib/phone.js'
-import { getWhatsAppUrl } from '../../lib/urls.js'
 import type { BillOverview } from '../../modules/bills/bill-overview.js'
 import { getBillPath } from '../../modules/bills/bills.js'
 import { AmountList, AmountRow } from '../shared/components/amount-list.js'
 import { ButtonLink } from '../shared/components/button.js'
 import { ItemList, ItemRow } from '../shared/components/item-list.js'
-import { Notice } from '../shared/components/status.js'
+import { MessageSellerLink } from '../shared/components/message-seller-link.js'
 import { useTranslator } from '../shared/use-translator.js'
 
 export interface OverviewProps {
@@ -60,29 +59,10 @@ export function BillFacts({ overview: { bill, facts } }: OverviewProps): VNode {
   )
 }
 
-export function RefundNotices({
-  overview: { bill, refunds },
-}: OverviewProps): VNode {
-  const t = useTranslator('bills')
-  return (
-    <>
-      {refunds.map(({ status, amount }) => (
-        <Notice tone="info">
-          {t(
-            status === 'succeeded' ? 'page.refund.done' : 'page.refund.pending',
-            { amount: formatMoney(amount, bill.currency) },
-          )}
-        </Notice>
-      ))}
-    </>
-  )
-}
-
 export function BillLinks({
   overview: { bill, business, state, textValues },
 }: OverviewProps): VNode {
   const t = useTranslator('bills')
-  const tOrderStatus = useTranslator('order-status')
   const path = getBillPath(bill)
   return (
     <div class="stack stack-tight">
@@ -98,16 +78,10 @@ export function BillLinks({
       >
         {t('page.download.invoice')}
       </ButtonLink>
-      <ButtonLink
-        variant="text"
-        icon="message-circle"
-        href={getWhatsAppUrl(
-          business.whatsappNumber,
-          t('page.whatsappMessage', textValues),
-        )}
-      >
-        {tOrderStatus('messageSeller')}
-      </ButtonLink>
+      <MessageSellerLink
+        shop={business}
+        message={t('page.whatsappMessage', textValues)}
+      />
     </div>
   )
 }

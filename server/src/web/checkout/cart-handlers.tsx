@@ -10,10 +10,14 @@ import {
 import { reviewOrder } from '../../modules/storefront/order-review.js'
 import { sendPage } from '../shared/send-page.js'
 import { readCart, writeCart } from '../storefront/cart-cookie.js'
-import { attachLinkDiscount } from '../storefront/discount-link.js'
+import {
+  checkAttachedDiscount,
+  DiscountLinkNotice,
+} from '../storefront/discount-link.js'
 import type { ShopRequest } from '../storefront/shop-handler.js'
 import { CartPage } from './cart-page.js'
 import { parseFormLines } from './form-lines.js'
+import { findRecentOrder, RecentOrderNotice } from './recent-order.js'
 
 const quantitySchema = z.object({
   quantity: z.coerce.number().int().min(0).max(MAX_LINE_QUANTITY),
@@ -22,9 +26,21 @@ const quantitySchema = z.object({
 export function showCart(context: Context, shopRequest: ShopRequest): void {
   const { request, response, shop } = shopRequest
   const review = reviewOrder(context, shop, { lines: readCart(request) })
-  attachLinkDiscount(context, shopRequest)
+  const discountCheck = checkAttachedDiscount(context, shopRequest)
+  const notice = (
+    <>
+      <RecentOrderNotice order={findRecentOrder(context, shopRequest)} />
+      {discountCheck && (
+        <DiscountLinkNotice check={discountCheck} currency={shop.currency} />
+      )}
+    </>
+  )
   writeCart(context, shopRequest, review.lines)
-  sendPage(context, response, <CartPage shop={shop} review={review} />)
+  sendPage(
+    context,
+    response,
+    <CartPage shop={shop} review={review} notice={notice} />,
+  )
 }
 
 /** The cart page then fits the quantities to the stock, and says so. */

@@ -11,17 +11,19 @@ import { ButtonLink } from '../shared/components/button.js'
 import { Form } from '../shared/components/form.js'
 import { Icon, type IconName } from '../shared/components/icon.js'
 import { ItemList, Thumbnail } from '../shared/components/item-list.js'
-import { Notice, StatusHero } from '../shared/components/status.js'
+import { Notice } from '../shared/components/status.js'
 import { useTranslator } from '../shared/use-translator.js'
 import { countItems } from '../storefront/cart-cookie.js'
 import { StoreLayout } from '../storefront/components/store-layout.js'
 import { StockNotices } from './components/stock-notices.js'
+import { EmptyOrderPage } from './empty-order-page.js'
 import { getLineName } from './line-name.js'
 
 interface CartPageProps {
   shop: Business
   review: OrderReview
   isFull?: boolean
+  notice?: VNode
 }
 
 interface QuantityButtonProps {
@@ -97,37 +99,24 @@ function CartLine({ shop, line }: { shop: Business; line: QuoteLine }): VNode {
   )
 }
 
-export function EmptyOrderPage({
+export function CartPage({
   shop,
   review,
-  cartItemCount = 0,
-}: CartPageProps & { cartItemCount?: number }): VNode {
-  const t = useTranslator('checkout')
-  const textKey = review.adjustedLines.length > 0 ? 'unavailable' : 'emptyCart'
-  return (
-    <StoreLayout
-      shop={shop}
-      cartItemCount={cartItemCount}
-      title={t(`${textKey}.title`)}
-    >
-      <StatusHero
-        tone="brand"
-        icon="shopping-bag"
-        title={t(`${textKey}.title`)}
-      >
-        {t(`${textKey}.message`)}
-      </StatusHero>
-      <StockNotices review={review} />
-      <ButtonLink href={`/${shop.slug}`}>{t('cart.browse')}</ButtonLink>
-    </StoreLayout>
-  )
-}
-
-export function CartPage({ shop, review, isFull }: CartPageProps): VNode {
+  isFull,
+  notice,
+}: CartPageProps): VNode {
   const t = useTranslator('checkout')
   const subtotalLabel = useTranslator('web')('amounts.subtotal')
   const { quote, lines } = review
-  if (lines.length === 0) return <EmptyOrderPage shop={shop} review={review} />
+  if (lines.length === 0)
+    return (
+      <EmptyOrderPage
+        shop={shop}
+        review={review}
+        cartItemCount={0}
+        notice={notice}
+      />
+    )
   return (
     <StoreLayout
       shop={shop}
@@ -139,6 +128,7 @@ export function CartPage({ shop, review, isFull }: CartPageProps): VNode {
       <div class="container cart">
         <h1>{t('cart.title')}</h1>
         <div class="stack">
+          {notice}
           {isFull && <Notice tone="warning">{t('cart.full')}</Notice>}
           <StockNotices review={review} />
           <ItemList>

@@ -29,6 +29,13 @@ const checkoutSchema = buyerTextSchema.extend({
   expectedTotal: z.coerce.number().int().optional(),
 })
 
+const optInSchema = z.stringbool().catch(false)
+
+/** Consent must be explicit, so `false`, `0` and `off` are not an opt-in. */
+function isOptedIn(values: FormState['values']): boolean {
+  return optInSchema.parse(values.emailOptIn)
+}
+
 /** The rules that depend on the shop or on another field. */
 function findFieldErrors(
   values: FormState['values'],
@@ -43,7 +50,7 @@ function findFieldErrors(
     errors.areaId = values.areaId ? 'area_unavailable' : 'required'
   // A zero-fee area may be pickup, which needs no address.
   if (!values.address && area?.fee !== 0) errors.address = 'required'
-  if (values.emailOptIn && !values.buyerEmail) errors.buyerEmail = 'required'
+  if (isOptedIn(values) && !values.buyerEmail) errors.buyerEmail = 'required'
   return errors
 }
 
@@ -78,7 +85,7 @@ export function parseCheckoutForm(
     lines,
     method,
     buyerPhone,
-    emailOptIn: Boolean(values.emailOptIn),
+    emailOptIn: isOptedIn(values),
     // With the content in the key, a buyer who goes back and changes the form places a new order.
     idempotencyKey: values.idempotencyKey
       ? hashText(JSON.stringify([values, lines]))

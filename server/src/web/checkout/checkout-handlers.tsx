@@ -8,7 +8,6 @@ import {
   type PlacedOrder,
 } from '../../modules/checkout/place-order.js'
 import { listDeliveryAreas } from '../../modules/delivery-areas/delivery-areas.js'
-import { checkDiscountCode } from '../../modules/discounts/redemption.js'
 import type { StockLine } from '../../modules/inventory/availability.js'
 import { listOrderItems } from '../../modules/orders/order-store.js'
 import { reviewOrder } from '../../modules/storefront/order-review.js'
@@ -22,22 +21,27 @@ import { getLanguage } from '../shared/language.js'
 import { sendPage } from '../shared/send-page.js'
 import { countItems, readCart, writeCart } from '../storefront/cart-cookie.js'
 import {
-  attachLinkDiscount,
+  checkAttachedDiscount,
   detachDiscount,
   DiscountLinkNotice,
   readAttachedDiscountCode,
 } from '../storefront/discount-link.js'
 import type { ShopRequest } from '../storefront/shop-handler.js'
-import { EmptyOrderPage } from './cart-page.js'
 import { parseCheckoutForm } from './checkout-form.js'
 import { CheckoutPage } from './checkout-page.js'
+import { EmptyOrderPage } from './empty-order-page.js'
 import { parseFormLines } from './form-lines.js'
+import {
+  findRecentOrder,
+  RecentOrderNotice,
+  writeRecentOrder,
+} from './recent-order.js'
 import { getWhatsAppOrderUrl } from './whatsapp-order.js'
 
 interface CheckoutState {
   lines: StockLine[]
   form: FormState
-  notice?: VNode
+  discountNotice?: VNode
 }
 
 /** Buy now and the checkout form name their own lines. Without any, the cart is checked out. */
@@ -48,9 +52,13 @@ function getLines({ request }: ShopRequest, fields: unknown): StockLine[] {
 
 function renderCheckout(
   context: Context,
-  { request, shop }: ShopRequest,
-  { lines, form, notice }: CheckoutState,
+  shopRequest: ShopRequest,
+  { lines, form, discountNotice }: CheckoutState,
 ): VNode {
+  const { request, shop } = shopRequest
+  const orderNotice = (
+    <RecentOrderNotice order={findRecentOrder(context, shopRequest)} />
+  )
   const { areaId, discountCode, idempotencyKey = createToken() } = form.values
   const review = reviewOrder(context, shop, { lines, areaId, discountCode })
   if (review.lines.length === 0)
@@ -59,6 +67,7 @@ function renderCheckout(
         shop={shop}
         review={review}
         cartItemCount={countItems(readCart(request))}
+        notice={orderNotice}
       />
     )
   return (
@@ -68,17 +77,19 @@ function renderCheckout(
       methods={listCheckoutMethods(context, shop)}
       form={form}
       idempotencyKey={idempotencyKey}
-      notice={notice}
+      notice={
+        <>
+          {orderNotice}
+          {discountNotice}
+        </>
+      }
     />
   )
 }
 
 export function showCheckout(context: Context, shopRequest: ShopRequest): void {
   const { request, response, shop } = shopRequest
-  const attachedCode = readAttachedDiscountCode(request)
-  const check =
-    attachLinkDiscount(context, shopRequest) ??
-    (attachedCode ? checkDiscountCode(context, shop, attachedCode) : undefined)
+  const check = checkAttachedDiscount(context, shopRequest)
   const areas = listDeliveryAreas(context, shop.id)
   const values = {
     discountCode: check?.discount?.code,
@@ -87,7 +98,7 @@ export function showCheckout(context: Context, shopRequest: ShopRequest): void {
   const page = renderCheckout(context, shopRequest, {
     lines: getLines(shopRequest, request.query),
     form: { values },
-    notice: check?.refusal ? (
+    discountNotice: check?.refusal ? (
       <DiscountLinkNotice check={check} currency={shop.currency} />
     ) : undefined,
   })
@@ -143,6 +154,7 @@ export async function submitCheckout(
         lines.every((line) => line.variantId !== cartLine.variantId),
       )
       writeCart(context, shopRequest, remainingLines)
+      writeRecentOrder(context, shopRequest, placedOrder.order)
       if (placedOrder.order.discountId) detachDiscount(shopRequest)
       return getNextUrl(context, shopRequest, placedOrder)
     },

@@ -12,7 +12,7 @@ import { Notice } from '../shared/components/status.js'
 import type { FormState } from '../shared/form-state.js'
 import { ShopBrandLink, ShopLayout } from '../shared/layouts/shop-layout.js'
 import { useTranslator } from '../shared/use-translator.js'
-import { CheckoutFields } from './components/checkout-fields.js'
+import { CheckoutFields, isFreeOrder } from './components/checkout-fields.js'
 import { CheckoutItems, CheckoutTotals } from './components/checkout-summary.js'
 import { StockNotices } from './components/stock-notices.js'
 
@@ -85,13 +85,14 @@ function SubmitButton({
       </Button>
     )
   }
+  const offersOnlinePayment = methods.length > 1 && !isFreeOrder(quote)
   return (
     <Button icon="lock">
       <span>
-        {methods.length > 1 && (
+        {offersOnlinePayment && (
           <span class="online-only">{t('submit.online')} </span>
         )}
-        <span class={methods.length > 1 ? 'cash-only' : undefined}>
+        <span class={offersOnlinePayment ? 'cash-only' : undefined}>
           {t('submit.order')} ·{' '}
         </span>
         {total}
@@ -132,6 +133,8 @@ export function CheckoutPage(props: CheckoutPageProps): VNode {
         state={form}
         errorMessage={null}
       >
+        {/* Enter presses a form's first button, which would otherwise be the discount's Apply. */}
+        <button class="visually-hidden" tabindex={-1} aria-hidden="true" />
         <div class="stack stack-tight checkout-heading">
           <h1>{t('title')}</h1>
           {notice}

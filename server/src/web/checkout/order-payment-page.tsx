@@ -13,8 +13,7 @@ import {
 } from '../shared/payment/payment-panel.js'
 import { useTranslator } from '../shared/use-translator.js'
 import { countItems } from '../storefront/cart-cookie.js'
-import { StoreLayout } from '../storefront/components/store-layout.js'
-import { MessageSellerLink } from './components/order-actions.js'
+import { OrderLayout } from './components/order-layout.js'
 import { OrderSummary } from './components/order-summary.js'
 
 interface OrderPaymentPageProps {
@@ -26,7 +25,7 @@ interface OrderPaymentPageProps {
 }
 
 function Countdown({ remainingMs }: { remainingMs: number }): VNode {
-  const seconds = Math.max(0, Math.round(remainingMs / SECOND_MS))
+  const seconds = Math.round(remainingMs / SECOND_MS)
   return (
     <span class="countdown" data-countdown-seconds={seconds}>
       {Math.floor(seconds / 60)}:{String(seconds % 60).padStart(2, '0')}
@@ -40,38 +39,35 @@ function OrderCard({
   now,
 }: OrderPaymentPageProps): VNode {
   const t = useTranslator('order-status')
+  const remainingMs =
+    progress.status === 'waiting' ? progress.reservedUntil - now : 0
   return (
     <div class="card card-filled item-row order-card">
       <Thumbnail imageId={order.coverImageId} />
       <div class="item-text">
         <span class="item-title">{t('title', { number: order.number })}</span>
         <span class="muted small">
-          {progress.status === 'waiting' ? (
+          {remainingMs > 0 ? (
             <>
-              {t('heldFor')}{' '}
-              <Countdown remainingMs={progress.reservedUntil - now} />
+              {t('heldFor')} <Countdown remainingMs={remainingMs} />
             </>
           ) : (
             `${t('itemCount', { count: countItems(items) })} · ${formatMoney(order.total, order.currency)}`
           )}
         </span>
       </div>
-      {progress.status === 'waiting' && <Icon name="clock" />}
+      {remainingMs > 0 && <Icon name="clock" />}
     </div>
   )
 }
 
 export function OrderPaymentPage(props: OrderPaymentPageProps): VNode {
-  const t = useTranslator('order-status')
   const { tracking, progress, methods, form } = props
-  const { shop, order } = tracking
+  const { order } = tracking
   const url = `/o/${order.token}`
   return (
-    <StoreLayout
-      shop={shop}
-      cartItemCount={0}
-      title={t('title', { number: order.number })}
-      stylesheets={['checkout']}
+    <OrderLayout
+      tracking={tracking}
       liveUpdate={getPaymentLiveUpdate(progress, url)}
     >
       <PaymentPanel
@@ -86,12 +82,7 @@ export function OrderPaymentPage(props: OrderPaymentPageProps): VNode {
       >
         <OrderCard {...props} />
       </PaymentPanel>
-      {progress.status !== 'waiting' && (
-        <>
-          <OrderSummary tracking={tracking} />
-          <MessageSellerLink tracking={tracking} />
-        </>
-      )}
-    </StoreLayout>
+      {progress.status !== 'waiting' && <OrderSummary tracking={tracking} />}
+    </OrderLayout>
   )
 }

@@ -10,12 +10,9 @@ import type { IconName } from '../shared/components/icon.js'
 import { RichText } from '../shared/components/rich-text.js'
 import { StatusHero, type Tone } from '../shared/components/status.js'
 import { usePage } from '../shared/page-context.js'
+import { RefundNotices } from '../shared/payment/refund-notices.js'
 import { useTranslator } from '../shared/use-translator.js'
-import { StoreLayout } from '../storefront/components/store-layout.js'
-import {
-  ExtraRefundNotices,
-  MessageSellerLink,
-} from './components/order-actions.js'
+import { OrderLayout } from './components/order-layout.js'
 import { OrderSummary } from './components/order-summary.js'
 import { getWhatsAppOrderUrl } from './whatsapp-order.js'
 
@@ -79,11 +76,8 @@ export function OrderStatusPage({
   const { tone, icon, step, isFinal } = STATE_STYLES[state]
   const url = `/o/${order.token}`
   return (
-    <StoreLayout
-      shop={shop}
-      cartItemCount={0}
-      title={t('title', { number: order.number })}
-      stylesheets={['checkout']}
+    <OrderLayout
+      tracking={tracking}
       liveUpdate={
         isFinal ? undefined : { url, state, intervalSeconds: POLL_SECONDS }
       }
@@ -111,7 +105,10 @@ export function OrderStatusPage({
           {t('sendOnWhatsApp')}
         </ButtonLink>
       )}
-      <ExtraRefundNotices tracking={tracking} />
+      <RefundNotices
+        refunds={tracking.extraRefunds}
+        currency={order.currency}
+      />
       <OrderSummary tracking={tracking} />
       {(order.paidAt !== null || order.deliveredAt !== null) && (
         <ButtonLink
@@ -122,7 +119,6 @@ export function OrderStatusPage({
           {t('receipt')}
         </ButtonLink>
       )}
-      {state !== 'whatsapp' && <MessageSellerLink tracking={tracking} />}
-    </StoreLayout>
+    </OrderLayout>
   )
 }

@@ -3,10 +3,10 @@ import { formatDateTime } from '../../lib/dates.js'
 import type { AuditRow } from '../../modules/operator/audit-log.js'
 import type { OperatorAction } from '../../modules/operator/work-queue.js'
 import { AmountList, AmountRow } from '../shared/components/amount-list.js'
+import { BackLink } from '../shared/components/back-link.js'
 import { Button } from '../shared/components/button.js'
 import { TextAreaField, TextField } from '../shared/components/fields.js'
 import { Form, getErrorMessage } from '../shared/components/form.js'
-import { Icon } from '../shared/components/icon.js'
 import { Badge, Notice } from '../shared/components/status.js'
 import { EMPTY_FORM, type FormState } from '../shared/form-state.js'
 import { usePage } from '../shared/page-context.js'
@@ -33,7 +33,7 @@ export function RecordPage({
   form,
 }: RecordPageProps): VNode {
   const t = useTranslator('operator')
-  const webTranslator = useTranslator('web')
+  const tWeb = useTranslator('web')
   const { language } = usePage()
   const { section } = navigation
   const submittedAction = actions.find(
@@ -41,20 +41,18 @@ export function RecordPage({
   )
   return (
     <ConsoleLayout navigation={navigation} title={view.title}>
-      <header>
-        <a class="console-back" href={`/operator/${section}`}>
-          <Icon name="chevron-left" size={18} />
-          {t(`sections.${section}.title`)}
-        </a>
+      <header class="stack">
+        <BackLink
+          href={`/operator/${section}`}
+          label={t(`sections.${section}.title`)}
+        />
         <div class="row">
           <h1>{view.title}</h1>
           <Badge tone={view.status.tone}>{view.status.label}</Badge>
         </div>
       </header>
       {form.error && !submittedAction && (
-        <Notice tone="danger">
-          {getErrorMessage(webTranslator, form.error)}
-        </Notice>
+        <Notice tone="danger">{getErrorMessage(tWeb, form.error)}</Notice>
       )}
       <Notice tone="info">{view.guidance}</Notice>
       <div class="console-record">

@@ -35,7 +35,7 @@ export function DeliveredForm({
   form,
 }: DeliveredFormProps): VNode {
   const t = useTranslator('rider')
-  const translateWeb = useTranslator('web')
+  const tWeb = useTranslator('web')
   const { error, values } = form
   const isDue = getAmountDue(order) > 0
   const isStaleSubmission = !isDue && Boolean(values.cash || values.extraCash)
@@ -73,10 +73,7 @@ export function DeliveredForm({
       )}
       <PhotoField />
       {error && isPhotoError && (
-        <FieldError
-          id="photo-error"
-          message={getErrorMessage(translateWeb, error)}
-        />
+        <FieldError id="photo-error" message={getErrorMessage(tWeb, error)} />
       )}
       <div id="send-error" hidden>
         <Notice tone="danger">{t('sendFailed')}</Notice>

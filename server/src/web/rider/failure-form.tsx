@@ -17,7 +17,7 @@ export function FailureForm({
   form: FormState
 }): VNode {
   const t = useTranslator('rider')
-  const translateDelivery = useTranslator('delivery')
+  const tDelivery = useTranslator('delivery')
   return (
     <details class="rider-failure" open={Boolean(form.error)}>
       <summary class="button button-danger">{t('failed.open')}</summary>
@@ -28,7 +28,7 @@ export function FailureForm({
           label={t('failed.reason')}
           options={FAILURE_REASONS.map((value) => ({
             value,
-            label: translateDelivery(`failureReasons.${value}`),
+            label: tDelivery(`failureReasons.${value}`),
           }))}
         />
         <TextField

@@ -38,6 +38,18 @@ export function readAttachedDiscountCode(request: Request): string | undefined {
   return readCookie(request, DISCOUNT_COOKIE)
 }
 
+/** Checks the link's `?code=`, or else the code that an earlier link attached. */
+export function checkAttachedDiscount(
+  context: Context,
+  shopRequest: ShopRequest,
+): DiscountCheck | undefined {
+  const code = readAttachedDiscountCode(shopRequest.request)
+  return (
+    attachLinkDiscount(context, shopRequest) ??
+    (code ? checkDiscountCode(context, shopRequest.shop, code) : undefined)
+  )
+}
+
 export function detachDiscount({ response, shop }: ShopRequest): void {
   response.clearCookie(DISCOUNT_COOKIE, { path: `/${shop.slug}` })
 }

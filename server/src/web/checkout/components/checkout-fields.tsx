@@ -12,6 +12,7 @@ import {
   TextField,
 } from '../../shared/components/fields.js'
 import { Notice } from '../../shared/components/status.js'
+import { formatDeliveryFee } from '../../shared/delivery-fee.js'
 import { PaymentMethodCards } from '../../shared/payment/payment-method-cards.js'
 import { useTranslator } from '../../shared/use-translator.js'
 
@@ -27,10 +28,10 @@ function AreaField({
   quote,
 }: Omit<CheckoutFieldsProps, 'methods'>): VNode {
   const t = useTranslator('checkout')
-  const freeText = useTranslator('web')('amounts.free')
+  const tWeb = useTranslator('web')
   const options = quote.areas.map(({ id, name, fee }) => {
     const total = quote.total - quote.deliveryFee + fee
-    const feeText = fee === 0 ? freeText : formatMoney(fee, shop.currency)
+    const feeText = formatDeliveryFee(tWeb, fee, shop.currency)
     return {
       value: id,
       label: `${name} · ${feeText}`,
@@ -51,14 +52,43 @@ function AreaField({
   )
 }
 
+/** Whichever area the buyer picks. */
+export function isFreeOrder({ total, areas }: Quote): boolean {
+  return total === 0 && areas.every((area) => area.fee === 0)
+}
+
+function PaymentMethodField({
+  shop,
+  quote,
+  methods,
+}: CheckoutFieldsProps): VNode {
+  const t = useTranslator('checkout')
+  if (!isInKenya(shop))
+    return (
+      <Notice tone="neutral">
+        {t('whatsappHint', { shopName: shop.name })}
+      </Notice>
+    )
+  if (isFreeOrder(quote))
+    return <input type="hidden" name="paymentMethod" value="cod" />
+  const cashLimit = getCashLimit(shop)
+  const hints =
+    cashLimit !== null && quote.total > cashLimit
+      ? {
+          cod: t('cashLimitHint', {
+            amount: formatMoney(cashLimit, shop.currency),
+          }),
+        }
+      : {}
+  return <PaymentMethodCards methods={methods} hints={hints} />
+}
+
 export function CheckoutFields({
   shop,
   quote,
   methods,
 }: CheckoutFieldsProps): VNode {
   const t = useTranslator('checkout')
-  const cashLimit = getCashLimit(shop)
-  const isOverCashLimit = cashLimit !== null && quote.total > cashLimit
   const offersPickup = quote.areas.some((area) => area.fee === 0)
   return (
     <div class="stack checkout-fields">
@@ -81,24 +111,7 @@ export function CheckoutFields({
         autocomplete="address-line1"
         required={offersPickup ? false : undefined}
       />
-      {isInKenya(shop) ? (
-        <PaymentMethodCards
-          methods={methods}
-          hints={
-            isOverCashLimit
-              ? {
-                  cod: t('cashLimitHint', {
-                    amount: formatMoney(cashLimit, shop.currency),
-                  }),
-                }
-              : {}
-          }
-        />
-      ) : (
-        <Notice tone="neutral">
-          {t('whatsappHint', { shopName: shop.name })}
-        </Notice>
-      )}
+      <PaymentMethodField shop={shop} quote={quote} methods={methods} />
       <TextAreaField name="note" label={t('fields.note')} isOptional />
       <div>
         <TextField

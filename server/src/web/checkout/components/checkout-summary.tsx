@@ -9,6 +9,7 @@ import { TextField } from '../../shared/components/fields.js'
 import { useField } from '../../shared/components/form.js'
 import { ItemList, ItemRow } from '../../shared/components/item-list.js'
 import { Badge } from '../../shared/components/status.js'
+import { formatDeliveryFee } from '../../shared/delivery-fee.js'
 import { useTranslator } from '../../shared/use-translator.js'
 import { getLineName } from '../line-name.js'
 
@@ -95,10 +96,7 @@ export function CheckoutTotals({ shop, quote }: SummaryProps): VNode {
   const areaPendingText = useTranslator('checkout')('areaPending')
   const formatShopMoney = (amount: number): string =>
     formatMoney(amount, shop.currency)
-  const feeText =
-    quote.deliveryFee === 0
-      ? t('amounts.free')
-      : formatShopMoney(quote.deliveryFee)
+  const feeText = formatDeliveryFee(t, quote.deliveryFee, shop.currency)
   return (
     <div class="stack checkout-totals">
       <DiscountField shop={shop} quote={quote} />

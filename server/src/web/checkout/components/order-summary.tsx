@@ -6,6 +6,7 @@ import { maskPhone } from '../../../lib/phone.js'
 import type { OrderTracking } from '../../../modules/storefront/order-tracking.js'
 import { AmountList, AmountRow } from '../../shared/components/amount-list.js'
 import { ItemList, ItemRow } from '../../shared/components/item-list.js'
+import { formatDeliveryFee } from '../../shared/delivery-fee.js'
 import { usePage } from '../../shared/page-context.js'
 import { useTranslator } from '../../shared/use-translator.js'
 
@@ -53,9 +54,7 @@ export function OrderSummary({
         )}
         {order.areaName && (
           <AmountRow label={`${tWeb('amounts.delivery')} · ${order.areaName}`}>
-            {order.deliveryFee === 0
-              ? tWeb('amounts.free')
-              : formatOrderMoney(order.deliveryFee)}
+            {formatDeliveryFee(tWeb, order.deliveryFee, order.currency)}
           </AmountRow>
         )}
         <AmountRow label={tWeb('amounts.total')} isTotal>

@@ -113,6 +113,8 @@ function WaitingPanel({
   }
   const textKey =
     method === 'card' ? 'waitingForCard' : canRetry ? 'checking' : 'waiting'
+  const isNewChoice = canRetry && form.values.intent !== 'resend'
+  const choiceForm = isNewChoice ? form : EMPTY_FORM
   return (
     <>
       <StatusHero
@@ -131,16 +133,21 @@ function WaitingPanel({
         </ButtonLink>
       )}
       {method === 'mpesa' && (
-        <Form action={url} state={form}>
+        <Form action={url} state={isNewChoice ? EMPTY_FORM : form}>
           <Button variant="text" name="intent" value="resend">
             {t('payment.resend')}
           </Button>
         </Form>
       )}
-      {method === 'card' && canRetry && (
-        <details class="disclosure" open={Boolean(form.error)}>
+      {canRetry && (
+        <details class="disclosure" open={Boolean(choiceForm.error)}>
           <summary class="link centered">{t('payment.payAnotherWay')}</summary>
-          <PaymentForm {...props} progress={progress} url={url} form={form} />
+          <PaymentForm
+            {...props}
+            progress={progress}
+            url={url}
+            form={choiceForm}
+          />
         </details>
       )}
     </>

@@ -1,12 +1,12 @@
 import type { VNode } from 'preact'
 import type { Business } from '../../../db/schema/businesses.js'
-import { formatMoney } from '../../../lib/money.js'
 import { getWhatsAppUrl } from '../../../lib/urls.js'
 import { AmountRow } from '../../shared/components/amount-list.js'
 import { Button, ButtonLink } from '../../shared/components/button.js'
 import { TextField } from '../../shared/components/fields.js'
 import { Form } from '../../shared/components/form.js'
 import { Notice } from '../../shared/components/status.js'
+import { formatDeliveryFee } from '../../shared/delivery-fee.js'
 import type { FormState } from '../../shared/form-state.js'
 import { useTranslator } from '../../shared/use-translator.js'
 import type { ShopProfile } from '../shop-profile.js'
@@ -47,9 +47,7 @@ function DeliveryPrices({
       <dl class="amount-list delivery-prices">
         {areas.map((area) => (
           <AmountRow label={area.name}>
-            {area.fee === 0
-              ? t('amounts.free')
-              : formatMoney(area.fee, shop.currency)}
+            {formatDeliveryFee(t, area.fee, shop.currency)}
           </AmountRow>
         ))}
       </dl>

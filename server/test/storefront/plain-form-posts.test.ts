@@ -1,0 +1,63 @@
+import { expect, it } from 'vitest'
+import { BUYER_DETAILS } from '../support/buyer.js'
+import { createPhone } from '../support/sellers.js'
+import { insertDiscount, insertProduct } from '../support/shop-data.js'
+import { listOrders, setUpShop } from './support.js'
+
+// A script sends only the documented fields: no cookies, expectedTotal or idempotencyKey.
+async function setUpPlainPosts(stock: number) {
+  const setup = await setUpShop({ plan: 'starter' })
+  const { server, shop } = setup
+  const { variantId } = insertProduct(server, shop, { stock })
+  const postCheckout = (fields: Record<string, string>) =>
+    server.http
+      .post(`/${shop.slug}/checkout`)
+      .type('form')
+      .send({ ...BUYER_DETAILS, variantId, quantity: '1', ...fields })
+  return { ...setup, postCheckout }
+}
+
+it.each(['cod', 'mpesa', 'card'])(
+  'sells one unit to exactly one of 50 concurrent %s checkouts',
+  async (paymentMethod) => {
+    const { server, postCheckout } = await setUpPlainPosts(1)
+
+    const responses = await Promise.all(
+      Array.from({ length: 50 }, () =>
+        postCheckout({ paymentMethod, buyerPhone: createPhone() }),
+      ),
+    )
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([
+      303,
+      ...Array(49).fill(409),
+    ])
+    expect(listOrders(server)).toHaveLength(1)
+  },
+)
+
+it.each(['cod', 'mpesa'])(
+  'creates one order when a %s form with a one-use code is posted twice',
+  async (paymentMethod) => {
+    const { server, shop, postCheckout } = await setUpPlainPosts(5)
+    insertDiscount(server, shop, { maxUses: 1 })
+    const fields = { paymentMethod, discountCode: 'SAVE10' }
+
+    await Promise.all([postCheckout(fields), postCheckout(fields)])
+
+    expect(listOrders(server)).toMatchObject([{ discountAmount: 200_00 }])
+  },
+)
+
+it('sends one prompt when a form with the same idempotencyKey is posted twice', async () => {
+  const { server, postCheckout } = await setUpPlainPosts(5)
+  const fields = { paymentMethod: 'mpesa', idempotencyKey: 'first-attempt' }
+
+  const [first, second] = await Promise.all([
+    postCheckout(fields),
+    postCheckout(fields),
+  ])
+
+  expect(second.headers.location).toBe(first.headers.location)
+  expect(server.mpesa.prompts).toHaveLength(1)
+})
