@@ -4,12 +4,12 @@ import { BackHandler } from 'react-native'
 import {
   createSeller,
   mockPickedPhotos,
+  pressButton,
   renderApp,
   restartApp,
   setNetworkConnected,
   setUpApp,
 } from '../support'
-import { pressButton } from '../support/products'
 
 const server = setUpApp()
 

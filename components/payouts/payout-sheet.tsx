@@ -24,6 +24,7 @@ export function PayoutSheet({
       isOpen={payout !== undefined}
       onClose={onClose}
       title={t('detail.title', { amount: formatMoney(payout?.amount ?? 0) })}
+      description={t('detail.to', { account: payout?.account ?? '' })}
     >
       {payout && (
         <>
@@ -33,7 +34,6 @@ export function PayoutSheet({
             message={t(`stages.${payout.stage}.message`)}
           />
           <Card className="gap-2">
-            <AmountRow label={t('detail.to')} amount={payout.account} />
             <AmountRow
               label={t('detail.kind')}
               amount={
