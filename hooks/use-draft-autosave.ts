@@ -7,7 +7,11 @@ import {
   getCampaignQueryKey,
   saveCampaignDraftMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
-import { hasText, type CampaignValues } from '@/schemas/campaign.schema'
+import {
+  hasText,
+  isSameHtml,
+  type CampaignValues,
+} from '@/schemas/campaign.schema'
 
 import { useActiveBusiness } from './use-active-business'
 import { useIsOnline } from './use-is-online'
@@ -25,7 +29,10 @@ function isSameDraft(
   first: CampaignValues,
   second: CampaignValues | undefined,
 ): boolean {
-  return first.subject === second?.subject && first.bodyHtml === second.bodyHtml
+  return (
+    first.subject === second?.subject &&
+    isSameHtml(first.bodyHtml, second.bodyHtml)
+  )
 }
 
 /** Saves `values` after a pause in typing, and before the screen closes. `isEnabled` is false during deletion. */

@@ -16,6 +16,16 @@ export function hasText(html: string): boolean {
   return html.replace(/<[^>]*>|&nbsp;/g, '').trim() !== ''
 }
 
+/** The editor parses its default value as markup only inside an html element, and writes `<br />` as `<br>`. */
+export function toEditorHtml(bodyHtml: string): string {
+  return bodyHtml && `<html>${bodyHtml.replaceAll('<br />', '<br>')}</html>`
+}
+
+/** The native editors report their initial content too, with a line break after each block. */
+export function isSameHtml(first: string, second: string): boolean {
+  return first.replaceAll('\n', '') === second.replaceAll('\n', '')
+}
+
 export const campaignSchema = z.object({
   subject: createTextSchema(MAX_SUBJECT_LENGTH),
   bodyHtml: z

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
 import {
+  addStaffMember,
   answerMpesaPrompt,
   createPhoneNumber,
   createSeller,
@@ -13,8 +14,8 @@ import {
 
 const server = setUpApp()
 
-async function setUpBill() {
-  const seller = await createSeller(server)
+async function setUpBill(plan = 'free') {
+  const seller = await createSeller(server, { plan })
   const bill = await seller.api.post('/bills', {
     customerName: 'Amina Wanjiru',
     customerPhone: createPhoneNumber(),
@@ -82,6 +83,15 @@ it('filters the list by status', async () => {
   await userEvent.press(await screen.findByRole('tab', { name: /^Paid/ }))
 
   expect(await screen.findByText('No paid bills yet')).toBeOnTheScreen()
+})
+
+it('lists bills without their total for the Orders role', async () => {
+  const { seller } = await setUpBill('business')
+  await renderApp('/bills', { seller: await addStaffMember(seller, 'orders') })
+  await screen.findByRole('tab', { name: 'Sent 1' })
+
+  expect(await screen.findByText('Amina Wanjiru')).toBeOnTheScreen()
+  expect(screen.queryByText('Waiting to be paid')).toBeNull()
 })
 
 it('shares the link', async () => {

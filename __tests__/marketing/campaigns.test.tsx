@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import {
   fireEvent,
   screen,
@@ -94,6 +96,18 @@ describe('campaigns', () => {
     const seller = await openComposer()
     await screen.findByText('Draft saved', {}, { timeout: 15_000 })
     expect((await seller.api.get('/campaigns')).items).toHaveLength(1)
+  })
+
+  it('finds no change when the editor reformats an opened draft', async () => {
+    const seller = await createSeller(server, { plan: 'business' })
+    const { id } = await seller.api.put(`/campaigns/${randomUUID()}`, {
+      subject: 'Big sale',
+      bodyHtml: '<p>Hello</p><br><p>Bye</p>',
+    })
+    await renderApp(`/campaigns/${id}`, { seller })
+    await screen.findByText('Edit draft')
+    typeBody('\n<p>Hello</p>\n<br>\n<p>Bye</p>\n')
+    expect(screen.getByText('Draft saved')).toBeOnTheScreen()
   })
 
   it('asks before closing a draft that cannot be saved offline', async () => {

@@ -68,6 +68,15 @@ describe('Payouts', () => {
     )
   })
 
+  it('disables the schedule offline', async () => {
+    await renderApp('/payouts', { seller: await createSeller(server) })
+    await screen.findByText('Schedule')
+    await setNetworkConnected(false)
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /^Schedule/ })).toBeDisabled(),
+    )
+  })
+
   it('changes the schedule', async () => {
     await renderApp('/payouts', { seller: await createSeller(server) })
     await userEvent.press(await screen.findByText('Schedule'))

@@ -19,7 +19,11 @@ import { useDraftAutosave } from '@/hooks/use-draft-autosave'
 import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { showToast } from '@/lib/toast'
-import { campaignSchema, MAX_SUBJECT_LENGTH } from '@/schemas/campaign.schema'
+import {
+  campaignSchema,
+  MAX_SUBJECT_LENGTH,
+  toEditorHtml,
+} from '@/schemas/campaign.schema'
 
 import { BodyEditor } from './body-editor'
 import { CampaignLock } from './campaign-lock'
@@ -40,8 +44,7 @@ export function CampaignComposer({
   const isUnlocked = useHasFeature('campaigns')
   const form = useZodForm(campaignSchema, {
     subject: draft?.subject ?? '',
-    // The editor parses its default value as markup only inside an html element.
-    bodyHtml: draft?.bodyHtml ? `<html>${draft.bodyHtml}</html>` : '',
+    bodyHtml: toEditorHtml(draft?.bodyHtml ?? ''),
   })
   const [subject, bodyHtml] = useWatch({
     control: form.control,

@@ -122,17 +122,6 @@ test('bulk add', async ({ page, openApp, seller, context }) => {
   await captureScreen(page, 'bulk-add-status-images')
 })
 
-test('delivery areas', async ({ page, openApp, seller, server }) => {
-  await openApp('/delivery-areas', { seller })
-  await page.getByText('Where do you deliver?').waitFor()
-  await captureScreen(page, 'delivery-areas-empty')
-  await openApp('/delivery-areas', { seller: await signInDemoOwner(server) })
-  await page.getByText('Westlands').waitFor()
-  await captureScreen(page, 'delivery-areas')
-  await page.getByText('Westlands').click()
-  await captureScreen(page, 'delivery-areas-sheet')
-})
-
 test('a full Free plan, in Swahili at 320 dp', async ({
   page,
   openApp,
