@@ -27,8 +27,8 @@ export const actionItemRoutes = [
     path: '/action-items',
     permission: 'manage_orders',
     response: z.object({ items: z.array(actionItemSchema) }),
-    handle: ({ context, business }) => ({
-      items: listActionItems(context, business.id),
+    handle: ({ context, business, role }) => ({
+      items: listActionItems(context, { business, role }),
     }),
   }),
 
@@ -40,7 +40,12 @@ export const actionItemRoutes = [
     permission: 'manage_orders',
     params: z.object({ itemId: z.string().max(64) }),
     body: z.object({ action: z.enum(ITEM_ACTIONS) }),
-    handle: ({ context, business, params, body }) =>
-      resolveActionItem(context, business.id, params.itemId, body.action),
+    handle: ({ context, business, role, params, body }) =>
+      resolveActionItem(
+        context,
+        { business, role },
+        params.itemId,
+        body.action,
+      ),
   }),
 ]

@@ -25,7 +25,7 @@ export const planFeatureSchema = z
   .enum(PLAN_FEATURES)
   .meta({ id: 'PlanFeature' })
 export const themeSchema = z.enum(THEMES).meta({ id: 'Theme' })
-export const roleSchema = z.enum(ROLES).meta({ id: 'Role' })
+const roleSchema = z.enum(ROLES).meta({ id: 'Role' })
 export const onlineMethodSchema = z
   .enum(ONLINE_METHODS)
   .meta({ id: 'OnlineMethod' })

@@ -169,7 +169,15 @@ export const orderDetailSchema = z
     reversal: z
       .object({
         refund: z
-          .object({ amount: z.int(), method: onlineMethodSchema })
+          .object({
+            amount: z.int(),
+            method: onlineMethodSchema,
+            needsApproval: z
+              .boolean()
+              .describe(
+                'The balance does not cover it, so it waits for the operator',
+              ),
+          })
           .nullable(),
         restockCount: z.int(),
         hasUnconfirmedPayment: z.boolean(),

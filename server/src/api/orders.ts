@@ -56,7 +56,8 @@ export const orderRoutes = [
         total: z.int(),
       })
       .meta({ id: 'OrderCounts' }),
-    handle: ({ context, business }) => getOrderCounts(context, business.id),
+    handle: ({ context, business, role }) =>
+      getOrderCounts(context, { business, role }),
   }),
 
   defineBusinessRoute({

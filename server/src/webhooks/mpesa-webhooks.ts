@@ -21,7 +21,7 @@ export function createMpesaWebhookRouter(context: Context): Router {
       findTarget: findPaymentByCallbackToken,
       parseBody: (mpesa, body) => mpesa.parsePromptCallback(body),
       applyResult: (_context, payment, { checkoutRequestId, result }, body) => {
-        // `providerRef` is still null when the callback overtakes the prompt's own response.
+        // `providerRef` is still null when the callback precedes the prompt's own response.
         if (
           payment.providerRef !== null &&
           payment.providerRef !== checkoutRequestId

@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest'
+import { describe, expect, it } from 'vitest'
 import { raiseActionItem } from '../../src/modules/notifications/action-items.js'
 import { queueSms } from '../../src/modules/outbox/messages.js'
 import { setUpBill } from '../support/bills.js'
-import { createSeller } from '../support/sellers.js'
+import { createMember, createSeller } from '../support/sellers.js'
 import { failQueuedTexts, setUpInbox } from './support.js'
 
 async function setUpFailedText() {
@@ -93,4 +93,47 @@ it("sends a bill's failed refund again", async () => {
 
   expect(server.mpesa.transfers).toHaveLength(2)
   expect(await listActionReasons()).not.toContain('refund_failed')
+})
+
+describe('a row about a campaign', () => {
+  async function setUpCampaignRow() {
+    const { server, api, business } = await setUpInbox({ plan: 'business' })
+    raiseActionItem(
+      server.context,
+      {
+        businessId: business.id,
+        type: 'campaign',
+        id: 'campaign-1',
+        label: 'Friday offers',
+      },
+      'message_failed',
+    )
+    const [item] = (await api.get('/action-items')).body.items
+    return { server, business, item }
+  }
+
+  it.each([
+    ['manager', 1],
+    ['orders', 0],
+  ] as const)(
+    'is listed and counted for the %s role %i times',
+    async (role, expectedCount) => {
+      const { server, business } = await setUpCampaignRow()
+      const { api } = createMember(server, business, role)
+      expect((await api.get('/action-items')).body.items).toHaveLength(
+        expectedCount,
+      )
+      expect((await api.get('/order-counts')).body.needsAction).toBe(
+        expectedCount,
+      )
+    },
+  )
+
+  it('cannot be resent by the Orders role', async () => {
+    const { server, business, item } = await setUpCampaignRow()
+    const response = await createMember(server, business, 'orders')
+      .api.post(`/action-items/${item.id}/resolve`)
+      .send({ action: 'resend' })
+    expect(response.status).toBe(404)
+  })
 })

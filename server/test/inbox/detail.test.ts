@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
+import { addToBalance } from '../support/payouts.js'
 import { createMember, createSeller } from '../support/sellers.js'
+import { insertProduct } from '../support/shop-data.js'
 import { setUpInbox } from './support.js'
 
 describe('order detail', () => {
@@ -11,7 +13,7 @@ describe('order detail', () => {
       method: 'card',
     })
     expect((await getDetail(order)).reversal).toEqual({
-      refund: { amount: 4_000_00, method: 'card' },
+      refund: { amount: 4_000_00, method: 'card', needsApproval: false },
       restockCount: 2,
       hasUnconfirmedPayment: false,
     })
@@ -101,5 +103,28 @@ describe('order actions', () => {
         .post(`/orders/${id}/${action}`)
         .send({ channel: 'sms', receipt: 'ABCDE12345', reason: 'wrong_amount' })
         .expect(404)
+  })
+})
+
+it('warns that a refund needs approval when the balance does not cover it', async () => {
+  const seller = await setUpInbox()
+  const order = await placePaidOrder(seller.server, seller.business)
+  addToBalance(seller.server, seller, -1)
+  expect((await seller.getDetail(order)).reversal.refund.needsApproval).toBe(
+    true,
+  )
+})
+
+it('keeps the ordered name and price after the product changes', async () => {
+  const { server, api, business, getDetail } = await setUpInbox()
+  const { id, variantId } = insertProduct(server, business)
+  const order = await placeOrder(server, business, { variantId })
+  await api
+    .patch(`/products/${id}`)
+    .send({ name: 'Linen shirt', price: 900_00 })
+    .expect(200)
+  expect(await getDetail(order)).toMatchObject({
+    total: 2_000_00,
+    items: [{ name: 'Kitenge wrap dress', unitPrice: 2_000_00 }],
   })
 })

@@ -68,7 +68,7 @@ describe('a successful M-Pesa callback', () => {
     expect(server.push.notifications).toHaveLength(1)
   })
 
-  it('settles when it overtakes the response to the prompt', async () => {
+  it('settles when it precedes the response to the prompt', async () => {
     const server = await createTestServer()
     server.mpesa.payNextPromptEarly()
     const order = await placeOrder(server, createSeller(server).business)

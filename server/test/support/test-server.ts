@@ -29,7 +29,7 @@ export async function createTestServer(config: Partial<Config> = {}) {
   return server
 }
 
-/** The clock stands still, and neither jobs nor the outbox run, until the test says so. */
+/** The clock is fixed, and jobs and the outbox run only when the test calls them. */
 export async function startTestServer(config: Partial<Config> = {}) {
   const clock = createAdjustableClock(() => TEST_START_TIME)
   const filesDirectory = await mkdtemp(join(tmpdir(), 'rafu-test-'))

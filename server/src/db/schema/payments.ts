@@ -43,7 +43,7 @@ export const payments = sqliteTable(
     amount: integer().notNull(),
     status: text({ enum: PAYMENT_STATUSES }).notNull(),
     failureReason: text({ enum: PAYMENT_FAILURE_REASONS }),
-    /** The attempt failed for want of an answer, so the payer may still have paid. */
+    /** The attempt timed out without a result, so the payer may still have paid. */
     isOutcomeUnknown: integer({ mode: 'boolean' }).notNull().default(false),
     receivedAmount: integer(),
     receipt: text(),

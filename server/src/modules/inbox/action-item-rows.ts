@@ -1,8 +1,11 @@
-import { and, desc, eq } from 'drizzle-orm'
+import { and, count, desc, eq, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import { actionItems, type ActionItem } from '../../db/schema/messaging.js'
 import { AppError, requireFound } from '../../lib/errors.js'
 import { PAGE_SIZE } from '../../lib/pagination.js'
+import type { Membership } from '../members/members.js'
+import { hasPermission } from '../members/permissions.js'
 import { clearActionItem } from '../notifications/action-items.js'
 import { discardFailedRows, retryFailedRows } from '../outbox/outbox.js'
 import { retryFailedRefunds } from '../settlement/settle-refund.js'
@@ -24,18 +27,53 @@ export interface ActionItemRow extends ActionItem {
   billId: string | null
 }
 
+// Rows about products and campaigns are failed marketing emails.
+const isVisible = and(
+  eq(actionItems.businessId, sql.placeholder('businessId')),
+  sql`(${sql.placeholder('includesMarketing')} or subject_type not in ('product', 'campaign'))`,
+)
+
+/** The placeholder values of `isVisible`. */
+function getVisibilityParameters({
+  business,
+  role,
+}: Membership): Record<string, unknown> {
+  return {
+    businessId: business.id,
+    includesMarketing: Number(hasPermission(role, 'manage_marketing')),
+  }
+}
+
+const getCountQuery = definePreparedQuery((db) =>
+  db
+    .select({ itemCount: count() })
+    .from(actionItems)
+    .where(isVisible)
+    .prepare(),
+)
+
+export function countActionItems(
+  context: Context,
+  membership: Membership,
+): number {
+  return (
+    getCountQuery(context).get(getVisibilityParameters(membership))
+      ?.itemCount ?? 0
+  )
+}
+
 /** The newest PAGE_SIZE rows. Older ones appear as these are cleared. */
 export function listActionItems(
   context: Context,
-  businessId: string,
+  membership: Membership,
 ): ActionItemRow[] {
   return context.db
     .select()
     .from(actionItems)
-    .where(eq(actionItems.businessId, businessId))
+    .where(isVisible)
     .orderBy(desc(actionItems.createdAt))
     .limit(PAGE_SIZE)
-    .all()
+    .all(getVisibilityParameters(membership))
     .map((item) => ({
       ...item,
       actions: ALLOWED_ACTIONS[item.reason],
@@ -45,7 +83,7 @@ export function listActionItems(
 
 export function resolveActionItem(
   context: Context,
-  businessId: string,
+  membership: Membership,
   itemId: string,
   action: ItemAction,
 ): void {
@@ -53,10 +91,8 @@ export function resolveActionItem(
     context.db
       .select()
       .from(actionItems)
-      .where(
-        and(eq(actionItems.id, itemId), eq(actionItems.businessId, businessId)),
-      )
-      .get(),
+      .where(and(eq(actionItems.id, itemId), isVisible))
+      .get(getVisibilityParameters(membership)),
     `Action item ${itemId}`,
   )
   if (!ALLOWED_ACTIONS[reason].includes(action))

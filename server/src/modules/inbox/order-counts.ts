@@ -1,8 +1,9 @@
-import { count, eq, sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
-import { actionItems } from '../../db/schema/messaging.js'
 import { orderCounts } from '../../db/schema/order-summaries.js'
+import type { Membership } from '../members/members.js'
+import { countActionItems } from './action-item-rows.js'
 
 export type OrderCounts = Omit<typeof orderCounts.$inferSelect, 'businessId'>
 
@@ -22,21 +23,14 @@ const getCountsQuery = definePreparedQuery((db) =>
     .prepare(),
 )
 
-const getActionItemCountQuery = definePreparedQuery((db) =>
-  db
-    .select({ itemCount: count() })
-    .from(actionItems)
-    .where(eq(actionItems.businessId, sql.placeholder('businessId')))
-    .prepare(),
-)
-
 /** `needsAction` includes the rows that belong to no order. */
 export function getOrderCounts(
   context: Context,
-  businessId: string,
+  membership: Membership,
 ): OrderCounts {
-  const counts = getCountsQuery(context).get({ businessId }) ?? NO_ORDERS
-  const itemCount =
-    getActionItemCountQuery(context).get({ businessId })?.itemCount ?? 0
+  const counts =
+    getCountsQuery(context).get({ businessId: membership.business.id }) ??
+    NO_ORDERS
+  const itemCount = countActionItems(context, membership)
   return { ...counts, needsAction: counts.needsAction + itemCount }
 }

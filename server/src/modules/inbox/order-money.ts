@@ -10,7 +10,7 @@ import {
   hasUnconfirmedPayment,
 } from '../payments/payments.js'
 import { calculateFees, type Fees } from '../plans/fees.js'
-import { findRefundOfPayment } from '../refunds/refunds.js'
+import { findRefundOfPayment, needsRefundApproval } from '../refunds/refunds.js'
 
 /** `reversed`: a refund or a lost dispute took the net amount back. */
 export const EARNINGS_STATUSES = ['expected', 'received', 'reversed'] as const
@@ -70,7 +70,11 @@ export function getEarnings(
 
 /** What cancelling the order, or marking its items returned, would do. */
 export interface Reversal {
-  refund: { amount: number; method: OnlineMethod } | null
+  refund: {
+    amount: number
+    method: OnlineMethod
+    needsApproval: boolean
+  } | null
   restockCount: number
   hasUnconfirmedPayment: boolean
 }
@@ -79,7 +83,11 @@ export function previewReversal(context: Context, orderId: string): Reversal {
   const payment = findRefundablePayment(context, orderId)
   return {
     refund: payment
-      ? { amount: payment.amount, method: payment.provider }
+      ? {
+          amount: payment.amount,
+          method: payment.provider,
+          needsApproval: needsRefundApproval(context, payment),
+        }
       : null,
     restockCount: countDeductedUnits(context, orderId),
     hasUnconfirmedPayment: hasUnconfirmedPayment(context, orderId),

@@ -55,7 +55,7 @@ export function canReturnItems(
   return order.status === 'failed' && order.itemsReturnedAt === null
 }
 
-/** Ends a failed delivery for good. The status stays `failed`. */
+/** Ends a failed delivery permanently. The status stays `failed`. */
 export function returnItems(
   context: Context,
   orderId: string,

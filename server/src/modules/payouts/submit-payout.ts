@@ -70,7 +70,7 @@ export function claimPayout(context: Context, payoutId: string): Payout | null {
   })
 }
 
-/** Sends a queued M-Pesa payout, at most once. Returns false when the request to Daraja went wrong. */
+/** Sends a queued M-Pesa payout, at most once. Returns false when the request to Daraja threw. */
 export async function submitPayout(
   context: Context,
   payoutId: string,
@@ -118,7 +118,7 @@ export async function submitQueuedPayouts(context: Context): Promise<void> {
   }
 }
 
-/** Hands M-Pesa payouts without a result to the operator. */
+/** Marks M-Pesa payouts without a result as unresolved, for the operator. */
 export function flagUnresolvedPayouts(context: Context): void {
   const overduePayouts = context.db
     .select({ id: payouts.id })

@@ -25,9 +25,9 @@ export const refundTask: OutboxTask<{ refundId: string }> = {
  * that no payout can take the money while the refund waits.
  */
 export function createRefund(context: Context, payment: Payment): Refund {
-  const isSale = payment.status === 'confirmed'
-  if (isSale) debitSale(context, payment)
-  const needsApproval = isSale && getBalance(context, payment.businessId) < 0
+  const needsApproval = needsRefundApproval(context, payment)
+  if (payment.status === 'confirmed') debitSale(context, payment)
+
   const refund = context.db
     .insert(refunds)
     .values({
@@ -41,6 +41,17 @@ export function createRefund(context: Context, payment: Payment): Refund {
     .returning()
     .get()
   return needsApproval ? refund : queueRefund(context, refund)
+}
+
+/** The balance does not cover the debit, so Rafu would pay the refund itself. */
+export function needsRefundApproval(
+  context: Context,
+  payment: Payment,
+): boolean {
+  return (
+    payment.status === 'confirmed' &&
+    getBalance(context, payment.businessId) < payment.net
+  )
 }
 
 /** The seller gives back the net amount; Rafu gives up its fee and bears the processor's. */

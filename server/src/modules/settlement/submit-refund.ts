@@ -40,7 +40,7 @@ export async function submitRefund(
   settleRefund(context, refundId, result)
 }
 
-/** Asks the card gateway about submitted refunds, and hands overdue ones to the operator. */
+/** Asks the card gateway about submitted refunds, and marks overdue ones unresolved for the operator. */
 export async function reviewSubmittedRefunds(context: Context): Promise<void> {
   for (const refund of listRefundsByStatus(context, ['submitted'])) {
     await queryCardRefund(context, refund)
