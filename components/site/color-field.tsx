@@ -57,6 +57,8 @@ export function ColorField({ control, name }: ColorFieldProps): ReactElement {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        className="-mx-4"
+        contentContainerClassName="px-4"
       >
         {presets.map(([presetName, presetColor]) => {
           const isSelected = presetColor.toLowerCase() === color

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -40,7 +40,11 @@ export default function DiscountScreen(): ReactElement {
           <EmptyState
             icon="percent"
             title={t('missing.title')}
-            message={t('missing.message')}
+            action={{
+              label: t('missing.action'),
+              variant: 'secondary',
+              onPress: () => router.dismissTo('/discounts'),
+            }}
           />
         )}
       </QueryState>
