@@ -53,6 +53,8 @@ test('40 camera photos reach the live site through a lost connection and a resta
   await expect(page.getByLabel('Price of item 1', { exact: true })).toBeFocused(
     { timeout: UPLOAD_TIMEOUT_MS },
   )
+  // Rows appear one by one, and a script types faster than photos are resized.
+  await getButton(page, 'Discard all').waitFor({ timeout: UPLOAD_TIMEOUT_MS })
   for (const price of prices) {
     await page.keyboard.type(String(price))
     await page.keyboard.press('Enter')

@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native'
 
 import {
+  addStaffMember,
   createSeller,
   renderApp,
   restartApp,
@@ -68,6 +69,15 @@ describe('Home', () => {
     await userEvent.press(await screen.findByText('Out for delivery'))
 
     expect([getPathname(), getSearchParams().tab]).toEqual(['/orders', 'out'])
+  })
+
+  it('shows the latest orders in place of figures to the Orders role', async () => {
+    const owner = await createSeller(server, { plan: 'business' })
+    await addCashOrder(owner)
+    await renderApp('/', { seller: await addStaffMember(owner, 'orders') })
+
+    expect(await screen.findByText('Amina Wanjiru')).toBeOnTheScreen()
+    expect(screen.queryByText('This month')).toBeNull()
   })
 
   it('lets a screen reader step through the chart', async () => {

@@ -106,6 +106,12 @@ test('bulk add', async ({ page, openApp, seller, context }) => {
   await page.getByLabel('Price of item 1').fill('1200')
   await page.getByLabel('Price of item 2').fill('450')
   await captureScreen(page, 'bulk-add-prices')
+  await getButton(page, 'Discard all').click()
+  await captureScreen(page, 'bulk-add-discard')
+  await page.goto('/products')
+  await page.getByText('Add your first product').waitFor()
+  await captureScreen(page, 'bulk-add-draft')
+  await getButton(page, 'Finish adding').click()
   for (const number of [3, 4, 5])
     await page.getByLabel(`Price of item ${number}`).fill('2500')
 
