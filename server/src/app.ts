@@ -5,9 +5,10 @@ import { API_ROUTES } from './api/routes.js'
 import type { Context } from './context.js'
 import { createIpRateLimiter } from './middleware/ip-rate-limiter.js'
 import { createJsonErrorHandler } from './middleware/json-error-handler.js'
+import { filterByTopLevelName } from './middleware/path-filter.js'
 import { createRequestLogger } from './middleware/request-logger.js'
 import { createCheckoutRouter } from './web/checkout/checkout-router.js'
-import { PAGE_ROUTERS } from './web/page-routers.js'
+import { createReservedPagesRouter } from './web/page-routers.js'
 import {
   createAssetsRouter,
   createPageErrorHandlers,
@@ -36,16 +37,14 @@ export function createApp(context: Context, devRouter?: Router): Express {
     createJsonErrorHandler(context),
   )
 
-  app.use(createAssetsRouter())
+  app.use(
+    filterByTopLevelName((name) => name === 'assets', createAssetsRouter()),
+  )
   app.use(createPageMiddleware(context))
   app.post('/*path', createIpRateLimiter(context, FORM_POSTS_PER_MINUTE))
-  for (const createRouter of [
-    ...PAGE_ROUTERS,
-    createCheckoutRouter,
-    createStorefrontRouter,
-  ]) {
-    app.use(createRouter(context))
-  }
+  app.use(createReservedPagesRouter(context))
+  app.use(createStorefrontRouter(context))
+  app.use(createCheckoutRouter(context))
   app.use(createPageErrorHandlers(context))
   return app
 }

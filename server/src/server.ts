@@ -1,9 +1,9 @@
 import { once } from 'node:events'
-import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import type { Router } from 'express'
 import { createApp } from './app.js'
 import type { Context } from './context.js'
+import { createHttpServer } from './http-server.js'
 import { startOutboxWorker } from './jobs/outbox-worker.js'
 import { startScheduler } from './jobs/scheduler.js'
 import { createSocketServer } from './realtime/socket-server.js'
@@ -32,16 +32,12 @@ export interface RunningServer {
 export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
-  // A request that arrives before the context exists is refused, not left hanging.
-  const httpServer = createServer((_request, response) =>
-    response.writeHead(503).end(),
-  )
+  const { httpServer, attachApp } = createHttpServer()
   await once(httpServer.listen(options.port, options.host), 'listening')
   const { port } = httpServer.address() as AddressInfo
 
   const context = await options.createContext(port)
-  httpServer.removeAllListeners('request')
-  httpServer.on('request', createApp(context, options.devRouter?.(context)))
+  attachApp(createApp(context, options.devRouter?.(context)))
   const io = createSocketServer(context, httpServer)
   const stopFunctions = options.runsWorkers
     ? [startScheduler(context), startOutboxWorker(context)]

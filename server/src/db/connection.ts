@@ -9,6 +9,8 @@ export function connectDatabase(path: string): Database {
   const client = new Sqlite(path)
   client.pragma('journal_mode = WAL')
   client.pragma('synchronous = FULL')
+  // Savepoints keep their journal in temporary storage, which needs no durability.
+  client.pragma('temp_store = MEMORY')
   return drizzle({ client, casing: 'snake_case' })
 }
 

@@ -1,3 +1,4 @@
+import { sql, type Placeholder } from 'drizzle-orm'
 import type { Database } from './connection.js'
 
 /**
@@ -16,4 +17,9 @@ export function definePreparedQuery<Statement>(
     }
     return statement
   }
+}
+
+/** For `limit` in a prepared query: drizzle binds a number, and SQLite recompiles a statement whenever its LIMIT is bound. */
+export function toLiteralLimit(rowCount: number): Placeholder {
+  return sql.raw(String(rowCount)) as unknown as Placeholder
 }

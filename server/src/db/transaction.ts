@@ -27,6 +27,20 @@ export function runTransaction<Result>(
   return result
 }
 
+/** For use inside a transaction, which continues when `callback` throws. */
+export function runSavepoint<Result>(
+  context: Context,
+  callback: () => Synchronous<Result>,
+): PromiseSettledResult<Result> {
+  try {
+    return { status: 'fulfilled', value: runTransaction(context, callback) }
+  } catch (error) {
+    // SQLite rolls back the whole transaction after errors such as a full disk.
+    if (!context.db.$client.inTransaction) throw error
+    return { status: 'rejected', reason: error }
+  }
+}
+
 /**
  * One commit with a savepoint per row, so that a row that throws blocks no
  * other. The errors are thrown after the commit.
@@ -37,18 +51,11 @@ export function runBatchTransaction<Row>(
   callback: (row: Row) => void,
 ): void {
   if (rows.length === 0) return
-  const errors: unknown[] = []
-  runTransaction(context, () => {
-    for (const row of rows) {
-      try {
-        runTransaction(context, () => callback(row))
-      } catch (error) {
-        // SQLite rolls back the whole transaction after errors such as a full disk.
-        if (!context.db.$client.inTransaction) throw error
-        errors.push(error)
-      }
-    }
-  })
+  const errors = runTransaction(context, () =>
+    rows.map((row) => runSavepoint(context, () => callback(row))),
+  ).flatMap((outcome) =>
+    outcome.status === 'rejected' ? [outcome.reason] : [],
+  )
   if (errors.length > 0)
     throw new AggregateError(
       errors,

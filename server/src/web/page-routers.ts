@@ -1,5 +1,7 @@
-import type { Router } from 'express'
+import { Router, type RequestHandler } from 'express'
 import type { Context } from '../context.js'
+import { filterByTopLevelName } from '../middleware/path-filter.js'
+import { isAllowedSlug } from '../modules/businesses/slugs.js'
 import { createAccountRouter } from './account/account-router.js'
 import { createBillRouter } from './bill/bill-router.js'
 import { createTrackingRouter } from './marketing/tracking-router.js'
@@ -9,8 +11,7 @@ import { createOperatorRouter } from './operator/operator-router.js'
 import { createReceiptRouter } from './receipt/receipt-router.js'
 import { createRiderRouter } from './rider/rider-router.js'
 
-/** Pages with a reserved top-level path. They are mounted before the shops' `/:slug` pages. */
-export const PAGE_ROUTERS: ((context: Context) => Router)[] = [
+const PAGE_ROUTERS: ((context: Context) => Router)[] = [
   createTrackingRouter,
   createMediaRouter,
   createReceiptRouter,
@@ -20,3 +21,11 @@ export const PAGE_ROUTERS: ((context: Context) => Router)[] = [
   createBillRouter,
   createAccountRouter,
 ]
+
+/** The pages whose top-level path no shop can take. */
+export function createReservedPagesRouter(context: Context): RequestHandler {
+  return filterByTopLevelName(
+    (name) => !isAllowedSlug(name),
+    Router().use(PAGE_ROUTERS.map((createRouter) => createRouter(context))),
+  )
+}

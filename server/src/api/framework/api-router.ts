@@ -6,6 +6,10 @@ import { AppError } from '../../lib/errors.js'
 import { createUploadParser } from '../../lib/uploads.js'
 import { createIpRateLimiter } from '../../middleware/ip-rate-limiter.js'
 import { createJsonErrorHandler } from '../../middleware/json-error-handler.js'
+import {
+  filterByTopLevelName,
+  getTopLevelName,
+} from '../../middleware/path-filter.js'
 import { authorizeRequest } from './authorize.js'
 import { isFileResponse, type FileContent, type Route } from './route.js'
 import { runRoute } from './run-route.js'
@@ -51,14 +55,7 @@ export function createApiRouter(
   const topLevelNames = new Set(
     routes.map((route) => getTopLevelName(route.path)),
   )
-  return (request, response, next) =>
-    topLevelNames.has(getTopLevelName(request.path))
-      ? router(request, response, next)
-      : next()
-}
-
-function getTopLevelName(path: string): string | undefined {
-  return path.split('/', 2)[1]
+  return filterByTopLevelName((name) => topLevelNames.has(name), router)
 }
 
 const setApiHeaders: RequestHandler = (_request, response, next) => {
@@ -96,6 +93,7 @@ async function sendResult(
     if (Buffer.isBuffer(content)) response.send(content)
     else await pipeline(content, response)
   } else {
-    response.json(result)
+    // `response.json` would also hash an ETag, which a no-store response cannot use.
+    response.type('json').end(JSON.stringify(result))
   }
 }

@@ -17,6 +17,11 @@ export function normalizeSlug(text: string): string {
   return text.trim().toLowerCase()
 }
 
+/** False for the top-level name of each of Rafu's own pages. */
+export function isAllowedSlug(slug: string): boolean {
+  return SLUG_PATTERN.test(slug) && !RESERVED_SLUGS.has(slug)
+}
+
 export function getSlugStatus(
   context: Context,
   slug: string,

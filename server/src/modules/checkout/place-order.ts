@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { Context } from '../../context.js'
+import { runGroupedTransaction } from '../../db/group-commit.js'
 import type { Business } from '../../db/schema/businesses.js'
 import type {
   Order,
@@ -14,7 +15,7 @@ import { AppError, createFieldError } from '../../lib/errors.js'
 import type { Language } from '../../lib/languages.js'
 import { isKenyanPhone } from '../../lib/phone.js'
 import { createTextSchema } from '../../lib/validation.js'
-import { assertOpenForSales } from '../businesses/businesses.js'
+import { assertOpenForSales, getBusiness } from '../businesses/businesses.js'
 import { addSubscriber } from '../email-subscribers/subscribers.js'
 import { createOrder, type NewOrderItem } from '../orders/create-order.js'
 import { findOrderByIdempotencyKey } from '../orders/order-store.js'
@@ -75,22 +76,30 @@ export async function placeSiteOrder(
   business: Business,
   request: SiteOrderRequest,
 ): Promise<PlacedOrder> {
-  const existingOrder =
-    request.idempotencyKey &&
-    findOrderByIdempotencyKey(context, business.id, request.idempotencyKey)
-  if (existingOrder) {
-    const openAttempt = listPayments(context, existingOrder.id).findLast(
-      ({ status }) => status === 'initiated',
-    )
-    return { order: existingOrder, payment: openAttempt ?? null }
-  }
-  const { order, payment } = runTransaction(context, () =>
-    saveSiteOrder(context, business, request),
+  const { order, payment, isNew } = await runGroupedTransaction(context, () => {
+    const repeated = findPlacedOrder(context, business.id, request)
+    if (repeated) return { ...repeated, isNew: false }
+    // The business may have changed while the transaction was queued.
+    const currentBusiness = getBusiness(context, business.id)
+    return { ...saveSiteOrder(context, currentBusiness, request), isNew: true }
+  })
+  if (!payment || !isNew) return { order, payment }
+  return { order, payment: await submitOrderAttempt(context, order, payment) }
+}
+
+function findPlacedOrder(
+  context: Context,
+  businessId: string,
+  { idempotencyKey }: SiteOrderRequest,
+): PlacedOrder | null {
+  const order =
+    idempotencyKey &&
+    findOrderByIdempotencyKey(context, businessId, idempotencyKey)
+  if (!order) return null
+  const openAttempt = listPayments(context, order.id).findLast(
+    ({ status }) => status === 'initiated',
   )
-  return {
-    order,
-    payment: payment && (await submitOrderAttempt(context, order, payment)),
-  }
+  return { order, payment: openAttempt ?? null }
 }
 
 /** An unpaid one reserves nothing until the buyer opens its pay link and pays. */

@@ -1,7 +1,7 @@
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Context } from '../../context.js'
-import { definePreparedQuery } from '../../db/prepared-query.js'
+import { definePreparedQuery, toLiteralLimit } from '../../db/prepared-query.js'
 import type { Business } from '../../db/schema/businesses.js'
 import { orders, type Order } from '../../db/schema/orders.js'
 import { orderSearch } from '../../db/search-indexes.js'
@@ -80,7 +80,7 @@ function definePageQuery(condition: SQL): ListRows {
         and(isInBusiness, condition, lt(orders.number, placeholder('before'))),
       )
       .orderBy(desc(orders.number))
-      .limit(PAGE_SIZE + 1)
+      .limit(toLiteralLimit(PAGE_SIZE + 1))
       .prepare(),
   )
   return (context, parameters) =>
@@ -119,7 +119,7 @@ const getSearchQuery = definePreparedQuery((db) =>
       ),
     )
     .orderBy(desc(orderSearch.rowId))
-    .limit(PAGE_SIZE + 1)
+    .limit(toLiteralLimit(PAGE_SIZE + 1))
     .prepare(),
 )
 

@@ -9,6 +9,9 @@ import { runBatchTransaction } from '../../db/transaction.js'
 import { UNPAID_TIMEOUT_MS } from './order-state.js'
 import { getOrderById, updateOrder } from './order-store.js'
 
+/** A run blocks every request, so a backlog is spread over several. */
+const MAX_FLAGGED_PER_RUN = 100
+
 export function addOrderProblem(
   context: Context,
   orderId: string,
@@ -46,6 +49,8 @@ export function flagUnpaidOrders(context: Context): void {
         lte(orders.createdAt, context.clock.now() - UNPAID_TIMEOUT_MS),
       ),
     )
+    .orderBy(orders.createdAt)
+    .limit(MAX_FLAGGED_PER_RUN)
     .all()
   runBatchTransaction(context, dueOrders, ({ id }) =>
     updateOrder(context, id, {}),

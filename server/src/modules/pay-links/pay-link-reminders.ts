@@ -1,13 +1,17 @@
 import { and, between, eq, inArray, lt, sql } from 'drizzle-orm'
+import pLimit from 'p-limit'
 import type { Context } from '../../context.js'
+import { runGroupedTransaction } from '../../db/group-commit.js'
 import { businesses, type Business } from '../../db/schema/businesses.js'
 import { orders, type Order } from '../../db/schema/orders.js'
-import { runBatchTransaction } from '../../db/transaction.js'
 import { HOUR_MS } from '../../lib/dates.js'
-import { OPEN_FOR_SALES_CONDITION } from '../businesses/businesses.js'
+import {
+  getBusiness,
+  OPEN_FOR_SALES_CONDITION,
+} from '../businesses/businesses.js'
 import { getCustomer } from '../customers/customers.js'
 import { findReservationError } from '../orders/order-reservations.js'
-import { updateOrder } from '../orders/order-store.js'
+import { getOrderById, updateOrder } from '../orders/order-store.js'
 import { tryConsumeAutomaticTextLimit } from '../orders/order-texts.js'
 import { isBeingPaid } from '../payments/payment-progress.js'
 import { listPlansWithFeature } from '../plans/plans.js'
@@ -22,32 +26,51 @@ const REMINDER_WINDOWS = [
   { minAgeMs: 24 * HOUR_MS, maxAgeMs: 72 * HOUR_MS },
 ]
 
-export function sendPayLinkReminders(context: Context): void {
-  runBatchTransaction(
-    context,
-    listDueReminders(context),
-    ({ order, business, remindersSent }) => {
-      if (!shouldRemind(context, business, order)) return
-      updateOrder(context, order.id, { remindersSent })
-      if (tryConsumeAutomaticTextLimit(context, order))
-        queuePayLinkText(
-          context,
-          order,
-          buildPayLinkText(context, business, order, 'reminder'),
-        )
-    },
+/** Reminders per commit. Requests are served between commits. */
+const BATCH_SIZE = 20
+
+interface DueReminder {
+  orderId: string
+  remindersSent: number
+}
+
+export async function sendPayLinkReminders(context: Context): Promise<void> {
+  const limitConcurrency = pLimit(BATCH_SIZE)
+  await Promise.all(
+    listDueReminders(context).map((reminder) =>
+      limitConcurrency(() =>
+        runGroupedTransaction(context, () => sendReminder(context, reminder)),
+      ),
+    ),
   )
 }
 
-function listDueReminders(
+function sendReminder(
   context: Context,
-): { order: Order; business: Business; remindersSent: number }[] {
+  { orderId, remindersSent }: DueReminder,
+): void {
+  // The order may have changed since it was listed.
+  const order = getOrderById(context, orderId)
+  const isDue =
+    order.status === 'pending_payment' && order.remindersSent < remindersSent
+  const business = getBusiness(context, order.businessId)
+  if (!isDue || !shouldRemind(context, business, order)) return
+  updateOrder(context, orderId, { remindersSent })
+  if (tryConsumeAutomaticTextLimit(context, order))
+    queuePayLinkText(
+      context,
+      order,
+      buildPayLinkText(context, business, order, 'reminder'),
+    )
+}
+
+function listDueReminders(context: Context): DueReminder[] {
   const now = context.clock.now()
   return REMINDER_WINDOWS.flatMap(({ minAgeMs, maxAgeMs }, index) => {
     // A missed reminder counts as sent, so it is never sent late.
     const remindersSent = index + 1
     return context.db
-      .select({ order: orders, business: businesses })
+      .select({ orderId: orders.id })
       .from(orders)
       .innerJoin(businesses, eq(businesses.id, orders.businessId))
       .where(

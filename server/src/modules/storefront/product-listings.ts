@@ -1,6 +1,6 @@
 import { and, asc, desc, eq, isNull, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
-import { definePreparedQuery } from '../../db/prepared-query.js'
+import { definePreparedQuery, toLiteralLimit } from '../../db/prepared-query.js'
 import { products, variants } from '../../db/schema/catalog.js'
 import {
   getSearchParameters,
@@ -50,7 +50,8 @@ const isListed = and(
 )
 
 function defineListingQuery(
-  condition?: SQL,
+  rowCount: number,
+  condition: SQL,
   order: SQL[] = [],
 ): (context: Context, parameters: Record<string, unknown>) => ProductListing[] {
   const getQuery = definePreparedQuery((db) =>
@@ -70,7 +71,7 @@ function defineListingQuery(
       .from(products)
       .where(and(isListed, condition))
       .orderBy(...order, asc(products.soldOut), desc(products.itemNumber))
-      .limit(sql.placeholder('limit'))
+      .limit(toLiteralLimit(rowCount))
       .offset(sql.placeholder('offset'))
       .prepare(),
   )
@@ -79,12 +80,14 @@ function defineListingQuery(
 
 const hasSize = sql`(${sql.placeholder('size')} = '' or exists (select 1 from variants where ${isVariantInStock} and size = ${sql.placeholder('size')} collate nocase))`
 
-const selectListings = defineListingQuery(hasSize)
+const selectListings = defineListingQuery(STOREFRONT_PAGE_SIZE + 1, hasSize)
 const selectSearchResults = defineListingQuery(
+  STOREFRONT_PAGE_SIZE + 1,
   sql`(${hasItemNumber} or ${hasEveryWord}) and ${hasSize}`,
   [desc(hasItemNumber)],
 )
 const selectRelatedListings = defineListingQuery(
+  RELATED_PRODUCT_COUNT,
   sql`sold_out = 0 and not ${hasItemNumber}`,
 )
 
@@ -97,7 +100,6 @@ export function listProductListings(
   const parameters = {
     businessId,
     size,
-    limit: STOREFRONT_PAGE_SIZE + 1,
     offset: (pageNumber - 1) * STOREFRONT_PAGE_SIZE,
   }
   const listings = searchQuery
@@ -121,7 +123,6 @@ export function listRelatedListings(
   return selectRelatedListings(context, {
     businessId,
     itemNumber,
-    limit: RELATED_PRODUCT_COUNT,
     offset: 0,
   })
 }

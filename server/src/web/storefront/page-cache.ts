@@ -1,37 +1,60 @@
+import { gzipSync } from 'node:zlib'
 import { LRUCache } from 'lru-cache'
 import type { VNode } from 'preact'
 import type { Context } from '../../context.js'
+import { hashText } from '../../lib/tokens.js'
 import { getLanguage } from '../shared/language.js'
 import { renderPage, sendHtml } from '../shared/send-page.js'
+import { countItems, readCart } from './cart-cookie.js'
 import type { ShopRequest } from './shop-handler.js'
 
-const MAX_CACHE_BYTES = 24 * 1024 * 1024
+const MAX_CACHE_BYTES = 16 * 1024 * 1024
 
-interface CacheablePage {
-  /** The page's path with only the parameters that it depends on. */
-  url: string
-  cartItemCount: number
-  render: () => VNode
+interface CachedPage {
+  storefrontVersion: number
+  status: number
+  etag: string
+  content: Buffer
 }
 
-// Keys hold the shop's version, so an entry is never stale. Old versions are evicted as unused.
-const pagesByKey = new LRUCache<string, Buffer>({
+const pagesByKey = new LRUCache<string, CachedPage>({
   maxSize: MAX_CACHE_BYTES,
-  sizeCalculation: (html, key) => html.length + key.length,
+  sizeCalculation: ({ content }, key) => content.length + key.length,
 })
 
-/** For a 200 page that depends only on the shop's data, the language and the fields of `page`. */
+/**
+ * For a page that depends only on the shop's data, the language and the number of items in the cart.
+ * `url` is its path with only the parameters that it depends on. `render` may set the response's status.
+ */
 export function sendCachedPage(
   { config }: Context,
   { request, response, shop }: ShopRequest,
-  { url, cartItemCount, render }: CacheablePage,
+  url: string,
+  render: () => VNode,
 ): void {
+  const { storefrontVersion } = shop
   const language = getLanguage(request)
-  const key = `${shop.id} ${shop.storefrontVersion} ${language} ${cartItemCount} ${url}`
-  let html = pagesByKey.get(key)
-  if (!html) {
-    html = Buffer.from(renderPage(render(), { config, language, url }))
-    pagesByKey.set(key, html)
+  const acceptsGzip = request.acceptsEncodings('gzip') !== false
+  const key = `${shop.id} ${language} ${acceptsGzip} ${countItems(readCart(request))} ${url}`
+  let page = pagesByKey.get(key)
+  if (page?.storefrontVersion !== storefrontVersion) {
+    const html = renderPage(render(), { config, language, url })
+    page = {
+      storefrontVersion,
+      status: response.statusCode,
+      etag: `W/"${hashText(html).slice(0, 24)}"`,
+      content: acceptsGzip ? compressPage(html) : Buffer.from(html),
+    }
+    pagesByKey.set(key, page)
   }
-  sendHtml(response, html)
+  if (acceptsGzip) response.setHeader('Content-Encoding', 'gzip')
+  sendHtml(
+    response.status(page.status).setHeader('ETag', page.etag),
+    page.content,
+  )
+}
+
+/** Copies the result, since it is a view of a 16 KiB buffer that the cache would keep alive. */
+function compressPage(html: string): Buffer {
+  return Buffer.from(new Uint8Array(gzipSync(html)).buffer)
 }

@@ -62,25 +62,22 @@ function renderProductPage(
 
 export function showProduct(context: Context, shopRequest: ShopRequest): void {
   const { request, response, shop } = shopRequest
-  const product = getRequestedProduct(context, shopRequest)
   const discountCheck = attachLinkDiscount(context, shopRequest)
   const hasRequestedRestock = request.query.requested !== undefined
-  const render = (): VNode =>
-    renderProductPage(context, shopRequest, product, {
+  function render(): VNode {
+    const product = getRequestedProduct(context, shopRequest)
+    if (!isForSale(product)) response.status(410)
+    return renderProductPage(context, shopRequest, product, {
       notice: discountCheck && (
         <DiscountLinkNotice check={discountCheck} currency={shop.currency} />
       ),
       restockForm: hasRequestedRestock ? 'done' : undefined,
     })
-  if (!isForSale(product))
-    return sendPage(context, response.status(410), render())
+  }
   if (discountCheck || hasRequestedRestock)
     return sendPage(context, response, render())
-  sendCachedPage(context, shopRequest, {
-    url: `/${shop.slug}/p/${product.itemNumber}`,
-    cartItemCount: countItems(readCart(request)),
-    render,
-  })
+  const url = `/${shop.slug}/p/${Number(request.params.itemNumber)}`
+  sendCachedPage(context, shopRequest, url, render)
 }
 
 export function submitRestockRequest(

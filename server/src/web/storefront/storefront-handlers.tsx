@@ -47,7 +47,7 @@ export function showStorefront(
   const url = setQueryParameters(getCatalogPath(shop.slug, query), {
     q: query.searchQuery,
   })
-  sendCachedPage(context, shopRequest, { url, cartItemCount, render })
+  sendCachedPage(context, shopRequest, url, render)
 }
 
 export function submitSubscription(
