@@ -62,7 +62,7 @@ export async function signOut(): Promise<void> {
 }
 
 /** Deletes what the phone holds of a business that the user lost access to. */
-export async function forgetBusiness(businessId: string): Promise<void> {
+export async function deleteBusinessData(businessId: string): Promise<void> {
   const { user } = useSessionStore.getState()
   const activeBusiness = useActiveBusinessStore.getState()
   if (activeBusiness.businessId === businessId) {

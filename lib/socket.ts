@@ -4,7 +4,7 @@ import { io } from 'socket.io-client'
 import { getApiUrl } from '@/api/http-client'
 
 import { createRefetchScheduler } from './query-refetch'
-import { forgetBusiness } from './session'
+import { deleteBusinessData } from './session'
 
 interface OrderEvent {
   businessId: string
@@ -61,7 +61,8 @@ export function connectSocket(token: string, businessId: string): () => void {
     })
   }
   socket.onAny((eventName: string, payload: { businessId: string }) => {
-    if (eventName === 'access:revoked') void forgetBusiness(payload.businessId)
+    if (eventName === 'access:revoked')
+      void deleteBusinessData(payload.businessId)
     else void scheduleRefetch()
     listeners.forEach((listener) => listener(eventName, payload))
   })

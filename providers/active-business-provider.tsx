@@ -13,7 +13,7 @@ import {
   ActiveBusinessQueryContext,
 } from '@/hooks/use-active-business'
 import { useDeviceServices } from '@/hooks/use-device-services'
-import { forgetBusiness } from '@/lib/session'
+import { deleteBusinessData } from '@/lib/session'
 import { connectSocket } from '@/lib/socket'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 import { useSessionStore } from '@/stores/session.store'
@@ -40,7 +40,7 @@ export function ActiveBusinessProvider({
 
   const hasLostAccess = getApiFailure(query.error).code === 'access_revoked'
   useEffect(() => {
-    if (businessId && hasLostAccess) void forgetBusiness(businessId)
+    if (businessId && hasLostAccess) void deleteBusinessData(businessId)
   }, [businessId, hasLostAccess])
 
   useEffect(() => {

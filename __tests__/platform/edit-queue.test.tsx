@@ -5,7 +5,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { getApiFailure } from '@/api/api-failure'
 import { getEdits } from '@/lib/edit-queue/queue-storage'
-import { forgetBusiness, signIn, signOut } from '@/lib/session'
+import { deleteBusinessData, signIn, signOut } from '@/lib/session'
 
 import {
   createSeller,
@@ -179,7 +179,7 @@ describe('offline', () => {
 
   it('deletes the edit when access to its business is revoked', async () => {
     const { seller } = await renderOfflineEdit()
-    await forgetBusiness(seller.business.id)
+    await deleteBusinessData(seller.business.id)
     expect(getEdits()).toEqual([])
   })
 

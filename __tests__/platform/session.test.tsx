@@ -84,7 +84,7 @@ it("does not restore another user's cache", async () => {
   )
 })
 
-it('forgets a business that the user is not a member of', async () => {
+it('deselects a business that the user is not a member of', async () => {
   const { business } = await createSeller(server)
   await renderApp(ROUTE, {
     seller: { ...(await createSeller(server)), business },

@@ -67,7 +67,7 @@ export function NewBusinessForm({
     form.setValue('currency', nextCountry.currencies[0] ?? '')
   }
 
-  function followName(name: string): void {
+  function updateSuggestedSlug(name: string): void {
     if (isSlugEdited) return
     form.setValue('slug', suggestSlug(name), {
       shouldValidate: form.formState.isSubmitted,
@@ -100,8 +100,7 @@ export function NewBusinessForm({
           placeholder="Zuri Threads"
           autoCapitalize="words"
           returnKeyType="next"
-          submitBehavior="submit"
-          onChangeText={followName}
+          onChangeText={updateSuggestedSlug}
           onSubmitEditing={() => form.setFocus('slug')}
         />
         <SlugField

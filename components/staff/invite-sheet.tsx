@@ -58,7 +58,6 @@ export function InviteSheet({
           label={t('invite.name')}
           autoCapitalize="words"
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('phone')}
         />
         <PhoneField

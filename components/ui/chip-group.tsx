@@ -5,7 +5,7 @@ import { Chip } from './chip'
 import type { IconName } from './icon'
 
 /** Keeps part of the preceding chip visible when scrolling to the selected one. */
-const SCROLL_LEAD = 72
+const SCROLL_MARGIN = 72
 
 interface ChipOption<Value> {
   value: Value
@@ -53,7 +53,7 @@ export function FilterChips<Value extends string>({
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({
-      x: Math.max(0, selectedOffset - SCROLL_LEAD),
+      x: Math.max(0, selectedOffset - SCROLL_MARGIN),
     })
   }, [selectedOffset])
 

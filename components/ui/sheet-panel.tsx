@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SHEET_RADIUS, SPACING } from '@/constants/theme.constant'
@@ -22,6 +22,7 @@ import { SheetScrollView } from './sheet-scroll-view'
 import { SurfaceContext } from './surface'
 import { Text } from './text'
 import { IsInsideSheetContext } from './text-input'
+import { useSheetBackHandler } from './use-sheet-back-handler'
 
 export const SHEET_ANIMATION_MS = 220
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS }
@@ -65,19 +66,12 @@ export function SheetPanel({
     if (latestRef.current.isOpen) latestRef.current.onClose()
   }, [])
 
-  // Subscribing once per opening keeps the topmost sheet's listener first in line.
+  useSheetBackHandler(isOpen, hasUnsavedChanges, onClose)
+
   useEffect(() => {
-    if (!isOpen) return sheetRef.current?.close()
-    sheetRef.current?.snapToIndex(0)
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        requestClose()
-        return true
-      },
-    )
-    return () => subscription.remove()
-  }, [isOpen, requestClose])
+    if (isOpen) sheetRef.current?.snapToIndex(0)
+    else sheetRef.current?.close()
+  }, [isOpen])
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (

@@ -20,7 +20,7 @@ export function SheetScrollView({
   const contentRef = useRef<View>(null)
 
   useEffect(() => {
-    function revealInput({ endCoordinates }: KeyboardEvent): void {
+    function scrollToFocusedInput({ endCoordinates }: KeyboardEvent): void {
       const input = TextInput.State.currentlyFocusedInput()
       const content = contentRef.current
       if (!input || !content?.contains(input)) return
@@ -31,7 +31,10 @@ export function SheetScrollView({
         y: top - content.getBoundingClientRect().top - SCROLL_MARGIN,
       })
     }
-    const subscription = Keyboard.addListener('keyboardDidShow', revealInput)
+    const subscription = Keyboard.addListener(
+      'keyboardDidShow',
+      scrollToFocusedInput,
+    )
     return () => subscription.remove()
   }, [])
 

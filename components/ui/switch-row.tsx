@@ -7,7 +7,7 @@ import { cn } from '@/utils/cn'
 import { Pressable } from './pressable'
 import { Text } from './text'
 
-const THUMB_TRAVEL = 20
+const THUMB_OFFSET = 20
 
 export interface SwitchRowProps {
   label: string
@@ -28,7 +28,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) },
+      { translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: 150 }) },
     ],
   }))
 

@@ -95,3 +95,11 @@ test('unknown route', async ({ page, openApp, seller }) => {
   await page.getByRole('heading').waitFor()
   await captureScreen(page, 'not-found')
 })
+
+test('expired plan', async ({ page, openApp, server }) => {
+  const seller = await createSeller(server, { plan: 'starter' })
+  await page.clock.setSystemTime(seller.business.planExpiresAt + 86_400_000)
+  await openApp('/plan', { seller })
+  await page.getByText('Your plan').waitFor()
+  await captureScreen(page, 'plan-expired')
+})

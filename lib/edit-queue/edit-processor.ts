@@ -12,7 +12,7 @@ import { useSessionStore } from '@/stores/session.store'
 
 import { getDeviceServices } from '../device-services'
 import { queryClient } from '../query-client'
-import { forgetBusiness } from '../session'
+import { deleteBusinessData } from '../session'
 import { showToast } from '../toast'
 import {
   getDependentEdits,
@@ -112,7 +112,7 @@ export function startEditProcessor(): () => void {
     isRefetchDue = true
     await rejectEdit(edit, error)
     if (getApiFailure(error).code === 'access_revoked') {
-      await forgetBusiness(edit.businessId)
+      await deleteBusinessData(edit.businessId)
     }
     return 0
   }
