@@ -20,6 +20,14 @@ CREATE TABLE `bill_texts` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `bill_texts_offset` ON `bill_texts` (`bill_id`,`offset_days`);--> statement-breakpoint
+CREATE TABLE `bill_totals` (
+	`business_id` text NOT NULL,
+	`status` text NOT NULL,
+	`bill_count` integer NOT NULL,
+	`amount` integer NOT NULL,
+	PRIMARY KEY(`business_id`, `status`)
+);
+--> statement-breakpoint
 CREATE TABLE `bills` (
 	`id` text PRIMARY KEY NOT NULL,
 	`business_id` text NOT NULL,
@@ -43,7 +51,7 @@ CREATE TABLE `bills` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `bills_token_unique` ON `bills` (`token`);--> statement-breakpoint
 CREATE UNIQUE INDEX `bills_number` ON `bills` (`business_id`,`number`);--> statement-breakpoint
-CREATE INDEX `bills_status` ON `bills` (`business_id`,`status`,`number`,`total`);--> statement-breakpoint
+CREATE INDEX `bills_status` ON `bills` (`business_id`,`status`,`number`);--> statement-breakpoint
 CREATE INDEX `bills_overdue` ON `bills` (`overdue_at`) WHERE status = 'sent';--> statement-breakpoint
 CREATE INDEX `bills_next_reminder` ON `bills` (`next_reminder_at`) WHERE next_reminder_at is not null;--> statement-breakpoint
 CREATE TABLE `job_runs` (
@@ -228,6 +236,11 @@ CREATE TABLE `restock_requests` (
 );
 --> statement-breakpoint
 CREATE INDEX `restock_requests_pending` ON `restock_requests` (`variant_id`) WHERE notified = 0;--> statement-breakpoint
+CREATE TABLE `subscriber_counts` (
+	`business_id` text PRIMARY KEY NOT NULL,
+	`subscriber_count` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `subscribers` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`business_id` text NOT NULL,
