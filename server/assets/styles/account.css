@@ -10,12 +10,13 @@
 
 .business-plan {
   display: flex;
-  align-items: center;
+  align-items: flex-start;
   gap: 12px;
 }
 
-.business-plan .badge {
-  flex: none;
+.business-plan .row {
+  gap: 4px 8px;
+  margin-top: 4px;
 }
 
 .plan-card {

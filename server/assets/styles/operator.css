@@ -3,9 +3,11 @@
   grid-template-columns: minmax(0, 1fr);
   gap: 24px;
 }
+
 .console h2 {
   font-size: 1rem;
 }
+
 .console-navigation {
   display: grid;
   grid-template-columns: repeat(3, 1fr);
@@ -15,6 +17,7 @@
   border-radius: var(--radius-card);
   background: var(--surface);
 }
+
 .console-navigation a {
   position: relative;
   display: flex;
@@ -24,19 +27,22 @@
   gap: 4px;
   min-height: 58px;
   border-radius: var(--radius-field);
-  font-size: 0.8125rem;
+  font-size: 0.75rem;
   font-weight: 600;
   text-align: center;
   text-decoration: none;
 }
+
 .console-navigation a:hover,
 a.console-row:hover {
   background: var(--page);
 }
+
 .console-navigation a[aria-current] {
   background: var(--primary);
   color: var(--on-primary);
 }
+
 .console-count {
   position: absolute;
   top: 5px;
@@ -49,14 +55,17 @@ a.console-row:hover {
   font-size: 0.75rem;
   line-height: 20px;
 }
+
 .card.console-list {
   overflow: hidden;
   padding: 0;
   list-style: none;
 }
+
 .console-list li + li {
   border-top: 1px solid var(--line);
 }
+
 .console-row {
   display: flex;
   align-items: center;
@@ -65,17 +74,17 @@ a.console-row:hover {
   text-decoration: none;
   outline-offset: -3px;
 }
-.console-row > .badge,
+
 .console-shop {
   max-width: 40%;
-}
-.console-shop {
   text-align: right;
 }
+
 .console-row > .icon {
   margin-inline: -4px;
   color: var(--muted);
 }
+
 .card.console-empty {
   display: grid;
   justify-items: center;
@@ -84,6 +93,7 @@ a.console-row:hover {
   color: var(--muted);
   text-align: center;
 }
+
 .console-empty .icon {
   box-sizing: content-box;
   padding: 18px;
@@ -91,6 +101,7 @@ a.console-row:hover {
   background: var(--primary-tint);
   color: var(--primary-text);
 }
+
 .console-row time {
   white-space: nowrap;
 }
@@ -105,9 +116,11 @@ a.console-row:hover {
   align-items: start;
   gap: 16px;
 }
+
 .card.console-document {
   padding: 8px;
 }
+
 .console-document img {
   width: 100%;
   aspect-ratio: 1.586;
@@ -115,6 +128,7 @@ a.console-row:hover {
   background: var(--page);
   object-fit: contain;
 }
+
 @media (min-width: 900px) {
   .console {
     grid-template-columns: 220px minmax(0, 1fr);

@@ -50,7 +50,7 @@ describe('access', () => {
       planExpiresAt: TEST_START_TIME + 21 * DAY_MS,
     })
     expect(await readPage('/account')).toContain(
-      'Zuri ThreadsPaid until 31 Mar 2027Starter',
+      'Zuri ThreadsStarterPaid until 31 Mar 2027',
     )
   })
 

@@ -61,3 +61,44 @@ it('sends one prompt when a form with the same idempotencyKey is posted twice', 
   expect(second.headers.location).toBe(first.headers.location)
   expect(server.mpesa.prompts).toHaveLength(1)
 })
+
+it.each(['0', '-1', '1.5', 'two', '1000'])(
+  'names the cause and keeps the input for the quantity %s',
+  async (quantity) => {
+    const { postCheckout } = await setUpPlainPosts(5)
+
+    const { text } = await postCheckout({
+      paymentMethod: 'cod',
+      quantity,
+    }).expect(400)
+
+    expect(text).toContain('The quantity must be a whole number from 1 to 999.')
+    expect(text).toContain(BUYER_DETAILS.address)
+  },
+)
+
+it.each([
+  [{ variantId: 'any', quantity: '0' }, 'The quantity must be a whole number'],
+  [{ quantity: '1' }, 'choose a size or colour'],
+])('says why %j was not added to the cart', async (fields, expectedText) => {
+  const { server, shop } = await setUpShop()
+
+  const { text } = await server.http
+    .post(`/${shop.slug}/cart`)
+    .type('form')
+    .send(fields)
+    .expect(400)
+
+  expect(text).toContain(expectedText)
+})
+
+it.each([
+  ['/subscribe', ''],
+  ['/p/1/restock', '/p/1'],
+])("redirects a GET of %s to the form's page", async (action, expectedPath) => {
+  const { server, shop } = await setUpShop()
+
+  await server.http
+    .get(`/${shop.slug}${action}`)
+    .expect('Location', `/${shop.slug}${expectedPath}`)
+})

@@ -8,6 +8,10 @@
   --tone-fill: var(--primary-tint);
 }
 
+.theme-rafu .tone-brand {
+  --tone-fill: #fde6c3;
+}
+
 .tone-success {
   --tone: var(--success);
   --tone-fill: var(--success-fill);

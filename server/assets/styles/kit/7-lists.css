@@ -19,6 +19,20 @@
   line-height: 1.35;
 }
 
+/* The amount moves below the title when it would leave the title too narrow. */
+.item-body {
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px 12px;
+  min-width: 0;
+}
+
+.item-body .item-text {
+  flex-basis: 8.25rem;
+}
+
 .item-title {
   font-size: 0.9375rem;
   font-weight: 600;

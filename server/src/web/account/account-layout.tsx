@@ -66,9 +66,11 @@ export function BusinessPlan({
       <ShopLogo shop={business} />
       <div class="item-text">
         <h2>{business.name}</h2>
-        <span class="muted small">{t(`status.${status}`, values)}</span>
+        <p class="row muted small">
+          <Badge tone={STATUS_TONES[status]}>{values.plan}</Badge>
+          {t(`status.${status}`, values)}
+        </p>
       </div>
-      <Badge tone={STATUS_TONES[status]}>{values.plan}</Badge>
     </div>
   )
 }

@@ -1,11 +1,10 @@
 import type { VNode } from 'preact'
-import { formatAmount, formatMoney } from '../../lib/money.js'
 import { maskPhone } from '../../lib/phone.js'
 import type { BillOverview } from '../../modules/bills/bill-overview.js'
 import { getBillPath } from '../../modules/bills/bills.js'
 import { AmountList, AmountRow } from '../shared/components/amount-list.js'
 import { ButtonLink } from '../shared/components/button.js'
-import { ItemList, ItemRow } from '../shared/components/item-list.js'
+import { ItemList, PricedItemRow } from '../shared/components/item-list.js'
 import { MessageSellerLink } from '../shared/components/message-seller-link.js'
 import { useTranslator } from '../shared/use-translator.js'
 
@@ -21,16 +20,12 @@ export function BillLines({
     <div class="card stack">
       <ItemList>
         {bill.lines.map(({ description, quantity, unitPrice }) => (
-          <ItemRow
+          <PricedItemRow
             title={description}
-            amount={formatAmount(quantity * unitPrice, bill.currency)}
-          >
-            {quantity > 1 && (
-              <span class="muted small">
-                {quantity} × {formatMoney(unitPrice, bill.currency)}
-              </span>
-            )}
-          </ItemRow>
+            quantity={quantity}
+            unitPrice={unitPrice}
+            currency={bill.currency}
+          />
         ))}
       </ItemList>
       <AmountList>

@@ -8,6 +8,7 @@ import {
   mergeLines,
 } from '../../modules/checkout/quote.js'
 import { reviewOrder } from '../../modules/storefront/order-review.js'
+import { handleForm } from '../shared/form-state.js'
 import { sendPage } from '../shared/send-page.js'
 import { readCart, writeCart } from '../storefront/cart-cookie.js'
 import {
@@ -15,8 +16,8 @@ import {
   DiscountLinkNotice,
 } from '../storefront/discount-link.js'
 import type { ShopRequest } from '../storefront/shop-handler.js'
-import { CartPage } from './cart-page.js'
-import { parseFormLines } from './form-lines.js'
+import { CartPage, CartRefusalNotice } from './cart-page.js'
+import { assertValidQuantities, parseFormLines } from './form-lines.js'
 import { findRecentOrder, RecentOrderNotice } from './recent-order.js'
 
 const quantitySchema = z.object({
@@ -44,22 +45,32 @@ export function showCart(context: Context, shopRequest: ShopRequest): void {
 }
 
 /** The cart page then fits the quantities to the stock, and says so. */
-export function addToCart(context: Context, shopRequest: ShopRequest): void {
+export function addToCart(
+  context: Context,
+  shopRequest: ShopRequest,
+): Promise<void> {
   const { request, response, shop } = shopRequest
   const cartLines = readCart(request)
-  const addedLines = parseFormLines(request.body)
-  if (addedLines.length === 0) throw createFieldError({ variantId: 'required' })
-  const lines = mergeLines([...cartLines, ...addedLines])
-  if (lines.length > MAX_ORDER_LINES) {
-    const review = reviewOrder(context, shop, { lines: cartLines })
-    return sendPage(
-      context,
-      response.status(400),
-      <CartPage shop={shop} review={review} isFull />,
-    )
-  }
-  writeCart(context, shopRequest, lines)
-  response.redirect(303, `/${shop.slug}/cart`)
+  return handleForm(context, request, response, {
+    submit: () => {
+      assertValidQuantities(request.body)
+      const addedLines = parseFormLines(request.body)
+      if (addedLines.length === 0)
+        throw createFieldError({ variantId: 'required' })
+      const lines = mergeLines([...cartLines, ...addedLines])
+      if (lines.length > MAX_ORDER_LINES)
+        throw createFieldError({ variantId: 'too_many' })
+      writeCart(context, shopRequest, lines)
+      return `/${shop.slug}/cart`
+    },
+    renderRefusal: ({ error }) => (
+      <CartPage
+        shop={shop}
+        review={reviewOrder(context, shop, { lines: cartLines })}
+        notice={<CartRefusalNotice fields={error?.details.fields} />}
+      />
+    ),
+  })
 }
 
 export function setCartQuantity(

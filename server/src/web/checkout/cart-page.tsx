@@ -1,5 +1,6 @@
 import type { VNode } from 'preact'
 import type { Business } from '../../db/schema/businesses.js'
+import type { FieldErrors } from '../../lib/errors.js'
 import { formatMoney } from '../../lib/money.js'
 import {
   MAX_LINE_QUANTITY,
@@ -15,14 +16,16 @@ import { Notice } from '../shared/components/status.js'
 import { useTranslator } from '../shared/use-translator.js'
 import { countItems } from '../storefront/cart-cookie.js'
 import { StoreLayout } from '../storefront/components/store-layout.js'
-import { StockNotices } from './components/stock-notices.js'
+import {
+  InvalidQuantityNotice,
+  StockNotices,
+} from './components/stock-notices.js'
 import { EmptyOrderPage } from './empty-order-page.js'
 import { getLineName } from './line-name.js'
 
 interface CartPageProps {
   shop: Business
   review: OrderReview
-  isFull?: boolean
   notice?: VNode
 }
 
@@ -99,10 +102,25 @@ function CartLine({ shop, line }: { shop: Business; line: QuoteLine }): VNode {
   )
 }
 
+/** Why an item was not added. */
+export function CartRefusalNotice({
+  fields = {},
+}: {
+  fields?: FieldErrors
+}): VNode {
+  const t = useTranslator('checkout')
+  if (fields.quantity) return <InvalidQuantityNotice />
+  return (
+    <Notice tone="warning">
+      {t(fields.variantId === 'too_many' ? 'cart.full' : 'cart.noChoice')}
+    </Notice>
+  )
+}
+
 export function CartPage({
   shop,
   review,
-  isFull,
+
   notice,
 }: CartPageProps): VNode {
   const t = useTranslator('checkout')
@@ -129,7 +147,6 @@ export function CartPage({
         <h1>{t('cart.title')}</h1>
         <div class="stack">
           {notice}
-          {isFull && <Notice tone="warning">{t('cart.full')}</Notice>}
           <StockNotices review={review} />
           <ItemList>
             {quote.lines.map((line) => (

@@ -30,7 +30,7 @@ import type { ShopRequest } from '../storefront/shop-handler.js'
 import { parseCheckoutForm } from './checkout-form.js'
 import { CheckoutPage } from './checkout-page.js'
 import { EmptyOrderPage } from './empty-order-page.js'
-import { parseFormLines } from './form-lines.js'
+import { assertValidQuantities, parseFormLines } from './form-lines.js'
 import {
   findRecentOrder,
   RecentOrderNotice,
@@ -140,6 +140,7 @@ export async function submitCheckout(
   }
   await handleForm(context, request, response, {
     submit: async () => {
+      assertValidQuantities(request.body)
       const placedOrder = await placeSiteOrder(context, shop, {
         ...parseCheckoutForm({
           shop,

@@ -14,7 +14,10 @@ import { ShopBrandLink, ShopLayout } from '../shared/layouts/shop-layout.js'
 import { useTranslator } from '../shared/use-translator.js'
 import { CheckoutFields, isFreeOrder } from './components/checkout-fields.js'
 import { CheckoutItems, CheckoutTotals } from './components/checkout-summary.js'
-import { StockNotices } from './components/stock-notices.js'
+import {
+  InvalidQuantityNotice,
+  StockNotices,
+} from './components/stock-notices.js'
 
 interface CheckoutPageProps {
   shop: Business
@@ -33,6 +36,7 @@ function RefusalNotice({
 }: CheckoutPageProps & { error: AppError }): VNode | null {
   const t = useTranslator('checkout')
   const tWeb = useTranslator('web')
+  if (error.details.fields?.quantity) return <InvalidQuantityNotice />
   switch (error.code) {
     case 'out_of_stock':
     case 'stock_reserved':

@@ -1,6 +1,10 @@
 import { z } from 'zod'
+import { createFieldError } from '../../lib/errors.js'
 import { parseInput } from '../../lib/validation.js'
-import { orderLinesSchema } from '../../modules/checkout/quote.js'
+import {
+  MAX_LINE_QUANTITY,
+  orderLinesSchema,
+} from '../../modules/checkout/quote.js'
 import type { StockLine } from '../../modules/inventory/availability.js'
 
 const repeatedFieldSchema = z
@@ -12,7 +16,9 @@ const lineFieldsSchema = z.object({
   quantity: repeatedFieldSchema,
 })
 
-/** Pairs a form's or query's `variantId` and `quantity` fields by position. A missing quantity is 1. */
+const quantitySchema = z.coerce.number().int().min(1).max(MAX_LINE_QUANTITY)
+
+/** Pairs `variantId` and `quantity` fields by position. A missing or invalid quantity is 1, so that a page can show the line. */
 export function parseFormLines(fields: unknown): StockLine[] {
   const { variantId: variantIds, quantity: quantities } = parseInput(
     lineFieldsSchema,
@@ -20,7 +26,13 @@ export function parseFormLines(fields: unknown): StockLine[] {
   )
   const lines = variantIds.map((variantId, index) => ({
     variantId,
-    quantity: Number(quantities[index] ?? 1),
+    quantity: quantitySchema.safeParse(quantities[index]).data ?? 1,
   }))
   return lines.length > 0 ? parseInput(orderLinesSchema, lines) : []
+}
+
+export function assertValidQuantities(fields: unknown): void {
+  const { quantity: quantities } = parseInput(lineFieldsSchema, fields ?? {})
+  if (quantities.some((text) => !quantitySchema.safeParse(text).success))
+    throw createFieldError({ quantity: 'invalid' })
 }

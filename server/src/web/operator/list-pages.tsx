@@ -125,16 +125,22 @@ function RecordList({
       {records.map(({ id, business, view }) => (
         <li>
           <a class="console-row" href={`/operator/${section}/${id}`}>
-            <span class="item-text">
-              <span class="item-title">{view.title}</span>
-              <span class="muted small">
-                {section === 'shops' ? `/${business.slug}` : business.name} ·{' '}
-                <time>
-                  {formatDateTime(view.createdAt, business.timeZone, language)}
-                </time>
+            <span class="item-body">
+              <span class="item-text">
+                <span class="item-title">{view.title}</span>
+                <span class="muted small">
+                  {section === 'shops' ? `/${business.slug}` : business.name} ·{' '}
+                  <time>
+                    {formatDateTime(
+                      view.createdAt,
+                      business.timeZone,
+                      language,
+                    )}
+                  </time>
+                </span>
               </span>
+              <Badge tone={view.status.tone}>{view.status.label}</Badge>
             </span>
-            <Badge tone={view.status.tone}>{view.status.label}</Badge>
             <Icon name="chevron-right" />
           </a>
         </li>

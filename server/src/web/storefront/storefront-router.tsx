@@ -1,6 +1,8 @@
+import path from 'node:path'
 import { Router } from 'express'
 import type { Context } from '../../context.js'
 import { getAssetUrl } from '../shared/assets.js'
+import { setQueryParameters } from '../shared/query-string.js'
 import { sendPage } from '../shared/send-page.js'
 import { IntroductionPage } from './introduction-page.js'
 import { showProduct, submitRestockRequest } from './product-handlers.js'
@@ -10,7 +12,7 @@ import { showStorefront, submitSubscription } from './storefront-handlers.js'
 const ROBOTS_TXT = [
   'User-agent: *',
   ...['/o/', '/b/', '/r/', '/u/', '/*/cart', '/*/checkout'].map(
-    (path) => `Disallow: ${path}`,
+    (pattern) => `Disallow: ${pattern}`,
   ),
   '',
 ].join('\n')
@@ -35,6 +37,14 @@ export function createStorefrontRouter(context: Context): Router {
   router.post(
     '/:slug/p/:itemNumber/restock',
     createShopHandler(context, submitRestockRequest),
+  )
+  // A refused form stays at its action's URL, which a restored tab requests again by GET.
+  router.get(
+    ['/:slug/subscribe', '/:slug/p/:itemNumber/restock'],
+    (request, response) =>
+      response.redirect(
+        setQueryParameters(path.posix.dirname(request.path), {}),
+      ),
   )
   return router
 }

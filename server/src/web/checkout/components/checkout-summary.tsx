@@ -7,7 +7,7 @@ import { AmountList, AmountRow } from '../../shared/components/amount-list.js'
 import { Button } from '../../shared/components/button.js'
 import { TextField } from '../../shared/components/fields.js'
 import { useField } from '../../shared/components/form.js'
-import { ItemList, ItemRow } from '../../shared/components/item-list.js'
+import { ItemList, PricedItemRow } from '../../shared/components/item-list.js'
 import { Badge } from '../../shared/components/status.js'
 import { formatDeliveryFee } from '../../shared/delivery-fee.js'
 import { useTranslator } from '../../shared/use-translator.js'
@@ -24,17 +24,13 @@ export function CheckoutItems({ shop, quote }: SummaryProps): VNode {
     <section class="stack stack-tight checkout-items" aria-label={t('summary')}>
       <ItemList>
         {quote.lines.map((line) => (
-          <ItemRow
+          <PricedItemRow
             imageId={line.product.photos[0] ?? null}
             title={getLineName(line)}
-            amount={formatMoney(line.amount, shop.currency)}
+            quantity={line.quantity}
+            unitPrice={line.product.price}
+            currency={shop.currency}
           >
-            {line.quantity > 1 && (
-              <span class="hint">
-                {line.quantity} ×{' '}
-                {formatMoney(line.product.price, shop.currency)}
-              </span>
-            )}
             {quote.discount && line === quote.lines.at(-1) && (
               <Badge tone="success">
                 {quote.discount.code} · −
@@ -43,7 +39,7 @@ export function CheckoutItems({ shop, quote }: SummaryProps): VNode {
             )}
             <input type="hidden" name="variantId" value={line.variant.id} />
             <input type="hidden" name="quantity" value={line.quantity} />
-          </ItemRow>
+          </PricedItemRow>
         ))}
       </ItemList>
     </section>

@@ -5,7 +5,7 @@ import { formatMoney } from '../../../lib/money.js'
 import { maskPhone } from '../../../lib/phone.js'
 import type { OrderTracking } from '../../../modules/storefront/order-tracking.js'
 import { AmountList, AmountRow } from '../../shared/components/amount-list.js'
-import { ItemList, ItemRow } from '../../shared/components/item-list.js'
+import { ItemList, PricedItemRow } from '../../shared/components/item-list.js'
 import { formatDeliveryFee } from '../../shared/delivery-fee.js'
 import { usePage } from '../../shared/page-context.js'
 import { useTranslator } from '../../shared/use-translator.js'
@@ -24,6 +24,7 @@ export function OrderSummary({
   const hasPaymentMethod =
     state !== 'awaitingPayment' &&
     order.source !== 'whatsapp' &&
+    order.total > 0 &&
     (payment || order.method === 'cod')
   return (
     <section class="card stack">
@@ -35,15 +36,13 @@ export function OrderSummary({
       </div>
       <ItemList>
         {items.map((item) => (
-          <ItemRow
+          <PricedItemRow
             imageId={item.imageId}
             title={getItemName(item)}
-            amount={formatOrderMoney(item.unitPrice * item.quantity)}
-          >
-            <span class="hint">
-              {item.quantity} × {formatOrderMoney(item.unitPrice)}
-            </span>
-          </ItemRow>
+            quantity={item.quantity}
+            unitPrice={item.unitPrice}
+            currency={order.currency}
+          />
         ))}
       </ItemList>
       <AmountList>

@@ -1,5 +1,8 @@
 import type { VNode } from 'preact'
-import type { QuoteLine } from '../../../modules/checkout/quote.js'
+import {
+  MAX_LINE_QUANTITY,
+  type QuoteLine,
+} from '../../../modules/checkout/quote.js'
 import type { OrderReview } from '../../../modules/storefront/order-review.js'
 import { Notice } from '../../shared/components/status.js'
 import { useTranslator } from '../../shared/use-translator.js'
@@ -31,5 +34,14 @@ export function StockNotices({
         <Notice tone="warning">{message}</Notice>
       ))}
     </>
+  )
+}
+
+export function InvalidQuantityNotice(): VNode {
+  const t = useTranslator('checkout')
+  return (
+    <Notice tone="danger">
+      {t('invalidQuantity', { max: MAX_LINE_QUANTITY })}
+    </Notice>
   )
 }

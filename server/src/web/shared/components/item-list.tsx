@@ -1,4 +1,5 @@
 import type { ComponentChildren, VNode } from 'preact'
+import { formatMoney } from '../../../lib/money.js'
 import { getImageUrl } from '../../../modules/media/image-urls.js'
 import { usePage } from '../page-context.js'
 import { Icon } from './icon.js'
@@ -9,6 +10,12 @@ interface ItemRowProps {
   imageId?: string | null
   amount?: ComponentChildren
   children?: ComponentChildren
+}
+
+interface PricedItemRowProps extends Omit<ItemRowProps, 'amount'> {
+  quantity: number
+  unitPrice: number
+  currency: string
 }
 
 export function Thumbnail({ imageId }: { imageId: string | null }): VNode {
@@ -44,11 +51,32 @@ export function ItemRow({
   return (
     <li class="item-row">
       {imageId !== undefined && <Thumbnail imageId={imageId} />}
-      <div class="item-text">
-        <span class="item-title">{title}</span>
-        {children}
+      <div class="item-body">
+        <div class="item-text">
+          <span class="item-title">{title}</span>
+          {children}
+        </div>
+        {amount && <span class="item-amount">{amount}</span>}
       </div>
-      {amount && <span class="item-amount">{amount}</span>}
     </li>
+  )
+}
+
+export function PricedItemRow({
+  quantity,
+  unitPrice,
+  currency,
+  children,
+  ...row
+}: PricedItemRowProps): VNode {
+  return (
+    <ItemRow {...row} amount={formatMoney(quantity * unitPrice, currency)}>
+      {quantity > 1 && (
+        <span class="hint">
+          {quantity} × {formatMoney(unitPrice, currency)}
+        </span>
+      )}
+      {children}
+    </ItemRow>
   )
 }
