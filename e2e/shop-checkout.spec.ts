@@ -52,6 +52,44 @@ test('a declined card can be tried again', async ({ page, server }) => {
   ).toBeVisible()
 })
 
+test('Enter in the code field applies the code', async ({ page, server }) => {
+  await page.goto(`${server.url}/zuri-threads/p/1`)
+  await page.getByRole('button', { name: 'Buy now' }).click()
+  await page.getByText('Have a discount code?').click()
+  await page.getByLabel('Discount code').fill(' save10 ')
+
+  await page.getByLabel('Discount code').press('Enter')
+
+  await expect(page.getByRole('button', { name: 'Pay KES 900' })).toBeVisible()
+})
+
+test('Enter in another field places the order', async ({ page, server }) => {
+  await page.goto(`${server.url}/zuri-threads/p/1`)
+  await page.getByRole('button', { name: 'Buy now' }).click()
+  await fillCheckout(page, 'Cash')
+
+  await page.getByLabel('Street, building or landmark').press('Enter')
+
+  await expect(
+    page.getByRole('heading', { name: 'Order confirmed' }),
+  ).toBeVisible()
+})
+
+test('Back from the card page leads to the unpaid order', async ({
+  page,
+  server,
+}) => {
+  await buyDemoItem(page, `${server.url}/zuri-threads`, 'Card')
+
+  await page.goBack()
+  await page.reload()
+  await page.getByRole('link', { name: 'Finish paying' }).click()
+
+  await expect(
+    page.getByRole('heading', { name: 'Waiting for your card payment' }),
+  ).toBeVisible()
+})
+
 test('Buy now asks for a size first', async ({ page, server }) => {
   await page.goto(`${server.url}/zuri-threads/p/12`)
 

@@ -1,13 +1,11 @@
 import {
   answerMpesaPrompt,
   captureScreen,
-  createSeller,
   signInDemoOwner,
-  signInUser,
   test,
 } from '../support'
-import { sendBill, signInToAccount } from '../support/billing'
-import { capturePage } from '../support/shop-pages'
+import { sendBill } from '../support/billing'
+import { capturePage } from '../support/web-pages'
 
 test('bill screens', async ({ page, openApp, server }) => {
   await openApp('/bills', { seller: await signInDemoOwner(server) })
@@ -170,44 +168,4 @@ test('a bill paid in the wrong amount', async ({
   await openApp(`/bills/${bill.id}`, { seller })
   await page.getByText(/^Refund of/).waitFor()
   await captureScreen(page, 'bill-refund')
-})
-
-test('bill pages', async ({ page, server }) => {
-  const { api } = await signInDemoOwner(server)
-  for (const status of ['sent', 'overdue', 'paid', 'void']) {
-    const { items } = await api.get(`/bills?status=${status}`)
-    await page.goto((await api.get(`/bills/${items.at(-1).id}`)).url)
-    await capturePage(page, `bill-${status}`)
-  }
-})
-
-test('account pages', async ({ page, server }) => {
-  await signInToAccount(
-    page,
-    server,
-    (await signInDemoOwner(server)).identifier,
-  )
-  await capturePage(page, 'account')
-  await page.getByRole('link', { name: /Savanna Home/ }).click()
-  await page.waitForURL(/businesses/)
-  await capturePage(page, 'account-plans')
-  await page.getByRole('button', { name: 'Get Starter' }).click()
-  await page.waitForURL(/purchases/)
-  await capturePage(page, 'account-purchase')
-})
-
-test('a completed plan purchase', async ({ page, server }) => {
-  const { identifier } = await createSeller(server, { plan: 'starter' })
-  await signInToAccount(page, server, identifier)
-  await page.getByRole('link', { name: /Renew or change/ }).click()
-  await page.getByRole('button', { name: 'Get Business' }).click()
-  await page.getByRole('button', { name: /^Pay/ }).click()
-  await answerMpesaPrompt(server, identifier)
-  await page.getByText('Your Business plan is paid').waitFor()
-  await capturePage(page, 'account-paid')
-})
-
-test('an account without businesses', async ({ page, server }) => {
-  await signInToAccount(page, server, (await signInUser(server)).identifier)
-  await capturePage(page, 'account-empty')
 })

@@ -10,6 +10,7 @@ import {
   test,
   waitUntil,
 } from '../support'
+import { capturePage } from '../support/web-pages'
 
 test('subscribers', async ({ page, openApp, server }) => {
   await openApp('/email-marketing', {
@@ -58,14 +59,14 @@ test('a campaign from draft to inbox', async ({
   const email = await findEmail(server, '/u/')
   const buyerPage = await context.newPage()
   await buyerPage.goto(email.pageUrl)
-  await captureScreen(buyerPage, 'email-campaign', { fullPage: true })
+  await capturePage(buyerPage, 'email-campaign')
   await buyerPage.goto(email.text.match(/\S+\/u\/\S+/)![0])
-  await captureScreen(buyerPage, 'unsubscribe')
+  await capturePage(buyerPage, 'unsubscribe')
   await buyerPage.getByRole('button', { name: 'Unsubscribe' }).click()
   await buyerPage
     .getByRole('heading', { name: "You're unsubscribed" })
     .waitFor()
-  await captureScreen(buyerPage, 'unsubscribe-done')
+  await capturePage(buyerPage, 'unsubscribe-done')
 })
 
 test('restock email', async ({ page, server }) => {
@@ -76,19 +77,18 @@ test('restock email', async ({ page, server }) => {
   })
   const email = await findEmail(server, 'Order now')
   await page.goto(email.pageUrl)
-  await captureScreen(page, 'email-restock', { fullPage: true })
+  await capturePage(page, 'email-restock')
 })
 
-test('an email with a logo, at desktop width', async ({ page, server }) => {
+test('an email with a logo', async ({ page, server }) => {
   const seller = await signInDemoOwner(server)
   await server.api.post('/dev/businesses/zuri-threads', { plan: 'business' })
   const { id } = await createDraft(seller)
   await seller.api.post(`/campaigns/${id}/test`, { email: 'owner@example.com' })
   await seller.api.delete(`/campaigns/${id}`)
   await server.api.post('/dev/businesses/zuri-threads', { plan: 'starter' })
-  await page.setViewportSize({ width: 800, height: 700 })
   await page.goto((await findEmail(server, 'list of Zuri Threads')).pageUrl)
-  await captureScreen(page, 'email-campaign-desktop')
+  await capturePage(page, 'email-campaign-with-logo')
 })
 
 test('first campaign', async ({ page, openApp, server }) => {

@@ -4,12 +4,12 @@ import {
 } from '../../__tests__/support/test-deliveries'
 import {
   answerMpesaPrompt,
-  captureScreen,
   PHOTO_PATH,
   signInDemoOwner,
   test,
   type TestServer,
 } from '../support'
+import { captureBothLanguages, capturePage } from '../support/web-pages'
 
 async function dispatchDemoOrder(server: TestServer) {
   const seller = await signInDemoOwner(server)
@@ -27,21 +27,19 @@ async function dispatchDemoOrder(server: TestServer) {
 }
 
 test('cash at the door', async ({ page, server }) => {
-  const capturePage = (name: string) =>
-    captureScreen(page, name, { fullPage: true })
   await page.goto((await dispatchDemoOrder(server)).url)
-  await capturePage('rider-cash-due')
+  await captureBothLanguages(page, 'rider-cash-due')
 
   await page.getByLabel('Photo at the door').setInputFiles(PHOTO_PATH)
   await page.getByLabel('Cash collected').fill('35000')
   await page.getByRole('button', { name: 'Delivered', exact: true }).click()
   await page.getByText('The order is only').waitFor()
-  await capturePage('rider-cash-refused')
+  await capturePage(page, 'rider-cash-refused')
 
   await page.getByLabel('Cash collected').fill('1000')
   await page.getByRole('button', { name: 'Delivered', exact: true }).click()
   await page.getByText('Delivered. Thank you!').waitFor()
-  await capturePage('rider-delivered')
+  await capturePage(page, 'rider-delivered')
 })
 
 test('M-Pesa at the door', async ({ page, context, server }) => {
@@ -50,21 +48,21 @@ test('M-Pesa at the door', async ({ page, context, server }) => {
   await stalePage.goto(url)
   await page.goto(url)
   await page.getByText('Buyer wants to pay by M-Pesa').click()
-  await captureScreen(page, 'rider-mpesa-form', { fullPage: true })
+  await capturePage(page, 'rider-mpesa-form')
 
   await page.getByRole('button', { name: 'Send M-Pesa prompt' }).click()
   await page.getByText('Ask the buyer to enter').waitFor()
-  await captureScreen(page, 'rider-mpesa-waiting', { fullPage: true })
+  await capturePage(page, 'rider-mpesa-waiting')
 
   await answerMpesaPrompt(server, order.buyerPhone)
   await page.getByRole('heading', { name: 'Already paid' }).waitFor()
-  await captureScreen(page, 'rider-already-paid', { fullPage: true })
+  await capturePage(page, 'rider-already-paid')
 
   await stalePage
     .getByRole('button', { name: 'Delivered', exact: true })
     .click()
   await stalePage.getByText('Do you have cash').waitFor()
-  await captureScreen(stalePage, 'rider-extra-cash', { fullPage: true })
+  await capturePage(stalePage, 'rider-extra-cash')
 })
 
 test('a failed delivery, in Swahili at 320 px', async ({ page, server }) => {
@@ -72,13 +70,11 @@ test('a failed delivery, in Swahili at 320 px', async ({ page, server }) => {
   await page.goto(`${(await dispatchDemoOrder(server)).url}?lang=sw`)
   await page.getByText('Imeshindikana').click()
   await page.getByLabel('Mnunuzi hakupatikana').check()
-  await captureScreen(page, 'rider-failure-form-swahili-320', {
-    fullPage: true,
-  })
+  await capturePage(page, 'rider-failure-form-swahili', [320])
 
   await page.getByRole('button', { name: 'Ripoti' }).click()
   await page.getByRole('heading', { name: 'Imeripotiwa' }).waitFor()
-  await captureScreen(page, 'rider-failed-swahili-320', { fullPage: true })
+  await capturePage(page, 'rider-failed-swahili', [320])
 })
 
 test('a revoked link', async ({ page, server }) => {
@@ -88,5 +84,5 @@ test('a revoked link', async ({ page, server }) => {
     riderPhone: '0700 000 013',
   })
   await page.goto(url)
-  await captureScreen(page, 'rider-link-revoked')
+  await capturePage(page, 'rider-link-revoked')
 })

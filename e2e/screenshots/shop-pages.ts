@@ -8,12 +8,13 @@ import {
   test,
 } from '../support'
 import {
-  capturePage,
   fillCheckout,
+  LONG_SHOP_NAME,
   publishDesign,
   SITE_THEMES,
   submitCheckout,
 } from '../support/shop-pages'
+import { captureBothLanguages, capturePage } from '../support/web-pages'
 
 for (const theme of SITE_THEMES) {
   test(`${theme} theme`, async ({ page, server }) => {
@@ -29,8 +30,10 @@ for (const theme of SITE_THEMES) {
     await capturePage(page, `${theme}-product`)
     await page.getByRole('button', { name: 'Add to cart' }).click()
     await page.getByRole('heading', { name: 'Your cart' }).waitFor()
-    await capturePage(page, `${theme}-cart`)
+    await captureBothLanguages(page, `${theme}-cart`)
     await page.getByRole('link', { name: 'Check out' }).click()
+    await page.getByLabel('Your name').waitFor()
+    await captureBothLanguages(page, `${theme}-blank-checkout`)
     const phone = await fillCheckout(page)
     await capturePage(page, `${theme}-checkout`)
     await submitCheckout(page)
@@ -46,22 +49,16 @@ for (const theme of SITE_THEMES) {
     page,
     server,
   }) => {
-    const seller = await createSeller(server, {
-      name: "Mama Wanjirũ's Second-Hand Clothes, Shoes and Handbags Nairobi".slice(
-        0,
-        60,
-      ),
-    })
+    const seller = await createSeller(server, { name: LONG_SHOP_NAME })
     await publishDesign(seller, { theme })
     await page.goto(seller.business.siteUrl)
-    await capturePage(page, `${theme}-new-shop`)
+    await captureBothLanguages(page, `${theme}-new-shop`)
   })
 }
 
 test('catalogue states', async ({ page, server }) => {
   const paths = {
     introduction: '/',
-    'not-found': '/no-such-shop',
     search: '/zuri-threads?q=beaded',
     'no-results': '/zuri-threads?q=boots',
     'link-code': '/zuri-threads?code=SAVE10',
@@ -70,11 +67,11 @@ test('catalogue states', async ({ page, server }) => {
     'without-banner': '/savanna-home',
     uganda: '/kampala-crafts',
     'empty-cart': '/zuri-threads/cart',
-    swahili: '/zuri-threads/p/9?lang=sw',
+    subscribed: '/savanna-home?subscribed',
   }
   for (const [name, path] of Object.entries(paths)) {
     await page.goto(server.url + path)
-    await capturePage(page, name)
+    await captureBothLanguages(page, name)
   }
 })
 
@@ -88,6 +85,16 @@ test('checkout states', async ({ page, server }) => {
   await submitCheckout(page)
   await page.getByRole('alert').waitFor()
   await capturePage(page, 'checkout-errors')
+
+  await page.goto(`${server.url}/zuri-threads/p/11`)
+  await page.getByRole('button', { name: 'Buy now' }).click()
+  const phone = await fillCheckout(page)
+  const checkoutUrl = page.url()
+  await submitCheckout(page)
+  await page.getByText('Check your phone').waitFor()
+  await page.goto(checkoutUrl)
+  await captureBothLanguages(page, 'checkout-reserved')
+  await answerMpesaPrompt(server, phone, 'cancel')
 
   await page.goto(`${server.url}/kampala-crafts/p/1`)
   await page.getByRole('button', { name: 'Buy now' }).click()
@@ -144,6 +151,6 @@ test('long text, a large price, many variants and several photos', async ({
     await capturePage(page, `${theme}-one-product`)
     await page.goto(`${siteUrl}/p/1`)
     await page.getByRole('radio', { name: 'M', exact: true }).first().check()
-    await capturePage(page, `${theme}-long-product`)
+    await captureBothLanguages(page, `${theme}-long-product`)
   }
 })

@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test'
 
 import {
   createPhoneNumber,
-  readOneTimeCode,
   type TestSeller,
 } from '../../__tests__/support/test-seller'
 import type { TestServer } from '../../__tests__/support/test-server'
+import { signInToArea } from './web-pages'
 
 const DAY_MS = 86_400_000
 
@@ -23,16 +23,6 @@ export function sendBill(seller: TestSeller, overrides: object = {}) {
   })
 }
 
-export async function signInToAccount(
-  page: Page,
-  server: TestServer,
-  phone: string,
-) {
-  await page.goto(`${server.url}/account`)
-  await page.getByLabel('Phone number or email').fill(phone)
-  await page.getByRole('button', { name: 'Send code' }).click()
-  await page.waitForURL(/\/sign-in\/code/)
-  await page.getByLabel('Code').fill(await readOneTimeCode(server, phone))
-  await page.getByRole('button', { name: 'Sign in' }).click()
-  await page.waitForURL(/\/account$/)
+export function signInToAccount(page: Page, server: TestServer, phone: string) {
+  return signInToArea(page, server, '/account', phone)
 }

@@ -14,6 +14,8 @@ import {
 interface TestFixtures {
   /** A new user with an empty shop on the Free plan. */
   seller: TestSeller
+  /** An empty server for one test, which may advance its clock or change its providers. */
+  isolatedServer: TestServer
   /** Loads the preview at `route`, against this worker's server. */
   openApp: (route: string, options?: StartOptions) => Promise<void>
 }
@@ -35,6 +37,13 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   ],
 
   seller: async ({ server }, provide) => provide(await createSeller(server)),
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  isolatedServer: async ({}, provide) => {
+    const server = await startTestServer()
+    await provide(server)
+    server.stop()
+  },
 
   openApp: async ({ page, server }, provide) => {
     // Metro's sockets would reload the page whenever a source file changes.

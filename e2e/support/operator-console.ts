@@ -1,25 +1,17 @@
 import type { Page } from '@playwright/test'
 
-import { readOneTimeCode } from '../../__tests__/support/test-seller'
 import type { TestServer } from '../../__tests__/support/test-server'
 import { choosePhotos } from './page-helpers'
+import { requestSignInCode, signInToArea } from './web-pages'
 
 const OPERATOR_EMAIL = 'operator@rafu.test'
 
-export async function requestOperatorCode(page: Page, server: TestServer) {
-  await page.goto(`${server.url}/operator`)
-  await page.getByLabel('Email').fill(OPERATOR_EMAIL)
-  await page.getByRole('button', { name: 'Send code' }).click()
-  await page.getByLabel('Code').waitFor()
+export function requestOperatorCode(page: Page, server: TestServer) {
+  return requestSignInCode(page, `${server.url}/operator`, OPERATOR_EMAIL)
 }
 
-export async function signInOperator(page: Page, server: TestServer) {
-  await requestOperatorCode(page, server)
-  await page
-    .getByLabel('Code')
-    .fill(await readOneTimeCode(server, OPERATOR_EMAIL))
-  await page.getByRole('button', { name: 'Sign in' }).click()
-  await page.getByRole('heading', { name: 'IDs to review' }).waitFor()
+export function signInOperator(page: Page, server: TestServer) {
+  return signInToArea(page, server, '/operator', OPERATOR_EMAIL)
 }
 
 /** Fills the app's ID form with the demo's specimen card. */

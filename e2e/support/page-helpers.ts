@@ -7,7 +7,7 @@ export const PHOTO_PATH = path.join(
   __dirname,
   '../../__tests__/support/photo.jpg',
 )
-const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots')
+export const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots')
 const ANIMATION_DURATION_MS = 500
 
 export async function expectAccessible(page: Page) {

@@ -5,6 +5,10 @@ import {
   type TestSeller,
 } from '../../__tests__/support/test-seller'
 
+/** The longest business name: 60 characters. */
+export const LONG_SHOP_NAME =
+  "Mama Wanjirũ Kĩmani's Second-Hand Clothes and Shoes, Nairobi"
+
 export const SITE_THEMES = ['classic', 'boutique', 'bold', 'market']
 
 /** Publishes the seller's original design with `changes`. Without them, it restores that design. */
@@ -44,27 +48,4 @@ export async function buyDemoItem(page: Page, siteUrl: string, method: string) {
   await submitCheckout(page)
   await page.waitForURL((url) => !url.pathname.endsWith('/checkout'))
   return phone
-}
-
-const VIEWPORTS = [
-  { width: 360, height: 780 },
-  { width: 1280, height: 860 },
-]
-
-/** Shop pages follow their theme, not the colour scheme, so each is captured by width. */
-export async function capturePage(page: Page, name: string) {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport)
-    await page.waitForFunction(() =>
-      [...document.images].every((image) => {
-        image.loading = 'eager'
-        return image.complete
-      }),
-    )
-    await page.screenshot({
-      path: `screenshots/shop-${name}-${viewport.width}.png`,
-      fullPage: true,
-      animations: 'disabled',
-    })
-  }
 }
