@@ -2,6 +2,8 @@ import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js'
 import { z } from 'zod'
 
 const MAX_WORD_COUNT = 8
+/** More terms than any row has. */
+const MAX_TERM_DISTANCE = 100
 const APOSTROPHES = /['’‘ʼ`]/g
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu
 const PHONE_PUNCTUATION = /[\s+().\p{Pd}\p{Cf}]/gu
@@ -25,7 +27,9 @@ export function buildMatchQuery(
 
 function buildWordsCondition(search: string): string {
   const words = search.replace(APOSTROPHES, '').match(WORD) ?? []
-  return words.slice(0, MAX_WORD_COUNT).map(toPrefixTerm).join(' AND ')
+  const terms = words.slice(0, MAX_WORD_COUNT).map(toPrefixTerm).join(' ')
+  // Matches what AND does, but FTS5 then intersects the words before it reads the business token's long list.
+  return terms && `NEAR(${terms}, ${MAX_TERM_DISTANCE})`
 }
 
 /** `digits` may start an order number, or start or end a phone number in any notation. */

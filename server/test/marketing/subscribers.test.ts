@@ -121,6 +121,9 @@ describe('the list', () => {
 
   it.each([
     [' BUYER1@ ', 1],
+    ['yer2@exam', 1],
+    ['2@', 1],
+    ['"buyer', 0],
     ['%', 0],
   ])(
     'matches the search %j literally, in any case',

@@ -3,6 +3,7 @@ import {
   check,
   index,
   integer,
+  primaryKey,
   sqliteTable,
   text,
   uniqueIndex,
@@ -48,12 +49,7 @@ export const bills = sqliteTable(
   },
   (table) => [
     uniqueIndex('bills_number').on(table.businessId, table.number),
-    index('bills_status').on(
-      table.businessId,
-      table.status,
-      table.number,
-      table.total,
-    ),
+    index('bills_status').on(table.businessId, table.status, table.number),
     index('bills_overdue')
       .on(table.overdueAt)
       .where(sql`status = 'sent'`),
@@ -66,6 +62,18 @@ export const bills = sqliteTable(
 
 export type Bill = typeof bills.$inferSelect
 export type BillStatus = Bill['status']
+
+/** Kept by triggers on `bills`, which a migration that rebuilds that table must create again. */
+export const billTotals = sqliteTable(
+  'bill_totals',
+  {
+    businessId: text().notNull(),
+    status: text({ enum: BILL_STATUSES }).notNull(),
+    billCount: integer().notNull(),
+    amount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.businessId, table.status] })],
+)
 
 /** The texts that ask for payment. */
 export const billTexts = sqliteTable(

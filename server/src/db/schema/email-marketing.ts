@@ -107,3 +107,12 @@ export const restockRequests = sqliteTable(
       .where(sql`notified = 0`),
   ],
 )
+
+/**
+ * Excludes those who unsubscribed. Kept by triggers on `subscribers`, which a
+ * migration that rebuilds that table must create again.
+ */
+export const subscriberCounts = sqliteTable('subscriber_counts', {
+  businessId: text().primaryKey(),
+  subscriberCount: integer().notNull(),
+})

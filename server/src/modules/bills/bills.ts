@@ -1,6 +1,11 @@
-import { and, count, desc, eq, inArray, lt, sql } from 'drizzle-orm'
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
-import { bills, type Bill, type BillStatus } from '../../db/schema/bills.js'
+import {
+  bills,
+  billTotals,
+  type Bill,
+  type BillStatus,
+} from '../../db/schema/bills.js'
 import type { Subject } from '../../db/schema/messaging.js'
 import { publishEvent } from '../../db/transaction.js'
 import { decodeUpperBound } from '../../lib/descending-cursor.js'
@@ -103,10 +108,16 @@ export function summarizeBills(
 ): { count: number; amount: number } {
   return (
     db
-      .select({ count: count(), amount: sql<number>`total(${bills.total})` })
-      .from(bills)
+      .select({
+        count: sql<number>`total(${billTotals.billCount})`,
+        amount: sql<number>`total(${billTotals.amount})`,
+      })
+      .from(billTotals)
       .where(
-        and(eq(bills.businessId, businessId), inArray(bills.status, statuses)),
+        and(
+          eq(billTotals.businessId, businessId),
+          inArray(billTotals.status, statuses),
+        ),
       )
       .get() ?? { count: 0, amount: 0 }
   )

@@ -1,11 +1,12 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm'
 import type { Config } from '../../config.js'
 import type { Context } from '../../context.js'
-import { countRows } from '../../db/row-count.js'
 import {
+  subscriberCounts,
   subscribers,
   type Subscriber,
 } from '../../db/schema/email-marketing.js'
+import { subscriberSearch } from '../../db/search-indexes.js'
 import { publishEvent, runTransaction } from '../../db/transaction.js'
 import { getTranslator } from '../../i18n/index.js'
 import { decodeUpperBound } from '../../lib/descending-cursor.js'
@@ -14,6 +15,9 @@ import { createPage, PAGE_SIZE, type Page } from '../../lib/pagination.js'
 import { createToken } from '../../lib/tokens.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { consumeEmailFormLimits } from './email-form-limits.js'
+
+/** The trigram index needs three characters, and these need no escaping in its queries. */
+const INDEXED_SEARCH = /^[\w.@+-]{3,}$/
 
 type Consent = Pick<Subscriber, 'email' | 'source' | 'language'>
 
@@ -105,32 +109,41 @@ export function listSubscribers(
   businessId: string,
   { search, cursor }: { search?: string; cursor?: string },
 ): Page<Subscriber> {
-  const rows = context.db
-    .select()
-    .from(subscribers)
-    .where(
-      and(
-        eq(subscribers.businessId, businessId),
-        lt(subscribers.id, decodeUpperBound(cursor)),
-        search
-          ? sql`instr(${subscribers.email}, ${search.toLowerCase()}) > 0`
-          : undefined,
-      ),
-    )
-    .orderBy(desc(subscribers.id))
-    .limit(PAGE_SIZE + 1)
-    .all()
+  const before = decodeUpperBound(cursor)
+  const text = search?.toLowerCase() ?? ''
+  const isMatch = and(
+    eq(subscribers.businessId, businessId),
+    sql`instr(${subscribers.email}, ${text}) > 0`,
+  )
+  const selection = context.db.select(getTableColumns(subscribers))
+  // A cross join keeps the search index as the outer loop.
+  const query = INDEXED_SEARCH.test(text)
+    ? selection
+        .from(subscriberSearch)
+        .crossJoin(subscribers)
+        .where(
+          and(
+            sql`${subscriberSearch} match ${`"§${businessId.slice(0, 2)}" AND "${text}"`}`,
+            lt(subscriberSearch.rowId, sql`cast(${before} as integer)`),
+            eq(subscribers.id, subscriberSearch.rowId),
+            isMatch,
+          ),
+        )
+        .orderBy(desc(subscriberSearch.rowId))
+    : selection
+        .from(subscribers)
+        .where(and(isMatch, lt(subscribers.id, before)))
+        .orderBy(desc(subscribers.id))
+  const rows = query.limit(PAGE_SIZE + 1).all()
   return createPage(rows, (subscriber) => subscriber.id)
 }
 
 /** Excludes those who unsubscribed. */
 export function countSubscribers(context: Context, businessId: string): number {
-  return countRows(
-    context,
-    subscribers,
-    and(
-      eq(subscribers.businessId, businessId),
-      eq(subscribers.unsubscribed, false),
-    ),
-  )
+  const row = context.db
+    .select()
+    .from(subscriberCounts)
+    .where(eq(subscriberCounts.businessId, businessId))
+    .get()
+  return row?.subscriberCount ?? 0
 }
