@@ -27,7 +27,7 @@ async function submitArea(name: string, fee: string) {
   await waitFor(() =>
     expect(
       screen.queryByText('Save area', { includeHiddenElements: true }),
-    ).toBeNull(),
+    ).not.toBeOnTheScreen(),
   )
 }
 
@@ -41,7 +41,9 @@ it('adds and edits an area offline, then syncs it', async () => {
   expect(screen.getByText('Waiting to sync')).toBeOnTheScreen()
 
   setNetworkConnected(true)
-  await waitFor(() => expect(screen.queryByText('Waiting to sync')).toBeNull())
+  await waitFor(() =>
+    expect(screen.queryByText('Waiting to sync')).not.toBeOnTheScreen(),
+  )
   expect((await seller.api.get('/delivery-areas')).items).toMatchObject([
     { name: 'Westlands', fee: 0 },
   ])
@@ -77,7 +79,7 @@ it('fixes an offline area that the server refused', async () => {
   await fillField('Area name', 'Karen Hardy')
   await pressButton('Save area')
   await waitFor(() =>
-    expect(screen.queryByText('1 change was not saved')).toBeNull(),
+    expect(screen.queryByText('1 change was not saved')).not.toBeOnTheScreen(),
   )
   expect((await seller.api.get('/delivery-areas')).items).toMatchObject([
     { name: 'Karen' },

@@ -82,7 +82,7 @@ describe('Payouts', () => {
     await userEvent.press(await screen.findByText('Schedule'))
     await userEvent.press(await screen.findByText('Daily'))
     await waitFor(() =>
-      expect(screen.queryByText('Every Monday at 09:00')).toBeNull(),
+      expect(screen.queryByText('Every Monday at 09:00')).not.toBeOnTheScreen(),
     )
     expect(screen.getByText('Every day at 09:00')).toBeOnTheScreen()
   })
