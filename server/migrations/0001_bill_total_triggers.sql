@@ -1,4 +1,4 @@
-REPLACE INTO bill_totals (business_id, status, bill_count, amount)
+INSERT OR IGNORE INTO bill_totals (business_id, status, bill_count, amount)
   SELECT business_id, status, count(*), sum(total) FROM bills GROUP BY business_id, status;
 --> statement-breakpoint
 CREATE TRIGGER bill_totals_insert AFTER INSERT ON bills BEGIN

@@ -4,7 +4,7 @@ CREATE VIRTUAL TABLE subscriber_search USING fts5(terms, content = '', contentle
 --> statement-breakpoint
 INSERT INTO subscriber_search (rowid, terms) SELECT id, '§' || substr(business_id, 1, 2) || ' ' || email FROM subscribers;
 --> statement-breakpoint
-REPLACE INTO subscriber_counts (business_id, subscriber_count)
+INSERT OR IGNORE INTO subscriber_counts (business_id, subscriber_count)
   SELECT business_id, sum(NOT unsubscribed) FROM subscribers GROUP BY business_id;
 --> statement-breakpoint
 CREATE TRIGGER subscribers_insert AFTER INSERT ON subscribers BEGIN
