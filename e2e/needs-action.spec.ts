@@ -70,6 +70,18 @@ for (const reason of ['wrong_amount', 'short_cash'] as const) {
   })
 }
 
+test('cash paid on top of M-Pesa is cleared by giving it back', async ({
+  page,
+  context,
+  openApp,
+  seller,
+}) => {
+  await PROBLEM_FACTORIES.extra_cash(seller, await context.newPage())
+  await openApp('/orders', { seller })
+  await pressButtons(page, 'Review, order 1001', 'I gave it back', 'Back')
+  await expectNoOrderToNeedAction(page)
+})
+
 test('a missing confirmation is cleared by the pasted M-Pesa message', async ({
   page,
   context,

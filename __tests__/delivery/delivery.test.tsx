@@ -102,6 +102,16 @@ describe('Dispatch', () => {
 })
 
 describe('Rider cash', () => {
+  it('shows on the order what the rider did not collect', async () => {
+    const seller = await createSeller(server)
+    const order = await deliverCashOrder(seller, { cash: '3000' })
+
+    await renderApp(`/order/${order.id}`, { seller })
+
+    expect(await screen.findByText('Not collected')).toBeOnTheScreen()
+    expect(screen.getByText('−500')).toBeOnTheScreen()
+  })
+
   it('marks one order as received', async () => {
     const seller = await createSeller(server)
     const { number } = await deliverCashOrder(seller)

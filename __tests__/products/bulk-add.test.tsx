@@ -4,6 +4,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
 import { TextInput } from 'react-native'
 
+import { queryClient } from '@/lib/query-client'
+
 import {
   addProducts,
   createSeller,
@@ -141,6 +143,7 @@ describe('a bulk draft', () => {
     const { seller } = await choosePhotos(2, 8)
 
     await addProducts(seller, 1)
+    await queryClient.invalidateQueries()
 
     await screen.findByText('1 more product fits on your Free plan.')
     expect(

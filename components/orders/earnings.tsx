@@ -20,8 +20,11 @@ const REFUND_TONES: Record<OrderRefund['status'], Tone> = {
 
 export function EarningsLines({
   earnings,
+  uncollectedAmount = 0,
 }: {
   earnings: OrderEarnings
+  /** The part of the total that the rider did not collect. */
+  uncollectedAmount?: number
 }): ReactElement {
   const { t } = useTranslation('orders')
   const { formatAmount, formatMoney } = useMoney()
@@ -49,6 +52,12 @@ export function EarningsLines({
               amount={formatAmount(-earnings.platformFee)}
             />
           </>
+        )}
+        {uncollectedAmount > 0 && (
+          <AmountRow
+            label={t('money.uncollected')}
+            amount={formatAmount(-uncollectedAmount)}
+          />
         )}
         {status === 'reversed' && (
           <AmountRow label={t('money.takenBack')} amount={formatAmount(-net)} />

@@ -87,6 +87,21 @@ export const PROBLEM_FACTORIES = {
     await postRiderForm(riderUrl, { intent: 'failed', reason: 'unreachable' })
   },
 
+  async extra_cash(seller: TestSeller, riderPage: Page) {
+    const order = await addCashOrder(seller)
+    const riderUrl = await dispatchOrder(seller, order.id)
+    await riderPage.goto(riderUrl)
+    await riderPage.getByText('Buyer wants to pay by M-Pesa').click()
+    await riderPage.getByRole('button', { name: 'Send M-Pesa prompt' }).click()
+    await answerMpesaPrompt(seller.server, order.buyerPhone)
+    await riderPage.getByRole('heading', { name: 'Already paid' }).waitFor()
+    await postRiderForm(riderUrl, {
+      intent: 'delivered',
+      cash: '3500',
+      extraCash: 'kept',
+    })
+  },
+
   async short_cash(seller: TestSeller) {
     await deliverCashOrder(seller, { cash: '3000' })
   },

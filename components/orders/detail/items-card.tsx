@@ -54,7 +54,16 @@ export function ItemsCard({ order }: { order: OrderDetail }): ReactElement {
         hasSubtotal={order.items.length > 1}
         totalLabel={t(`money.${getTotalLabelKey(order)}`)}
       />
-      {order.earnings && <EarningsLines earnings={order.earnings} />}
+      {order.earnings && (
+        <EarningsLines
+          earnings={order.earnings}
+          uncollectedAmount={
+            order.earnings.method === 'cod'
+              ? order.total - order.earnings.net
+              : 0
+          }
+        />
+      )}
       <RefundNotices refunds={order.refunds} />
     </Card>
   )
