@@ -104,7 +104,9 @@ describe('offline', () => {
 
       fireEvent.changeText(screen.getByPlaceholderText(placeholder), search)
 
-      await waitFor(() => expect(screen.queryByText('Brian')).toBeNull())
+      await waitFor(() =>
+        expect(screen.queryByText('Brian')).not.toBeOnTheScreen(),
+      )
       expect(await screen.findByText("Amina Ng'ang'a")).toBeOnTheScreen()
     },
   )

@@ -134,6 +134,8 @@ describe('a customer', () => {
     await screen.findByText("This number can't order on your site.")
     await pressButton('Unblock')
     await pressButton('Unblock')
-    await waitFor(() => expect(screen.queryByText('Blocked')).toBeNull())
+    await waitFor(() =>
+      expect(screen.queryByText('Blocked')).not.toBeOnTheScreen(),
+    )
   })
 })

@@ -160,7 +160,7 @@ describe('product editor, offline', () => {
     setNetworkConnected(true)
     await screen.findByText('No. 1 · 2 in stock')
     await waitFor(() =>
-      expect(screen.queryByText('Waiting to sync')).toBeNull(),
+      expect(screen.queryByText('Waiting to sync')).not.toBeOnTheScreen(),
     )
     expect(await listProducts(seller)).toMatchObject([
       {

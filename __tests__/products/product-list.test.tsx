@@ -34,7 +34,9 @@ describe('products list', () => {
     setNetworkConnected(false)
     await pressButton('Search')
     await fillField('Name or item number', 'KIONDO')
-    await waitFor(() => expect(screen.queryByText('Sandals')).toBeNull())
+    await waitFor(() =>
+      expect(screen.queryByText('Sandals')).not.toBeOnTheScreen(),
+    )
     expect(screen.getByText('Kiondo')).toBeOnTheScreen()
   })
 

@@ -29,7 +29,7 @@ export function ItemsCard({ order }: { order: OrderDetail }): ReactElement {
         <View key={item.variantId} className="flex-row items-center gap-3">
           <Image source={item.thumbnailUrl} className="h-12 w-12" />
           <View className="flex-1 gap-0.5">
-            <View className="flex-row flex-wrap justify-between gap-x-3">
+            <View className="flex-row flex-wrap justify-end gap-x-3">
               <Text weight="medium" className="min-w-32 flex-1">
                 {item.name}
               </Text>
