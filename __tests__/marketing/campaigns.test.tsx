@@ -49,7 +49,7 @@ describe('subscribers', () => {
     await openSubscribers()
     fireEvent.changeText(screen.getByPlaceholderText('Search by email'), 'BRI')
     await waitFor(() =>
-      expect(screen.queryByText('amina@example.com')).toBeNull(),
+      expect(screen.queryByText('amina@example.com')).not.toBeOnTheScreen(),
     )
     expect(screen.getByText('brian@example.com')).toBeOnTheScreen()
   })
@@ -73,7 +73,7 @@ describe('campaigns', () => {
     })
     await userEvent.press(await screen.findByRole('tab', { name: /Campaigns/ }))
     expect(await screen.findByText('Business and Pro plans')).toBeOnTheScreen()
-    expect(screen.queryByText('New campaign')).toBeNull()
+    expect(screen.queryByText('New campaign')).not.toBeOnTheScreen()
   })
 
   it('needs a message before the preview', async () => {

@@ -34,6 +34,7 @@ async function getInvoicePath({ api, business }: TestSeller) {
   return `/document?${new URLSearchParams({ url })}`
 }
 
+// One line per route keeps the table readable.
 // prettier-ignore
 const ROUTES: AppRoute[] = [
   { name: 'sign-in', path: '/sign-in', isSignedOut: true, hasQuery: false },
