@@ -431,6 +431,7 @@ CREATE TABLE `order_items` (
 	CONSTRAINT "order_items_quantity" CHECK(quantity > 0)
 );
 --> statement-breakpoint
+CREATE INDEX `order_items_image` ON `order_items` (`image_id`);--> statement-breakpoint
 CREATE TABLE `orders` (
 	`row_id` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -488,6 +489,8 @@ CREATE INDEX `orders_created` ON `orders` (`business_id`,`created_at`);--> state
 CREATE INDEX `orders_stage` ON `orders` (`business_id`,`stage`,`number`);--> statement-breakpoint
 CREATE INDEX `orders_needing_action` ON `orders` (`business_id`,`number`) WHERE action_reason is not null;--> statement-breakpoint
 CREATE INDEX `orders_not_needing_action` ON `orders` (`business_id`,`number`) WHERE action_reason is null;--> statement-breakpoint
+CREATE INDEX `orders_cover_image` ON `orders` (`cover_image_id`);--> statement-breakpoint
+CREATE INDEX `orders_proof_image` ON `orders` (`proof_image_id`);--> statement-breakpoint
 CREATE INDEX `orders_buyer` ON `orders` (`business_id`,`buyer_phone`,`number`);--> statement-breakpoint
 CREATE INDEX `orders_awaiting_payment` ON `orders` (`created_at`) WHERE status = 'pending_payment';--> statement-breakpoint
 CREATE INDEX `orders_not_yet_overdue` ON `orders` (`created_at`) WHERE status = 'pending_payment' and action_reason is null;--> statement-breakpoint
