@@ -4,17 +4,17 @@ import { filterByTopLevelName } from '../middleware/path-filter.js'
 import { isAllowedSlug } from '../modules/businesses/slugs.js'
 import { createAccountRouter } from './account/account-router.js'
 import { createBillRouter } from './bill/bill-router.js'
+import { createDocumentRouter } from './documents/document-router.js'
 import { createTrackingRouter } from './marketing/tracking-router.js'
 import { createUnsubscribeRouter } from './marketing/unsubscribe-router.js'
 import { createMediaRouter } from './media/media-router.js'
 import { createOperatorRouter } from './operator/operator-router.js'
-import { createReceiptRouter } from './receipt/receipt-router.js'
 import { createRiderRouter } from './rider/rider-router.js'
 
 const PAGE_ROUTERS: ((context: Context) => Router)[] = [
   createTrackingRouter,
   createMediaRouter,
-  createReceiptRouter,
+  createDocumentRouter,
   createUnsubscribeRouter,
   createRiderRouter,
   createOperatorRouter,

@@ -36,6 +36,7 @@
   border-radius: var(--radius-button);
   background: var(--subtle);
   appearance: none;
+  text-overflow: ellipsis;
 }
 
 .search-form .icon-button {

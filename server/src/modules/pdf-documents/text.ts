@@ -63,12 +63,28 @@ function selectFont(
     : {}
 }
 
+/** Wrapping measures each word many times, and shaping it is slow. */
+const wordWidthsByPdf = new WeakMap<Pdf, Map<string, number>>()
+
+function measureWord(pdf: Pdf, word: string, style: TextStyle): number {
+  const wordWidths = wordWidthsByPdf.get(pdf) ?? new Map<string, number>()
+  wordWidthsByPdf.set(pdf, wordWidths)
+  const key = `${style.size} ${style.isBold} ${word}`
+  const wordWidth =
+    wordWidths.get(key) ??
+    splitTextRuns(word).reduce(
+      (width, run) =>
+        width + pdf.widthOfString(run.text, selectFont(pdf, run, style)),
+      0,
+    )
+  wordWidths.set(key, wordWidth)
+  return wordWidth
+}
+
 function measureLine(pdf: Pdf, line: string, style: TextStyle): number {
-  return splitTextRuns(line).reduce(
-    (width, run) =>
-      width + pdf.widthOfString(run.text, selectFont(pdf, run, style)),
-    0,
-  )
+  return line
+    .split(/( )/)
+    .reduce((width, word) => width + measureWord(pdf, word, style), 0)
 }
 
 /** Breaks `text` at spaces, and inside a word only when the word is wider than `width`. */
@@ -130,13 +146,12 @@ function drawLine(
   let x = box.x + (box.width - lineWidth) * ALIGNMENT_FACTORS[align]
   if (link) pdf.link(x, box.y, lineWidth, size * LINE_HEIGHT, link)
   for (const run of splitTextRuns(line)) {
-    const options = selectFont(pdf, run, style)
     pdf.text(run.text, x, box.y + size * ASCENT, {
-      ...options,
+      ...selectFont(pdf, run, style),
       baseline: 'alphabetic',
       lineBreak: false,
     })
-    x += pdf.widthOfString(run.text, options)
+    x += measureLine(pdf, run.text, style)
   }
 }
 

@@ -1,17 +1,11 @@
 import { Router, type Request } from 'express'
 import type { VNode } from 'preact'
 import type { Context } from '../../context.js'
-import { createIpRateLimiter } from '../../middleware/ip-rate-limiter.js'
 import { getBillOverview } from '../../modules/bills/bill-overview.js'
 import { getBillByToken, getBillPath } from '../../modules/bills/bills.js'
 import { startBillPayment } from '../../modules/checkout/bill-payment.js'
 import { listOnlineMethods } from '../../modules/payments/payment-methods.js'
 import { getPaymentProgress } from '../../modules/payments/payment-progress.js'
-import {
-  BILL_DOCUMENT_TYPES,
-  renderBillDocument,
-} from '../../modules/pdf-documents/bill-documents.js'
-import { sendPdf } from '../receipt/send-pdf.js'
 import { EMPTY_FORM, handleForm, type FormState } from '../shared/form-state.js'
 import { getLanguage } from '../shared/language.js'
 import { submitPaymentForm } from '../shared/payment/payment-form.js'
@@ -19,8 +13,6 @@ import { sendPage } from '../shared/send-page.js'
 import { ClosedBillPage, OpenBillPage } from './bill-pages.js'
 
 type BillRequest = Request<{ token: string }>
-
-const DOCUMENTS_PER_MINUTE = 60
 
 function renderBillPage(
   context: Context,
@@ -62,20 +54,5 @@ export function createBillRouter(context: Context): Router {
       renderRefusal: (form) => renderBillPage(context, request, form),
     })
   })
-
-  const documentLimiter = createIpRateLimiter(context, DOCUMENTS_PER_MINUTE)
-  for (const type of BILL_DOCUMENT_TYPES) {
-    router.get(
-      `/b/:token/${type}.pdf`,
-      documentLimiter,
-      async (request: BillRequest, response) => {
-        const bill = getBillByToken(context, request.params.token)
-        sendPdf(
-          response,
-          await renderBillDocument(context, bill, type, getLanguage(request)),
-        )
-      },
-    )
-  }
   return router
 }

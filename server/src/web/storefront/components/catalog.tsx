@@ -102,10 +102,8 @@ export function Catalog({
 }: CatalogProps & { hasHero: boolean }): VNode {
   const t = useTranslator('storefront')
   const { shop, query, page, sizes } = props
-  const hasSearchForm = !(
-    hasHero &&
-    (shop.theme === 'market' || page.listings.length === 0)
-  )
+  const hasSearchForm =
+    !hasHero || (shop.theme !== 'market' && page.listings.length > 1)
   const hasSizeFilter =
     sizes.length > 1 && (page.listings.length > 1 || query.size !== '')
   const sizeTitle = query.size
