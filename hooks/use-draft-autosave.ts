@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react'
 
 import {
   getCampaignQueryKey,
+  listCampaignsInfiniteQueryKey,
   saveCampaignDraftMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
 import {
@@ -51,9 +52,14 @@ export function useDraftAutosave(
     ...saveCampaignDraftMutation(),
     // Saves of one draft run in order, so an earlier one cannot overwrite a later one.
     scope: { id: campaignId },
+    // Each pause in typing saves, so only the list of campaigns is refetched.
+    meta: { skipInvalidation: true },
     onSuccess: (campaign, { body }) => {
       setSavedValues(body)
       queryClient.setQueryData(getCampaignQueryKey({ path }), campaign)
+      void queryClient.invalidateQueries({
+        queryKey: listCampaignsInfiniteQueryKey({ path: { businessId } }),
+      })
     },
   })
 

@@ -24,7 +24,7 @@ declare module '@tanstack/react-query' {
     mutationMeta: {
       /** Codes that the screen shows itself, so they raise no toast. */
       handledErrorCodes?: ApiFailure['code'][] | 'all'
-      /** For a mutation that changes no server data. */
+      /** For a mutation that changes no server data, or refetches what it changes. */
       skipInvalidation?: boolean
     }
   }

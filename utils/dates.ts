@@ -41,7 +41,7 @@ export function formatWeekday(value: DateValue): string {
   return createLocalDate(value).format('dddd')
 }
 
-export function formatTime(timestamp: number): string {
+function formatTime(timestamp: number): string {
   return createLocalDate(timestamp).format('HH:mm')
 }
 
