@@ -119,6 +119,8 @@ export const orders = sqliteTable(
     index('orders_not_needing_action')
       .on(table.businessId, table.number)
       .where(sql`action_reason is null`),
+    index('orders_cover_image').on(table.coverImageId),
+    index('orders_proof_image').on(table.proofImageId),
     index('orders_buyer').on(table.businessId, table.buyerPhone, table.number),
     index('orders_awaiting_payment')
       .on(table.createdAt)
@@ -155,6 +157,7 @@ export const orderItems = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.orderId, table.position] }),
+    index('order_items_image').on(table.imageId),
     check('order_items_quantity', sql`quantity > 0`),
   ],
 )

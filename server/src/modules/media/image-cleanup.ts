@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm'
+import { and, eq, isNotNull, isNull, lt, or, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { images, orphanedImageFiles } from '../../db/schema/catalog.js'
 import { runTransaction } from '../../db/transaction.js'
@@ -11,32 +11,35 @@ const UNREFERENCED_GRACE_MS = 30 * DAY_MS
 const ORPHANED_FILE_GRACE_MS = HOUR_MS
 
 /**
- * Selects product photos, and the value of every column whose name ends in
+ * Matches product photos, and the value of every column whose name ends in
  * `image_id`. Reading the columns from the schema means that a new table
- * cannot lose its images to this job.
+ * cannot lose its images to this job. Index such a column in a large table.
  */
-function selectReferencedIds({ db }: Context): SQL {
+function buildReferenceCondition({ db }: Context): SQL {
   const columns = db.all<{ tableName: string; columnName: string }>(sql`
     select tables.name as tableName, columns.name as columnName
     from sqlite_schema as tables, pragma_table_info(tables.name) as columns
     where tables.type = 'table' and columns.name glob '*image_id'`)
-  return sql.join(
-    [
-      sql`select photo.value from products, json_each(products.photos) as photo where products.archived_at is null`,
-      ...columns.map(({ tableName, columnName }) => {
-        const column = sql.identifier(columnName)
-        return sql`select ${column} from ${sql.identifier(tableName)} where ${column} is not null`
-      }),
-    ],
-    sql` union all `,
+  // SQLite answers `in` from an index only when the subquery is one bare column.
+  const subqueries = [
+    sql`select photo.value from products, json_each(products.photos) as photo where products.archived_at is null`,
+    ...columns.map(
+      ({ tableName, columnName }) =>
+        sql`select ${sql.identifier(columnName)} from ${sql.identifier(tableName)}`,
+    ),
+  ]
+  const conditions = subqueries.map(
+    (subquery) => sql`${images.id} in (${subquery})`,
   )
+  // `in` gives null, not false, when the column holds a null.
+  return sql`coalesce(${or(...conditions)}, false)`
 }
 
 /** Deletes the rows of images that nothing has referred to for the grace period. */
 export function deleteUnreferencedImages(context: Context): void {
   const { db } = context
   const now = context.clock.now()
-  const isReferenced = sql`${images.id} in (${selectReferencedIds(context)})`
+  const isReferenced = buildReferenceCondition(context)
   runTransaction(context, () => {
     db.update(images)
       .set({ unreferencedSince: null })
