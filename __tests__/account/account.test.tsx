@@ -188,7 +188,9 @@ describe('Account settings', () => {
     await pressButton(/Appearance/)
     await screen.findByText('Dark')
     act(() => void addListener.mock.lastCall?.[1]())
-    await waitFor(() => expect(screen.queryByText('Dark')).toBeNull())
+    await waitFor(() =>
+      expect(screen.queryByText('Dark')).not.toBeOnTheScreen(),
+    )
   })
 
   it('names what prevents deletion', async () => {

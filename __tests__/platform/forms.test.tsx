@@ -57,7 +57,7 @@ describe('Android back in a sheet with typed text', () => {
     pressBack()
     pressBack()
     await waitFor(() =>
-      expect(screen.queryByDisplayValue('Kileleshwa')).toBeNull(),
+      expect(screen.queryByDisplayValue('Kileleshwa')).not.toBeOnTheScreen(),
     )
   })
 })

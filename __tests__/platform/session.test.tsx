@@ -46,7 +46,9 @@ it('removes the banner when the API answers again', async () => {
   await screen.findByText(/You're offline/i)
   setNetworkConnected(true)
 
-  await waitFor(() => expect(screen.queryByText(/You're offline/i)).toBeNull())
+  await waitFor(() =>
+    expect(screen.queryByText(/You're offline/i)).not.toBeOnTheScreen(),
+  )
 })
 
 it('returns to Sign in after a 401', async () => {
