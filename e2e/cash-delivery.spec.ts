@@ -146,13 +146,11 @@ test('the rider can deliver without a file that is no photo', async ({
   seller,
 }) => {
   const { getDelivery } = await openRiderPage(page, seller)
-  await page
-    .getByLabel('Photo at the door')
-    .setInputFiles({
-      name: 'door.jpg',
-      mimeType: 'image/jpeg',
-      buffer: Buffer.from('text'),
-    })
+  await page.getByLabel('Photo at the door').setInputFiles({
+    name: 'door.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('text'),
+  })
 
   await pressDelivered(page)
   await expect(

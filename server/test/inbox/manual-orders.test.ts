@@ -16,15 +16,13 @@ async function setUpForm() {
     quantity = 1,
     ...fields
   }: Record<string, unknown> = {}) =>
-    inbox.api
-      .post('/orders')
-      .send({
-        buyerName: ' Faith ',
-        buyerPhone: '0712 345 678',
-        method: 'mpesa',
-        lines: [{ variantId, quantity }],
-        ...fields,
-      })
+    inbox.api.post('/orders').send({
+      buyerName: ' Faith ',
+      buyerPhone: '0712 345 678',
+      method: 'mpesa',
+      lines: [{ variantId, quantity }],
+      ...fields,
+    })
   return { ...inbox, variantId, addOrder }
 }
 

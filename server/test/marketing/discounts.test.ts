@@ -27,16 +27,14 @@ function saveDiscount(
   overrides = {},
   discountId: string = randomUUID(),
 ) {
-  return seller.api
-    .put(`/discounts/${discountId}`)
-    .send({
-      code: 'SAVE10',
-      kind: 'percent',
-      value: 10,
-      expiresOn: null,
-      maxUses: null,
-      ...overrides,
-    })
+  return seller.api.put(`/discounts/${discountId}`).send({
+    code: 'SAVE10',
+    kind: 'percent',
+    value: 10,
+    expiresOn: null,
+    maxUses: null,
+    ...overrides,
+  })
 }
 
 async function listDiscounts(seller: Seller) {

@@ -30,13 +30,11 @@ export function saveDraft(
   overrides = {},
   campaignId: string = randomUUID(),
 ) {
-  return seller.api
-    .put(`/campaigns/${campaignId}`)
-    .send({
-      subject: 'New arrivals',
-      bodyHtml: '<p>Come and see.</p>',
-      ...overrides,
-    })
+  return seller.api.put(`/campaigns/${campaignId}`).send({
+    subject: 'New arrivals',
+    bodyHtml: '<p>Come and see.</p>',
+    ...overrides,
+  })
 }
 
 /** Returns the campaign's API path. No email is sent until the outbox runs. */
