@@ -88,11 +88,9 @@ describe('bulk add', () => {
 
     fireEvent(firstPrice, 'submitEditing')
 
-    await waitFor(() =>
-      expect(focusInput.mock.contexts.at(-1)).toHaveProperty(
-        ['props', 'aria-label'],
-        'Price of item 2',
-      ),
+    expect(focusInput.mock.contexts.at(-1)).toHaveProperty(
+      ['props', 'aria-label'],
+      'Price of item 2',
     )
     expect(firstPrice).toHaveProp('submitBehavior', 'submit')
   })

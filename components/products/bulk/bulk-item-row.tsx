@@ -8,9 +8,12 @@ import { Card, IconButton, Image, Input } from '@/components/ui'
 import { MAX_OPTION_LENGTH } from '@/constants/product.constant'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import type { BulkForm } from '@/hooks/use-bulk-form'
+import type { InputList } from '@/hooks/use-input-list'
 import { getDraftPhoto } from '@/lib/products/bulk-draft'
 
-interface BulkItemRowProps extends Pick<BulkForm, 'control' | 'setFocus'> {
+interface BulkItemRowProps {
+  control: BulkForm['control']
+  priceInputs: InputList
   index: number
   photoId: string
   isLast: boolean
@@ -19,7 +22,7 @@ interface BulkItemRowProps extends Pick<BulkForm, 'control' | 'setFocus'> {
 
 export const BulkItemRow = memo(function BulkItemRow({
   control,
-  setFocus,
+  priceInputs,
   index,
   photoId,
   isLast,
@@ -42,7 +45,7 @@ export const BulkItemRow = memo(function BulkItemRow({
     : ({
         returnKeyType: 'next',
         submitBehavior: 'submit',
-        onSubmitEditing: () => setFocus(`items.${index + 1}.price`),
+        onSubmitEditing: () => priceInputs.focusInput(index + 1),
       } as const)
 
   return (
@@ -54,7 +57,10 @@ export const BulkItemRow = memo(function BulkItemRow({
       <View className="flex-1 gap-2">
         <Input
           {...returnKeyProps}
-          ref={priceRef}
+          ref={(input) => {
+            priceRef(input)
+            priceInputs.setInput(index, input ?? null)
+          }}
           aria-label={t('bulk.priceLabel', { number })}
           value={price}
           onChangeText={setPrice}
