@@ -1,5 +1,5 @@
--- The terms of a row: a token for its business, the name without apostrophes, the phone
--- number, its last 6, 4 and 3 digits, and the order number. src/lib/buyer-search.ts builds the queries.
+-- The terms of a row: a token for its business, the phone number, its last 6, 4 and 3 digits,
+-- the order number and the name's terms. src/lib/buyer-search.ts builds those and the queries.
 -- FTS5 reads an indexed prefix lazily, so a LIMIT bounds the work however common the prefix is.
 CREATE VIRTUAL TABLE order_search USING fts5(
   terms,
@@ -12,24 +12,24 @@ CREATE VIRTUAL TABLE order_search USING fts5(
 INSERT INTO order_search (rowid, terms)
   SELECT row_id, concat_ws(' ',
     '§' || substr(business_id, 1, 8),
-    replace(replace(replace(replace(replace(buyer_name, '''', ''), '’', ''), '‘', ''), 'ʼ', ''), '`', ''),
-    buyer_phone, substr(buyer_phone, -6), substr(buyer_phone, -4), substr(buyer_phone, -3), number
+    buyer_phone, substr(buyer_phone, -6), substr(buyer_phone, -4), substr(buyer_phone, -3), number,
+    name_terms
   ) FROM orders;
 --> statement-breakpoint
 CREATE TRIGGER order_search_insert AFTER INSERT ON orders BEGIN
   INSERT INTO order_search (rowid, terms) VALUES (NEW.row_id, concat_ws(' ',
     '§' || substr(NEW.business_id, 1, 8),
-    replace(replace(replace(replace(replace(NEW.buyer_name, '''', ''), '’', ''), '‘', ''), 'ʼ', ''), '`', ''),
-    NEW.buyer_phone, substr(NEW.buyer_phone, -6), substr(NEW.buyer_phone, -4), substr(NEW.buyer_phone, -3), NEW.number
+    NEW.buyer_phone, substr(NEW.buyer_phone, -6), substr(NEW.buyer_phone, -4), substr(NEW.buyer_phone, -3), NEW.number,
+    NEW.name_terms
   ));
 END;
 --> statement-breakpoint
-CREATE TRIGGER order_search_update AFTER UPDATE OF buyer_name, buyer_phone ON orders
-WHEN NEW.buyer_name <> OLD.buyer_name OR NEW.buyer_phone <> OLD.buyer_phone BEGIN
+CREATE TRIGGER order_search_update AFTER UPDATE OF name_terms, buyer_phone ON orders
+WHEN NEW.name_terms <> OLD.name_terms OR NEW.buyer_phone <> OLD.buyer_phone BEGIN
   UPDATE order_search SET terms = concat_ws(' ',
     '§' || substr(NEW.business_id, 1, 8),
-    replace(replace(replace(replace(replace(NEW.buyer_name, '''', ''), '’', ''), '‘', ''), 'ʼ', ''), '`', ''),
-    NEW.buyer_phone, substr(NEW.buyer_phone, -6), substr(NEW.buyer_phone, -4), substr(NEW.buyer_phone, -3), NEW.number
+    NEW.buyer_phone, substr(NEW.buyer_phone, -6), substr(NEW.buyer_phone, -4), substr(NEW.buyer_phone, -3), NEW.number,
+    NEW.name_terms
   ) WHERE rowid = NEW.row_id;
 END;
 --> statement-breakpoint
@@ -48,24 +48,24 @@ CREATE VIRTUAL TABLE customer_search USING fts5(
 INSERT INTO customer_search (rowid, terms)
   SELECT row_id, concat_ws(' ',
     '§' || substr(business_id, 1, 8),
-    replace(replace(replace(replace(replace(name, '''', ''), '’', ''), '‘', ''), 'ʼ', ''), '`', ''),
-    phone, substr(phone, -6), substr(phone, -4), substr(phone, -3)
+    phone, substr(phone, -6), substr(phone, -4), substr(phone, -3),
+    name_terms
   ) FROM customers;
 --> statement-breakpoint
 CREATE TRIGGER customer_search_insert AFTER INSERT ON customers BEGIN
   INSERT INTO customer_search (rowid, terms) VALUES (NEW.row_id, concat_ws(' ',
     '§' || substr(NEW.business_id, 1, 8),
-    replace(replace(replace(replace(replace(NEW.name, '''', ''), '’', ''), '‘', ''), 'ʼ', ''), '`', ''),
-    NEW.phone, substr(NEW.phone, -6), substr(NEW.phone, -4), substr(NEW.phone, -3)
+    NEW.phone, substr(NEW.phone, -6), substr(NEW.phone, -4), substr(NEW.phone, -3),
+    NEW.name_terms
   ));
 END;
 --> statement-breakpoint
-CREATE TRIGGER customer_search_update AFTER UPDATE OF name, phone ON customers
-WHEN NEW.name <> OLD.name OR NEW.phone <> OLD.phone BEGIN
+CREATE TRIGGER customer_search_update AFTER UPDATE OF name_terms, phone ON customers
+WHEN NEW.name_terms <> OLD.name_terms OR NEW.phone <> OLD.phone BEGIN
   UPDATE customer_search SET terms = concat_ws(' ',
     '§' || substr(NEW.business_id, 1, 8),
-    replace(replace(replace(replace(replace(NEW.name, '''', ''), '’', ''), '‘', ''), 'ʼ', ''), '`', ''),
-    NEW.phone, substr(NEW.phone, -6), substr(NEW.phone, -4), substr(NEW.phone, -3)
+    NEW.phone, substr(NEW.phone, -6), substr(NEW.phone, -4), substr(NEW.phone, -3),
+    NEW.name_terms
   ) WHERE rowid = NEW.row_id;
 END;
 --> statement-breakpoint
