@@ -1,8 +1,9 @@
 import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js'
 import { z } from 'zod'
+import { normalizeSearchText } from './search-text.js'
 
 const MAX_WORD_COUNT = 8
-/** More terms than any row has. */
+/** More terms than any row has before its pair terms. */
 const MAX_TERM_DISTANCE = 100
 const APOSTROPHES = /['’‘ʼ`]/g
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu
@@ -25,11 +26,39 @@ export function buildMatchQuery(
   return condition ? `"§${business.id.slice(0, 8)}" AND (${condition})` : null
 }
 
+/** What the search index holds for a buyer's name. */
+export function buildNameTerms(name: string): string {
+  const words = splitWords(name)
+  return [...words, ...listPairTerms(words)].join(' ')
+}
+
 function buildWordsCondition(search: string): string {
-  const words = search.replace(APOSTROPHES, '').match(WORD) ?? []
-  const terms = words.slice(0, MAX_WORD_COUNT).map(toPrefixTerm).join(' ')
+  const words = splitWords(search).slice(0, MAX_WORD_COUNT)
+  if (words.length === 0) return ''
   // Matches what AND does, but FTS5 then intersects the words before it reads the business token's long list.
-  return terms && `NEAR(${terms}, ${MAX_TERM_DISTANCE})`
+  const wordsCondition = `NEAR(${words.map(toPrefixTerm).join(' ')}, ${MAX_TERM_DISTANCE})`
+  return [
+    ...listPairTerms(words).map((term) => `"${term}"`),
+    wordsCondition,
+  ].join(' AND ')
+}
+
+function splitWords(text: string): string[] {
+  return text.replace(APOSTROPHES, '').match(WORD) ?? []
+}
+
+/**
+ * One term, such as `§ami§bri`, for each pair of words in either order. Without
+ * them, two common names that no buyer combines would be read to the end of the index.
+ */
+function listPairTerms(words: string[]): string[] {
+  const prefixes = words.flatMap(
+    (word) => normalizeSearchText(word).match(/^[a-z]{3}/) ?? [],
+  )
+  const sortedPrefixes = [...new Set(prefixes)].sort()
+  return sortedPrefixes.flatMap((first, index) =>
+    sortedPrefixes.slice(index + 1).map((second) => `§${first}§${second}`),
+  )
 }
 
 /** `digits` may start an order number, or start or end a phone number in any notation. */

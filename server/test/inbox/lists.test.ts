@@ -108,6 +108,9 @@ describe('search', () => {
     'nganga',
     "Ng'ang",
     'nganga wan',
+    'wanjirũ NG’A',
+    'wan wanjiru',
+    'wanjiru nganga 5678',
     '0722 345 678',
     '722345678',
     '+254 722-345-678',
@@ -127,13 +130,20 @@ describe('search', () => {
     expect(await listNumbers({ search: '1001' })).toEqual([1001, 1002])
   })
 
-  it.each(['zzz', '"', '*', '🌸', 'wanjiru OR otieno', 'NEAR(', '§', '#9'])(
-    'finds nothing for %j',
-    async (search) => {
-      const { listNumbers } = await setUpBuyers()
-      expect(await listNumbers({ search })).toEqual([])
-    },
-  )
+  it.each([
+    'zzz',
+    'wanjiru otieno',
+    '"',
+    '*',
+    '🌸',
+    'wanjiru OR otieno',
+    'NEAR(',
+    '§',
+    '#9',
+  ])('finds nothing for %j', async (search) => {
+    const { listNumbers } = await setUpBuyers()
+    expect(await listNumbers({ search })).toEqual([])
+  })
 
   it.each(['/orders', '/customers'])(
     'pages through the matches of %s',

@@ -46,8 +46,9 @@ export const customers = sqliteTable(
       .notNull()
       .references(() => businesses.id),
     phone: text().notNull(),
-    /** From the latest order. */
+    /** From the latest order, as is `nameTerms`. */
     name: text().notNull(),
+    nameTerms: text().notNull(),
     lastOrderNumber: integer().notNull(),
     orderCount: integer().notNull(),
     amountSpent: integer().notNull(),

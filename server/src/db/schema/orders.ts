@@ -68,6 +68,8 @@ export const orders = sqliteTable(
     source: text({ enum: ORDER_SOURCES }).notNull(),
     language: text({ enum: LANGUAGES }).notNull(),
     buyerName: text().notNull(),
+    /** `buildNameTerms(buyerName)`, which a trigger copies to the search index. */
+    nameTerms: text().notNull(),
     buyerPhone: text().notNull(),
     buyerEmail: text(),
     areaId: text(),

@@ -15,7 +15,7 @@ import { parsePhone } from '../../lib/phone.js'
 /** The area and address are those of the latest order. */
 export interface CustomerRow
   extends
-    Omit<Customer, 'businessId' | 'blockedAt'>,
+    Omit<Customer, 'businessId' | 'blockedAt' | 'nameTerms'>,
     Pick<Order, 'areaId' | 'areaName' | 'address'> {
   isBlocked: boolean
   lastOrderAt: number

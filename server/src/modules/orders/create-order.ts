@@ -9,6 +9,7 @@ import {
   type OrderItem,
 } from '../../db/schema/orders.js'
 import type { Actor } from '../../lib/actor.js'
+import { buildNameTerms } from '../../lib/buyer-search.js'
 import { createToken } from '../../lib/tokens.js'
 import { takeNextNumber } from '../businesses/sequences.js'
 import { commitSale } from './confirm-order.js'
@@ -98,6 +99,7 @@ function insertOrder(
     id: randomUUID(),
     number: takeNextNumber(context, newOrder.businessId, 'order'),
     token: createToken(),
+    nameTerms: buildNameTerms(newOrder.buyerName),
     coverImageId: items.find((item) => item.imageId)?.imageId ?? null,
     status: isCash ? ('cod_confirmed' as const) : ('pending_payment' as const),
     createdAt: now,

@@ -98,7 +98,16 @@ export function listOrderItems(context: Context, orderId: string): OrderItem[] {
 }
 
 export type OrderChanges = Partial<
-  Omit<Order, 'rowId' | 'id' | 'businessId' | 'actionReason' | 'stage'>
+  Omit<
+    Order,
+    | 'rowId'
+    | 'id'
+    | 'businessId'
+    | 'actionReason'
+    | 'stage'
+    | 'buyerName'
+    | 'nameTerms'
+  >
 >
 
 /**

@@ -41,6 +41,7 @@ const getCustomerUpsert = definePreparedQuery((db) =>
       businessId: placeholder('businessId'),
       phone: placeholder('buyerPhone'),
       name: placeholder('buyerName'),
+      nameTerms: placeholder('nameTerms'),
       lastOrderNumber: placeholder('number'),
       orderCount: placeholder('orderCount'),
       amountSpent: placeholder('amountSpent'),
@@ -50,6 +51,7 @@ const getCustomerUpsert = definePreparedQuery((db) =>
       target: [customers.businessId, customers.phone],
       set: {
         name: sql`iif(excluded.last_order_number > last_order_number, excluded.name, name)`,
+        nameTerms: sql`iif(excluded.last_order_number > last_order_number, excluded.name_terms, name_terms)`,
         lastOrderNumber: sql`max(last_order_number, excluded.last_order_number)`,
         orderCount: sql`order_count + excluded.order_count`,
         amountSpent: sql`amount_spent + excluded.amount_spent`,
