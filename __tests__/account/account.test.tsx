@@ -22,7 +22,6 @@ import {
 
 const server = setUpApp()
 
-/** Presses the last match, since an open sheet comes after its screen. */
 describe('More', () => {
   it('switches the active business', async () => {
     const seller = await createSeller(server)
@@ -33,7 +32,7 @@ describe('More', () => {
       whatsappNumber: seller.identifier,
     })
     await renderApp('/more', { seller })
-    await pressButton(/Switch business/)
+    await pressButton('Amani Styles, Switch business')
     await pressButton(/Second Shop/)
     await userEvent.press(await screen.findByRole('tab', { name: 'More' }))
     expect(await screen.findByText('UGX 0')).toBeOnTheScreen()

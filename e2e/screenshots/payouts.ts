@@ -106,13 +106,15 @@ test('payouts of a Ugandan shop', async ({ page, openApp, server }) => {
   await openApp('/payouts', {
     seller: await signInDemoOwner(server, 'kampala-crafts'),
   })
-  await page.getByText('On its way', { exact: true }).waitFor()
+  // The operator's screenshots may have sent this payout on the shared server.
+  const payoutStatus = page.getByText(/^(On its way|Sent)$/)
+  await payoutStatus.waitFor()
   await captureScreen(page, 'payouts-uganda')
   await page.getByText('Payout account').click()
   await page.getByLabel('Bank name').waitFor()
   await captureScreen(page, 'payouts-account-uganda')
   await page.goBack()
-  await page.getByText('On its way', { exact: true }).click()
+  await payoutStatus.click()
   await captureScreen(page, 'payouts-bank-transfer')
 })
 

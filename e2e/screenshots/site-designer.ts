@@ -54,7 +54,7 @@ test('site designer when the preview fails', async ({
 }) => {
   await page.route(/site\/preview/, (route) => route.fulfill({ status: 500 }))
   await openApp('/site-designer', { seller })
-  await page.getByRole('progressbar', { includeHidden: true }).waitFor()
+  await page.getByRole('progressbar', { includeHidden: true }).first().waitFor()
   await captureScreen(page, 'site-designer-loading')
   await page.getByText("We couldn't load the preview.").waitFor()
   await captureScreen(page, 'site-designer-error')

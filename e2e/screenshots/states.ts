@@ -163,7 +163,10 @@ for (const route of ROUTES) {
 
     await context.setOffline(true)
     await retryButton.click()
-    await page.getByText('Not on this phone yet').first().waitFor()
+    await page
+      .getByText(/Not on this phone yet|load when you're back online/)
+      .first()
+      .waitFor()
     await captureScreen(page, `state-${name}-offline`)
   })
 }
