@@ -3,8 +3,8 @@ import { z } from 'zod'
 import { normalizeSearchText } from './search-text.js'
 
 const MAX_WORD_COUNT = 8
-/** More terms than any row has before its pair terms. */
-const MAX_TERM_DISTANCE = 100
+/** More terms than any row has. */
+const MAX_TERM_DISTANCE = 1_000
 const APOSTROPHES = /['’‘ʼ`]/g
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu
 const PHONE_PUNCTUATION = /[\s+().\p{Pd}\p{Cf}]/gu
@@ -34,13 +34,12 @@ export function buildNameTerms(name: string): string {
 
 function buildWordsCondition(search: string): string {
   const words = splitWords(search).slice(0, MAX_WORD_COUNT)
-  if (words.length === 0) return ''
-  // Matches what AND does, but FTS5 then intersects the words before it reads the business token's long list.
-  const wordsCondition = `NEAR(${words.map(toPrefixTerm).join(' ')}, ${MAX_TERM_DISTANCE})`
-  return [
+  const terms = [
     ...listPairTerms(words).map((term) => `"${term}"`),
-    wordsCondition,
-  ].join(' AND ')
+    ...words.map(toPrefixTerm),
+  ].join(' ')
+  // Matches what AND does, but FTS5 then intersects these terms before it reads the business token's long list.
+  return terms && `NEAR(${terms}, ${MAX_TERM_DISTANCE})`
 }
 
 function splitWords(text: string): string[] {
