@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query'
-import type { ReactElement } from 'react'
+import { useRef, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
 
 import { getApiFailure } from '@/api/api-failure'
 import type { Rider, RiderInput } from '@/api/generated'
@@ -58,6 +59,7 @@ export function DispatchForm({
     control: form.control,
     name: ['riderName', 'riderPhone'],
   })
+  const nameInputRef = useRef<TextInput>(null)
   const typedPhone = parsePhone(riderPhone, country)
 
   const dispatch = useMutation({
@@ -78,7 +80,8 @@ export function DispatchForm({
       (recentRider) => recentRider.phone === phone,
     )
     form.reset(getFormValues(rider, country), { keepFieldsRef: true })
-    if (!rider) form.setFocus('riderName')
+    // `form.setFocus` waits for a timer, and could take the focus back from the next field.
+    if (!rider) nameInputRef.current?.focus()
   }
 
   return (
@@ -102,6 +105,7 @@ export function DispatchForm({
       <TextField
         control={form.control}
         name="riderName"
+        onInputRef={(input) => void (nameInputRef.current = input)}
         label={t('dispatch.riderName')}
         maxLength={MAX_RIDER_FIELD_LENGTH}
         autoCapitalize="words"

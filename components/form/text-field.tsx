@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
+import type { TextInput } from 'react-native'
 
 import { Input, type InputProps } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
@@ -13,6 +14,8 @@ type TextFieldProps<Values extends FieldValues, Output> = BoundFieldProps<
   Omit<InputProps, 'value' | 'ref' | 'hasError' | 'onBlur'> & {
     /** An error from outside the schema, such as a live check. */
     error?: string
+    /** Receives the input, for a caller that must focus it at once. */
+    onInputRef?: (input: TextInput | null) => void
   }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -24,6 +27,7 @@ export function TextField<Values extends FieldValues, Output>({
   className,
   error: externalError,
   onChangeText,
+  onInputRef,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
   const {
@@ -43,7 +47,10 @@ export function TextField<Values extends FieldValues, Output>({
       <Input
         aria-label={label}
         {...inputProps}
-        ref={ref}
+        ref={(input) => {
+          ref(input)
+          onInputRef?.(input)
+        }}
         value={value ?? ''}
         hasError={Boolean(error)}
         onBlur={onBlur}
