@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query'
-import { act, screen, waitFor } from '@testing-library/react-native'
-import { BackHandler } from 'react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { BackHandler, TextInput } from 'react-native'
 
 import {
   createSeller,
@@ -29,6 +29,18 @@ it('sends one bill when the seller retries after a lost response', async () => {
 
   expect(await screen.findByText('INV-0001')).toBeOnTheScreen()
   expect((await seller.api.get('/bills')).items).toHaveLength(1)
+})
+
+it('focuses the next field synchronously on the Next key', async () => {
+  await renderApp('/bills/new', { seller: await createSeller(server) })
+  const nameInput = await screen.findByLabelText('Name')
+  const focusInput = jest.mocked(TextInput.prototype.focus).mockClear()
+
+  fireEvent(nameInput, 'submitEditing')
+
+  expect(focusInput.mock.contexts).toMatchObject([
+    { props: { 'aria-label': 'Phone number' } },
+  ])
 })
 
 describe('Android back in a sheet with typed text', () => {

@@ -57,8 +57,7 @@ export default function BusinessSettingsScreen(): ReactElement {
           label={t('settings.name')}
           hint={t('settings.nameHint')}
           autoCapitalize="words"
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('whatsappNumber')}
+          nextFieldName="whatsappNumber"
         />
         <PhoneField
           control={form.control}

@@ -36,8 +36,7 @@ export function CustomerFieldsCard({ form }: { form: BillForm }): ReactElement {
         label={t('new.name')}
         autoCapitalize="words"
         autoComplete="off"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('customerPhone')}
+        nextFieldName="customerPhone"
       />
       <PhoneField
         control={control}

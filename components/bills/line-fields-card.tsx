@@ -28,8 +28,7 @@ export function LineFieldsCard({ form }: { form: BillForm }): ReactElement {
               label={t('new.description', { position: index + 1 })}
               placeholder={t('new.descriptionPlaceholder')}
               className="flex-1"
-              returnKeyType="next"
-              onSubmitEditing={() => form.setFocus(`lines.${index}.unitPrice`)}
+              nextFieldName={`lines.${index}.unitPrice`}
             />
             {fields.length > 1 && (
               <IconButton

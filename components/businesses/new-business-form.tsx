@@ -99,9 +99,8 @@ export function NewBusinessForm({
           label={t('create.name')}
           placeholder="Zuri Threads"
           autoCapitalize="words"
-          returnKeyType="next"
           onChangeText={updateSuggestedSlug}
-          onSubmitEditing={() => form.setFocus('slug')}
+          nextFieldName="slug"
         />
         <SlugField
           control={form.control}

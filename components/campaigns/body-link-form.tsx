@@ -26,8 +26,7 @@ export function BodyLinkForm({
         name="text"
         label={t('link.text')}
         placeholder={t('link.textPlaceholder')}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('url')}
+        nextFieldName="url"
       />
       <TextField
         control={form.control}

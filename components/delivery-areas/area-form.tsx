@@ -88,9 +88,8 @@ export function AreaForm({
         label={t('name')}
         placeholder={t('namePlaceholder')}
         autoCapitalize="words"
-        returnKeyType="next"
         onChangeText={onChange}
-        onSubmitEditing={() => form.setFocus('fee')}
+        nextFieldName="fee"
       />
       <MoneyField
         control={form.control}

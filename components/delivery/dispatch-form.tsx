@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
-import { useRef, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import type { TextInput } from 'react-native'
 
 import { getApiFailure } from '@/api/api-failure'
 import type { Rider, RiderInput } from '@/api/generated'
@@ -10,7 +9,7 @@ import {
   changeRiderMutation,
   dispatchOrderMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
-import { PhoneField, TextField } from '@/components/form'
+import { focusField, PhoneField, TextField } from '@/components/form'
 import { MessagePreview } from '@/components/orders/sheets/message-preview'
 import { Button, ChipGroup, Notice, Skeleton } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
@@ -59,7 +58,6 @@ export function DispatchForm({
     control: form.control,
     name: ['riderName', 'riderPhone'],
   })
-  const nameInputRef = useRef<TextInput>(null)
   const typedPhone = parsePhone(riderPhone, country)
 
   const dispatch = useMutation({
@@ -80,8 +78,7 @@ export function DispatchForm({
       (recentRider) => recentRider.phone === phone,
     )
     form.reset(getFormValues(rider, country), { keepFieldsRef: true })
-    // `form.setFocus` waits for a timer, and could take the focus back from the next field.
-    if (!rider) nameInputRef.current?.focus()
+    if (!rider) focusField(form.control, 'riderName')
   }
 
   return (
@@ -105,14 +102,11 @@ export function DispatchForm({
       <TextField
         control={form.control}
         name="riderName"
-        onInputRef={(input) => void (nameInputRef.current = input)}
         label={t('dispatch.riderName')}
         maxLength={MAX_RIDER_FIELD_LENGTH}
         autoCapitalize="words"
         autoComplete="off"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('riderPhone')}
+        nextFieldName="riderPhone"
       />
       <PhoneField
         control={form.control}

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react'
-import { useController, type FieldValues } from 'react-hook-form'
-import type { TextInput } from 'react-native'
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form'
 
 import { Input, type InputProps } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 
 import { Field, type BoundFieldProps } from './field'
+import { createFieldRef, focusField } from './field-focus'
 
 type TextFieldProps<Values extends FieldValues, Output> = BoundFieldProps<
   Values,
@@ -14,8 +18,8 @@ type TextFieldProps<Values extends FieldValues, Output> = BoundFieldProps<
   Omit<InputProps, 'value' | 'ref' | 'hasError' | 'onBlur'> & {
     /** An error from outside the schema, such as a live check. */
     error?: string
-    /** Receives the input, for a caller that must focus it at once. */
-    onInputRef?: (input: TextInput | null) => void
+    /** The field that the keyboard's Next key focuses. */
+    nextFieldName?: NoInfer<FieldPath<Values>>
   }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -27,7 +31,7 @@ export function TextField<Values extends FieldValues, Output>({
   className,
   error: externalError,
   onChangeText,
-  onInputRef,
+  nextFieldName,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
   const {
@@ -46,11 +50,12 @@ export function TextField<Values extends FieldValues, Output>({
     >
       <Input
         aria-label={label}
+        {...(nextFieldName && {
+          returnKeyType: 'next',
+          onSubmitEditing: () => focusField(control, nextFieldName),
+        })}
         {...inputProps}
-        ref={(input) => {
-          ref(input)
-          onInputRef?.(input)
-        }}
+        ref={createFieldRef(control, name, ref)}
         value={value ?? ''}
         hasError={Boolean(error)}
         onBlur={onBlur}

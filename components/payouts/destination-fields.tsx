@@ -77,8 +77,7 @@ export function DestinationFields({
             name="accountName"
             label={t('destination.accountName')}
             autoCapitalize="words"
-            returnKeyType="next"
-            onSubmitEditing={() => form.setFocus('accountNumber')}
+            nextFieldName="accountNumber"
           />
           <TextField
             control={control}

@@ -57,8 +57,7 @@ export function InviteSheet({
           name="name"
           label={t('invite.name')}
           autoCapitalize="words"
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('phone')}
+          nextFieldName="phone"
         />
         <PhoneField
           control={form.control}

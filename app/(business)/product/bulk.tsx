@@ -12,14 +12,12 @@ import { Button } from '@/components/ui'
 import { MAX_BULK_PHOTO_COUNT } from '@/constants/product.constant'
 import { useQueueBulkItems } from '@/hooks/use-bulk-add'
 import { useBulkForm } from '@/hooks/use-bulk-form'
-import { useInputList } from '@/hooks/use-input-list'
 import { useRemainingProductCount } from '@/hooks/use-products'
 
 export default function BulkAddScreen(): ReactElement {
   const { t } = useTranslation('products')
   const { form, rows, isAddingPhotos, addPhotos, removeRows } = useBulkForm()
   const { isSubmitting, isSubmitted } = form.formState
-  const priceInputs = useInputList()
   const queueItems = useQueueBulkItems()
   const remainingCount = useRemainingProductCount()
   const freeRowCount =
@@ -70,7 +68,6 @@ export default function BulkAddScreen(): ReactElement {
         <BulkItemRow
           key={id}
           control={form.control}
-          priceInputs={priceInputs}
           index={index}
           photoId={photoId}
           isLast={index === rows.length - 1 && !isAddingPhotos}

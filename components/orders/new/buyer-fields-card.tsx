@@ -49,8 +49,7 @@ export function BuyerFieldsCard({
         label={t('new.name')}
         autoCapitalize="words"
         autoComplete="off"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('buyerPhone')}
+        nextFieldName="buyerPhone"
       />
       <PhoneField control={control} name="buyerPhone" label={t('new.phone')} />
       {areas.length > 0 && (
@@ -71,8 +70,7 @@ export function BuyerFieldsCard({
         label={t('new.address')}
         isOptional
         autoComplete="off"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('note')}
+        nextFieldName="note"
       />
       <TextField
         control={control}

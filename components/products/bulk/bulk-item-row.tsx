@@ -3,17 +3,15 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { FieldError } from '@/components/form'
+import { createFieldRef, FieldError, focusField } from '@/components/form'
 import { Card, IconButton, Image, Input } from '@/components/ui'
 import { MAX_OPTION_LENGTH } from '@/constants/product.constant'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import type { BulkForm } from '@/hooks/use-bulk-form'
-import type { InputList } from '@/hooks/use-input-list'
 import { getDraftPhoto } from '@/lib/products/bulk-draft'
 
 interface BulkItemRowProps {
   control: BulkForm['control']
-  priceInputs: InputList
   index: number
   photoId: string
   isLast: boolean
@@ -22,7 +20,6 @@ interface BulkItemRowProps {
 
 export const BulkItemRow = memo(function BulkItemRow({
   control,
-  priceInputs,
   index,
   photoId,
   isLast,
@@ -39,13 +36,12 @@ export const BulkItemRow = memo(function BulkItemRow({
   } = useController({ control, name: `items.${index}.size` })
   const number = index + 1
 
-  // Next skips the optional size, and keeps the keyboard open.
+  // Next skips the optional size.
   const returnKeyProps = isLast
     ? ({ returnKeyType: 'done' } as const)
     : ({
         returnKeyType: 'next',
-        submitBehavior: 'submit',
-        onSubmitEditing: () => priceInputs.focusInput(index + 1),
+        onSubmitEditing: () => focusField(control, `items.${index + 1}.price`),
       } as const)
 
   return (
@@ -57,10 +53,7 @@ export const BulkItemRow = memo(function BulkItemRow({
       <View className="flex-1 gap-2">
         <Input
           {...returnKeyProps}
-          ref={(input) => {
-            priceRef(input)
-            priceInputs.setInput(index, input ?? null)
-          }}
+          ref={createFieldRef(control, `items.${index}.price`, priceRef)}
           aria-label={t('bulk.priceLabel', { number })}
           value={price}
           onChangeText={setPrice}

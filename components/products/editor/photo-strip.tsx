@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, ScrollView, View } from 'react-native'
 
-import { FieldError, PhotoSourceSheet } from '@/components/form'
+import { FieldError, focusField, PhotoSourceSheet } from '@/components/form'
 import { Icon, Image, Pressable, Text } from '@/components/ui'
 import { MAX_PHOTO_COUNT } from '@/constants/product.constant'
 import type { ProductForm } from '@/hooks/use-product-form'
@@ -46,7 +46,7 @@ export function PhotoStrip({
       ...form.getValues('photos'),
       ...pickedPhotos.map((photo) => ({ ...photo, isLocal: true })),
     ])
-    if (!form.getValues('price')) form.setFocus('price')
+    if (!form.getValues('price')) focusField(form.control, 'price')
   }
 
   return (

@@ -82,13 +82,7 @@ export function ProductEditor({
       {product.isWaiting && !isPending && <WaitingBadge />}
       <PhotoStrip form={form} startsWithPicker={isNew && !rejectedEdit} />
       <Card>
-        <PriceField
-          control={control}
-          name="price"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('name')}
-        />
+        <PriceField control={control} name="price" nextFieldName="name" />
         <TextField
           control={control}
           name="name"
