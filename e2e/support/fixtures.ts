@@ -42,7 +42,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   isolatedServer: async ({}, provide) => {
     const server = await startTestServer()
     await provide(server)
-    server.stop()
+    await server.stop()
   },
 
   openApp: async ({ page, server }, provide) => {
