@@ -21,6 +21,7 @@ import { OPERATOR_EMAIL } from './test-logins.js'
 
 /** Constant, so that cookies and one-time codes survive a restart. */
 const SECRET_KEY = 'rafu-development-secret-key'
+const PRIVACY_POLICY_PATH = '/dev/privacy-policy'
 
 /** The real server with the stand-ins and the /dev console. Resolves once an empty database is seeded. */
 export async function startDevServer(
@@ -50,6 +51,7 @@ export async function startDevServer(
         publicBaseUrl,
         secretKey: SECRET_KEY,
         operatorEmails: [OPERATOR_EMAIL],
+        privacyPolicyUrl: publicBaseUrl + PRIVACY_POLICY_PATH,
         trustProxy: 0,
         rateLimitMultiplier: variables.RATE_LIMIT_MULTIPLIER,
       },
@@ -68,6 +70,11 @@ export async function startDevServer(
               .status(503)
               .json({ message: 'The demo data is being seeded' })
         })
+        .get(PRIVACY_POLICY_PATH, (_request, response) =>
+          response
+            .type('text')
+            .send('In production, /privacy redirects to PRIVACY_POLICY_URL.'),
+        )
         .use(
           '/dev',
           createConsoleRouter({
@@ -86,7 +93,7 @@ export async function startDevServer(
     port: variables.PORT,
     host: isOnNetwork ? '0.0.0.0' : LOOPBACK_HOST,
     createContext,
-    devRouter: createDevRouter,
+    createDevRouter,
     // They start after the seed, which moves the clock through past weeks.
     runsWorkers: false,
   })

@@ -52,6 +52,7 @@ export async function createLocalDeployment(
     DATABASE_PATH: path.join(directory, 'rafu.sqlite'),
     SECRET_KEY: 'local-deployment-secret-key-000000',
     OPERATOR_EMAILS: OPERATOR_EMAIL,
+    PRIVACY_POLICY_URL: 'https://legal.rafu.test/privacy',
     TRUST_PROXY: '0',
     RATE_LIMIT_MULTIPLIER: '100000',
   }

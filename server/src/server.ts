@@ -10,6 +10,7 @@ import { createSocketServer } from './realtime/socket-server.js'
 
 /** How long open requests may take once the server is closing. */
 const DRAIN_TIMEOUT_MS = 20_000
+const IDLE_CHECK_INTERVAL_MS = 50
 
 interface ServerOptions {
   port: number
@@ -17,7 +18,7 @@ interface ServerOptions {
   /** Receives the bound port, which differs from `port` when that is 0. */
   createContext: (port: number) => Promise<Context>
   /** Mounted before the application's own routes. */
-  devRouter?: (context: Context) => Router
+  createDevRouter?: (context: Context) => Router
   /** Whether the scheduler and the outbox worker run by themselves. */
   runsWorkers: boolean
 }
@@ -37,7 +38,7 @@ export async function startServer(
   const { port } = httpServer.address() as AddressInfo
 
   const context = await options.createContext(port)
-  attachApp(createApp(context, options.devRouter?.(context)))
+  attachApp(createApp(context, options.createDevRouter?.(context)))
   const io = createSocketServer(context, httpServer)
   const stopFunctions = options.runsWorkers
     ? [startScheduler(context), startOutboxWorker(context)]
@@ -48,7 +49,11 @@ export async function startServer(
       () => httpServer.closeAllConnections(),
       DRAIN_TIMEOUT_MS,
     )
-    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50)
+    // A keep-alive connection stays open after its last response, and would delay the close.
+    const idleTimer = setInterval(
+      () => httpServer.closeIdleConnections(),
+      IDLE_CHECK_INTERVAL_MS,
+    )
     await Promise.all([io.close(), ...stopFunctions.map((stop) => stop())])
     clearTimeout(drainTimer)
     clearInterval(idleTimer)

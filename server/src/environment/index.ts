@@ -76,6 +76,10 @@ const configSchema = z
           .array(z.email('must be comma-separated email addresses'))
           .min(1, 'must list an email address'),
       ),
+    PRIVACY_POLICY_URL: z.url({
+      protocol: /^https$/,
+      error: 'must be an https URL',
+    }),
     // No default is safe: too low merges every client's rate limit, and too high lets clients forge addresses.
     TRUST_PROXY: createIntegerSchema(0, 5),
     RATE_LIMIT_MULTIPLIER: rateLimitMultiplierSchema,
@@ -84,9 +88,18 @@ const configSchema = z
     publicBaseUrl: variables.PUBLIC_BASE_URL,
     secretKey: variables.SECRET_KEY,
     operatorEmails: variables.OPERATOR_EMAILS,
+    privacyPolicyUrl: variables.PRIVACY_POLICY_URL,
     trustProxy: variables.TRUST_PROXY,
     rateLimitMultiplier: variables.RATE_LIMIT_MULTIPLIER,
   }))
+  .refine(
+    ({ publicBaseUrl, privacyPolicyUrl }) =>
+      privacyPolicyUrl.replace(/\/$/, '') !== `${publicBaseUrl}/privacy`,
+    {
+      path: ['PRIVACY_POLICY_URL'],
+      error: 'must not be /privacy on PUBLIC_BASE_URL, which redirects to it',
+    },
+  )
 
 /** Throws ConfigurationError. */
 export function parseEnvironment(variables: Variables): Environment {

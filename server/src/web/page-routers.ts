@@ -9,6 +9,7 @@ import { createTrackingRouter } from './marketing/tracking-router.js'
 import { createUnsubscribeRouter } from './marketing/unsubscribe-router.js'
 import { createMediaRouter } from './media/media-router.js'
 import { createOperatorRouter } from './operator/operator-router.js'
+import { createPrivacyRouter } from './privacy/privacy-router.js'
 import { createRiderRouter } from './rider/rider-router.js'
 
 const PAGE_ROUTERS: ((context: Context) => Router)[] = [
@@ -20,6 +21,7 @@ const PAGE_ROUTERS: ((context: Context) => Router)[] = [
   createOperatorRouter,
   createBillRouter,
   createAccountRouter,
+  createPrivacyRouter,
 ]
 
 /** The pages whose top-level path no shop can take. */

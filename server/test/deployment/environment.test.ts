@@ -83,6 +83,8 @@ describe('parseEnvironment', () => {
     ['PUBLIC_BASE_URL', 'rafu.test'],
     ['PUBLIC_BASE_URL', 'http://rafu.test'],
     ['PUBLIC_BASE_URL', 'https://rafu.test/shop'],
+    ['PRIVACY_POLICY_URL', 'legal.rafu.test'],
+    ['PRIVACY_POLICY_URL', 'https://rafu.test/privacy/'],
     ['DATABASE_PATH', ':memory:'],
     ['TRUST_PROXY', 'true'],
     ['PORT', '70000'],

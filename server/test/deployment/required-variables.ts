@@ -2,6 +2,7 @@ export const requiredVariables = {
   PUBLIC_BASE_URL: 'https://rafu.test',
   SECRET_KEY: 'k'.repeat(32),
   OPERATOR_EMAILS: 'operator@rafu.test',
+  PRIVACY_POLICY_URL: 'https://legal.rafu.test/privacy',
   TRUST_PROXY: '1',
   DATABASE_PATH: '/var/lib/rafu/rafu.sqlite',
   KANNEL_URL: 'http://127.0.0.1:13013',

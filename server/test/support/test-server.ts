@@ -6,6 +6,7 @@ import { onTestFinished } from 'vitest'
 import { seedDemoData } from '../../dev/seed/index.js'
 import { startStandIns, type StandIns } from '../../dev/stand-ins/index.js'
 import { createAdjustableClock } from '../../dev/test-clock.js'
+import { OPERATOR_EMAIL } from '../../dev/test-logins.js'
 import type { Config } from '../../src/config.js'
 import { openDatabase } from '../../src/db/connection.js'
 import { drainOutbox } from '../../src/jobs/outbox-worker.js'
@@ -18,7 +19,7 @@ import { startServer } from '../../src/server.js'
 /** Wednesday 10 March 2027, 12:00 in Nairobi. */
 export const TEST_START_TIME = Date.parse('2027-03-10T09:00:00Z')
 
-export const OPERATOR_EMAIL = 'operator@rafu.test'
+export { OPERATOR_EMAIL }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>
 
@@ -58,6 +59,7 @@ export async function startTestServer(config: Partial<Config> = {}) {
           publicBaseUrl,
           secretKey: 'test-secret-key',
           operatorEmails: [OPERATOR_EMAIL],
+          privacyPolicyUrl: 'https://legal.rafu.test/privacy',
           trustProxy: 0,
           rateLimitMultiplier: 1,
           ...config,
