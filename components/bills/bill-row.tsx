@@ -6,11 +6,10 @@ import { View } from 'react-native'
 
 import type { BillSummary } from '@/api/generated'
 import { getBillOptions } from '@/api/generated/@tanstack/react-query.gen'
+import { RowHeading } from '@/components/orders/row-heading'
 import { Avatar, Card, Text } from '@/components/ui'
 import { useBillPath } from '@/hooks/use-bills'
-import { useMoney } from '@/hooks/use-money'
 import { joinLabels } from '@/lib/order-labels'
-import { cn } from '@/utils/cn'
 
 import { BillStatusBadge, formatBillDate } from './bill-status'
 
@@ -20,7 +19,6 @@ export const BillRow = memo(function BillRow({
   bill: BillSummary
 }): ReactElement {
   const { t } = useTranslation('bills')
-  const { formatMoney } = useMoney()
   const queryClient = useQueryClient()
   const path = useBillPath(bill.id)
   const { description, lineCount } = bill
@@ -33,23 +31,11 @@ export const BillRow = memo(function BillRow({
       <Avatar name={bill.customerName} />
       <View className="flex-1 gap-1.5">
         <View>
-          <View className="flex-row flex-wrap gap-x-2">
-            <Text
-              variant="subheading"
-              numberOfLines={1}
-              className="min-w-20 flex-1"
-            >
-              {bill.customerName}
-            </Text>
-            <Text
-              variant="subheading"
-              className={cn(
-                bill.status === 'void' && 'text-muted line-through',
-              )}
-            >
-              {formatMoney(bill.total)}
-            </Text>
-          </View>
+          <RowHeading
+            name={bill.customerName}
+            total={bill.total}
+            isVoid={bill.status === 'void'}
+          />
           <Text variant="caption" numberOfLines={1}>
             {joinLabels([
               bill.number,

@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { BillDetail } from '@/api/generated'
+import { claimBillReceipt, type BillDetail } from '@/api/generated'
 import {
-  claimBillReceiptMutation,
   resendBillMutation,
   retryBillRefundMutation,
   voidBillMutation,
@@ -22,29 +21,6 @@ interface BillSheetsProps {
   bill: BillDetail
   openSheet: BillSheetName | null
   onClose: () => void
-}
-
-function BillCodeForm({
-  bill,
-  onClose,
-}: Omit<BillSheetsProps, 'openSheet'>): ReactElement {
-  const path = useBillPath(bill.id)
-  const claimReceipt = useMutation({
-    ...claimBillReceiptMutation(),
-    meta: { handledErrorCodes: ['validation_failed'] },
-  })
-  return (
-    <ReceiptCodeForm
-      payable={bill}
-      payerName={bill.customerName}
-      namespace="bills"
-      isSubmitting={claimReceipt.isPending}
-      onSubmit={(body, callbacks) =>
-        claimReceipt.mutate({ path, body }, callbacks)
-      }
-      onClose={onClose}
-    />
-  )
 }
 
 export function BillSheets({
@@ -110,7 +86,15 @@ export function BillSheets({
         onClose={onClose}
         title={t('action.enter_mpesa_code')}
       >
-        <BillCodeForm bill={bill} onClose={onClose} />
+        <ReceiptCodeForm
+          payable={bill}
+          payerName={bill.customerName}
+          namespace="bills"
+          claimReceipt={(body) =>
+            claimBillReceipt({ path, body, throwOnError: true })
+          }
+          onClose={onClose}
+        />
       </Sheet>
       <LinkShareSheet
         isOpen={openSheet === 'share'}

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { Customer } from '@/api/generated'
-import { ChipField, PhoneField, TextField } from '@/components/form'
-import { CustomerPicker } from '@/components/orders/new/customer-picker'
-import { Card } from '@/components/ui'
+import { ContactFieldsCard } from '@/components/customers/contact-fields-card'
+import { ChipField } from '@/components/form'
 import { LANGUAGE_NAMES } from '@/constants/language.constant'
-import { useActiveBusiness } from '@/hooks/use-active-business'
 import type { BillForm } from '@/schemas/bill.schema'
-import { formatPhone } from '@/utils/phone'
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
   ([value, label]) => ({ value, label }),
@@ -16,40 +12,20 @@ const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
 
 export function CustomerFieldsCard({ form }: { form: BillForm }): ReactElement {
   const { t } = useTranslation('bills')
-  const { country } = useActiveBusiness()
-  const { control } = form
-
-  function fillFromCustomer({ name, phone }: Customer): void {
-    const options = { shouldDirty: true, shouldValidate: true }
-    form.setValue('customerName', name, options)
-    form.setValue('customerPhone', formatPhone(phone, country), options)
-  }
-
   return (
-    <Card
+    <ContactFieldsCard
       title={t('new.customer')}
-      action={<CustomerPicker onPick={fillFromCustomer} />}
+      form={form}
+      nameField="customerName"
+      phoneField="customerPhone"
+      phoneHint={t('new.phoneHint')}
     >
-      <TextField
-        control={control}
-        name="customerName"
-        label={t('new.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        nextFieldName="customerPhone"
-      />
-      <PhoneField
-        control={control}
-        name="customerPhone"
-        label={t('new.phone')}
-        hint={t('new.phoneHint')}
-      />
       <ChipField
-        control={control}
+        control={form.control}
         name="language"
         label={t('new.language')}
         options={LANGUAGE_OPTIONS}
       />
-    </Card>
+    </ContactFieldsCard>
   )
 }

@@ -16,6 +16,7 @@ import { joinLabels, listRowBadges } from '@/lib/order-labels'
 import { formatRelativeTime } from '@/utils/dates'
 
 import { RowFooter } from './row-footer'
+import { RowHeading } from './row-heading'
 import type { ActionRequest } from './sheets/order-action-sheet'
 
 interface OrderRowProps {
@@ -67,16 +68,7 @@ function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
         />
         <View className="flex-1 gap-1">
           <View>
-            <View className="flex-row flex-wrap gap-x-2">
-              <Text
-                variant="subheading"
-                numberOfLines={1}
-                className="min-w-20 flex-1"
-              >
-                {order.buyerName}
-              </Text>
-              <Text variant="subheading">{formatMoney(order.total)}</Text>
-            </View>
+            <RowHeading name={order.buyerName} total={order.total} />
             <Text variant="caption" numberOfLines={2}>
               {joinLabels([
                 `#${order.number}`,

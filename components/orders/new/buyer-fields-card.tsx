@@ -2,14 +2,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Customer, OrderQuote } from '@/api/generated'
-import { PhoneField, SelectField, TextField } from '@/components/form'
-import { Card } from '@/components/ui'
-import { useActiveBusiness } from '@/hooks/use-active-business'
+import { ContactFieldsCard } from '@/components/customers/contact-fields-card'
+import { SelectField, TextField } from '@/components/form'
 import { useMoney } from '@/hooks/use-money'
 import type { OrderForm } from '@/schemas/order.schema'
-import { formatPhone } from '@/utils/phone'
-
-import { CustomerPicker } from './customer-picker'
 
 export function BuyerFieldsCard({
   form,
@@ -19,17 +15,14 @@ export function BuyerFieldsCard({
   areas: OrderQuote['areas']
 }): ReactElement {
   const { t } = useTranslation('orders')
-  const { country } = useActiveBusiness()
   const { formatMoney } = useMoney()
   const { control } = form
 
-  function fillFromCustomer({ name, phone, address, areaId }: Customer): void {
+  function fillDeliveryFields({ address, areaId }: Customer): void {
     const options = {
       shouldDirty: true,
       shouldValidate: form.formState.isSubmitted,
     }
-    form.setValue('buyerName', name, options)
-    form.setValue('buyerPhone', formatPhone(phone, country), options)
     form.setValue('address', address, options)
     form.setValue(
       'areaId',
@@ -39,19 +32,13 @@ export function BuyerFieldsCard({
   }
 
   return (
-    <Card
+    <ContactFieldsCard
       title={t('new.buyer')}
-      action={<CustomerPicker onPick={fillFromCustomer} />}
+      form={form}
+      nameField="buyerName"
+      phoneField="buyerPhone"
+      onPick={fillDeliveryFields}
     >
-      <TextField
-        control={control}
-        name="buyerName"
-        label={t('new.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        nextFieldName="buyerPhone"
-      />
-      <PhoneField control={control} name="buyerPhone" label={t('new.phone')} />
       {areas.length > 0 && (
         <SelectField
           control={control}
@@ -79,6 +66,6 @@ export function BuyerFieldsCard({
         hint={t('new.noteHint')}
         isOptional
       />
-    </Card>
+    </ContactFieldsCard>
   )
 }

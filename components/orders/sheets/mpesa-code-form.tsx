@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
-import { claimOrderReceiptMutation } from '@/api/generated/@tanstack/react-query.gen'
+import { claimOrderReceipt } from '@/api/generated'
 
 import type { ActionFormProps } from './action-form'
 import { ReceiptCodeForm } from './receipt-code-form'
@@ -11,18 +10,13 @@ export function MpesaCodeForm({
   path,
   onClose,
 }: ActionFormProps): ReactElement {
-  const claimReceipt = useMutation({
-    ...claimOrderReceiptMutation(),
-    meta: { handledErrorCodes: ['validation_failed'] },
-  })
   return (
     <ReceiptCodeForm
       payable={order}
       payerName={order.buyerName}
       namespace="orders"
-      isSubmitting={claimReceipt.isPending}
-      onSubmit={(body, callbacks) =>
-        claimReceipt.mutate({ path, body }, callbacks)
+      claimReceipt={(body) =>
+        claimOrderReceipt({ path, body, throwOnError: true })
       }
       onClose={onClose}
     />

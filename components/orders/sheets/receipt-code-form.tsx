@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -17,11 +18,7 @@ interface ReceiptCodeFormProps {
   payerName: string
   /** Holds the `code.rejected` and `code.settled` texts. */
   namespace: 'orders' | 'bills'
-  isSubmitting: boolean
-  onSubmit: (
-    body: { receipt: string },
-    callbacks: { onError: (error: unknown) => void },
-  ) => void
+  claimReceipt: (body: { receipt: string }) => Promise<unknown>
   onClose: () => void
 }
 
@@ -29,16 +26,18 @@ export function ReceiptCodeForm({
   payable,
   payerName,
   namespace,
-  isSubmitting,
-  onSubmit,
+  claimReceipt,
   onClose,
 }: ReceiptCodeFormProps): ReactElement {
   const { t } = useTranslation(['orders', 'bills', 'common'])
   const { formatMoney } = useMoney()
   const form = useZodForm(mpesaCodeSchema, { receipt: '' })
-  const submitForm = form.handleSubmit((body) =>
-    onSubmit(body, { onError: (error) => setFieldErrors(form, error) }),
-  )
+  const claim = useMutation({
+    mutationFn: claimReceipt,
+    meta: { handledErrorCodes: ['validation_failed'] },
+    onError: (error) => setFieldErrors(form, error),
+  })
+  const submitForm = form.handleSubmit((body) => claim.mutate(body))
   const isChecking = payable.mpesaCodeState === 'checking'
 
   if (!payable.actions.includes('enter_mpesa_code')) {
@@ -67,7 +66,7 @@ export function ReceiptCodeForm({
         label={t('code.label')}
         hint={t(isChecking ? 'code.checking' : 'code.hint')}
         error={
-          payable.mpesaCodeState === 'rejected' && !isSubmitting
+          payable.mpesaCodeState === 'rejected' && !claim.isPending
             ? t(`${namespace}:code.rejected`)
             : undefined
         }
@@ -80,7 +79,7 @@ export function ReceiptCodeForm({
       <Button
         label={t('code.submit')}
         requiresConnection
-        isLoading={isSubmitting || isChecking}
+        isLoading={claim.isPending || isChecking}
         onPress={submitForm}
       />
     </>
