@@ -17,7 +17,7 @@ import { deleteBusinessData } from '@/lib/session'
 import { connectSocket } from '@/lib/socket'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 import { useSessionStore } from '@/stores/session.store'
-import { setUtcOffset } from '@/utils/dates'
+import { setUtcOffsets } from '@/utils/dates'
 
 export function ActiveBusinessProvider({
   children,
@@ -36,7 +36,7 @@ export function ActiveBusinessProvider({
   const [lastBusiness, setLastBusiness] = useState(query.data)
   if (query.data && query.data !== lastBusiness) setLastBusiness(query.data)
   // An effect would run after the screens have formatted their timestamps.
-  setUtcOffset(lastBusiness?.utcOffsetMinutes)
+  setUtcOffsets(lastBusiness?.utcOffsets)
 
   const hasLostAccess = getApiFailure(query.error).code === 'access_revoked'
   useEffect(() => {

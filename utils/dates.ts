@@ -10,22 +10,31 @@ type DateValue = number | string
 
 dayjs.extend(utc)
 
-let utcOffsetMinutes: number | undefined
+interface UtcOffset {
+  startsAt: number
+  minutes: number
+}
+
+let utcOffsets: UtcOffset[] = []
 
 /**
- * Sets the time zone of this module; without one it is the phone's. An offset
- * stands in for the zone, because dayjs's zones need more Intl than Hermes has.
+ * Sets the time zone of this module; without one it is the phone's. Its offsets,
+ * oldest first, stand in for it, because dayjs's zones need more Intl than Hermes has.
  */
-export function setUtcOffset(offsetMinutes: number | undefined): void {
-  utcOffsetMinutes = offsetMinutes
+export function setUtcOffsets(offsets: UtcOffset[] = []): void {
+  utcOffsets = offsets
+}
+
+function getOffsetMinutes(timestamp: number): number {
+  const offset =
+    utcOffsets.findLast(({ startsAt }) => startsAt <= timestamp) ??
+    utcOffsets[0]
+  return offset?.minutes ?? dayjs(timestamp).utcOffset()
 }
 
 /** A date whose fields read as the business's clock. Compare it only with another one. */
 export function createLocalDate(value: DateValue = Date.now()): Dayjs {
-  const offsetMinutes =
-    typeof value === 'string'
-      ? 0
-      : (utcOffsetMinutes ?? dayjs(value).utcOffset())
+  const offsetMinutes = typeof value === 'string' ? 0 : getOffsetMinutes(value)
   return dayjs.utc(value).add(offsetMinutes, 'minute').locale(getLanguage())
 }
 

@@ -7,7 +7,7 @@ import {
   formatDateTime,
   formatRelativeTime,
   formatWeekday,
-  setUtcOffset,
+  setUtcOffsets,
 } from '@/utils/dates'
 
 function createTimestamp(localTime: string) {
@@ -46,8 +46,8 @@ it.each([
 
 describe("with the business's UTC offset", () => {
   const now = Date.parse('2027-03-21T22:00Z')
-  beforeEach(() => setUtcOffset(180))
-  afterEach(() => setUtcOffset(undefined))
+  beforeEach(() => setUtcOffsets([{ startsAt: 0, minutes: 180 }]))
+  afterEach(() => setUtcOffsets())
 
   it.each([
     ['2027-03-21T21:30Z', '00:30'],
@@ -56,8 +56,22 @@ describe("with the business's UTC offset", () => {
     expect(formatDateTime(Date.parse(time), now)).toBe(expectedText)
   })
 
+  it.each([
+    ['2026-10-25T00:59Z', '25 Oct 2026, 01:59'],
+    ['2026-10-25T01:00Z', '25 Oct 2026, 01:00'],
+  ])(
+    'formats %s as %s at the end of daylight saving time',
+    (time, expectedText) => {
+      setUtcOffsets([
+        { startsAt: Date.parse('2026-03-29T01:00Z'), minutes: 60 },
+        { startsAt: Date.parse('2026-10-25T01:00Z'), minutes: 0 },
+      ])
+      expect(formatDateTime(Date.parse(time), now)).toBe(expectedText)
+    },
+  )
+
   it('leaves a calendar date as it is', () => {
-    setUtcOffset(-300)
+    setUtcOffsets([{ startsAt: 0, minutes: -300 }])
     expect(formatDate('2027-03-01', now)).toBe('1 Mar')
   })
 })

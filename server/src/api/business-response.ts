@@ -7,7 +7,7 @@ import {
   VERIFICATION_STATUSES,
 } from '../db/schema/businesses.js'
 import { ONLINE_METHODS } from '../db/schema/payments.js'
-import { getUtcOffsetMinutes } from '../lib/dates.js'
+import { listUtcOffsets } from '../lib/utc-offsets.js'
 import { getAmountStep, getCurrencyExponent } from '../lib/money.js'
 import { getSiteUrl } from '../lib/urls.js'
 import { getCashLimit } from '../modules/businesses/businesses.js'
@@ -41,7 +41,7 @@ export const businessSchema = z
     siteUrl: z.string(),
     country: z.string(),
     timeZone: z.string(),
-    utcOffsetMinutes: z.int(),
+    utcOffsets: z.array(z.object({ startsAt: z.int(), minutes: z.int() })),
     currency: z.string(),
     currencyExponent: z.int(),
     amountStep: z.int(),
@@ -76,9 +76,10 @@ export function toBusinessResponse(
   return {
     ...business,
     siteUrl: getSiteUrl(config, business.slug),
-    utcOffsetMinutes: getUtcOffsetMinutes(
-      context.clock.now(),
+    utcOffsets: listUtcOffsets(
       business.timeZone,
+      business.createdAt,
+      context.clock.now(),
     ),
     currencyExponent: getCurrencyExponent(business.currency),
     amountStep: getAmountStep(business.currency),

@@ -34,14 +34,6 @@ export function getLocalDate(timestamp: number, timeZone: string): string {
   return getLocalDateTime(timestamp, timeZone).slice(0, 10)
 }
 
-export function getUtcOffsetMinutes(
-  timestamp: number,
-  timeZone: string,
-): number {
-  const localTime = dayjs.utc(getLocalDateTime(timestamp, timeZone))
-  return localTime.diff(dayjs.utc(timestamp).startOf('second'), 'minute')
-}
-
 /** The timestamp of `time` (`HH:mm`) on `date` in `timeZone`. */
 export function getTimestamp(
   date: string,
