@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest'
 import { createPhoto } from '../support/catalog.js'
 import { setUpDelivery } from './support.js'
 
-describe('the photo', () => {
+describe('the delivery photo', () => {
   it.each([
     ['is no image', Buffer.from('not a photo'), 415, 'photo we can read'],
     ['is too large', Buffer.alloc(16 * 1024 * 1024), 413, 'photo is too big'],

@@ -116,7 +116,7 @@ describe('a row about a campaign', () => {
     ['manager', 1],
     ['orders', 0],
   ] as const)(
-    'is listed and counted for the %s role %i times',
+    'gives the %s role a list and a count of %i',
     async (role, expectedCount) => {
       const { server, business } = await setUpCampaignRow()
       const { api } = createMember(server, business, role)

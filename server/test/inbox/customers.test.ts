@@ -45,7 +45,7 @@ it("lists a customer's orders", async () => {
   ).toMatchObject([{ number: 1003 }, { number: 1001 }])
 })
 
-it('refuses site orders from a number while it is blocked', async () => {
+it('refuses site orders from a blocked number', async () => {
   const { server, business, api } = await setUpCustomer()
   await api
     .patch(`/customers/${buyerPhone}`)
@@ -54,7 +54,11 @@ it('refuses site orders from a number while it is blocked', async () => {
   await expect(
     placeOrder(server, business, { buyerPhone }),
   ).rejects.toMatchObject({ code: 'buyer_blocked' })
+})
 
+it('accepts site orders from a number again once it is unblocked', async () => {
+  const { server, business, api } = await setUpCustomer()
+  await api.patch(`/customers/${buyerPhone}`).send({ isBlocked: true })
   await api
     .patch(`/customers/${buyerPhone}`)
     .send({ isBlocked: false })

@@ -42,16 +42,16 @@ describe('the quote', () => {
     })
   })
 
-  it('reports a shortage, an unknown code and the cash limit', async () => {
+  it.each([
+    ['a shortage', { lines: [{ shortage: 'out_of_stock', available: 3 }] }],
+    ['an unknown code', { discountRefusal: 'unknown' }],
+    ['the exceeded cash limit', { exceededCashLimit: 5_000_00 }],
+  ])('reports %s', async (_problem, expectedFields) => {
     const { api, variantId } = await setUpForm()
     const { body } = await api
       .get('/order-quote')
       .query({ lines: `${variantId}:4`, discountCode: 'X' })
-    expect(body).toMatchObject({
-      lines: [{ shortage: 'out_of_stock', available: 3 }],
-      discountRefusal: 'unknown',
-      exceededCashLimit: 5_000_00,
-    })
+    expect(body).toMatchObject(expectedFields)
   })
 
   it('refuses malformed lines', async () => {

@@ -78,7 +78,7 @@ describe('Send pay link', () => {
 })
 
 describe('automatic pay-link texts', () => {
-  it('go at 1 and 24 hours, and no more', async () => {
+  it('are sent at 1 and 24 hours, and never a third time', async () => {
     const { server } = await setUpUnpaidOrder()
     const textCounts = []
     for (const durationMs of [
@@ -107,7 +107,7 @@ describe('automatic pay-link texts', () => {
     [30, 1],
     [73, 0],
   ])(
-    'after %i hours of downtime, number %i',
+    'after %i hours of downtime have a count of %i',
     async (hourCount, expectedCount) => {
       const { server } = await setUpUnpaidOrder()
       await server.runJobs(hourCount * HOUR_MS)
@@ -120,11 +120,14 @@ describe('automatic pay-link texts', () => {
     ['free', 0],
     ['starter', 0],
     ['pro', 1],
-  ] as const)('on the %s plan, number %i', async (plan, expectedCount) => {
-    const { server } = await setUpUnpaidOrder(plan)
-    await server.runJobs(HOUR_MS)
-    expect(server.sms.messages).toHaveLength(expectedCount)
-  })
+  ] as const)(
+    'on the %s plan have a count of %i after an hour',
+    async (plan, expectedCount) => {
+      const { server } = await setUpUnpaidOrder(plan)
+      await server.runJobs(HOUR_MS)
+      expect(server.sms.messages).toHaveLength(expectedCount)
+    },
+  )
 
   it('skip an order whose items are gone', async () => {
     const { server, sellLastUnit } = await setUpUnpaidOrder()

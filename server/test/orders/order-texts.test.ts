@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest'
-import { HOUR_MS, MINUTE_MS } from '../../src/lib/dates.js'
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/lib/dates.js'
 import { requestDoorPayment } from '../../src/modules/delivery/rider-visit.js'
+import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
 import {
   dispatchOrder,
   listTexts,
@@ -11,7 +12,7 @@ import {
 } from '../delivery/support.js'
 import { failQueuedTexts } from '../inbox/support.js'
 import { placeOrder, placePaidOrder, reloadOrder } from '../support/orders.js'
-import { insertDiscount } from '../support/shop-data.js'
+import { insertDiscount, insertProduct } from '../support/shop-data.js'
 
 /** The dispatch texts have failed once and await a retry. */
 async function setUpDelayedDispatch() {
@@ -128,5 +129,52 @@ describe('automatic texts to one buyer', () => {
       await placeOrder(server, seller.business, { method: 'card', buyerPhone })
     await server.runJobs(HOUR_MS)
     expect(await listTexts(server, buyerPhone)).toHaveLength(6)
+  })
+})
+
+describe("a shop's cancellation texts", () => {
+  /** The shop has cancelled 200 cash orders, each from another phone. */
+  async function setUpReachedLimit() {
+    const { server, seller } = await setUpSeller()
+    const { variantId } = insertProduct(server, seller.business)
+    async function cancelCashOrder() {
+      const { id } = await placeConfirmedOrder(server, seller, { variantId })
+      return cancelOrder(server.context, id, seller.actor)
+    }
+    for (let orderIndex = 0; orderIndex < 200; orderIndex++)
+      await cancelCashOrder()
+    return { server, seller, cancelCashOrder }
+  }
+
+  it('stop after 200 in a day, and the cancellation still succeeds', async () => {
+    const { server, cancelCashOrder } = await setUpReachedLimit()
+
+    const order = await cancelCashOrder()
+
+    expect(order.status).toBe('cancelled')
+    expect(await listTexts(server, order.buyerPhone)).toEqual([])
+    expect(server.sms.messages).toHaveLength(200)
+  })
+
+  it('resume after a day', async () => {
+    const { server, cancelCashOrder } = await setUpReachedLimit()
+    server.clock.advance(DAY_MS)
+
+    const order = await cancelCashOrder()
+
+    expect(await listTexts(server, order.buyerPhone)).toEqual([
+      expect.stringContaining('was cancelled'),
+    ])
+  })
+
+  it('do not limit the text about a refund', async () => {
+    const { server, seller } = await setUpReachedLimit()
+    const order = await placePaidOrder(server, seller.business)
+
+    cancelOrder(server.context, order.id, seller.actor)
+
+    expect(await listTexts(server, order.buyerPhone)).toEqual([
+      expect.stringContaining('KES 2,000'),
+    ])
   })
 })

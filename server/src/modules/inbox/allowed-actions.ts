@@ -34,8 +34,8 @@ const IS_ALLOWED: Record<OrderAction, (order: OrderRow) => boolean> = {
   cancel: (order) => canTransition(order, 'cancelled'),
 }
 
-/** The actions that move an order on, the most urgent first. */
-const NEXT_STEPS: OrderAction[] = [
+/** The actions that can be `nextAction`, the most urgent first. */
+const NEXT_ACTIONS: OrderAction[] = [
   'retry_refund',
   'enter_mpesa_code',
   'dispatch',
@@ -67,7 +67,7 @@ export interface AllowedActions {
 export function getAllowedActions(order: OrderRow): AllowedActions {
   const actions = ORDER_ACTIONS.filter((action) => IS_ALLOWED[action](order))
   const nextAction =
-    NEXT_STEPS.find((action) => actions.includes(action)) ?? null
+    NEXT_ACTIONS.find((action) => actions.includes(action)) ?? null
   return {
     actions,
     nextAction,

@@ -27,7 +27,7 @@ import {
 import { recordOrderEvent } from './order-timeline.js'
 import { transitionOrder } from './order-transitions.js'
 
-/** Past it, a cash order is cancelled without a text. */
+/** Beyond maxCount, cash orders are cancelled without a text: their phone numbers may be invented. */
 const CANCELLATION_TEXT_LIMIT: RateLimit = {
   name: 'cancellation_texts_per_business',
   maxCount: 200,

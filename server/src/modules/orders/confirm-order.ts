@@ -13,7 +13,7 @@ import { discardFailedTexts } from './order-texts.js'
 import { recordOrderEvent, SYSTEM_ACTOR } from './order-timeline.js'
 import { transitionOrder } from './order-transitions.js'
 
-/** Counts the discount use and takes the stock. Returns false when stock is short. */
+/** Counts the discount use and deducts the stock. Returns false when stock is short. */
 export function commitSale(
   context: Context,
   order: Order,
@@ -46,7 +46,7 @@ export function markOrderPaid(
   notifyAboutOrder(context, order, hasStock ? 'paid' : 'stock_conflict')
 }
 
-/** Takes the stock that settlement could not, or throws while it is still short. */
+/** Deducts the stock that settlement could not, or throws while it is still short. */
 export function resolveStockConflict(context: Context, order: Order): void {
   if (!order.problems.includes('stock_conflict')) return
   const items = listOrderItems(context, order.id)

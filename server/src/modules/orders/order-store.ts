@@ -112,7 +112,8 @@ export type OrderChanges = Partial<
 
 /**
  * The only writer of an existing order. It keeps the inbox fields and the
- * summary tables current, and tells the app. Change `status` through `transitionOrder`.
+ * summary tables current, and publishes `order:updated`.
+ * Change `status` through `transitionOrder`.
  */
 export function updateOrder(
   context: Context,
