@@ -1,7 +1,11 @@
 import type { PaymentMethod } from '../../src/db/schema/orders.js'
 import { getLocalDate, getTimestamp, MINUTE_MS } from '../../src/lib/dates.js'
 import { BUYERS } from './demo-buyers.js'
-import { DAY, HOUR, type OrderStory } from './order-stories.js'
+import {
+  DAY_MINUTES,
+  HOUR_MINUTES,
+  type OrderScenario,
+} from './order-scenarios.js'
 
 const TIME_ZONE = 'Africa/Nairobi'
 
@@ -47,7 +51,7 @@ function pickCyclically<Value>(values: Value[], index: number): Value {
   return values[index % values.length] as Value
 }
 
-export function listPastStories(): OrderStory[] {
+export function listPastScenarios(): OrderScenario[] {
   const now = Date.now()
   const midnight = getTimestamp(
     getLocalDate(now, TIME_ZONE),
@@ -60,8 +64,8 @@ export function listPastStories(): OrderStory[] {
       Array.from({ length: Number(digit) }, (_, orderIndex) => {
         const daysAgo = DAILY_ORDER_COUNTS.length + 1 - dayIndex
         const minuteOfDay =
-          (9 + 3 * orderIndex) * HOUR + ((dayIndex * 37) % 150)
-        return daysAgo * DAY + minutesSinceMidnight - minuteOfDay
+          (9 + 3 * orderIndex) * HOUR_MINUTES + ((dayIndex * 37) % 150)
+        return daysAgo * DAY_MINUTES + minutesSinceMidnight - minuteOfDay
       }),
   )
   return minutesAgoList.map((minutesAgo, index) => {

@@ -1,59 +1,59 @@
 import { notifications } from '../../src/db/schema/messaging.js'
 import { BUYERS, UGANDAN_BUYERS } from './demo-buyers.js'
 import type { Demo, DemoStep } from './demo-step.js'
-import { listPastStories } from './order-history.js'
+import { listPastScenarios } from './order-history.js'
 import {
   createOrderSteps,
-  DAY,
-  HOUR,
-  type OrderStory,
-} from './order-stories.js'
+  DAY_MINUTES,
+  HOUR_MINUTES,
+  type OrderScenario,
+} from './order-scenarios.js'
 
-const ZURI_STORIES: OrderStory[] = [
+const ZURI_SCENARIOS: OrderScenario[] = [
   {
-    minutesAgo: 12 * DAY,
+    minutesAgo: 12 * DAY_MINUTES,
     buyer: BUYERS.peter,
     itemNumbers: [3],
     method: 'cod',
     events: { dispatch: 40, failDelivery: 150, returnItems: 300 },
   },
   {
-    minutesAgo: 9 * DAY,
+    minutesAgo: 9 * DAY_MINUTES,
     buyer: BUYERS.ian,
     itemNumbers: [2],
     method: 'mpesa',
-    events: { cancelPrompt: 1, cancel: DAY },
+    events: { cancelPrompt: 1, cancel: DAY_MINUTES },
   },
   {
-    minutesAgo: 5 * DAY,
+    minutesAgo: 5 * DAY_MINUTES,
     buyer: BUYERS.lucy,
     itemNumbers: [6],
     method: 'mpesa',
     events: { pay: 1, cancel: 20, completeRefund: 21 },
   },
   {
-    minutesAgo: 30 * HOUR,
+    minutesAgo: 30 * HOUR_MINUTES,
     buyer: BUYERS.joy,
     itemNumbers: [9],
     method: 'mpesa',
     events: { pay: 1, cancel: 25, failRefund: 26 },
   },
   {
-    minutesAgo: 29 * HOUR,
+    minutesAgo: 29 * HOUR_MINUTES,
     buyer: BUYERS.collins,
     itemNumbers: [2],
     method: 'cod',
     events: { dispatch: 60, deliverShort: 140 },
   },
   {
-    minutesAgo: 27 * HOUR,
+    minutesAgo: 27 * HOUR_MINUTES,
     buyer: BUYERS.kevin,
     itemNumbers: [3],
     method: 'mpesa',
     events: { pay: 1, dispatch: 50, failDelivery: 130 },
   },
   {
-    minutesAgo: 26 * HOUR,
+    minutesAgo: 26 * HOUR_MINUTES,
     buyer: BUYERS.naomi,
     itemNumbers: [7],
     method: 'mpesa',
@@ -61,7 +61,7 @@ const ZURI_STORIES: OrderStory[] = [
     events: { pay: 1, dispatch: 45, deliverWithPhoto: 125 },
   },
   {
-    minutesAgo: 5 * HOUR,
+    minutesAgo: 5 * HOUR_MINUTES,
     buyer: BUYERS.halima,
     itemNumbers: [6],
     method: 'mpesa',
@@ -137,10 +137,10 @@ const ZURI_STORIES: OrderStory[] = [
   },
 ]
 
-const OTHER_SHOP_STORIES: OrderStory[] = [
+const OTHER_SHOP_SCENARIOS: OrderScenario[] = [
   {
     slug: 'savanna-home',
-    minutesAgo: 6 * DAY,
+    minutesAgo: 6 * DAY_MINUTES,
     buyer: BUYERS.diana,
     itemNumbers: [1, 3],
     method: 'mpesa',
@@ -148,7 +148,7 @@ const OTHER_SHOP_STORIES: OrderStory[] = [
   },
   {
     slug: 'savanna-home',
-    minutesAgo: 2 * DAY,
+    minutesAgo: 2 * DAY_MINUTES,
     buyer: BUYERS.mercy,
     itemNumbers: [3],
     method: 'cod',
@@ -171,7 +171,7 @@ const OTHER_SHOP_STORIES: OrderStory[] = [
   },
   {
     slug: 'kampala-crafts',
-    minutesAgo: 4 * DAY,
+    minutesAgo: 4 * DAY_MINUTES,
     buyer: UGANDAN_BUYERS.moses,
     itemNumbers: [1, 2],
     method: 'card',
@@ -180,7 +180,7 @@ const OTHER_SHOP_STORIES: OrderStory[] = [
   },
   {
     slug: 'kampala-crafts',
-    minutesAgo: 3 * DAY,
+    minutesAgo: 3 * DAY_MINUTES,
     buyer: UGANDAN_BUYERS.sarah,
     itemNumbers: [1, 3],
     method: 'cod',
@@ -200,8 +200,10 @@ function markNotificationsRead({ context }: Demo): void {
 }
 
 export const orderSteps: DemoStep[] = [
-  ...[...listPastStories(), ...ZURI_STORIES, ...OTHER_SHOP_STORIES].flatMap(
-    createOrderSteps,
-  ),
-  { daysAgo: 35 / DAY, run: markNotificationsRead },
+  ...[
+    ...listPastScenarios(),
+    ...ZURI_SCENARIOS,
+    ...OTHER_SHOP_SCENARIOS,
+  ].flatMap(createOrderSteps),
+  { daysAgo: 35 / DAY_MINUTES, run: markNotificationsRead },
 ]

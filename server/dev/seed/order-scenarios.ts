@@ -25,11 +25,10 @@ import {
 } from './demo-step.js'
 import { EFFECTS } from './order-effects.js'
 
-// The times of a story are in minutes.
-export const HOUR = 60
-export const DAY = 24 * HOUR
+export const HOUR_MINUTES = 60
+export const DAY_MINUTES = 24 * HOUR_MINUTES
 
-export interface OrderStory {
+export interface OrderScenario {
   slug?: DemoSlug
   minutesAgo: number
   buyer: DemoBuyer
@@ -43,19 +42,20 @@ export interface OrderStory {
   events?: Partial<Record<keyof typeof EFFECTS, number>>
 }
 
-export function createOrderSteps(story: OrderStory): DemoStep[] {
-  const { slug = 'zuri-threads', minutesAgo, events = {} } = story
+export function createOrderSteps(scenario: OrderScenario): DemoStep[] {
+  const { slug = 'zuri-threads', minutesAgo, events = {} } = scenario
   let orderId = ''
   const placeStep: DemoStep = {
-    daysAgo: minutesAgo / DAY,
+    daysAgo: minutesAgo / DAY_MINUTES,
     run: async ({ context }) => {
-      orderId = (await placeOrder(context, getDemoShop(context, slug), story))
-        .id
+      orderId = (
+        await placeOrder(context, getDemoShop(context, slug), scenario)
+      ).id
     },
   }
   const eventSteps = Object.entries(events).map(
     ([name, delayMinutes]): DemoStep => ({
-      daysAgo: (minutesAgo - delayMinutes) / DAY,
+      daysAgo: (minutesAgo - delayMinutes) / DAY_MINUTES,
       run: ({ context }) =>
         EFFECTS[name as keyof typeof EFFECTS](
           context,
@@ -70,11 +70,11 @@ export function createOrderSteps(story: OrderStory): DemoStep[] {
 async function placeOrder(
   context: Context,
   business: Business,
-  story: OrderStory,
+  scenario: OrderScenario,
 ): Promise<Order> {
-  const { buyer, method, events = {} } = story
-  const orderedVariants = story.itemNumbers.map((itemNumber) =>
-    pickVariant(context, business, itemNumber, story.minutesAgo),
+  const { buyer, method, events = {} } = scenario
+  const orderedVariants = scenario.itemNumbers.map((itemNumber) =>
+    pickVariant(context, business, itemNumber, scenario.minutesAgo),
   )
   // Each lasting sale adds its own unit first, so the catalogue ends with the stock that it was seeded with.
   if (
@@ -93,18 +93,18 @@ async function placeOrder(
       ({ name }) => name === buyer.areaName,
     )?.id,
     lines: orderedVariants.map(({ id }) => ({ variantId: id, quantity: 1 })),
-    note: story.note ?? '',
-    discountCode: story.discountCode,
+    note: scenario.note ?? '',
+    discountCode: scenario.discountCode,
     method,
     language: 'en' as const,
   }
-  if (story.isFromChat)
+  if (scenario.isFromChat)
     return placeManualOrder(context, business, request, getOwnerActor(business))
   const { order } = await placeSiteOrder(context, business, {
     ...request,
     idempotencyKey: null,
-    trackingLinkId: story.linkLabel
-      ? findLinkId(context, business, story.linkLabel)
+    trackingLinkId: scenario.linkLabel
+      ? findLinkId(context, business, scenario.linkLabel)
       : null,
   })
   return order
@@ -114,7 +114,7 @@ function pickVariant(
   context: Context,
   business: Business,
   itemNumber: number,
-  seed: number,
+  variantIndex: number,
 ): Variant {
   const rows = context.db
     .select({ variant: variants })
@@ -128,7 +128,8 @@ function pickVariant(
     )
     .orderBy(variants.position)
     .all()
-  return requireFound(rows[seed % rows.length], `Item ${itemNumber}`).variant
+  return requireFound(rows[variantIndex % rows.length], `Item ${itemNumber}`)
+    .variant
 }
 
 function findLinkId(
