@@ -10,6 +10,7 @@ import { listActiveMembers } from '../members/members.js'
 import { hasPermission, type Permission } from '../members/permissions.js'
 import { pushTask, queueEmail, queueSms } from '../outbox/messages.js'
 import { enqueueTask } from '../outbox/outbox.js'
+import { createAlertEmail } from './account-emails.js'
 
 export interface NotificationContent {
   /** The app route that the notification opens. */
@@ -48,12 +49,18 @@ export function sendByTextOrEmail(
   user: User,
   content: NotificationContent,
 ): void {
-  const { title, body } = content.buildText(user.language)
-  const heading = `${business.name}: ${title}`
-  if (user.phone)
-    queueSms(context, { to: user.phone, text: `${heading}. ${body}` })
-  else if (user.email)
-    queueEmail(context, { to: user.email, subject: heading, text: body })
+  const text = content.buildText(user.language)
+  if (user.phone) {
+    queueSms(context, {
+      to: user.phone,
+      text: `${business.name}: ${text.title}. ${text.body}`,
+    })
+  } else if (user.email) {
+    queueEmail(context, {
+      ...createAlertEmail(user.language, business.name, text),
+      to: user.email,
+    })
+  }
 }
 
 const getInsertQuery = definePreparedQuery((db) =>

@@ -1,40 +1,36 @@
 import type { ComponentChildren, VNode } from 'preact'
 import { renderToString } from 'preact-render-to-string'
-import type { Context } from '../../context.js'
-import type { Business } from '../../db/schema/businesses.js'
-import { getTranslator } from '../../i18n/index.js'
-import { getReadableTextColor } from '../../lib/colors.js'
-import type { Language } from '../../lib/languages.js'
-import { getSiteUrl, getWhatsAppUrl } from '../../lib/urls.js'
-import type { EmailMessage } from '../../providers/email/email-sender.js'
-import { getUser } from '../auth/users.js'
-import { getImageUrl } from '../media/image-urls.js'
+import { getReadableTextColor } from './colors.js'
+import type { Language } from './languages.js'
 
-interface Link {
+export interface EmailLink {
   label: string
   url: string
 }
 
-interface ShopEmailContent {
+interface EmailBrand {
+  name: string
+  url?: string
+  logoUrl?: string | null
+  colors: { primary: string; accent: string }
+}
+
+export interface EmailContent {
   language: Language
   subject: string
   body: ComponentChildren
   bodyText: string
-  button: Link
+  button?: EmailLink
   /** Why the recipient gets this email. */
   reason: string
-  unsubscribe?: Link
+  footerLinks: EmailLink[]
 }
 
-interface ShopEmailProps {
-  shop: Business
-  siteUrl: string
-  logoUrl: string | null
-  footerLinks: Link[]
-  content: ShopEmailContent
+export interface RenderedEmail {
+  subject: string
+  html: string
+  text: string
 }
-
-export type ShopEmail = Omit<EmailMessage, 'to'> & { html: string }
 
 /** Mail clients show this much of the text beside the subject. */
 const PREHEADER_LENGTH = 140
@@ -45,19 +41,25 @@ const FONT =
 const BODY_STYLES = [
   '.body p,.body ul,.body ol{margin:0 0 14px}',
   '.body ul,.body ol{padding-left:22px}',
-  '.body li p{margin:0}',
+  '.body li p,.body>p:last-child{margin:0}',
   '.body h2{margin:0 0 12px;font-size:24px;line-height:1.25}',
   '.body a{color:#111827}',
 ].join('')
 
-function ShopEmailDocument({
-  shop,
-  siteUrl,
-  logoUrl,
-  footerLinks,
+function EmailDocument({
+  brand,
   content,
-}: ShopEmailProps): VNode {
-  const { primary, accent } = shop.colors
+}: {
+  brand: EmailBrand
+  content: EmailContent
+}): VNode {
+  const {
+    name,
+    url,
+    logoUrl,
+    colors: { primary, accent },
+  } = brand
+  const { button } = content
   const onPrimary = getReadableTextColor(primary)
   return (
     <html lang={content.language}>
@@ -91,34 +93,36 @@ function ShopEmailDocument({
                   />
                 )}
                 <a
-                  href={siteUrl}
+                  href={url}
                   style={`color:${onPrimary};font-size:20px;font-weight:700;text-decoration:none`}
                 >
-                  {shop.name}
+                  {name}
                 </a>
               </td>
             </tr>
             <tr>
               <td style="padding:28px 24px;border-radius:0 0 16px 16px;background:#ffffff;color:#111827;font-size:16px;line-height:1.55">
                 <div class="body">{content.body}</div>
-                <a
-                  href={content.button.url}
-                  style={`display:block;margin-top:22px;padding:14px;border:1px solid #d1d5db;border-radius:999px;background:${primary};color:${onPrimary};font-weight:700;text-align:center;text-decoration:none`}
-                >
-                  {content.button.label}
-                </a>
+                {button && (
+                  <a
+                    href={button.url}
+                    style={`display:block;margin-top:22px;padding:14px;border:1px solid #d1d5db;border-radius:999px;background:${primary};color:${onPrimary};font-weight:700;text-align:center;text-decoration:none`}
+                  >
+                    {button.label}
+                  </a>
+                )}
               </td>
             </tr>
             <tr>
               <td style="padding:20px 16px;color:#4b5563;font-size:13px;line-height:1.5;text-align:center">
                 <div>{content.reason}</div>
-                {footerLinks.map(({ label, url }) => (
+                {content.footerLinks.map((link) => (
                   <a
-                    key={label}
-                    href={url}
+                    key={link.label}
+                    href={link.url}
                     style="display:inline-block;padding:10px 8px;color:#4b5563"
                   >
-                    {label}
+                    {link.label}
                   </a>
                 ))}
               </td>
@@ -130,44 +134,22 @@ function ShopEmailDocument({
   )
 }
 
-/** An email in the shop's name and colours, with a plain-text part. Replies go to the owner's address, if any. */
-export function createShopEmail(
-  context: Context,
-  shop: Business,
-  content: ShopEmailContent,
-): ShopEmail {
-  const { config } = context
-  const chatLink = {
-    label: getTranslator(content.language, 'marketing')('email.chat'),
-    url: getWhatsAppUrl(shop.whatsappNumber),
-  }
-  const footerLinks = content.unsubscribe
-    ? [chatLink, content.unsubscribe]
-    : [chatLink]
-  const document = (
-    <ShopEmailDocument
-      shop={shop}
-      siteUrl={getSiteUrl(config, shop.slug)}
-      logoUrl={
-        shop.logoImageId && getImageUrl(config, shop.logoImageId, 'preview')
-      }
-      footerLinks={footerLinks}
-      content={content}
-    />
-  )
+export function renderEmail(
+  brand: EmailBrand,
+  content: EmailContent,
+): RenderedEmail {
+  const { subject, bodyText, button, reason, footerLinks } = content
   return {
-    fromName: shop.name,
-    replyTo: getUser(context, shop.ownerId).email ?? undefined,
-    subject: content.subject,
-    html: `<!doctype html>${renderToString(document)}`,
+    subject,
+    html: `<!doctype html>${renderToString(<EmailDocument brand={brand} content={content} />)}`,
     text: [
-      content.bodyText,
-      formatLink(content.button),
-      [content.reason, ...footerLinks.map(formatLink)].join('\n'),
+      bodyText,
+      ...(button ? [formatLink(button)] : []),
+      [reason, ...footerLinks.map(formatLink)].join('\n'),
     ].join('\n\n'),
   }
 }
 
-function formatLink({ label, url }: Link): string {
+function formatLink({ label, url }: EmailLink): string {
   return `${label}: ${url}`
 }
