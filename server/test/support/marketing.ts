@@ -25,6 +25,17 @@ export function insertSubscribers(
   return addresses
 }
 
+export function joinEmailList(
+  server: TestServer,
+  business: Business,
+  email: string,
+) {
+  return server.http
+    .post(`/${business.slug}/subscribe`)
+    .type('form')
+    .send({ email })
+}
+
 export function saveDraft(
   seller: Seller,
   overrides = {},

@@ -15,38 +15,44 @@ import { createPage, PAGE_SIZE, type Page } from '../../lib/pagination.js'
 import { createToken } from '../../lib/tokens.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { consumeEmailFormLimits } from './email-form-limits.js'
+import { getSiteConsentText, queueResubscribeEmail } from './resubscription.js'
 
 /** The trigram index needs three characters, and these need no escaping in its queries. */
 const INDEXED_SEARCH = /^[\w.@+-]{3,}$/
 
 type Consent = Pick<Subscriber, 'email' | 'source' | 'language'>
 
-/** An address that is already subscribed keeps its first consent. */
+/** A known address keeps its consent and its status. One that unsubscribed is emailed a link to subscribe again. */
 export function addSubscriber(
   context: Context,
   businessId: string,
-  { email, source, language }: Consent,
+  consent: Consent,
 ): void {
-  const shopName = getBusiness(context, businessId).name
-  const consent = {
-    source,
-    language,
-    unsubscribed: false,
-    consentedAt: context.clock.now(),
-    consentText:
-      source === 'checkout'
-        ? getTranslator(language, 'checkout')('fields.emailOptIn', { shopName })
-        : getTranslator(language, 'storefront')('subscribe.consent', {
-            shopName,
-          }),
-  }
+  const { email, source, language } = consent
+  const shop = getBusiness(context, businessId)
+  const subscriber = context.db
+    .select()
+    .from(subscribers)
+    .where(
+      and(eq(subscribers.businessId, businessId), eq(subscribers.email, email)),
+    )
+    .get()
+  if (subscriber?.unsubscribed)
+    queueResubscribeEmail(context, shop, subscriber, language)
+  if (subscriber) return
   context.db
     .insert(subscribers)
-    .values({ businessId, email, unsubscribeToken: createToken(), ...consent })
-    .onConflictDoUpdate({
-      target: [subscribers.businessId, subscribers.email],
-      set: consent,
-      setWhere: eq(subscribers.unsubscribed, true),
+    .values({
+      ...consent,
+      businessId,
+      unsubscribeToken: createToken(),
+      consentedAt: context.clock.now(),
+      consentText:
+        source === 'checkout'
+          ? getTranslator(language, 'checkout')('fields.emailOptIn', {
+              shopName: shop.name,
+            })
+          : getSiteConsentText(shop, language),
     })
     .run()
 }

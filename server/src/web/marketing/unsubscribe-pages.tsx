@@ -1,13 +1,14 @@
 import type { VNode } from 'preact'
 import type { Business } from '../../db/schema/businesses.js'
 import type { Subscriber } from '../../db/schema/email-marketing.js'
+import { getResubscribePath } from '../../modules/email-subscribers/resubscription.js'
 import { Button, ButtonLink } from '../shared/components/button.js'
 import { Form } from '../shared/components/form.js'
 import { StatusHero } from '../shared/components/status.js'
 import { ShopLayout } from '../shared/layouts/shop-layout.js'
 import { useTranslator } from '../shared/use-translator.js'
 
-interface PageProps {
+export interface SubscriberPageProps {
   shop: Business
   subscriber: Subscriber
 }
@@ -17,7 +18,10 @@ function maskEmail(email: string): string {
   return email.replace(/(?<=^.)[^@]*/, '•••')
 }
 
-export function ConfirmPage({ shop, subscriber }: PageProps): VNode {
+export function UnsubscribePage({
+  shop,
+  subscriber,
+}: SubscriberPageProps): VNode {
   const t = useTranslator('marketing')
   return (
     <ShopLayout shop={shop} title={t('unsubscribe.confirm')}>
@@ -37,7 +41,10 @@ export function ConfirmPage({ shop, subscriber }: PageProps): VNode {
   )
 }
 
-export function DonePage({ shop, subscriber }: PageProps): VNode {
+export function UnsubscribedPage({
+  shop,
+  subscriber,
+}: SubscriberPageProps): VNode {
   const t = useTranslator('marketing')
   return (
     <ShopLayout shop={shop} title={t('unsubscribe.doneTitle')}>
@@ -51,9 +58,54 @@ export function DonePage({ shop, subscriber }: PageProps): VNode {
           email: maskEmail(subscriber.email),
         })}
       </StatusHero>
-      <ButtonLink href={`/${shop.slug}`} variant="secondary">
-        {t('campaign.visitShop')}
-      </ButtonLink>
+      <div class="stack">
+        <ButtonLink href={`/${shop.slug}`} variant="secondary">
+          {t('campaign.visitShop')}
+        </ButtonLink>
+        <ButtonLink href={getResubscribePath(subscriber)} variant="text">
+          {t('resubscribe.link')}
+        </ButtonLink>
+      </div>
+    </ShopLayout>
+  )
+}
+
+export function ResubscribePage({
+  shop,
+  subscriber,
+}: SubscriberPageProps): VNode {
+  const t = useTranslator('marketing')
+  const tStorefront = useTranslator('storefront')
+  return (
+    <ShopLayout shop={shop} title={t('resubscribe.confirm')}>
+      <StatusHero tone="brand" icon="mail" title={t('resubscribe.title')}>
+        {tStorefront('subscribe.consent', { shopName: shop.name })}
+      </StatusHero>
+      <Form action={getResubscribePath(subscriber)}>
+        <Button>{t('resubscribe.confirm')}</Button>
+      </Form>
+    </ShopLayout>
+  )
+}
+
+export function SubscribedPage({
+  shop,
+  subscriber,
+}: SubscriberPageProps): VNode {
+  const t = useTranslator('marketing')
+  return (
+    <ShopLayout shop={shop} title={t('resubscribe.doneTitle')}>
+      <StatusHero
+        tone="success"
+        icon="check"
+        title={t('resubscribe.doneTitle')}
+      >
+        {t('resubscribe.doneMessage', {
+          shopName: shop.name,
+          email: maskEmail(subscriber.email),
+        })}
+      </StatusHero>
+      <ButtonLink href={`/${shop.slug}`}>{t('campaign.visitShop')}</ButtonLink>
     </ShopLayout>
   )
 }
