@@ -18,10 +18,7 @@ import {
 import { getAmountDue } from '../../src/modules/orders/order-state.js'
 import { listPayments } from '../../src/modules/payments/payments.js'
 import { listRefunds } from '../../src/modules/refunds/refunds.js'
-import {
-  markReportedPaid,
-  settlePayment,
-} from '../../src/modules/settlement/settle-payment.js'
+import { settlePayment } from '../../src/modules/settlement/settle-payment.js'
 import { settleRefund } from '../../src/modules/settlement/settle-refund.js'
 import { uploadDemoImage } from './demo-images.js'
 import { getOwnerActor } from './demo-step.js'
@@ -49,7 +46,9 @@ export const EFFECTS = {
       reason: 'cancelled',
     }),
   loseCallback: (context, order) =>
-    markReportedPaid(context, getAttemptId(context, order)),
+    settlePayment(context, getAttemptId(context, order), {
+      status: 'reported_paid',
+    }),
   dispatch: (context, order, business) =>
     dispatchOrder(
       context,

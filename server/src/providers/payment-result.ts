@@ -21,16 +21,22 @@ export interface PaymentSuccess {
   receipt: string
 }
 
-export interface PaymentFailure {
+interface PaymentFailure {
   status: 'failed'
   reason: PaymentFailureReason
 }
 
-export interface Pending {
+interface Pending {
   status: 'pending'
 }
 
-export type PaymentResult = PaymentSuccess | PaymentFailure | Pending
+/** A success without the amount or receipt that would confirm the payment. */
+interface ReportedPaid {
+  status: 'reported_paid'
+}
+
+export type PaymentResult =
+  PaymentSuccess | ReportedPaid | PaymentFailure | Pending
 
 /** The result of a refund or payout. */
 export type TransferResult =

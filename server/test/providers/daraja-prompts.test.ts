@@ -165,7 +165,7 @@ describe('parsePromptCallback', () => {
     }
 
     expect(provider.parsePromptCallback(body).result).toEqual({
-      status: 'pending',
+      status: 'reported_paid',
     })
   })
 

@@ -78,6 +78,12 @@ describe('a query that reports a payment whose callback was lost', () => {
     ).rejects.toMatchObject({ code: 'payment_in_progress' })
   })
 
+  it('is not undone by a failure callback', async () => {
+    const { server, context, order } = await setUpLostCallback()
+    await server.mpesa.fail(undefined, 1037)
+    expect(getPaymentProgress(context, order.id).status).toBe('unconfirmed')
+  })
+
   it('frees the item when the order is cancelled', async () => {
     const { server, context, business, actor, order, variantId } =
       await setUpLostCallback()
@@ -85,6 +91,20 @@ describe('a query that reports a payment whose callback was lost', () => {
     await expect(
       placeOrder(server, business, { variantId, method: 'cod' }),
     ).resolves.toMatchObject({ status: 'cod_confirmed' })
+  })
+})
+
+describe('a success callback without an amount', () => {
+  it('puts the order in Needs action although the attempt had failed', async () => {
+    const { server, order } = await setUpOpenPrompt()
+    await server.mpesa.fail(undefined, 1037)
+    const [{ callbackUrl, checkoutRequestId }] = server.mpesa.prompts
+    const stkCallback = { CheckoutRequestID: checkoutRequestId, ResultCode: 0 }
+    await server.http
+      .post(new URL(callbackUrl).pathname)
+      .send({ Body: { stkCallback } })
+      .expect(200)
+    expect(reloadOrder(server, order).actionReason).toBe('missing_confirmation')
   })
 })
 

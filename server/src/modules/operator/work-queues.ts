@@ -17,7 +17,7 @@ import {
 } from '../payouts/submit-payout.js'
 import { listRefundsByStatus } from '../refunds/refunds.js'
 import { claimReceipt } from '../settlement/receipt-claims.js'
-import { settlePayment } from '../settlement/settle-payment.js'
+import { closeAsUnpaid } from '../settlement/settle-payment.js'
 import { releaseRefund, settleRefund } from '../settlement/settle-refund.js'
 import type { ActionHandlers, WorkQueue } from './work-queue.js'
 
@@ -36,8 +36,7 @@ export const paymentQueue: WorkQueue<Payment> = {
       payment_code_entered: (receipt) =>
         claimReceipt(context, payment, receipt),
     }),
-    payment_closed: () =>
-      settlePayment(context, payment.id, { status: 'failed', reason: 'other' }),
+    payment_closed: () => closeAsUnpaid(context, payment),
   }),
 }
 

@@ -3,11 +3,7 @@ import type { Payment } from '../../db/schema/payments.js'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../lib/dates.js'
 import { getPaymentProvider } from '../payments/payment-methods.js'
 import { findPaymentDueForQuery, updatePayment } from '../payments/payments.js'
-import {
-  abandonPayment,
-  markReportedPaid,
-  settlePayment,
-} from './settle-payment.js'
+import { abandonPayment, settlePayment } from './settle-payment.js'
 
 /** The delay after each query that gave no result. The attempt is abandoned after the last. */
 const QUERY_DELAYS_MS = [
@@ -59,6 +55,5 @@ async function queryPayment(
     payment.provider === 'mpesa'
       ? await getPaymentProvider(context, 'mpesa').queryPrompt(providerRef)
       : await getPaymentProvider(context, 'card').getPayment(providerRef)
-  if (result.status === 'reported_paid') markReportedPaid(context, payment.id)
-  else settlePayment(context, payment.id, result)
+  settlePayment(context, payment.id, result)
 }

@@ -31,7 +31,9 @@ export function settlePayment(
     const payment = getPayment(context, paymentId)
     if (result.status === 'succeeded')
       receiveMoney(context, payment, result, raw)
-    if (result.status === 'failed')
+    if (result.status === 'reported_paid') markReportedPaid(context, payment)
+    // A failure that contradicts a reported success is left to the operator.
+    if (result.status === 'failed' && !isUnconfirmed(payment))
       failPayment(context, payment, { failureReason: result.reason, raw })
   })
 }
@@ -49,20 +51,21 @@ export function abandonPayment(
   })
 }
 
-/** Records that the provider calls the attempt paid, without the amount that would confirm it. */
-export function markReportedPaid(context: Context, paymentId: string): void {
-  runTransaction(context, () => {
-    const payment = getPayment(context, paymentId)
-    if (isUnconfirmed(payment) || hasReceivedMoney(payment)) return
-    const reported = updatePayment(context, paymentId, {
-      status: 'initiated',
-      failureReason: null,
-      isOutcomeUnknown: false,
-      reportedPaidAt: context.clock.now(),
-      nextQueryAt: null,
-    })
-    getPayableHandler(payment).handleEvent(context, reported, 'unconfirmed')
+/** For the operator, who has checked the provider's statement. A later success still settles the attempt. */
+export function closeAsUnpaid(context: Context, payment: Payment): void {
+  failPayment(context, payment, { failureReason: 'other' })
+}
+
+function markReportedPaid(context: Context, payment: Payment): void {
+  if (isUnconfirmed(payment) || hasReceivedMoney(payment)) return
+  const reported = updatePayment(context, payment.id, {
+    status: 'initiated',
+    failureReason: null,
+    isOutcomeUnknown: false,
+    reportedPaidAt: context.clock.now(),
+    nextQueryAt: null,
   })
+  getPayableHandler(payment).handleEvent(context, reported, 'unconfirmed')
 }
 
 function failPayment(
@@ -96,7 +99,7 @@ function receiveMoney(
   if (receiptHolder) {
     // Another payable has claimed this receipt, so the operator must find the right one.
     if (receiptHolder.payableId !== attempt.payableId)
-      markReportedPaid(context, attempt.id)
+      markReportedPaid(context, attempt)
     return
   }
 

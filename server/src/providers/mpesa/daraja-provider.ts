@@ -11,7 +11,7 @@ import {
   formatDarajaTimestamp,
 } from './daraja-format.js'
 import {
-  getPromptStatus,
+  getQueryResult,
   parsePromptCallback,
   parseTransactionStatus,
   parseTransferResult,
@@ -117,7 +117,7 @@ export function createDarajaProvider(
       if (/transaction is being processed/i.test(response.text))
         return { status: 'pending' }
       if (response.status !== 200) throw createDarajaError(operation, response)
-      return getPromptStatus(
+      return getQueryResult(
         parseResponseBody(operation, promptQuerySchema, response).ResultCode,
       )
     },

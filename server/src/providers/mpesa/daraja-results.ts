@@ -5,11 +5,7 @@ import type {
   TransferResult,
 } from '../payment-result.js'
 import { convertToMinorUnits, parseDarajaTimestamp } from './daraja-format.js'
-import type {
-  PromptCallback,
-  PromptStatus,
-  TransactionStatus,
-} from './mpesa-provider.js'
+import type { PromptCallback, TransactionStatus } from './mpesa-provider.js'
 
 const SUCCESS_CODE = '0'
 const STILL_PROCESSING_CODE = '4999'
@@ -109,7 +105,7 @@ export function parsePromptCallback(body: unknown): PromptCallback | null {
     callback.CallbackMetadata?.Item.find((item) => item.Name === name)?.Value
   return {
     checkoutRequestId: callback.CheckoutRequestID,
-    result: getPromptResult(
+    result: getCallbackResult(
       callback.ResultCode,
       parseAmount(findValue('Amount')),
       findValue('MpesaReceiptNumber'),
@@ -117,7 +113,7 @@ export function parsePromptCallback(body: unknown): PromptCallback | null {
   }
 }
 
-function getPromptResult(
+function getCallbackResult(
   resultCode: string,
   amount: number | null,
   receipt: string | undefined,
@@ -129,13 +125,13 @@ function getPromptResult(
       reason: PROMPT_FAILURE_REASONS.get(resultCode) ?? 'other',
     }
   }
-  // Both items are documented as optional. Without them the attempt is recovered like a lost callback.
-  if (amount === null || !receipt) return { status: 'pending' }
+  // Both items are documented as optional.
+  if (amount === null || !receipt) return { status: 'reported_paid' }
   return { status: 'succeeded', amount, currency: 'KES', receipt }
 }
 
 /** Maps the ResultCode of an STK query. A code that is not known to be final is pending. */
-export function getPromptStatus(resultCode: string): PromptStatus {
+export function getQueryResult(resultCode: string): PaymentResult {
   if (resultCode === SUCCESS_CODE) return { status: 'reported_paid' }
   const reason = PROMPT_FAILURE_REASONS.get(resultCode)
   if (!reason || resultCode === SESSION_OPEN_CODE) return { status: 'pending' }

@@ -1,9 +1,4 @@
-import type {
-  PaymentFailure,
-  PaymentResult,
-  Pending,
-  TransferResult,
-} from '../payment-result.js'
+import type { PaymentResult, TransferResult } from '../payment-result.js'
 
 export interface PromptRequest {
   phone: string
@@ -18,10 +13,6 @@ export interface PromptCallback {
   checkoutRequestId: string
   result: PaymentResult
 }
-
-/** A status query reports no amount, so `reported_paid` cannot confirm a payment. */
-export type PromptStatus =
-  { status: 'reported_paid' } | PaymentFailure | Pending
 
 export interface ResultUrls {
   resultUrl: string
@@ -50,7 +41,8 @@ interface TransferRequest extends ResultUrls {
  */
 export interface MpesaProvider {
   sendPrompt(request: PromptRequest): Promise<{ checkoutRequestId: string }>
-  queryPrompt(checkoutRequestId: string): Promise<PromptStatus>
+  /** A query reports no amount, so a paid prompt is `reported_paid`. */
+  queryPrompt(checkoutRequestId: string): Promise<PaymentResult>
   requestTransactionStatus(
     request: ResultUrls & { receipt: string },
   ): Promise<void>
