@@ -11,7 +11,6 @@ import { planJobs } from './plan-jobs.js'
 export const JOBS: Job[] = [
   ...cleanupJobs,
   ...paymentJobs,
-
   ...mediaJobs,
   ...marketingJobs,
   ...payLinkJobs,

@@ -29,6 +29,7 @@ export const messageHandlers = [
     onFailure: (context, message) =>
       recordTextFailed(context, message.orderId, message),
   }),
+
   defineTaskHandler(emailTask, {
     run: (context, message) => context.providers.email.sendEmail(message),
     onFailure: (context, _message, subject) => {

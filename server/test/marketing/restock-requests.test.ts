@@ -1,5 +1,7 @@
 import { load } from 'cheerio'
 import { describe, expect, it } from 'vitest'
+import { restockRequests } from '../../src/db/schema/email-marketing.js'
+import { DAY_MS } from '../../src/lib/dates.js'
 import { updateBusiness } from '../../src/modules/businesses/businesses.js'
 import {
   addRestockRequest,
@@ -83,6 +85,31 @@ describe('a request', () => {
     for (let attempt = 0; attempt < 10; attempt++) addRequest()
     expect((await requestRestock(server, business, product)).status).toBe(429)
   })
+
+  it('is limited to 20 per address in 30 days', async () => {
+    const { server, business, product, addRequest } = await setUpProduct()
+    for (let attempt = 0; attempt < 20; attempt++) {
+      addRequest()
+      server.clock.advance(DAY_MS)
+    }
+    expect((await requestRestock(server, business, product)).status).toBe(429)
+  })
+
+  it.each([
+    [0, 'a notified', true],
+    [1, 'a pending', false],
+  ])(
+    'leaves %i rows of %s request after 90 days',
+    async (expectedRowCount, _description, isRestocked) => {
+      const { server, addRequest, restockProduct } = await setUpProduct()
+      addRequest()
+      if (isRestocked) await restockProduct()
+      await server.runJobs(90 * DAY_MS)
+      expect(
+        server.context.db.select().from(restockRequests).all(),
+      ).toHaveLength(expectedRowCount)
+    },
+  )
 })
 
 describe('the email', () => {

@@ -1,4 +1,12 @@
+import { load } from 'cheerio'
 import { expect, it } from 'vitest'
+import { notifications } from '../../src/db/schema/messaging.js'
+import { users } from '../../src/db/schema/users.js'
+import { DAY_MS } from '../../src/lib/dates.js'
+import {
+  alertOwner,
+  notifyMembers,
+} from '../../src/modules/notifications/notify.js'
 import { placeConfirmedOrder, setUpSeller } from '../delivery/support.js'
 import { createMember, type Seller } from '../support/sellers.js'
 
@@ -14,6 +22,13 @@ async function setUpNotifications(orderCount: number) {
     manager,
     orders,
     page: (await seller.api.get('/notifications').expect(200)).body,
+  }
+}
+
+function createContent(title: string) {
+  return {
+    path: '/payouts',
+    buildText: () => ({ title, body: 'Check the number.' }),
   }
 }
 
@@ -64,4 +79,46 @@ it("leaves another member's notifications unread", async () => {
   expect([await getUnreadCount(seller), await getUnreadCount(manager)]).toEqual(
     [0, 3],
   )
+})
+
+it('deletes every notification that is 90 days old, and no newer one', async () => {
+  const { server, seller } = await setUpSeller()
+  const addNotification = (title: string) =>
+    notifyMembers(
+      server.context,
+      seller.business,
+      'view_business',
+      createContent(title),
+    )
+  for (let index = 0; index < 450; index++) addNotification('Expired')
+  server.clock.advance(1)
+  addNotification('Retained')
+
+  await server.runJobs(90 * DAY_MS - 1)
+
+  expect(server.context.db.select().from(notifications).all()).toMatchObject([
+    { title: 'Retained' },
+  ])
+})
+
+it('emails an alert to an owner without a phone, with markup as text', async () => {
+  const { server, seller } = await setUpSeller()
+  server.context.db
+    .update(users)
+    .set({ phone: null, email: 'owner@example.com' })
+    .run()
+
+  alertOwner(
+    server.context,
+    seller.business,
+    createContent('<u>Payout failed</u>'),
+  )
+  await server.drainOutbox()
+
+  const [message] = server.email.messages
+  expect(message).toMatchObject({
+    to: 'owner@example.com',
+    subject: 'Zuri Threads: <u>Payout failed</u>',
+  })
+  expect(load(String(message?.html))('h2').text()).toBe('<u>Payout failed</u>')
 })

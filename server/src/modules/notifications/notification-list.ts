@@ -1,12 +1,17 @@
-import { and, desc, eq, lt, lte, sql, type SQL } from 'drizzle-orm'
+import { setImmediate } from 'node:timers/promises'
+import { and, desc, eq, inArray, lt, lte, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { countRows } from '../../db/row-count.js'
 import { notifications } from '../../db/schema/messaging.js'
+import { DAY_MS } from '../../lib/dates.js'
 import { decodeUpperBound } from '../../lib/descending-cursor.js'
 import { createPage, PAGE_SIZE, type Page } from '../../lib/pagination.js'
 
 /** The badge shows "99+" from here on, so counting further would only cost time. */
 const MAX_UNREAD_COUNT = 100
+
+const RETENTION_MS = 90 * DAY_MS
+const DELETE_BATCH_SIZE = 200
 
 // Literal, so that SQLite can match the partial index.
 const IS_UNREAD = sql`read_at is null`
@@ -76,4 +81,24 @@ export function markNotificationsRead(
       ),
     )
     .run()
+}
+
+/** Ids ascend with time, so each batch reads only the lowest ones and needs no index on `createdAt`. */
+export async function deleteExpiredNotifications(
+  context: Context,
+): Promise<void> {
+  const oldestIds = context.db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .orderBy(notifications.id)
+    .limit(DELETE_BATCH_SIZE)
+  const deleteBatch = context.db
+    .delete(notifications)
+    .where(
+      and(
+        inArray(notifications.id, oldestIds),
+        lte(notifications.createdAt, context.clock.now() - RETENTION_MS),
+      ),
+    )
+  while (deleteBatch.run().changes > 0) await setImmediate()
 }

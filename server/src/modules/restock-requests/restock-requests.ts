@@ -1,13 +1,16 @@
-import { and, count, inArray, sql } from 'drizzle-orm'
+import { and, count, eq, inArray, lte, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import type { Business } from '../../db/schema/businesses.js'
 import { restockRequests } from '../../db/schema/email-marketing.js'
 import { publishEvent, runTransaction } from '../../db/transaction.js'
+import { DAY_MS } from '../../lib/dates.js'
 import { AppError } from '../../lib/errors.js'
 import type { Language } from '../../lib/languages.js'
 import { consumeEmailFormLimits } from '../email-subscribers/email-form-limits.js'
 import { findStockedVariant } from '../inventory/availability.js'
 import { assertFeature } from '../plans/plans.js'
+
+const NOTIFIED_REQUEST_RETENTION_MS = 90 * DAY_MS
 
 /** A literal, because SQLite does not match a bound parameter to the partial index. */
 export const isPendingRequest = sql`${restockRequests.notified} = 0`
@@ -82,4 +85,20 @@ export function countWaitingBuyers(
     .groupBy(restockRequests.variantId)
     .all()
   return new Map(rows.map((row) => [row.variantId, row.buyerCount]))
+}
+
+/** A notified request has no further use, and holds a buyer's address. */
+export function deleteExpiredRestockRequests(context: Context): void {
+  context.db
+    .delete(restockRequests)
+    .where(
+      and(
+        eq(restockRequests.notified, true),
+        lte(
+          restockRequests.createdAt,
+          context.clock.now() - NOTIFIED_REQUEST_RETENTION_MS,
+        ),
+      ),
+    )
+    .run()
 }
