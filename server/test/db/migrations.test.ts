@@ -41,14 +41,19 @@ async function createFirstVersionDatabase() {
   }
   client.exec('detach demo')
 
+  // A page cache version rises when a migration updates a product.
   const readRows = () =>
     Object.fromEntries(
       columnsByTable.map(([table, columns]) => [
         table,
-        client.prepare(`select ${columns} from ${table}`).all(),
+        client
+          .prepare(
+            `select ${table === 'storefront_versions' ? 'business_id' : columns} from ${table}`,
+          )
+          .all(),
       ]),
     )
-  return { db, readRows }
+  return { db, readRows, currentDb: server.context.db }
 }
 
 describe('migrating from the first version', () => {
@@ -58,6 +63,15 @@ describe('migrating from the first version', () => {
     expect(rowsBefore.order_items.length).toBeGreaterThan(50)
     runMigrations(db)
     expect(readRows()).toEqual(rowsBefore)
+  })
+
+  it("derives each product's sizes in stock", async () => {
+    const { db, currentDb } = await createFirstVersionDatabase()
+    const query = 'select id, sizes_in_stock from products order by id'
+    runMigrations(db)
+    expect(db.$client.prepare(query).all()).toEqual(
+      currentDb.$client.prepare(query).all(),
+    )
   })
 
   it('turns foreign keys back on', async () => {

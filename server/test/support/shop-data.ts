@@ -10,6 +10,7 @@ import {
 import { discounts, type Discount } from '../../src/db/schema/promotions.js'
 import { normalizeSearchText } from '../../src/lib/search-text.js'
 import { takeNextNumber } from '../../src/modules/businesses/sequences.js'
+import { refreshAvailability } from '../../src/modules/inventory/stock.js'
 import type { TestServer } from './test-server.js'
 
 /** One variant; KES 2,000 and stock 5 by default. */
@@ -35,7 +36,6 @@ export function insertProduct(
       photos: [],
       active: true,
       unlimited: false,
-      soldOut: stock === 0 && !overrides.unlimited,
       createdAt: context.clock.now(),
       ...overrides,
     })
@@ -46,6 +46,7 @@ export function insertProduct(
     .insert(variants)
     .values({ id: variantId, productId: product.id, size, stock, position: 0 })
     .run()
+  refreshAvailability(context, product.id)
   return { ...product, variantId }
 }
 

@@ -49,8 +49,13 @@ export const products = sqliteTable(
     photos: text({ mode: 'json' }).$type<string[]>().notNull(),
     active: integer({ mode: 'boolean' }).notNull(),
     unlimited: integer({ mode: 'boolean' }).notNull(),
-    /** Derived by `refreshSoldOut`, and stored so that an index can sort by it. */
+    /** Derived by `refreshAvailability`, and stored so that an index can sort by it. */
     soldOut: integer({ mode: 'boolean' }).notNull().default(false),
+    /** Derived by `refreshAvailability`, so that a shop's size filter reads no variants. */
+    sizesInStock: text({ mode: 'json' })
+      .$type<string[]>()
+      .notNull()
+      .default([]),
     archivedAt: integer(),
     createdAt: integer().notNull(),
   },
@@ -58,6 +63,9 @@ export const products = sqliteTable(
     uniqueIndex('products_item_number').on(table.businessId, table.itemNumber),
     index('products_storefront')
       .on(table.businessId, table.active, table.soldOut, sql`item_number desc`)
+      .where(sql`archived_at is null`),
+    index('products_sizes_in_stock')
+      .on(table.businessId, table.active, table.sizesInStock)
       .where(sql`archived_at is null`),
     check('products_price', sql`price >= 0`),
   ],

@@ -8,7 +8,7 @@ import { createFieldError } from '../../lib/errors.js'
 import { assertAmountStep } from '../../lib/money.js'
 import { normalizeSearchText } from '../../lib/search-text.js'
 import { takeNextNumber } from '../businesses/sequences.js'
-import { refreshSoldOut } from '../inventory/stock.js'
+import { refreshAvailability } from '../inventory/stock.js'
 import { assertImagesExist } from '../media/images.js'
 import { assertBelowProductLimit } from './product-limit.js'
 import {
@@ -67,7 +67,7 @@ export function createProduct(
       id,
       input.variants ?? [{ id: randomUUID(), stock: 1 }],
     )
-    refreshSoldOut(context, id)
+    refreshAvailability(context, id)
     return getProduct(context, business.id, id)
   })
 }
@@ -98,7 +98,7 @@ export function updateProduct(
       .where(eq(products.id, productId))
       .run()
     applyVariantEdits(context, productId, variants, removedVariantIds)
-    refreshSoldOut(context, productId)
+    refreshAvailability(context, productId)
     return getProduct(context, business.id, productId)
   })
 }

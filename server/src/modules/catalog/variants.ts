@@ -18,7 +18,7 @@ export interface VariantEdit {
   expectedStock?: number
 }
 
-/** Call it in a transaction, and `refreshSoldOut` after it. Variants that neither list names stay as they are. */
+/** Call it in a transaction, and `refreshAvailability` after it. Variants that neither list names stay as they are. */
 export function applyVariantEdits(
   context: Context,
   productId: string,

@@ -17,6 +17,9 @@ export const restockTask: OutboxTask<{ variantId: string }> = {
   lane: 'task',
 }
 
+/** Matches the variants of a `products` row that can be bought. */
+export const isVariantInStock = sql`variants.product_id = products.id and variants.archived_at is null and (products.unlimited or variants.stock > 0)`
+
 const getSetStockQuery = definePreparedQuery((db) =>
   db
     .update(variants)
@@ -35,17 +38,16 @@ export function setStock(
   if (variant.stock === 0 && stock > 0)
     enqueueTask(context, restockTask, { variantId: variant.id })
   if (variant.stock === 0 || stock === 0)
-    refreshSoldOut(context, variant.productId)
+    refreshAvailability(context, variant.productId)
 }
 
-/** Call it after adding or removing variants, or changing `unlimited`. */
-export function refreshSoldOut(context: Context, productId: string): void {
+/** Call it after adding, editing or removing variants, or changing `unlimited`. */
+export function refreshAvailability(context: Context, productId: string): void {
   context.db
     .update(products)
     .set({
-      soldOut: sql`not unlimited and not exists (
-        select 1 from variants where product_id = ${productId} and archived_at is null and stock > 0
-      )`,
+      soldOut: sql`not unlimited and not exists (select 1 from variants where ${isVariantInStock})`,
+      sizesInStock: sql`(select json_group_array(distinct size order by size) from variants where ${isVariantInStock} and size is not null)`,
     })
     .where(eq(products.id, productId))
     .run()

@@ -1,12 +1,13 @@
 import { and, asc, desc, eq, isNull, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { definePreparedQuery, toLiteralLimit } from '../../db/prepared-query.js'
-import { products, variants } from '../../db/schema/catalog.js'
+import { products } from '../../db/schema/catalog.js'
 import {
   getSearchParameters,
   hasEveryWord,
   hasItemNumber,
 } from '../catalog/product-search.js'
+import { isVariantInStock } from '../inventory/stock.js'
 import { sortSizes } from './sizes.js'
 
 const STOREFRONT_PAGE_SIZE = 24
@@ -40,8 +41,6 @@ export interface ListingPage {
   listings: ProductListing[]
   hasNextPage: boolean
 }
-
-const isVariantInStock = sql`variants.product_id = products.id and variants.archived_at is null and (products.unlimited or variants.stock > 0)`
 
 const isListed = and(
   eq(products.businessId, sql.placeholder('businessId')),
@@ -78,7 +77,7 @@ function defineListingQuery(
   return (context, parameters) => getQuery(context).all(parameters)
 }
 
-const hasSize = sql`(${sql.placeholder('size')} = '' or exists (select 1 from variants where ${isVariantInStock} and size = ${sql.placeholder('size')} collate nocase))`
+const hasSize = sql`(${sql.placeholder('size')} = '' or exists (select 1 from json_each(sizes_in_stock) where value = ${sql.placeholder('size')} collate nocase))`
 
 const selectListings = defineListingQuery(STOREFRONT_PAGE_SIZE + 1, hasSize)
 const selectSearchResults = defineListingQuery(
@@ -129,9 +128,8 @@ export function listRelatedListings(
 
 const selectSizes = definePreparedQuery((db) =>
   db
-    .selectDistinct({ size: variants.size })
+    .selectDistinct({ sizes: products.sizesInStock })
     .from(products)
-    .innerJoin(variants, isVariantInStock)
     .where(isListed)
     .prepare(),
 )
@@ -144,6 +142,6 @@ export function listSizesInStock(
   return sortSizes(
     selectSizes(context)
       .all({ businessId })
-      .map((row) => row.size),
+      .flatMap((row) => row.sizes),
   )
 }
