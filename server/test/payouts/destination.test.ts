@@ -129,6 +129,17 @@ describe('changing the payout destination', () => {
     ])
   })
 
+  it('moves a queued payout to the operator when Daraja cannot reach the new account', async () => {
+    const { server, seller, api, listPayouts } = await setUpPayouts()
+    await api.post('/payouts').expect(200)
+    await setDestination(server, seller, {
+      ...BANK_DESTINATION,
+      accountNumber: '01234567890123',
+    })
+    await server.runJobs(DAY_MS)
+    expect(await listPayouts()).toMatchObject([{ stage: 'bank_transfer' }])
+  })
+
   it('delays a scheduled run instead of skipping it', async () => {
     const { server, seller, api, listPayouts } = await setUpPayouts()
     await api.put('/payouts/schedule').send({ schedule: 'daily' })

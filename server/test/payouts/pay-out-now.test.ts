@@ -30,6 +30,14 @@ describe('Pay out now', () => {
     ])
   })
 
+  it("leaves an account number over Daraja's 13 characters to the operator", async () => {
+    const { payOut, listPayouts } = await setUpPayouts({
+      destination: { ...BANK_DESTINATION, accountNumber: '01234567890123' },
+    })
+    await payOut()
+    expect(await listPayouts()).toMatchObject([{ stage: 'bank_transfer' }])
+  })
+
   it.each([
     { balance: 100_00, shillings: [100], remainder: 0 },
     { balance: 1_930_55, shillings: [1_930], remainder: 55 },

@@ -13,6 +13,7 @@ import { createFieldError } from '../../lib/errors.js'
 import { isKenyanPhone, maskPhone, requirePhone } from '../../lib/phone.js'
 import { alertOwner } from '../notifications/notify.js'
 import { KENYAN_BANK_PAYBILLS } from './kenyan-banks.js'
+import { getPayoutChannel } from './payout-channel.js'
 import { createPayoutMessage } from './payout-messages.js'
 import { getPayoutSettings, updatePayoutSettings } from './payout-settings.js'
 
@@ -61,7 +62,10 @@ export function setPayoutDestination(
   })
   context.db
     .update(payouts)
-    .set({ destination })
+    .set({
+      destination,
+      channel: getPayoutChannel(context, business, destination),
+    })
     .where(
       and(eq(payouts.status, 'queued'), eq(payouts.businessId, business.id)),
     )

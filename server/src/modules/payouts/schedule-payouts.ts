@@ -10,7 +10,7 @@ import { runBatchTransaction, runTransaction } from '../../db/transaction.js'
 import { AppError, requireFound } from '../../lib/errors.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
-import { listOnlineMethods } from '../payments/payment-methods.js'
+import { getPayoutChannel } from './payout-channel.js'
 import { setPayoutSchedule } from './payout-settings.js'
 import { getPayoutSummary, type PayoutSummary } from './payout-summary.js'
 import { createPayout } from './payouts.js'
@@ -61,22 +61,20 @@ export function scheduleDuePayouts(context: Context): void {
 function queuePayouts(
   context: Context,
   business: Business,
-  { balance, destination }: PayoutSummary,
+  summary: PayoutSummary,
   schedule: PayoutSchedule | null,
 ): Payout[] {
-  const canUseMpesa = listOnlineMethods(context, business.currency).includes(
-    'mpesa',
+  const destination = requireFound(
+    summary.destination,
+    `The destination of business ${business.id}`,
   )
-  return splitIntoTransfers(business, balance).map((amount) =>
+  return splitIntoTransfers(business, summary.balance).map((amount) =>
     createPayout(context, {
       businessId: business.id,
       amount,
-      destination: requireFound(
-        destination,
-        `The destination of business ${business.id}`,
-      ),
+      destination,
       schedule,
-      channel: canUseMpesa ? 'mpesa' : 'operator',
+      channel: getPayoutChannel(context, business, destination),
       status: 'queued',
     }),
   )

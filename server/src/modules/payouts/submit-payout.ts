@@ -87,7 +87,6 @@ export async function submitPayout(
       'The provider did not accept a payout',
     )
     settlePayout(context, payoutId, getTransferErrorResult(error))
-
     return false
   }
 }
