@@ -54,6 +54,13 @@ export function detachDiscount({ response, shop }: ShopRequest): void {
   response.clearCookie(DISCOUNT_COOKIE, { path: `/${shop.slug}` })
 }
 
+/** Holds every value that `DiscountLinkNotice` shows, for the page cache. */
+export function getNoticeKey({ discount, refusal }: DiscountCheck): string {
+  return discount
+    ? `${discount.code} ${discount.kind} ${discount.value}`
+    : refusal
+}
+
 export function DiscountLinkNotice({
   check: { discount, refusal },
   currency,

@@ -25,17 +25,19 @@ const pagesByKey = new LRUCache<string, CachedPage>({
 /**
  * For a page that depends only on the shop's data, the language and the number of items in the cart.
  * `url` is its path with only the parameters that it depends on. `render` may set the response's status.
+ * `noticeKey` identifies the text of the page's notice, if it has one.
  */
 export function sendCachedPage(
   { config }: Context,
   { request, response, shop }: ShopRequest,
   url: string,
   render: () => VNode,
+  noticeKey: string = '',
 ): void {
   const { storefrontVersion } = shop
   const language = getLanguage(request)
   const acceptsGzip = request.acceptsEncodings('gzip') !== false
-  const key = `${shop.id} ${language} ${acceptsGzip} ${countItems(readCart(request))} ${url}`
+  const key = `${shop.id} ${language} ${acceptsGzip} ${countItems(readCart(request))} ${url} ${noticeKey}`
   let page = pagesByKey.get(key)
   if (page?.storefrontVersion !== storefrontVersion) {
     const html = renderPage(render(), { config, language, url })

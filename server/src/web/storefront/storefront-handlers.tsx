@@ -13,7 +13,11 @@ import {
   getCatalogPath,
   parseCatalogQuery,
 } from './catalog-query.js'
-import { attachLinkDiscount, DiscountLinkNotice } from './discount-link.js'
+import {
+  attachLinkDiscount,
+  DiscountLinkNotice,
+  getNoticeKey,
+} from './discount-link.js'
 import { sendCachedPage } from './page-cache.js'
 import type { ShopRequest } from './shop-handler.js'
 import { getStorefrontView, StorefrontPage } from './storefront-page.js'
@@ -42,12 +46,17 @@ export function showStorefront(
       subscribeForm={hasSubscribed ? 'done' : undefined}
     />
   )
-  if (discountCheck || hasSubscribed)
-    return sendPage(context, response, render())
+  if (hasSubscribed) return sendPage(context, response, render())
   const url = setQueryParameters(getCatalogPath(shop.slug, query), {
     q: query.searchQuery,
   })
-  sendCachedPage(context, shopRequest, url, render)
+  sendCachedPage(
+    context,
+    shopRequest,
+    url,
+    render,
+    discountCheck && getNoticeKey(discountCheck),
+  )
 }
 
 export function submitSubscription(
