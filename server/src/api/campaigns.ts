@@ -49,6 +49,7 @@ const campaignSchema = z
   .object({
     ...summarySchema.shape,
     bodyHtml: z.string(),
+    revision: z.int(),
     canResend: z.boolean(),
     hasPendingEmails: z.boolean().describe('Also true during a resend'),
   })
@@ -74,6 +75,7 @@ function toCampaignResponse(
   return {
     ...toSummary(context, campaign),
     bodyHtml: campaign.bodyHtml,
+    revision: campaign.revision,
     canResend: hasOutboxRows(context, campaign.id, 'failed'),
     hasPendingEmails: hasOutboxRows(context, campaign.id, 'pending'),
   }
@@ -126,6 +128,17 @@ export const campaignRoutes = [
     body: z.object({
       subject: createTextSchema(MAX_SUBJECT_LENGTH),
       bodyHtml: createTextSchema(MAX_BODY_LENGTH),
+      expectedRevision: z
+        .int32()
+        .min(0)
+        .optional()
+        .describe(
+          'The revision that the composer opened; absent for a new draft',
+        ),
+      editorId: z
+        .uuid()
+        .optional()
+        .describe('The same for every save of one composer session'),
     }),
     response: campaignSchema,
     handle: ({ context, business, params, body }) =>

@@ -34,6 +34,7 @@ export const ERROR_STATUSES = {
   account_has_open_items: 409,
   discount_limit_reached: 409,
   campaign_already_sent: 409,
+  draft_changed: 409,
   no_subscribers: 409,
   id_approval_required: 403,
   payout_destination_required: 409,

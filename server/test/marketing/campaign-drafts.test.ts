@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { load } from 'cheerio'
 import { describe, expect, it } from 'vitest'
 import { users } from '../../src/db/schema/users.js'
@@ -20,10 +21,40 @@ async function setUpDraft(draft = {}, name = 'Zuri Threads') {
 describe('a draft', () => {
   it('is replaced by a second save', async () => {
     const { seller, draft } = await setUpDraft({ subject: '', bodyHtml: '' })
-    await saveDraft(seller, { subject: 'Sale' }, draft.id).expect(200)
+    await saveDraft(
+      seller,
+      { subject: 'Sale', expectedRevision: draft.revision },
+      draft.id,
+    ).expect(200)
     expect((await seller.api.get('/campaigns')).body.items).toMatchObject([
       { subject: 'Sale', excerpt: 'Come and see.', status: 'draft' },
     ])
+  })
+
+  it("refuses a save that has not seen another editor's", async () => {
+    const { seller, draft, path } = await setUpDraft()
+    const saveFromNewEditor = (subject: string) =>
+      saveDraft(
+        seller,
+        { subject, expectedRevision: draft.revision, editorId: randomUUID() },
+        draft.id,
+      )
+    await saveFromNewEditor('First').expect(200)
+    const { body } = await saveFromNewEditor('Second').expect(409)
+    expect(body.code).toBe('draft_changed')
+    expect((await seller.api.get(path)).body.subject).toBe('First')
+  })
+
+  it('accepts consecutive saves of one editor with the revision that it opened', async () => {
+    const { seller, draft } = await setUpDraft()
+    const session = { expectedRevision: draft.revision, editorId: randomUUID() }
+    await saveDraft(seller, { ...session, subject: 'First' }, draft.id)
+    const { body } = await saveDraft(
+      seller,
+      { ...session, subject: 'Second' },
+      draft.id,
+    ).expect(200)
+    expect(body.subject).toBe('Second')
   })
 
   it.each([
@@ -86,7 +117,11 @@ describe('a draft', () => {
     const { server, seller, draft, path } = await setUpDraft()
     insertSubscribers(server, seller.business, 1)
     await seller.api.post(`${path}/send`).expect(200)
-    await saveDraft(seller, { subject: 'Changed' }, draft.id).expect(409)
+    await saveDraft(
+      seller,
+      { subject: 'Changed', expectedRevision: draft.revision },
+      draft.id,
+    ).expect(409)
     await seller.api.delete(path).expect(409)
     expect((await seller.api.get(path)).body.subject).toBe('New arrivals')
   })
@@ -94,7 +129,11 @@ describe('a draft', () => {
   it('is out of reach of another business', async () => {
     const { server, seller, draft, path } = await setUpDraft()
     const otherSeller = createSeller(server, { plan: 'pro' })
-    await saveDraft(otherSeller, { subject: 'Changed' }, draft.id).expect(404)
+    await saveDraft(
+      otherSeller,
+      { subject: 'Changed', expectedRevision: draft.revision },
+      draft.id,
+    ).expect(404)
     await otherSeller.api.get(`${path}/preview`).expect(404)
     await otherSeller.api.post(`${path}/send`).expect(404)
     expect((await seller.api.get(path)).body.subject).toBe('New arrivals')

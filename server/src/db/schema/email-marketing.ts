@@ -53,6 +53,10 @@ export const campaigns = sqliteTable(
     /** The plain-text form of `bodyHtml`. */
     bodyText: text().notNull(),
     status: text({ enum: CAMPAIGN_STATUSES }).notNull().default('draft'),
+    /** Rises with each save of the draft. */
+    revision: integer().notNull().default(1),
+    /** The composer session that made the last save. */
+    editorId: text(),
     /** The size of the list at `sentAt`. */
     recipientCount: integer().notNull().default(0),
     sentCount: integer().notNull().default(0),

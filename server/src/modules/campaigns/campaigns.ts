@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm'
+import { and, desc, eq, or, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Context } from '../../context.js'
 import type { Business } from '../../db/schema/businesses.js'
@@ -13,6 +13,11 @@ import {
 import { assertOpenForSales } from '../businesses/businesses.js'
 import { assertFeature } from '../plans/plans.js'
 import { parseCampaignBody } from './campaign-body.js'
+
+interface DraftInput extends Pick<Campaign, 'subject' | 'bodyHtml'> {
+  expectedRevision?: number
+  editorId?: string
+}
 
 export function getCampaign(
   context: Context,
@@ -52,32 +57,52 @@ export function listCampaigns(
   return createPage(rows, (campaign) => [campaign.updatedAt, campaign.id])
 }
 
-/** Creates or replaces the draft with the client-generated `campaignId`. Either field may be empty. */
+/**
+ * Creates or replaces the draft with the client-generated `campaignId`. Either field may be empty.
+ * Replacing needs the current revision, or the `editorId` of the last save, whose response may have been lost.
+ */
 export function saveDraft(
   context: Context,
   business: Business,
   campaignId: string,
-  input: Pick<Campaign, 'subject' | 'bodyHtml'>,
+  { subject, bodyHtml, expectedRevision = 0, editorId }: DraftInput,
 ): Campaign {
   assertFeature(business, 'campaigns')
   const fields = {
-    subject: input.subject.replace(/\s+/g, ' '),
-    ...parseCampaignBody(input.bodyHtml),
+    subject: subject.replace(/\s+/g, ' '),
+    ...parseCampaignBody(bodyHtml),
+    editorId: editorId ?? null,
     updatedAt: context.clock.now(),
   }
-  context.db
+  const { changes } = context.db
     .insert(campaigns)
-    .values({ ...fields, id: campaignId, businessId: business.id })
+    .values({
+      ...fields,
+      id: campaignId,
+      businessId: business.id,
+      revision: expectedRevision + 1,
+    })
     .onConflictDoUpdate({
       target: campaigns.id,
-      set: fields,
+      set: { ...fields, revision: sql`${campaigns.revision} + 1` },
       setWhere: and(
         eq(campaigns.businessId, business.id),
         eq(campaigns.status, 'draft'),
+        or(
+          eq(campaigns.revision, expectedRevision),
+          editorId ? eq(campaigns.editorId, editorId) : undefined,
+        ),
       ),
     })
     .run()
-  return getDraft(context, business.id, campaignId)
+  const draft = getDraft(context, business.id, campaignId)
+  if (changes === 0) {
+    throw new AppError(
+      'draft_changed',
+      `Campaign ${campaignId} has revision ${draft.revision}, not expectedRevision ${expectedRevision}`,
+    )
+  }
+  return draft
 }
 
 export function deleteDraft(
