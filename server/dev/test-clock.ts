@@ -5,7 +5,7 @@ export interface AdjustableClock extends Clock {
   set: (timestamp: number) => void
 }
 
-/** Follows `getBaseTime`, shifted by an offset. A constant base time makes it stand still. */
+/** Follows `getBaseTime`, shifted by an offset. A constant base time gives a fixed clock. */
 export function createAdjustableClock(
   getBaseTime: () => number = Date.now,
 ): AdjustableClock {

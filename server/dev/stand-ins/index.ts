@@ -28,7 +28,7 @@ export interface StandIns {
   push: PushStandIn
   /** Off until `isEnabled` is set. */
   automaticAnswers: AutomaticAnswers
-  /** Forgets everything recorded and sets every mode to `up`. */
+  /** Clears the recorded requests and sets every mode to `up`. */
   reset(): void
   close(): Promise<void>
 }

@@ -1,8 +1,5 @@
 /** The default argument of controls that act on the most recent request. */
-export function getLatest<Record>(
-  records: Record[],
-  recordName: string,
-): Record {
+export function getLatest<Item>(records: Item[], recordName: string): Item {
   const record = records.at(-1)
   if (!record) throw new Error(`The stand-in has received no ${recordName}`)
   return record

@@ -1,14 +1,14 @@
-/** What each stand-in hands to `startStandIns`. */
+/** What each stand-in returns to `startStandIns`. */
 export interface StandIn<Provider, Controls> {
   provider: Provider
   controls: Controls
-  /** Forgets what was recorded. */
+  /** Clears the recorded requests. */
   reset(): void
   close?(): Promise<void>
 }
 
 export interface LogStamp {
-  /** Orders messages across channels, also while a test clock stands still. */
+  /** Orders messages across channels, also while a test clock is fixed. */
   sequence: number
   sentAt: number
 }

@@ -57,7 +57,7 @@ export const businessRoutes = [
 
   defineUserRoute({
     operationId: 'checkSlug',
-    summary: 'Check whether a site address is free',
+    summary: 'Check whether a slug is available',
     method: 'get',
     path: '/slugs/:slug',
     params: z.object({ slug: z.string().max(200) }),

@@ -12,10 +12,10 @@ const handshakeSchema = z
 
 type Authorization =
   | {
-      refusal: Extract<ErrorCode, 'unauthenticated' | 'access_revoked'>
+      errorCode: Extract<ErrorCode, 'unauthenticated' | 'access_revoked'>
       businessId: string
     }
-  | { refusal: null; businessId: string; userId: string }
+  | { errorCode: null; businessId: string; userId: string }
 
 /** Each socket joins one room for its business and one for its user, named by their ids. */
 export function createSocketServer(
@@ -29,8 +29,8 @@ export function createSocketServer(
   })
 
   io.use((socket, next) => {
-    const { refusal } = authorizeSocket(context, socket)
-    next(refusal ? new Error(refusal) : undefined)
+    const { errorCode } = authorizeSocket(context, socket)
+    next(errorCode ? new Error(errorCode) : undefined)
   })
   io.on('connection', (socket) => refreshAccess(context, socket))
 
@@ -60,19 +60,19 @@ export function createSocketServer(
 function authorizeSocket(context: Context, socket: Socket): Authorization {
   const { token, businessId } = handshakeSchema.parse(socket.handshake.auth)
   const user = findSessionUser(context, token, 'app')
-  if (!user) return { refusal: 'unauthenticated', businessId }
+  if (!user) return { errorCode: 'unauthenticated', businessId }
   if (!findActiveMembership(context, user.id, businessId))
-    return { refusal: 'access_revoked', businessId }
-  return { refusal: null, businessId, userId: user.id }
+    return { errorCode: 'access_revoked', businessId }
+  return { errorCode: null, businessId, userId: user.id }
 }
 
 function refreshAccess(context: Context, socket: Socket): void {
   const authorization = authorizeSocket(context, socket)
-  if (authorization.refusal === null) {
+  if (authorization.errorCode === null) {
     void socket.join([authorization.businessId, authorization.userId])
     return
   }
-  if (authorization.refusal === 'access_revoked')
+  if (authorization.errorCode === 'access_revoked')
     socket.emit('access:revoked', { businessId: authorization.businessId })
   socket.disconnect()
 }

@@ -121,7 +121,7 @@ describe('accepting', () => {
     })
   })
 
-  it('gives nothing to another phone', async () => {
+  it('gives no role to another phone', async () => {
     const { signInAndListRoles } = await setUpInvitation()
     expect(await signInAndListRoles(createPhone())).toEqual([])
   })
@@ -135,7 +135,7 @@ describe('accepting', () => {
     expect(await signInAndListRoles()).toEqual(expectedRoles)
   })
 
-  it('gives nothing after cancellation', async () => {
+  it('gives no role after cancellation', async () => {
     const { owner, invitation, signInAndListRoles } = await setUpInvitation()
     await owner.api.delete(`/invitations/${invitation.id}`).expect(204)
     expect(await signInAndListRoles()).toEqual([])

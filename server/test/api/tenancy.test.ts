@@ -15,14 +15,14 @@ const RESOURCE_ROUTES = API_ROUTES.filter(
 )
 
 let server: TestServer
-let victimIds: Record<string, string>
+let otherBusinessIds: Record<string, string>
 
 beforeAll(async () => {
   server = await startTestServer()
   await server.seedDemoData()
   const findIds = (slug) =>
     findResourceIds(server, getDemoShop(server.context, slug).id)
-  victimIds = { ...findIds('savanna-home'), ...findIds('zuri-threads') }
+  otherBusinessIds = { ...findIds('savanna-home'), ...findIds('zuri-threads') }
 })
 
 afterAll(() => server.close())
@@ -53,7 +53,7 @@ describe("another business's resource id under one's own business", () => {
         plan: 'pro',
         verified: 'approved',
       })
-      const ids = { ...victimIds, businessId: business.id }
+      const ids = { ...otherBusinessIds, businessId: business.id }
       const rowsBefore = readOtherBusinesses(business.id)
 
       const response = await userApi[route.method](buildPath(route, ids))

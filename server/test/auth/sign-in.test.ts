@@ -14,20 +14,20 @@ async function setUpSentCode(identifier = PHONE) {
     0,
     6,
   )
-  const verify = (typedCode = code, typedIdentifier = identifier) =>
+  const verifyCode = (typedCode = code, typedIdentifier = identifier) =>
     server.http
       .post('/auth/verify')
       .send({ identifier: typedIdentifier, code: typedCode })
   const sendWrongCodes = async (count) => {
-    for (let index = 0; index < count; index++) await verify('wrong')
+    for (let index = 0; index < count; index++) await verifyCode('wrong')
   }
-  return { server, code, requestCode, verify, sendWrongCodes }
+  return { server, code, requestCode, verifyCode, sendWrongCodes }
 }
 
 describe('signing in', () => {
   it('returns a token that authorizes requests', async () => {
-    const { server, verify } = await setUpSentCode()
-    const { token } = (await verify()).body
+    const { server, verifyCode } = await setUpSentCode()
+    const { token } = (await verifyCode()).body
     const response = await server.http
       .get('/me')
       .auth(token, { type: 'bearer' })
@@ -35,8 +35,8 @@ describe('signing in', () => {
   })
 
   it('reads a phone and a code however they are typed', async () => {
-    const { code, verify } = await setUpSentCode('0712 345 678')
-    const response = await verify(
+    const { code, verifyCode } = await setUpSentCode('0712 345 678')
+    const response = await verifyCode(
       `${code.slice(0, 3)} ${code.slice(3)}`,
       '+254 0712-345-678',
     )
@@ -44,8 +44,8 @@ describe('signing in', () => {
   })
 
   it('reads an email address in any letter case', async () => {
-    const { code, verify } = await setUpSentCode(' Amina@Example.com ')
-    expect((await verify(code, 'amina@example.COM')).body.user.email).toBe(
+    const { code, verifyCode } = await setUpSentCode(' Amina@Example.com ')
+    expect((await verifyCode(code, 'amina@example.COM')).body.user.email).toBe(
       'amina@example.com',
     )
   })
@@ -60,39 +60,43 @@ describe('signing in', () => {
     })
   })
 
-  it('stores neither the code nor the token', async () => {
-    const { server, code, verify } = await setUpSentCode()
+  it('does not store the code', async () => {
+    const { server, code } = await setUpSentCode()
     expect(
       Object.values(server.context.db.select().from(oneTimeCodes).get()),
     ).not.toContain(code)
-    const { token } = (await verify()).body
+  })
+
+  it('does not store the session token', async () => {
+    const { server, verifyCode } = await setUpSentCode()
+    const { token } = (await verifyCode()).body
     expect(
       Object.values(server.context.db.select().from(sessions).get()),
     ).not.toContain(token)
   })
 
   it('accepts a code only once', async () => {
-    const { verify } = await setUpSentCode()
-    await verify()
-    expect((await verify()).body.code).toBe('code_expired')
+    const { verifyCode } = await setUpSentCode()
+    await verifyCode()
+    expect((await verifyCode()).body.code).toBe('code_expired')
   })
 
   it('rejects a code after 10 minutes', async () => {
-    const { server, verify } = await setUpSentCode()
+    const { server, verifyCode } = await setUpSentCode()
     server.clock.advance(10 * MINUTE_MS)
-    expect((await verify()).body.code).toBe('code_expired')
+    expect((await verifyCode()).body.code).toBe('code_expired')
   })
 
-  it('accepts the right code after four wrong ones', async () => {
-    const { verify, sendWrongCodes } = await setUpSentCode()
+  it('accepts the correct code after four wrong ones', async () => {
+    const { verifyCode, sendWrongCodes } = await setUpSentCode()
     await sendWrongCodes(4)
-    expect((await verify()).status).toBe(200)
+    expect((await verifyCode()).status).toBe(200)
   })
 
-  it('refuses the right code after five wrong ones', async () => {
-    const { verify, sendWrongCodes } = await setUpSentCode()
+  it('refuses the correct code after five wrong ones', async () => {
+    const { verifyCode, sendWrongCodes } = await setUpSentCode()
     await sendWrongCodes(5)
-    expect((await verify()).body).toMatchObject({
+    expect((await verifyCode()).body).toMatchObject({
       code: 'code_locked',
       details: { retryAfterSeconds: 900 },
     })
@@ -136,12 +140,35 @@ describe('a session', () => {
   })
 })
 
+describe('signing out everywhere', () => {
+  it("ends the user's other sessions", async () => {
+    const server = await createTestServer()
+    const otherSession = createUser(server, PHONE)
+    await createUser(server, PHONE)
+      .api.post('/auth/sign-out-everywhere')
+      .expect(204)
+    expect((await otherSession.api.get('/me')).status).toBe(401)
+  })
+
+  it("keeps other users' sessions", async () => {
+    const server = await createTestServer()
+    const otherUser = createUser(server)
+    await createUser(server).api.post('/auth/sign-out-everywhere').expect(204)
+    expect((await otherUser.api.get('/me')).status).toBe(200)
+  })
+})
+
 describe('the clean-up jobs', () => {
-  it('delete expired codes and sessions', async () => {
+  it('delete expired codes', async () => {
     const { server } = await setUpSentCode()
-    createUser(server)
     await server.runJobs(180 * DAY_MS)
     expect(server.context.db.select().from(oneTimeCodes).all()).toEqual([])
+  })
+
+  it('delete expired sessions', async () => {
+    const server = await createTestServer()
+    createUser(server)
+    await server.runJobs(180 * DAY_MS)
     expect(server.context.db.select().from(sessions).all()).toEqual([])
   })
 })

@@ -16,15 +16,15 @@ async function setUpUser() {
   return {
     server,
     api,
-    create: (overrides = {}) =>
+    postBusiness: (overrides = {}) =>
       api.post('/businesses').send({ ...NEW_BUSINESS, ...overrides }),
   }
 }
 
 describe('creating a business', () => {
   it('starts a Kenyan shop on the Free plan in KES', async () => {
-    const { create } = await setUpUser()
-    expect((await create()).body).toMatchObject({
+    const { postBusiness } = await setUpUser()
+    expect((await postBusiness()).body).toMatchObject({
       plan: 'free',
       currency: 'KES',
       timeZone: 'Africa/Nairobi',
@@ -34,8 +34,8 @@ describe('creating a business', () => {
   })
 
   it('reads a slug in any letter case, with surrounding spaces', async () => {
-    const { create } = await setUpUser()
-    expect((await create({ slug: ' Nganga-Shoes ' })).body.slug).toBe(
+    const { postBusiness } = await setUpUser()
+    expect((await postBusiness({ slug: ' Nganga-Shoes ' })).body.slug).toBe(
       'nganga-shoes',
     )
   })
@@ -45,15 +45,22 @@ describe('creating a business', () => {
     ['two words', 'invalid_slug'],
     ['operator', 'slug_taken'],
   ])('rejects the slug %j with %s', async (slug, expectedError) => {
-    const { create } = await setUpUser()
-    expect((await create({ slug })).body.details.fields).toEqual({
+    const { postBusiness } = await setUpUser()
+    expect((await postBusiness({ slug })).body.details.fields).toEqual({
       slug: expectedError,
     })
   })
 
+  it('refuses an eleventh business in a day', async () => {
+    const { postBusiness } = await setUpUser()
+    for (let index = 0; index < 10; index++)
+      await postBusiness({ slug: `zuri-${index}` }).expect(200)
+    expect((await postBusiness()).body.code).toBe('rate_limited')
+  })
+
   it('reports a used slug as taken', async () => {
-    const { api, create } = await setUpUser()
-    await create()
+    const { api, postBusiness } = await setUpUser()
+    await postBusiness()
     expect((await api.get('/slugs/NGANGA-shoes')).body.status).toBe('taken')
   })
 })
@@ -93,17 +100,17 @@ describe('the business list', () => {
 
 describe('an Idempotency-Key', () => {
   it('replays the first response without repeating the mutation', async () => {
-    const { api, create } = await setUpUser()
-    const first = await create().set('Idempotency-Key', 'key-1')
-    const second = await create().set('Idempotency-Key', 'key-1')
+    const { api, postBusiness } = await setUpUser()
+    const first = await postBusiness().set('Idempotency-Key', 'key-1')
+    const second = await postBusiness().set('Idempotency-Key', 'key-1')
     expect(second.body).toEqual(first.body)
     expect((await api.get('/businesses')).body.items).toHaveLength(1)
   })
 
   it('is refused for a different request', async () => {
-    const { create } = await setUpUser()
-    await create().set('Idempotency-Key', 'key-1')
-    const response = await create({ slug: 'other-shop' }).set(
+    const { postBusiness } = await setUpUser()
+    await postBusiness().set('Idempotency-Key', 'key-1')
+    const response = await postBusiness({ slug: 'other-shop' }).set(
       'Idempotency-Key',
       'key-1',
     )
@@ -111,24 +118,10 @@ describe('an Idempotency-Key', () => {
   })
 
   it('can be used again after a refusal', async () => {
-    const { create } = await setUpUser()
-    await create({ slug: 'x' }).set('Idempotency-Key', 'key-1')
-    expect((await create().set('Idempotency-Key', 'key-1')).status).toBe(200)
-  })
-})
-
-describe('the business creation limit', () => {
-  it('refuses an eleventh business in a day', async () => {
-    const { api } = createUser(await createTestServer())
-    const postBusiness = (index: number) =>
-      api.post('/businesses').send({
-        name: 'Zuri',
-        slug: `zuri-${index}`,
-        country: 'KE',
-        whatsappNumber: '0712345678',
-      })
-    for (let index = 0; index < 10; index++)
-      await postBusiness(index).expect(200)
-    expect((await postBusiness(10)).body.code).toBe('rate_limited')
+    const { postBusiness } = await setUpUser()
+    await postBusiness({ slug: 'x' }).set('Idempotency-Key', 'key-1')
+    expect((await postBusiness().set('Idempotency-Key', 'key-1')).status).toBe(
+      200,
+    )
   })
 })

@@ -3,7 +3,7 @@ import { runGroupedTransaction } from '../../src/db/group-commit.js'
 import { publishEvent } from '../../src/db/transaction.js'
 import { createTestServer } from '../support/test-server.js'
 
-async function createFixture() {
+async function setUpTables() {
   const { context } = await createTestServer()
   const client = context.db.$client
   client.exec(`
@@ -24,13 +24,13 @@ async function listStatuses(promises: Promise<unknown>[]) {
 
 describe('runGroupedTransaction', () => {
   it('resolves only after the commit', async () => {
-    const { context, client } = await createFixture()
+    const { context, client } = await setUpTables()
     expect(await runGroupedTransaction(context, () => 'result')).toBe('result')
     expect(client.inTransaction).toBe(false)
   })
 
   it('rolls back only the callback that throws', async () => {
-    const { runSql, listIds } = await createFixture()
+    const { runSql, listIds } = await setUpTables()
     const statuses = await listStatuses([
       runSql('insert into parents values (1)'),
       runSql('insert into parents values (2); insert into parents values (1)'),
@@ -41,7 +41,7 @@ describe('runGroupedTransaction', () => {
   })
 
   it('rejects every callback when the commit fails', async () => {
-    const { runSql, listIds } = await createFixture()
+    const { runSql, listIds } = await setUpTables()
     const statuses = await listStatuses([
       runSql('insert into parents values (1)'),
       runSql('insert into children values (9)'),
@@ -51,7 +51,7 @@ describe('runGroupedTransaction', () => {
   })
 
   it('writes nothing after SQLite has rolled back the group', async () => {
-    const { runSql, listIds } = await createFixture()
+    const { runSql, listIds } = await setUpTables()
     const statuses = await listStatuses([
       runSql('insert into parents values (1)'),
       runSql('insert or rollback into parents values (1)'),
@@ -62,7 +62,7 @@ describe('runGroupedTransaction', () => {
   })
 
   it('emits no event of a callback that throws', async () => {
-    const { context } = await createFixture()
+    const { context } = await setUpTables()
     const businessIds: string[] = []
     context.events.on('business:updated', ({ businessId }) =>
       businessIds.push(businessId),

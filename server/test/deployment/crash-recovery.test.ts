@@ -39,8 +39,8 @@ async function setUpDeployment() {
   }
 }
 
-/** Checks out, pays and pays out in a loop, until a request fails because the server is gone. */
-async function tradeUntilKilled({
+/** Checks out, pays and pays out in a loop, until a request fails because the server process has exited. */
+async function runSalesUntilFailure({
   deployment,
   seller,
   variantId,
@@ -86,7 +86,9 @@ describe('SIGKILL during checkouts, callbacks and payouts', () => {
       for (let killIndex = 1; killIndex <= KILL_COUNT; killIndex++) {
         await deployment.start()
         const buyers = Promise.allSettled(
-          Array.from({ length: BUYER_COUNT }, () => tradeUntilKilled(setup)),
+          Array.from({ length: BUYER_COUNT }, () =>
+            runSalesUntilFailure(setup),
+          ),
         )
         const transferCount = standIns.mpesa.transfers.length
         await vi.waitUntil(

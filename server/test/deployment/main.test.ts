@@ -14,18 +14,18 @@ function spawnServer(variables) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
     env: variables,
   })
-  onTestFinished(() => void child.kill('SIGKILL'))
+  const exitCode = once(child, 'close').then(([code]) => code)
+  onTestFinished(async () => {
+    child.kill('SIGKILL')
+    await exitCode
+  })
   const logs = []
   createInterface(child.stdout).on('line', (line) =>
     logs.push(JSON.parse(line)),
   )
   const waitForLog = (message) =>
     vi.waitUntil(() => logs.find(({ msg }) => msg === message), TIMEOUT_MS)
-  return {
-    child,
-    waitForLog,
-    exitCode: once(child, 'close').then(([code]) => code),
-  }
+  return { child, waitForLog, exitCode }
 }
 
 describe('production entry point', { timeout: TIMEOUT_MS }, () => {

@@ -66,7 +66,7 @@ const setApiHeaders: RequestHandler = (_request, response, next) => {
 
 function createBodyParsers(context: Context, route: Route): RequestHandler[] {
   if (route.upload) {
-    const refuseBeforeBuffering: RequestHandler = (
+    const authorizeBeforeBuffering: RequestHandler = (
       request,
       _response,
       next,
@@ -74,7 +74,7 @@ function createBodyParsers(context: Context, route: Route): RequestHandler[] {
       authorizeRequest(context, route, request)
       next()
     }
-    return [refuseBeforeBuffering, createUploadParser('file')]
+    return [authorizeBeforeBuffering, createUploadParser('file')]
   }
   return route.body ? [json({ limit: MAX_JSON_BYTES })] : []
 }

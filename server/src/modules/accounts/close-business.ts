@@ -20,7 +20,7 @@ import { erasePayoutDestinations } from '../payouts/destination.js'
 export function closeBusiness(context: Context, businessId: string): void {
   for (const table of [invitations, members, notifications, subscribers])
     context.db.delete(table).where(eq(table.businessId, businessId)).run()
-  closeCatalog(context, businessId)
+  archiveCatalog(context, businessId)
   deleteIdSubmission(context, businessId)
   erasePayoutDestinations(context, businessId)
   updateBusiness(context, businessId, {
@@ -36,7 +36,7 @@ export function closeBusiness(context: Context, businessId: string): void {
 }
 
 /** The image clean-up then deletes the photos that no order refers to. */
-function closeCatalog({ db, clock }: Context, businessId: string): void {
+function archiveCatalog({ db, clock }: Context, businessId: string): void {
   const variantIds = db
     .select({ id: variants.id })
     .from(variants)

@@ -131,7 +131,7 @@ export function acceptInvitations(context: Context, user: User): void {
         .insert(members)
         .values({ businessId, userId: user.id, name, role, createdAt: now })
         .run()
-      announceNewMember(context, invitation)
+      notifyOwnerOfNewMember(context, invitation)
     }
   })
 }
@@ -143,7 +143,7 @@ export function deleteExpiredInvitations(context: Context): void {
     .run()
 }
 
-function announceNewMember(
+function notifyOwnerOfNewMember(
   context: Context,
   { businessId, name, phone, role }: Invitation,
 ): void {

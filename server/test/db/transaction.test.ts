@@ -6,20 +6,20 @@ async function setUpListener() {
   const { context } = await createTestServer()
   const listener = vi.fn(() => context.db.$client.inTransaction)
   context.events.on('business:updated', listener)
-  const publish = () =>
+  const publishUpdate = () =>
     publishEvent(context, 'business:updated', { businessId: 'business-1' })
   const publishAndThrow = () =>
     runTransaction(context, () => {
-      publish()
+      publishUpdate()
       throw new Error('Rollback')
     })
-  return { context, listener, publish, publishAndThrow }
+  return { context, listener, publishUpdate, publishAndThrow }
 }
 
 describe('publishEvent', () => {
   it('emits after the outermost transaction commits', async () => {
-    const { context, listener, publish } = await setUpListener()
-    runTransaction(context, () => runTransaction(context, publish))
+    const { context, listener, publishUpdate } = await setUpListener()
+    runTransaction(context, () => runTransaction(context, publishUpdate))
     expect(listener.mock.results).toEqual([{ type: 'return', value: false }])
   })
 
