@@ -9,9 +9,9 @@ import { createTestServer } from '../support/test-server.js'
 
 async function setUpCardOrder() {
   const server = await createTestServer()
-  const { business, actor } = createSeller(server)
+  const { business, actor, api } = createSeller(server)
   const order = await placeOrder(server, business, { method: 'card' })
-  return { server, context: server.context, business, actor, order }
+  return { server, context: server.context, business, actor, api, order }
 }
 
 describe('a card payment', () => {
@@ -91,6 +91,25 @@ describe('a lost dispute', () => {
     await server.card.loseDispute()
     await server.card.sendWebhook()
     expect(getBalance(context, business.id)).toBe(0)
+  })
+
+  it("is taken from the customer's amount spent", async () => {
+    const { server, api } = await setUpCardOrder()
+    await server.card.pay()
+    await server.card.loseDispute()
+    expect((await api.get('/customers')).body.items).toMatchObject([
+      { amountSpent: 0 },
+    ])
+  })
+
+  it("is not taken from the customer's amount spent again by a cancellation", async () => {
+    const { server, context, api, order, actor } = await setUpCardOrder()
+    await server.card.pay()
+    await server.card.loseDispute()
+    cancelOrder(context, order.id, actor)
+    expect((await api.get('/customers')).body.items).toMatchObject([
+      { amountSpent: 0 },
+    ])
   })
 
   it('leaves nothing to refund when the order is then cancelled', async () => {

@@ -104,6 +104,8 @@ export const orders = sqliteTable(
     confirmedAt: integer(),
     /** When an online payment was applied, which can also happen at the door. */
     paidAt: integer(),
+    /** When the card issuer took that payment back. */
+    disputeLostAt: integer(),
     deliveredAt: integer(),
     itemsReturnedAt: integer(),
   },

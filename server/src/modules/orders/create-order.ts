@@ -55,6 +55,7 @@ const INITIAL_FIELDS = {
   deliveryFailureReason: null,
   remindersSent: 0,
   paidAt: null,
+  disputeLostAt: null,
   deliveredAt: null,
   itemsReturnedAt: null,
 } satisfies Partial<Order>

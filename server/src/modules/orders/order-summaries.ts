@@ -119,6 +119,6 @@ function countSale(context: Context, order: Order, saleCount: number): void {
 }
 
 function getAmountSpent(order: Order): number {
-  if (!isSale(order)) return 0
+  if (!isSale(order) || order.disputeLostAt !== null) return 0
   return order.paidAt === null ? (order.cashCollected ?? 0) : order.total
 }

@@ -86,6 +86,10 @@ export const orderHandler: PayableHandler = {
         reportProblem(context, order, 'refund_failed')
         break
       case 'dispute_lost':
+        if (payment.status === 'confirmed')
+          updateOrder(context, order.id, {
+            disputeLostAt: payment.disputeLostAt,
+          })
         notifyAboutOrder(context, order, 'dispute_lost')
         break
     }
