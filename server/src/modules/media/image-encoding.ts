@@ -4,6 +4,10 @@ import { AppError } from '../../lib/errors.js'
 import type { ImageSize } from './image-urls.js'
 
 const MAX_PIXEL_COUNT = 64_000_000
+/** The app and the rider page resize a photo to less than this before they upload it. */
+const LARGE_PIXEL_COUNT = 4_000_000
+const MAX_QUEUED_LARGE_BYTES = 64 * 1024 * 1024
+const LARGE_IMAGE_RETRY_SECONDS = 10
 const MAX_SOURCE_SIDE = 1_600
 const SOURCE_QUALITY = 88
 
@@ -18,7 +22,7 @@ const SUPPORTED_SIGNATURE = /^(?:ffd8ff|89504e47|52494646.{8}57454250)/
 const HEIC_SIGNATURE = /^ftyp(?:he[iv][cxms]|m[is]f1)/
 
 // sharp shares libuv's four threads with response compression and file reads,
-// so it gets two queues of one single-threaded job each.
+// so it gets three queues of one single-threaded job each.
 sharp.concurrency(1)
 sharp.cache(false)
 
@@ -26,6 +30,10 @@ sharp.cache(false)
 export const runSellerImageJob = pLimit(1)
 /** For work that a page or a document waits on. */
 export const runRenditionJob = pLimit(1)
+/** For large uploads. A progressive one is decoded whole, which takes seconds and hundreds of MiB. */
+export const runLargeImageJob = pLimit(1)
+
+let queuedLargeBytes = 0
 
 export interface EncodedImage {
   content: Buffer
@@ -45,17 +53,42 @@ export async function encodeSource(file: Buffer): Promise<EncodedImage> {
       `The image has ${width} x ${height} pixels; the limit is ${MAX_PIXEL_COUNT}`,
     )
   }
-  const { data, info } = await runSellerImageJob(() =>
-    // The default, 'warning', refuses the JPEGs that some phone cameras write.
-    sharp(file, { autoOrient: true, failOn: 'error' })
-      .resize(MAX_SOURCE_SIDE, MAX_SOURCE_SIDE, {
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
-      .flatten({ background: '#ffffff' })
-      .jpeg({ quality: SOURCE_QUALITY })
-      .toBuffer({ resolveWithObject: true }),
-  ).catch(throwUnreadableError)
+  return width * height > LARGE_PIXEL_COUNT
+    ? queueLargeImage(file)
+    : runSellerImageJob(convertToSource, file)
+}
+
+/** A queued file stays in memory after its client disconnects, so the queue has its own limit. */
+async function queueLargeImage(file: Buffer): Promise<EncodedImage> {
+  if (queuedLargeBytes + file.length > MAX_QUEUED_LARGE_BYTES) {
+    throw new AppError(
+      'rate_limited',
+      `${queuedLargeBytes} bytes of large images are queued; the limit is ${MAX_QUEUED_LARGE_BYTES}`,
+      { retryAfterSeconds: LARGE_IMAGE_RETRY_SECONDS },
+    )
+  }
+  queuedLargeBytes += file.length
+  try {
+    return await runLargeImageJob(convertToSource, file)
+  } finally {
+    queuedLargeBytes -= file.length
+  }
+}
+
+async function convertToSource(file: Buffer): Promise<EncodedImage> {
+  // The default, 'warning', refuses the JPEGs that some phone cameras write.
+  const { data, info } = await sharp(file, {
+    autoOrient: true,
+    failOn: 'error',
+  })
+    .resize(MAX_SOURCE_SIDE, MAX_SOURCE_SIDE, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({ background: '#ffffff' })
+    .jpeg({ quality: SOURCE_QUALITY })
+    .toBuffer({ resolveWithObject: true })
+    .catch(throwUnreadableError)
   return { content: data, width: info.width, height: info.height }
 }
 
