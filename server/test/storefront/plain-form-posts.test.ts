@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest'
+import { SECOND_MS } from '../../src/lib/dates.js'
 import { BUYER_DETAILS } from '../support/buyer.js'
 import { createPhone } from '../support/sellers.js'
 import { insertDiscount, insertProduct } from '../support/shop-data.js'
@@ -48,6 +49,38 @@ it.each(['cod', 'mpesa'])(
     expect(listOrders(server)).toMatchObject([{ discountAmount: 200_00 }])
   },
 )
+
+it.each(['cod', 'mpesa', 'card'])(
+  'creates one order for a double %s submit',
+  async (paymentMethod) => {
+    const { server, postCheckout } = await setUpPlainPosts(5)
+
+    await Promise.all([
+      postCheckout({ paymentMethod }),
+      postCheckout({ paymentMethod }),
+    ])
+
+    expect(listOrders(server)).toHaveLength(1)
+  },
+)
+
+it('creates a second order for the same fields 5 seconds later', async () => {
+  const { server, postCheckout } = await setUpPlainPosts(5)
+  await postCheckout({ paymentMethod: 'cod' })
+  server.clock.advance(5 * SECOND_MS)
+
+  await postCheckout({ paymentMethod: 'cod' })
+
+  expect(listOrders(server)).toHaveLength(2)
+})
+
+it('rejects the same fields once the last unit has been paid for', async () => {
+  const { server, postCheckout } = await setUpPlainPosts(1)
+  await postCheckout({ paymentMethod: 'mpesa' })
+  await server.mpesa.pay()
+
+  await postCheckout({ paymentMethod: 'mpesa' }).expect(409)
+})
 
 it('sends one prompt when a form with the same idempotencyKey is posted twice', async () => {
   const { server, postCheckout } = await setUpPlainPosts(5)

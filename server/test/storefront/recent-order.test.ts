@@ -3,12 +3,14 @@ import { createBuyer } from '../support/buyer.js'
 import { insertProduct } from '../support/shop-data.js'
 import { setUpCheckout } from './support.js'
 
-it('links the checkout to the unpaid order that holds the last unit', async () => {
-  const { server, shop, buyer } = await setUpCheckout()
-  const { variantId } = insertProduct(server, shop, { stock: 1 })
+it("links another item's checkout to the unpaid order", async () => {
+  const { server, shop, buyer, variantId } = await setUpCheckout()
   const { url } = await buyer.buyNow(shop, variantId)
 
-  const checkout = await buyer.openCheckout(shop, variantId)
+  const checkout = await buyer.openCheckout(
+    shop,
+    insertProduct(server, shop).variantId,
+  )
 
   expect(checkout.getTexts(`a[href="${url}"]`)).toEqual(['Finish paying'])
 })

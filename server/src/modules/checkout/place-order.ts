@@ -18,7 +18,7 @@ import { createTextSchema } from '../../lib/validation.js'
 import { assertOpenForSales, getBusiness } from '../businesses/businesses.js'
 import { addSubscriber } from '../email-subscribers/subscribers.js'
 import { createOrder, type NewOrderItem } from '../orders/create-order.js'
-import { findOrderByIdempotencyKey } from '../orders/order-store.js'
+import { getOrder } from '../orders/order-store.js'
 import { listPayments } from '../payments/payments.js'
 import {
   listCheckoutMethods,
@@ -37,6 +37,8 @@ import {
   type QuoteLine,
   type QuoteRequest,
 } from './quote.js'
+import { resolveRepeatedOrder, type Idempotency } from './repeated-order.js'
+import { cancelReplacedOrder, isReplaceable } from './replace-order.js'
 
 /** The text fields that checkout and Add order share. */
 export const buyerTextSchema = z.object({
@@ -57,8 +59,7 @@ export interface OrderRequest
   expectedTotal?: number
 }
 
-export interface SiteOrderRequest extends OrderRequest {
-  idempotencyKey: string | null
+export interface SiteOrderRequest extends OrderRequest, Idempotency {
   emailOptIn?: boolean
   /** Already checked to belong to the business. */
   trackingLinkId?: string | null
@@ -70,15 +71,25 @@ export interface PlacedOrder {
   payment: Payment | null
 }
 
-/** Saves the order and starts its payment. A repeated `idempotencyKey` returns the first order and starts nothing. */
+/**
+ * Saves the order and starts its payment. It starts nothing and returns the earlier order for a
+ * repeated `idempotencyKey`, or when `replacedOrderId` has been paid meanwhile.
+ */
 export async function placeSiteOrder(
   context: Context,
   business: Business,
   request: SiteOrderRequest,
 ): Promise<PlacedOrder> {
   const { order, payment, isNew } = await runGroupedTransaction(context, () => {
-    const repeated = findPlacedOrder(context, business.id, request)
-    if (repeated) return { ...repeated, isNew: false }
+    const order = resolveRepeatedOrder(context, business.id, request)
+    if (order)
+      return { order, payment: findOpenAttempt(context, order), isNew: false }
+    if (request.replacedOrderId) {
+      const replaced = getOrder(context, business.id, request.replacedOrderId)
+      if (!isReplaceable(context, replaced))
+        return { order: replaced, payment: null, isNew: false }
+      cancelReplacedOrder(context, replaced)
+    }
     // The business may have changed while the transaction was queued.
     const currentBusiness = getBusiness(context, business.id)
     return { ...saveSiteOrder(context, currentBusiness, request), isNew: true }
@@ -87,19 +98,10 @@ export async function placeSiteOrder(
   return { order, payment: await submitOrderAttempt(context, order, payment) }
 }
 
-function findPlacedOrder(
-  context: Context,
-  businessId: string,
-  { idempotencyKey }: SiteOrderRequest,
-): PlacedOrder | null {
-  const order =
-    idempotencyKey &&
-    findOrderByIdempotencyKey(context, businessId, idempotencyKey)
-  if (!order) return null
-  const openAttempt = listPayments(context, order.id).findLast(
-    ({ status }) => status === 'initiated',
-  )
-  return { order, payment: openAttempt ?? null }
+function findOpenAttempt(context: Context, order: Order): Payment | null {
+  if (order.status !== 'pending_payment') return null
+  const attempts = listPayments(context, order.id)
+  return attempts.findLast(({ status }) => status === 'initiated') ?? null
 }
 
 /** An unpaid one reserves nothing until the buyer opens its pay link and pays. */

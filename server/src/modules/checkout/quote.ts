@@ -36,6 +36,8 @@ export interface QuoteRequest {
   discountCode?: string | null
   /** A seller may sell in chat what the site does not show. */
   includesHiddenProducts?: boolean
+  /** The buyer's own unpaid order, whose reservations count as available. */
+  replacedOrderId?: string
 }
 
 export interface QuoteLine extends StockedVariant {
@@ -69,7 +71,12 @@ export function quoteOrder(
   const areas = listDeliveryAreas(context, business.id)
   const area = areas.find(({ id }) => id === request.areaId) ?? null
   const check = request.discountCode?.trim()
-    ? checkDiscountCode(context, business, request.discountCode)
+    ? checkDiscountCode(
+        context,
+        business,
+        request.discountCode,
+        request.replacedOrderId,
+      )
     : null
   const discount = check?.discount ?? null
 
@@ -107,7 +114,11 @@ function quoteLine(
   { variantId, quantity }: StockLine,
   request: QuoteRequest,
 ): QuoteLine | null {
-  const stocked = findStockedVariant(context, variantId)
+  const stocked = findStockedVariant(
+    context,
+    variantId,
+    request.replacedOrderId,
+  )
   if (stocked?.product.businessId !== business.id) return null
   const isOffered = stocked.product.active || request.includesHiddenProducts
   return {

@@ -20,10 +20,12 @@ export function normalizeDiscountCode(text: string): string {
   return text.replace(/\s/g, '').toUpperCase()
 }
 
+/** The use that `orderId` has reserved, if given, counts as available. */
 export function checkDiscountCode(
   context: Context,
   business: Business,
   typedCode: string,
+  orderId: string = '',
 ): DiscountCheck {
   const discount = context.db
     .select()
@@ -40,7 +42,7 @@ export function checkDiscountCode(
     return { discount: null, refusal: 'unknown' }
   const refusal = isDiscountExpired(context, business, discount)
     ? 'expired'
-    : getUseRefusal(context, discount, '')
+    : getUseRefusal(context, discount, orderId)
   return refusal ? { discount: null, refusal } : { discount, refusal: null }
 }
 

@@ -19,6 +19,7 @@ import type { ShopRequest } from '../storefront/shop-handler.js'
 import { CartPage, CartRefusalNotice } from './cart-page.js'
 import { assertValidQuantities, parseFormLines } from './form-lines.js'
 import { findRecentOrder, RecentOrderNotice } from './recent-order.js'
+import { findReplacedOrder } from './replaced-order.js'
 
 const quantitySchema = z.object({
   quantity: z.coerce.number().int().min(0).max(MAX_LINE_QUANTITY),
@@ -26,7 +27,11 @@ const quantitySchema = z.object({
 
 export function showCart(context: Context, shopRequest: ShopRequest): void {
   const { request, response, shop } = shopRequest
-  const review = reviewOrder(context, shop, { lines: readCart(request) })
+  const lines = readCart(request)
+  const review = reviewOrder(context, shop, {
+    lines,
+    replacedOrderId: findReplacedOrder(context, shopRequest, lines, {})?.id,
+  })
   const discountCheck = checkAttachedDiscount(context, shopRequest)
   const notice = (
     <>

@@ -7,6 +7,7 @@ import {
   placeSiteOrder,
   type PlacedOrder,
 } from '../../modules/checkout/place-order.js'
+import { isReplaceable } from '../../modules/checkout/replace-order.js'
 import { listDeliveryAreas } from '../../modules/delivery-areas/delivery-areas.js'
 import type { StockLine } from '../../modules/inventory/availability.js'
 import { listOrderItems } from '../../modules/orders/order-store.js'
@@ -36,6 +37,7 @@ import {
   RecentOrderNotice,
   writeRecentOrder,
 } from './recent-order.js'
+import { findReplacedOrder, getOrderFormValues } from './replaced-order.js'
 import { getWhatsAppOrderUrl } from './whatsapp-order.js'
 
 interface CheckoutState {
@@ -56,18 +58,24 @@ function renderCheckout(
   { lines, form, discountNotice }: CheckoutState,
 ): VNode {
   const { request, shop } = shopRequest
-  const orderNotice = (
-    <RecentOrderNotice order={findRecentOrder(context, shopRequest)} />
-  )
   const { areaId, discountCode, idempotencyKey = createToken() } = form.values
-  const review = reviewOrder(context, shop, { lines, areaId, discountCode })
+  const order = findReplacedOrder(context, shopRequest, lines, form.values)
+  const replacedOrder =
+    order && isReplaceable(context, order) ? order : undefined
+  const review = reviewOrder(context, shop, {
+    lines,
+    areaId,
+    discountCode,
+    replacedOrderId: replacedOrder?.id,
+  })
+  const recentOrder = findRecentOrder(context, shopRequest)
   if (review.lines.length === 0)
     return (
       <EmptyOrderPage
         shop={shop}
         review={review}
         cartItemCount={countItems(readCart(request))}
-        notice={orderNotice}
+        notice={<RecentOrderNotice order={recentOrder} />}
       />
     )
   return (
@@ -76,10 +84,16 @@ function renderCheckout(
       review={review}
       methods={listCheckoutMethods(context, shop)}
       form={form}
-      idempotencyKey={idempotencyKey}
+      hiddenFields={{
+        idempotencyKey,
+        changedOrder: replacedOrder && form.values.changedOrder,
+      }}
       notice={
         <>
-          {orderNotice}
+          <RecentOrderNotice
+            order={recentOrder}
+            isReplaced={Boolean(replacedOrder)}
+          />
           {discountNotice}
         </>
       }
@@ -87,20 +101,31 @@ function renderCheckout(
   )
 }
 
+/** `?changedOrder=` takes the number of the browser's recent order, and starts from its items. */
 export function showCheckout(context: Context, shopRequest: ShopRequest): void {
   const { request, response, shop } = shopRequest
   const check = checkAttachedDiscount(context, shopRequest)
   const areas = listDeliveryAreas(context, shop.id)
-  const values = {
+  const lines = getLines(shopRequest, request.query)
+  const defaults = {
     discountCode: check?.discount?.code,
     areaId: areas.length === 1 ? areas[0]?.id : undefined,
+    changedOrder: getFormValues(request.query).changedOrder,
   }
+  const order = findReplacedOrder(context, shopRequest, lines, defaults)
+  if (order && !isReplaceable(context, order))
+    return response.redirect(`/o/${order.token}`)
+  const values = { ...defaults, ...(order && getOrderFormValues(order)) }
   const page = renderCheckout(context, shopRequest, {
-    lines: getLines(shopRequest, request.query),
+    lines:
+      order && defaults.changedOrder
+        ? listOrderItems(context, order.id)
+        : lines,
     form: { values },
-    discountNotice: check?.refusal ? (
-      <DiscountLinkNotice check={check} currency={shop.currency} />
-    ) : undefined,
+    discountNotice:
+      check?.refusal && !values.discountCode ? (
+        <DiscountLinkNotice check={check} currency={shop.currency} />
+      ) : undefined,
   })
   sendPage(context, response, page)
 }
@@ -127,7 +152,7 @@ export async function submitCheckout(
 ): Promise<void> {
   const { request, response, shop } = shopRequest
   const lines = getLines(shopRequest, request.body)
-  const values = {
+  const values: FormState['values'] = {
     discountCode: readAttachedDiscountCode(request),
     ...getFormValues(request.body),
   }
@@ -148,6 +173,10 @@ export async function submitCheckout(
           lines,
           values,
         }),
+        // A post that did not come from the page was not told about a replacement.
+        replacedOrderId: values.idempotencyKey
+          ? findReplacedOrder(context, shopRequest, lines, values)?.id
+          : undefined,
         language: getLanguage(request),
         trackingLinkId: readTrackingLinkId(context, request, shop.id),
       })

@@ -24,7 +24,8 @@ interface CheckoutPageProps {
   review: OrderReview
   methods: PaymentMethod[]
   form: FormState
-  idempotencyKey: string
+  /** A field without a value is left out. */
+  hiddenFields: FormState['values']
   notice?: VNode
 }
 
@@ -107,7 +108,7 @@ function SubmitButton({
 
 export function CheckoutPage(props: CheckoutPageProps): VNode {
   const t = useTranslator('checkout')
-  const { shop, review, methods, form, idempotencyKey, notice } = props
+  const { shop, review, methods, form, hiddenFields, notice } = props
   const { quote } = review
   const [firstLine, ...otherLines] = quote.lines
   const backPath =
@@ -155,7 +156,10 @@ export function CheckoutPage(props: CheckoutPageProps): VNode {
           {t('privacy', { shopName: shop.name })}
         </p>
         <input type="hidden" name="expectedTotal" value={quote.total} />
-        <input type="hidden" name="idempotencyKey" value={idempotencyKey} />
+        {Object.entries(hiddenFields).map(
+          ([name, value]) =>
+            value && <input type="hidden" name={name} value={value} />,
+        )}
       </Form>
     </ShopLayout>
   )

@@ -2,6 +2,7 @@ import type { Request, Response } from 'express'
 import type { VNode } from 'preact'
 import type { Context } from '../../context.js'
 import { startOrderPayment } from '../../modules/checkout/order-payment.js'
+import { isReplaceable } from '../../modules/checkout/replace-order.js'
 import { getOrderByToken } from '../../modules/orders/order-store.js'
 import { listOnlineMethods } from '../../modules/payments/payment-methods.js'
 import { getPaymentProgress } from '../../modules/payments/payment-progress.js'
@@ -11,15 +12,16 @@ import { submitPaymentForm } from '../shared/payment/payment-form.js'
 import { sendPage } from '../shared/send-page.js'
 import { OrderPaymentPage } from './order-payment-page.js'
 import { OrderStatusPage } from './order-status-page.js'
+import { readRecentOrderToken } from './recent-order.js'
 
 type OrderRequest = Request<{ token: string }>
 
 function renderOrderPage(
   context: Context,
-  token: string,
+  request: OrderRequest,
   form: FormState,
 ): VNode {
-  const tracking = getOrderTracking(context, token)
+  const tracking = getOrderTracking(context, request.params.token)
   const { order, state } = tracking
   if (state !== 'awaitingPayment')
     return <OrderStatusPage tracking={tracking} state={state} />
@@ -28,6 +30,10 @@ function renderOrderPage(
       tracking={tracking}
       progress={getPaymentProgress(context, order.id)}
       methods={listOnlineMethods(context, order.currency)}
+      canChangeOrder={
+        readRecentOrderToken(request) === order.token &&
+        isReplaceable(context, order)
+      }
       form={form}
       now={context.clock.now()}
     />
@@ -39,11 +45,7 @@ export function showOrder(
   request: OrderRequest,
   response: Response,
 ): void {
-  sendPage(
-    context,
-    response,
-    renderOrderPage(context, request.params.token, EMPTY_FORM),
-  )
+  sendPage(context, response, renderOrderPage(context, request, EMPTY_FORM))
 }
 
 export function submitOrderPayment(
@@ -60,6 +62,6 @@ export function submitOrderPayment(
         defaultPhone: order.buyerPhone,
         startPayment: (choice) => startOrderPayment(context, order.id, choice),
       }),
-    renderRefusal: (form) => renderOrderPage(context, order.token, form),
+    renderRefusal: (form) => renderOrderPage(context, request, form),
   })
 }

@@ -4,6 +4,7 @@ import { SECOND_MS } from '../../lib/dates.js'
 import { formatMoney } from '../../lib/money.js'
 import type { PaymentProgress } from '../../modules/payments/payment-progress.js'
 import type { OrderTracking } from '../../modules/storefront/order-tracking.js'
+import { ButtonLink } from '../shared/components/button.js'
 import { Icon } from '../shared/components/icon.js'
 import { Thumbnail } from '../shared/components/item-list.js'
 import type { FormState } from '../shared/form-state.js'
@@ -20,6 +21,7 @@ interface OrderPaymentPageProps {
   tracking: OrderTracking
   progress: PaymentProgress
   methods: OnlineMethod[]
+  canChangeOrder: boolean
   form: FormState
   now: number
 }
@@ -62,8 +64,9 @@ function OrderCard({
 }
 
 export function OrderPaymentPage(props: OrderPaymentPageProps): VNode {
-  const { tracking, progress, methods, form } = props
-  const { order } = tracking
+  const t = useTranslator('order-status')
+  const { tracking, progress, methods, canChangeOrder, form } = props
+  const { shop, order } = tracking
   const url = `/o/${order.token}`
   return (
     <OrderLayout
@@ -82,6 +85,14 @@ export function OrderPaymentPage(props: OrderPaymentPageProps): VNode {
       >
         <OrderCard {...props} />
       </PaymentPanel>
+      {canChangeOrder && (
+        <ButtonLink
+          variant="text"
+          href={`/${shop.slug}/checkout?changedOrder=${order.number}`}
+        >
+          {t('change')}
+        </ButtonLink>
+      )}
       {progress.status !== 'waiting' && <OrderSummary tracking={tracking} />}
     </OrderLayout>
   )

@@ -1,3 +1,4 @@
+import type { Request } from 'express'
 import type { VNode } from 'preact'
 import type { Context } from '../../context.js'
 import type { Order } from '../../db/schema/orders.js'
@@ -16,37 +17,44 @@ export function writeRecentOrder(
   { response, shop }: ShopRequest,
   order: Order,
 ): void {
-  response.cookie(
-    ORDER_COOKIE,
-    order.token,
-    getCookieOptions(config, HOUR_MS, `/${shop.slug}`),
-  )
+  // The order's own page needs it too, to tell its buyer from someone with a forwarded link.
+  for (const path of [`/${shop.slug}`, `/o/${order.token}`]) {
+    response.cookie(
+      ORDER_COOKIE,
+      order.token,
+      getCookieOptions(config, HOUR_MS, path),
+    )
+  }
+}
+
+export function readRecentOrderToken(request: Request): string | undefined {
+  return readCookie(request, ORDER_COOKIE)
 }
 
 export function findRecentOrder(
   context: Context,
-  { request }: ShopRequest,
+  { request, shop }: ShopRequest,
 ): Order | undefined {
-  const token = readCookie(request, ORDER_COOKIE)
-  return token ? findOrderByToken(context, token) : undefined
+  const token = readRecentOrderToken(request)
+  const order = token ? findOrderByToken(context, token) : undefined
+  return order?.businessId === shop.id ? order : undefined
 }
 
 export function RecentOrderNotice({
   order,
+  isReplaced = false,
 }: {
   order: Order | undefined
+  isReplaced?: boolean
 }): VNode | null {
   const t = useTranslator('checkout')
   if (!order || order.status === 'cancelled') return null
-  const isUnpaid = order.status === 'pending_payment'
+  const unpaidKey = isReplaced ? 'replaced' : 'unpaid'
+  const textKey = order.status === 'pending_payment' ? unpaidKey : 'placed'
   return (
     <Notice tone="info">
-      {t(isUnpaid ? 'recentOrder.unpaid' : 'recentOrder.placed', {
-        number: order.number,
-      })}{' '}
-      <a href={`/o/${order.token}`}>
-        {t(isUnpaid ? 'recentOrder.pay' : 'recentOrder.view')}
-      </a>
+      {t(`recentOrder.${textKey}.message`, { number: order.number })}{' '}
+      <a href={`/o/${order.token}`}>{t(`recentOrder.${textKey}.link`)}</a>
     </Notice>
   )
 }
