@@ -9,7 +9,13 @@ import {
 import { businesses } from './businesses.js'
 import { users } from './users.js'
 
-export const SUBJECT_TYPES = ['order', 'bill', 'product', 'campaign'] as const
+export const SUBJECT_TYPES = [
+  'order',
+  'bill',
+  'product',
+  'campaign',
+  'owner_alert',
+] as const
 
 /** What a message or a Needs action row is about. `label` is shown to the seller. */
 export interface Subject {

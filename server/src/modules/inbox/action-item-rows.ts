@@ -31,6 +31,7 @@ export interface ActionItemRow extends ActionItem {
 const isVisible = and(
   eq(actionItems.businessId, sql.placeholder('businessId')),
   sql`(${sql.placeholder('includesMarketing')} or subject_type not in ('product', 'campaign'))`,
+  sql`(${sql.placeholder('isOwner')} or subject_type <> 'owner_alert')`,
 )
 
 /** The placeholder values of `isVisible`. */
@@ -41,6 +42,7 @@ function getVisibilityParameters({
   return {
     businessId: business.id,
     includesMarketing: Number(hasPermission(role, 'manage_marketing')),
+    isOwner: Number(role === 'owner'),
   }
 }
 

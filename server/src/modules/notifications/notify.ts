@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto'
 import { sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
 import type { Business } from '../../db/schema/businesses.js'
-import { notifications } from '../../db/schema/messaging.js'
+import { notifications, type Subject } from '../../db/schema/messaging.js'
 import type { User } from '../../db/schema/users.js'
 import type { Language } from '../../lib/languages.js'
 import { getUser } from '../auth/users.js'
@@ -32,7 +33,10 @@ export function notifyMembers(
   return recipients
 }
 
-/** A push reaches only a running app, so an alert also goes by text or email. */
+/**
+ * A push reaches only a running app, so an alert also goes by text or email.
+ * If that fails all retries, it appears in the owner's Needs action.
+ */
 export function alertOwner(
   context: Context,
   business: Business,
@@ -40,7 +44,12 @@ export function alertOwner(
 ): void {
   const owner = getUser(context, business.ownerId)
   notifyUser(context, business, owner, content)
-  sendByTextOrEmail(context, business, owner, content)
+  sendByTextOrEmail(context, business, owner, content, {
+    businessId: business.id,
+    type: 'owner_alert',
+    id: randomUUID(),
+    label: content.buildText(owner.language).title,
+  })
 }
 
 export function sendByTextOrEmail(
@@ -48,18 +57,27 @@ export function sendByTextOrEmail(
   business: Business,
   user: User,
   content: NotificationContent,
+  subject?: Subject,
 ): void {
   const text = content.buildText(user.language)
   if (user.phone) {
-    queueSms(context, {
-      to: user.phone,
-      text: `${business.name}: ${text.title}. ${text.body}`,
-    })
+    queueSms(
+      context,
+      {
+        to: user.phone,
+        text: `${business.name}: ${text.title}. ${text.body}`,
+      },
+      subject,
+    )
   } else if (user.email) {
-    queueEmail(context, {
-      ...createAlertEmail(user.language, business.name, text),
-      to: user.email,
-    })
+    queueEmail(
+      context,
+      {
+        ...createAlertEmail(user.language, business.name, text),
+        to: user.email,
+      },
+      subject,
+    )
   }
 }
 
