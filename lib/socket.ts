@@ -3,6 +3,7 @@ import { io } from 'socket.io-client'
 
 import { getApiUrl } from '@/api/http-client'
 
+import { hasSendableEdits } from './edit-queue/send-edit'
 import { createRefetchScheduler } from './query-refetch'
 import { deleteBusinessData } from './session'
 
@@ -17,6 +18,7 @@ export interface SocketEvents {
   'order:new': OrderEvent
   'order:updated': OrderEvent
   'business:updated': { businessId: string }
+  'catalog:updated': { businessId: string }
   'notification:new': {
     id: string
     businessId: string
@@ -63,7 +65,9 @@ export function connectSocket(token: string, businessId: string): () => void {
   socket.onAny((eventName: string, payload: { businessId: string }) => {
     if (eventName === 'access:revoked')
       void deleteBusinessData(payload.businessId)
-    else void scheduleRefetch()
+    // The edit queue refetches when it is empty, not after each item of a bulk add.
+    else if (eventName !== 'catalog:updated' || !hasSendableEdits())
+      void scheduleRefetch()
     listeners.forEach((listener) => listener(eventName, payload))
   })
 

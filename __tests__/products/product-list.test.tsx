@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
 
+import { waitForFreshQueries } from '../platform/request-log'
 import {
   addProduct,
   createSeller,
@@ -38,6 +39,18 @@ describe('products list', () => {
       expect(screen.queryByText('Sandals')).not.toBeOnTheScreen(),
     )
     expect(screen.getByText('Kiondo')).toBeOnTheScreen()
+  })
+
+  it('shows a price that another phone changed', async () => {
+    const { seller } = await openList()
+    // An arrived event shows that the socket is connected and its refetch is over.
+    const { id } = await addProduct(seller, { name: 'Bucket hat' })
+    await screen.findByText('Bucket hat')
+    await waitForFreshQueries()
+
+    await seller.api.patch(`/products/${id}`, { price: 900_00 })
+
+    expect(await screen.findByText('KES 900')).toBeOnTheScreen()
   })
 
   it('changes a price in a sheet', async () => {

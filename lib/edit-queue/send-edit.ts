@@ -19,6 +19,10 @@ export function isSendable(edit: QueuedEdit): boolean {
   )
 }
 
+export function hasSendableEdits(): boolean {
+  return getEdits().some(isSendable)
+}
+
 async function uploadQueuedPhoto(
   edit: QueuedEdit,
   photo: QueuedPhoto,

@@ -14,6 +14,8 @@ export interface ServerEvents {
   'order:updated': [OrderChange]
   /** Data other than an order changed without the seller's request. */
   'business:updated': [{ businessId: string }]
+  /** A member changed a product, its stock or a delivery area. */
+  'catalog:updated': [{ businessId: string }]
   /** A membership, plan or session ended, so open sockets are authorized again. */
   'access:changed': [{ businessId: string } | { userId: string }]
   'notification:new': [{ userId: string; notification: PushNotification }]

@@ -39,6 +39,7 @@ export function createSocketServer(
     'order:new',
     'order:updated',
     'business:updated',
+    'catalog:updated',
   ] as const) {
     events.on(name, (payload: { businessId: string }) =>
       io.to(payload.businessId).emit(name, payload),

@@ -3,6 +3,7 @@ import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
 import type { Business } from '../../db/schema/businesses.js'
 import { deliveryAreas, type DeliveryArea } from '../../db/schema/catalog.js'
+import { publishEvent } from '../../db/transaction.js'
 import { createFieldError, requireFound } from '../../lib/errors.js'
 import { assertAmountStep } from '../../lib/money.js'
 import { normalizeSearchText } from '../../lib/search-text.js'
@@ -47,6 +48,7 @@ export function createDeliveryArea(
     .onConflictDoNothing()
     .run()
   if (changes === 0) throw createFieldError({ id: 'duplicate' })
+  publishEvent(context, 'catalog:updated', { businessId: business.id })
   return area
 }
 
@@ -70,6 +72,7 @@ export function updateDeliveryArea(
     .set({ name: area.name, fee: area.fee })
     .where(eq(deliveryAreas.id, areaId))
     .run()
+  publishEvent(context, 'catalog:updated', { businessId: business.id })
   return area
 }
 
@@ -88,6 +91,7 @@ export function deleteDeliveryArea(
       ),
     )
     .run()
+  publishEvent(context, 'catalog:updated', { businessId })
 }
 
 function assertValidArea(
