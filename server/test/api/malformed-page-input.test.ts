@@ -29,6 +29,7 @@ const PAGE_PATHS = [
   '/b/:billToken/invoice.pdf',
   '/t/:linkToken',
   '/u/:unsubscribeToken',
+  '/u/:unsubscribeToken/resubscribe',
   '/media/:imageId/:fileName',
   '/assets/:fileName',
   '/account/businesses/:businessId',

@@ -7,6 +7,7 @@ import { getTranslator } from '../../i18n/index.js'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../lib/dates.js'
 import { AppError } from '../../lib/errors.js'
 import type { Language } from '../../lib/languages.js'
+import { createCodeEmail } from '../notifications/account-emails.js'
 import {
   consumeRateLimit,
   deleteCounter,
@@ -53,9 +54,8 @@ export async function sendOneTimeCode(
     await context.providers.sms.sendSms({ to: identifier.value, text })
   } else {
     await context.providers.email.sendEmail({
+      ...createCodeEmail(language, code, text),
       to: identifier.value,
-      subject: t('code.subject', { code }),
-      text,
     })
   }
 }
