@@ -32,6 +32,22 @@ test('a cash order is cleared by Dispatch', async ({
   await expectNoOrderToNeedAction(page)
 })
 
+test('a typed rider survives a tap outside the Dispatch sheet', async ({
+  page,
+  openApp,
+  seller,
+}) => {
+  await addOrder(seller)
+  await openApp('/orders', { seller })
+  await pressButtons(page, 'Dispatch, order 1001')
+  await page.getByLabel("Rider's name").fill('Musa')
+
+  await page.mouse.click(200, 20)
+
+  await page.getByLabel("Rider's phone").fill('0700 000 013')
+  await expect(page.getByText(/with Musa, 0700000013/)).toBeVisible()
+})
+
 test('a failed delivery is cleared by Send again', async ({
   page,
   openApp,

@@ -29,6 +29,8 @@ interface DispatchFormProps {
   orderId: string
   mode: DispatchMode
   recentRiders: Rider[]
+  /** Called when the seller types in a field. */
+  onChange: () => void
   onDispatched: () => void
 }
 
@@ -45,6 +47,7 @@ export function DispatchForm({
   orderId,
   mode,
   recentRiders,
+  onChange,
   onDispatched,
 }: DispatchFormProps): ReactElement {
   const { t } = useTranslation('delivery')
@@ -107,12 +110,14 @@ export function DispatchForm({
         autoCapitalize="words"
         autoComplete="off"
         nextFieldName="riderPhone"
+        onChangeText={onChange}
       />
       <PhoneField
         control={form.control}
         name="riderPhone"
         label={t('dispatch.riderPhone')}
         maxLength={MAX_RIDER_FIELD_LENGTH}
+        onChangeText={onChange}
       />
       <BuyerTextPreview orderId={orderId} rider={{ riderName, riderPhone }} />
       {dispatch.error && <DispatchRefusal error={dispatch.error} />}

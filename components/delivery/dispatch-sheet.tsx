@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Sheet, Skeleton, SkeletonGroup } from '@/components/ui'
@@ -21,11 +21,18 @@ export function DispatchSheet({
   const { t } = useTranslation('delivery')
   // Loaded before the sheet opens, so that the form starts with the last rider.
   const ridersQuery = useRecentRiders()
+  const [hasChanges, setHasChanges] = useState(false)
+
+  function closeSheet(): void {
+    setHasChanges(false)
+    onClose()
+  }
 
   return (
     <Sheet
       isOpen={orderId !== null}
-      onClose={onClose}
+      onClose={closeSheet}
+      hasUnsavedChanges={hasChanges}
       title={t(`dispatch.${mode}.title`)}
       description={
         mode === 'change_rider'
@@ -46,7 +53,8 @@ export function DispatchSheet({
           orderId={orderId}
           mode={mode}
           recentRiders={ridersQuery.data?.items ?? []}
-          onDispatched={onClose}
+          onChange={() => setHasChanges(true)}
+          onDispatched={closeSheet}
         />
       )}
     </Sheet>
