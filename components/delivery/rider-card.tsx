@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { Delivery } from '@/api/generated'
+import { QueryState } from '@/components/layout'
 import {
   Avatar,
   Button,
   Card,
+  CardSkeleton,
   Icon,
   IconButton,
   Notice,
@@ -23,19 +25,32 @@ import { formatPhone } from '@/utils/phone'
 import { DeliveryPhoto } from './delivery-photo'
 import { ReceiveCashSheet, type CashHandover } from './receive-cash-sheet'
 
-export function RiderCard({
-  orderId,
-  onChangeRider,
-}: {
+interface RiderCardProps {
   orderId: string
   onChangeRider: () => void
-}): ReactElement | null {
+}
+
+export function RiderCard(props: RiderCardProps): ReactElement {
+  return (
+    <QueryState
+      query={useDelivery(props.orderId)}
+      skeleton={<CardSkeleton lineCount={1} />}
+    >
+      {(delivery) => <RiderCardContent {...props} delivery={delivery} />}
+    </QueryState>
+  )
+}
+
+function RiderCardContent({
+  orderId,
+  delivery,
+  onChangeRider,
+}: RiderCardProps & { delivery: Delivery }): ReactElement | null {
   const { t } = useTranslation('delivery')
   const { country } = useActiveBusiness()
   const { formatMoney } = useMoney()
-  const { data: delivery } = useDelivery(orderId)
   const [handover, setHandover] = useState<CashHandover | null>(null)
-  if (!delivery?.rider) return null
+  if (!delivery.rider) return null
 
   const { rider, link, failureReason, heldCash, cashReceivedAt, hasPhoto } =
     delivery

@@ -17,6 +17,7 @@ import {
 } from '@/components/orders/sheets/order-action-sheet'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useListedOrder, useOrder } from '@/hooks/use-orders'
+import { invalidateBusinessQueries } from '@/lib/query-client'
 
 /** The sheets that Add order can open through the `action` parameter. */
 const INITIAL_ACTIONS = ['dispatch', 'send_pay_link'] as const
@@ -55,7 +56,7 @@ export default function OrderScreen(): ReactElement {
       headerRight={
         detail && <OrderMenu order={detail} onAction={startAction} />
       }
-      onRefresh={query.refetch}
+      onRefresh={() => invalidateBusinessQueries(businessId)}
       footer={
         order?.nextAction && (
           <NextActionButtons
