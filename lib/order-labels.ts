@@ -6,6 +6,7 @@ import type { Tone } from '@/constants/theme.constant'
 export interface OrderBadge {
   label: string
   tone: Tone
+  icon?: 'user'
 }
 
 const STATUS_TONES: Record<OrderSummary['status'], Tone> = {
@@ -60,10 +61,18 @@ export function listRowBadges(order: OrderSummary): OrderBadge[] {
       : [statusBadge, problemBadge]
   if (order.status !== 'out_for_delivery' && order.reason !== 'delivery_failed')
     return [statusBadge, sourceBadge]
-  const paymentBadge: OrderBadge = order.isPaidOnline
-    ? { label: t('orders:status.paid'), tone: 'success' }
+  const badges = [getPaymentBadge(order), statusBadge]
+  // After a failed delivery, the row's footer names the rider.
+  return order.status === 'out_for_delivery' && order.riderName !== null
+    ? [...badges, { label: order.riderName, tone: 'neutral', icon: 'user' }]
+    : badges
+}
+
+function getPaymentBadge({ isPaidOnline, total }: OrderSummary): OrderBadge {
+  if (isPaidOnline) return { label: t('orders:status.paid'), tone: 'success' }
+  return total === 0
+    ? { label: t('orders:status.free'), tone: 'success' }
     : { label: t('orders:status.cash'), tone: 'neutral' }
-  return [paymentBadge, statusBadge]
 }
 
 export function joinLabels(

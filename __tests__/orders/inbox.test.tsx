@@ -71,7 +71,7 @@ describe('the inbox', () => {
     const { seller } = await createSellerWithOrders(['Amina'])
     await renderApp('/orders', { seller })
     const row = await screen.findByText('Amina')
-    await setNetworkConnected(false)
+    setNetworkConnected(false)
     await userEvent.press(row)
     expect(await screen.findByText('Order #1001')).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Dispatch' })).toBeDisabled()
@@ -125,13 +125,29 @@ describe('Add order', () => {
 })
 
 describe('a customer', () => {
-  it('can be blocked and unblocked', async () => {
+  async function openCustomer({ isBlocked = false } = {}) {
     const { seller } = await createSellerWithOrders(['Amina'])
+    await seller.api.patch('/customers/0712345678', { isBlocked })
     await renderApp('/customers', { seller })
     await userEvent.press(await screen.findByText('Amina'))
+  }
+
+  it('lists their orders by number', async () => {
+    await openCustomer()
+    expect(await screen.findByText('Order #1001')).toBeOnTheScreen()
+  })
+
+  it('can be blocked', async () => {
+    await openCustomer()
     await pressButton('Block number')
     await pressButton('Block number')
-    await screen.findByText("This number can't order on your site.")
+    expect(
+      await screen.findByText("This number can't order on your site."),
+    ).toBeOnTheScreen()
+  })
+
+  it('can be unblocked', async () => {
+    await openCustomer({ isBlocked: true })
     await pressButton('Unblock')
     await pressButton('Unblock')
     await waitFor(() =>

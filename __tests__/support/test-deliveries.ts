@@ -1,18 +1,9 @@
 import axios from 'axios'
 
-import { addOrder } from './test-orders'
-import { addProduct } from './test-products'
+import { addOrder, addVariant } from './test-orders'
 import { createPhoneNumber, type TestSeller } from './test-seller'
 
 export const OTIENO = { riderName: 'Otieno', riderPhone: '0700 000 012' }
-
-async function createVariant(seller: TestSeller) {
-  const product = await addProduct(seller, {
-    name: 'Kitenge wrap dress',
-    price: 3_500_00,
-  })
-  return product.variants[0]!.id
-}
 
 /** A cash order for one unit, by default of a new KES 3,500 product. */
 export async function addCashOrder(
@@ -23,7 +14,12 @@ export async function addCashOrder(
   const { id, number } = await addOrder(seller, {
     buyerPhone,
     address: 'Mpaka Road, gate 4',
-    variantId: variantId ?? (await createVariant(seller)),
+    variantId:
+      variantId ??
+      (await addVariant(seller, {
+        name: 'Kitenge wrap dress',
+        price: 3_500_00,
+      })),
     ...fields,
   })
   return { id: id as string, number: number as number, buyerPhone }

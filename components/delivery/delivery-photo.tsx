@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { getApiUrl } from '@/api/http-client'
-import { Image, Pressable, Sheet } from '@/components/ui'
+import { Badge, Image, Pressable, Sheet } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { useSessionStore } from '@/stores/session.store'
@@ -21,6 +21,11 @@ export function DeliveryPhoto({ orderId }: { orderId: string }): ReactElement {
     <>
       <Pressable aria-label={t('photo.open')} onPress={sheet.open}>
         <Image {...imageProps} className="h-44" />
+        <Badge
+          icon="maximize-2"
+          label={t('photo.title')}
+          className="absolute bottom-2 left-2"
+        />
       </Pressable>
       <Sheet
         isOpen={sheet.isOpen}

@@ -22,6 +22,7 @@ interface OrderListProps {
   query: OrderPagesQuery
   empty: ReactNode
   header?: ReactNode
+  isBuyerHidden?: boolean
   onRefresh: () => Promise<unknown>
 }
 
@@ -32,6 +33,7 @@ function getOrderKey(order: OrderSummary): string {
 /** Order rows, with the sheets that their actions open. */
 export function OrderList({
   query,
+  isBuyerHidden,
   ...listProps
 }: OrderListProps): ReactElement {
   const [request, setRequest] = useState<ActionRequest | null>(null)
@@ -41,9 +43,13 @@ export function OrderList({
   )
   const renderItem = useCallback(
     ({ item }: { item: OrderSummary }) => (
-      <OrderRow order={item} onAction={setRequest} />
+      <OrderRow
+        order={item}
+        isBuyerHidden={isBuyerHidden}
+        onAction={setRequest}
+      />
     ),
-    [],
+    [isBuyerHidden],
   )
 
   return (

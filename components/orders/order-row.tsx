@@ -21,10 +21,16 @@ import type { ActionRequest } from './sheets/order-action-sheet'
 
 interface OrderRowProps {
   order: OrderSummary
+  /** For a list of one buyer's orders: the order number replaces the name. */
+  isBuyerHidden?: boolean
   onAction: (request: ActionRequest) => void
 }
 
-function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
+function OrderRowContent({
+  order,
+  isBuyerHidden = false,
+  onAction,
+}: OrderRowProps): ReactElement {
   const { t } = useTranslation('orders')
   const { formatMoney } = useMoney()
   const now = useCurrentTime()
@@ -68,10 +74,17 @@ function OrderRowContent({ order, onAction }: OrderRowProps): ReactElement {
         />
         <View className="flex-1 gap-1">
           <View>
-            <RowHeading name={order.buyerName} total={order.total} />
+            <RowHeading
+              name={
+                isBuyerHidden
+                  ? t('orderTitle', { number: order.number })
+                  : order.buyerName
+              }
+              total={order.total}
+            />
             <Text variant="caption" numberOfLines={2}>
               {joinLabels([
-                `#${order.number}`,
+                !isBuyerHidden && `#${order.number}`,
                 order.areaName,
                 formatRelativeTime(order.createdAt, now),
               ])}

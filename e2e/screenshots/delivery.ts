@@ -21,6 +21,12 @@ test('Dispatch and the rider card', async ({
   await page.getByText('Amina gets this text').waitFor()
   await captureScreen(page, 'dispatch-sheet')
 
+  await page.getByRole('radio', { name: 'New rider' }).click()
+  await page.getByLabel("Rider's name").fill('Baraka')
+  await page.getByText(/with Baraka/).waitFor()
+  await captureScreen(page, 'dispatch-new-rider')
+
+  await page.getByRole('radio', { name: 'Otieno' }).click()
   await page.getByRole('button', { name: 'Dispatch order' }).click()
   await page
     .getByText('Share link')
@@ -39,6 +45,10 @@ test('Dispatch and the rider card', async ({
     .getByLabel('Open the delivery photo')
     .evaluate((element) => element.scrollIntoView({ block: 'center' }))
   await captureScreen(page, 'order-rider-photo')
+
+  await page.getByLabel('Open the delivery photo').click()
+  await page.getByRole('dialog').waitFor()
+  await captureScreen(page, 'order-rider-photo-enlarged')
 })
 
 test('Change rider in Swahili at 320 dp', async ({ page, openApp, seller }) => {

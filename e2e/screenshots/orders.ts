@@ -35,6 +35,10 @@ test('inbox', async ({ page, openApp, server, context }) => {
   await page.getByText('Dennis Kiprop').waitFor()
   await captureScreen(page, 'orders-out')
 
+  await page.getByRole('tab', { name: /^Done/ }).click()
+  await page.getByText('Naomi Chebet').first().waitFor()
+  await captureScreen(page, 'orders-done')
+
   await page.getByPlaceholder('Buyer, phone or order number').fill('zzz')
   await page.getByText(/No results/).waitFor()
   await captureScreen(page, 'orders-no-results')
@@ -94,7 +98,7 @@ for (const { buyerName, name, action } of PROBLEM_ORDERS) {
   })
 }
 
-for (const reason of ['stock_conflict', 'short_cash'] as const) {
+for (const reason of ['stock_conflict', 'short_cash', 'extra_cash'] as const) {
   test(`order: ${reason}`, async ({ page, context, openApp, seller }) => {
     await PROBLEM_FACTORIES[reason](seller, await context.newPage())
     await openApp('/orders', { seller })
@@ -140,6 +144,40 @@ test('add order', async ({ page, openApp, server }) => {
   await captureScreen(page, 'order-new-payment')
 })
 
+test('add order with refused input', async ({ page, openApp, seller }) => {
+  await addVariant(seller, { stock: 1, price: 6_000_00 })
+  await openApp('/order/new', { seller })
+  await pressButton(page, 'Choose a product')
+  await pressButton(page, /Kikoi scarf/)
+  await pressButton(page, /^Increase/)
+  await page.getByText('Only 1 in stock').waitFor()
+  await pressButton(page, /^Add order/)
+  await captureScreen(page, 'order-new-errors')
+
+  await page.getByRole('radio', { name: 'Cash on delivery' }).click()
+  await scrollToEnd(page)
+  await captureScreen(page, 'order-new-cash-limit')
+})
+
+test('an unpaid order', async ({ page, openApp, seller }) => {
+  await PROBLEM_FACTORIES.unpaid(seller)
+  await openApp('/orders', { seller })
+  await openOrder(page, 'Amina Wanjiru')
+  await captureScreen(page, 'order-unpaid')
+
+  await pressButton(page, 'More actions')
+  await pressButton(page, 'Cancel order')
+  await page.getByText('Nothing to refund').waitFor()
+  await captureScreen(page, 'order-cancel-unpaid')
+  await pressButton(page, 'Cancel order')
+  await page.getByText('Order cancelled').waitFor()
+  await captureScreen(page, 'order-cancelled')
+
+  await pressButton(page, 'Back')
+  await page.getByText("You're all caught up").waitFor()
+  await captureScreen(page, 'orders-caught-up')
+})
+
 test('customers', async ({ page, openApp, server }) => {
   await openApp('/customers', { seller: await signInDemoOwner(server) })
   await page.getByText('Grace Kamau').waitFor()
@@ -150,6 +188,9 @@ test('customers', async ({ page, openApp, server }) => {
   await captureScreen(page, 'customer')
   await pressButton(page, 'Block number')
   await captureScreen(page, 'customer-block')
+  await pressButton(page, 'Block number')
+  await page.getByText("This number can't order").waitFor()
+  await captureScreen(page, 'customer-blocked')
 })
 
 test('failed texts', async ({ page, openApp, seller, server }) => {

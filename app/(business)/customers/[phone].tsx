@@ -37,6 +37,7 @@ export default function CustomerScreen(): ReactElement {
             <OrderList
               query={ordersQuery}
               empty={null}
+              isBuyerHidden
               onRefresh={() =>
                 Promise.all([query.refetch(), ordersQuery.refetch()])
               }

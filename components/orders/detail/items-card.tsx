@@ -64,7 +64,10 @@ export function ItemsCard({ order }: { order: OrderDetail }): ReactElement {
           }
         />
       )}
-      <RefundNotices refunds={order.refunds} />
+      {/* OrderNotices reports a failed refund. */}
+      <RefundNotices
+        refunds={order.refunds.filter(({ status }) => status !== 'failed')}
+      />
     </Card>
   )
 }
