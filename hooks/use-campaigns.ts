@@ -1,15 +1,20 @@
 import {
   useInfiniteQuery,
+  useMutation,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
+import { router } from 'expo-router'
 
-import type {
-  Campaign,
-  ListCampaignsResponse,
-  ListSubscribersResponse,
+import {
+  saveCampaignDraft,
+  type Campaign,
+  type ListCampaignsResponse,
+  type ListSubscribersResponse,
 } from '@/api/generated'
 import {
   countSubscribersOptions,
@@ -18,6 +23,7 @@ import {
   listSubscribersInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
 import { getNextCursor, SEARCH_QUERY_OPTIONS } from '@/lib/paged-query'
+import type { CampaignValues } from '@/schemas/campaign.schema'
 
 import { useActiveBusiness } from './use-active-business'
 
@@ -45,6 +51,22 @@ export function useCampaign(campaignId: string): UseQueryResult<Campaign> {
     ...getCampaignOptions({ path: { businessId, campaignId } }),
     refetchInterval: ({ state }) =>
       state.data?.hasPendingEmails ? PROGRESS_INTERVAL_MS : false,
+  })
+}
+
+/** Saves the values as a new draft, which replaces the current screen. */
+export function useCopyCampaign(): UseMutationResult<
+  Campaign,
+  Error,
+  CampaignValues
+> {
+  const { id: businessId } = useActiveBusiness()
+  return useMutation({
+    mutationFn: async (body) => {
+      const path = { businessId, campaignId: randomUUID() }
+      return (await saveCampaignDraft({ path, body, throwOnError: true })).data
+    },
+    onSuccess: (draft) => router.replace(`/campaigns/${draft.id}`),
   })
 }
 

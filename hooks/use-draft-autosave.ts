@@ -1,8 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
 import { useNavigation } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 
+import { getApiFailure, isConnectionError } from '@/api/api-failure'
 import {
   getCampaignQueryKey,
   listCampaignsInfiniteQueryKey,
@@ -19,10 +21,25 @@ import { useIsOnline } from './use-is-online'
 
 const AUTOSAVE_DELAY_MS = 3_000
 
+const CONFLICT_CODES = ['draft_changed', 'campaign_already_sent'] as const
+
+export type DraftConflict = (typeof CONFLICT_CODES)[number]
+
+interface DraftAutosaveOptions {
+  campaignId: string
+  /** The revision that the composer opened. Absent for a new campaign. */
+  expectedRevision?: number
+  values: CampaignValues
+  /** False while the draft is deleted or copied. */
+  isEnabled: boolean
+}
+
 interface DraftAutosave {
   /** `unsaved`: the changes cannot be saved now, so leaving would lose them. */
   status: 'empty' | 'saving' | 'saved' | 'unsaved'
-  /** Resolves to whether the save succeeded. */
+  /** Set once another phone changed or sent the draft. No later save can succeed. */
+  conflict: DraftConflict | undefined
+  /** Resolves to whether the server has the changes. */
   saveDraft: () => Promise<boolean>
 }
 
@@ -36,24 +53,26 @@ function isSameDraft(
   )
 }
 
-/** Saves `values` after a pause in typing, and before the screen closes. `isEnabled` is false during deletion. */
-export function useDraftAutosave(
-  campaignId: string,
-  values: CampaignValues,
-  isEnabled: boolean,
-): DraftAutosave {
+/** Saves `values` after a pause in typing, and before the screen closes. */
+export function useDraftAutosave({
+  campaignId,
+  expectedRevision,
+  values,
+  isEnabled,
+}: DraftAutosaveOptions): DraftAutosave {
   const { id: businessId } = useActiveBusiness()
   const path = { businessId, campaignId }
   const queryClient = useQueryClient()
   const navigation = useNavigation()
   const isOnline = useIsOnline()
   const [savedValues, setSavedValues] = useState(values)
+  const [editorId] = useState(() => randomUUID())
   const save = useMutation({
     ...saveCampaignDraftMutation(),
     // Saves of one draft run in order, so an earlier one cannot overwrite a later one.
     scope: { id: campaignId },
     // Each pause in typing saves, so only the list of campaigns is refetched.
-    meta: { skipInvalidation: true },
+    meta: { skipInvalidation: true, handledErrorCodes: [...CONFLICT_CODES] },
     onSuccess: (campaign, { body }) => {
       setSavedValues(body)
       queryClient.setQueryData(getCampaignQueryKey({ path }), campaign)
@@ -66,16 +85,30 @@ export function useDraftAutosave(
   const isEmpty = [values, savedValues].every(
     ({ subject, bodyHtml }) => subject.trim() === '' && !hasText(bodyHtml),
   )
-  const hasChanges = isEnabled && !isEmpty && !isSameDraft(values, savedValues)
-  const wasRefused = save.isError && isSameDraft(values, save.variables?.body)
-  const isSaveDue = hasChanges && isOnline && !wasRefused
+  // A save without a response may have changed the server's text, even when `values` equals `savedValues` again.
+  const isSynced =
+    isSameDraft(values, savedValues) &&
+    !save.isPending &&
+    !isConnectionError(save.error)
+  const hasChanges = isEnabled && !isEmpty && !isSynced
+  const conflict = CONFLICT_CODES.find(
+    (code) => code === getApiFailure(save.error).code,
+  )
+  const wasRefused =
+    save.isError &&
+    !isConnectionError(save.error) &&
+    isSameDraft(values, save.variables.body)
+  const isSaveDue = hasChanges && isOnline && !wasRefused && !conflict
 
-  function saveDraft(): Promise<boolean> {
+  async function saveDraft(): Promise<boolean> {
+    if (!hasChanges) return true
     // The mutation cache shows the error.
-    return save.mutateAsync({ path, body: values }).then(
-      () => true,
-      () => false,
-    )
+    return save
+      .mutateAsync({ path, body: { ...values, expectedRevision, editorId } })
+      .then(
+        () => true,
+        () => false,
+      )
   }
 
   const handlePause = useEffectEvent(() => void saveDraft())
@@ -91,6 +124,11 @@ export function useDraftAutosave(
     )
   })
 
-  if (hasChanges) return { status: isSaveDue ? 'saving' : 'unsaved', saveDraft }
-  return { status: isEmpty ? 'empty' : 'saved', saveDraft }
+  const pendingStatus = isSaveDue ? 'saving' : 'unsaved'
+  const idleStatus = isEmpty ? 'empty' : 'saved'
+  return {
+    status: hasChanges ? pendingStatus : idleStatus,
+    conflict,
+    saveDraft,
+  }
 }

@@ -9,9 +9,9 @@ export const EXPORT_PERIODS = [
 
 export type ExportPeriod = (typeof EXPORT_PERIODS)[number]
 
-/** Inclusive `YYYY-MM-DD` dates. */
 export const DEFAULT_EXPORT_PERIOD: ExportPeriod = 'thisMonth'
 
+/** Inclusive `YYYY-MM-DD` dates. */
 export function getPeriodDates(period: ExportPeriod): {
   from: string
   to: string

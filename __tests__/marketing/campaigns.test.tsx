@@ -14,8 +14,15 @@ import {
   renderApp,
   setNetworkConnected,
   setUpApp,
+  type TestSeller,
 } from '../support'
-import { createDraft, joinEmailList } from '../support/test-marketing'
+import {
+  createDraft,
+  editDraft,
+  joinEmailList,
+} from '../support/test-marketing'
+
+const AUTOSAVE_WAIT = { timeout: 15_000 }
 
 const server = setUpApp()
 
@@ -94,7 +101,7 @@ describe('campaigns', () => {
 
   it('saves a draft after a pause in typing', async () => {
     const seller = await openComposer()
-    await screen.findByText('Draft saved', {}, { timeout: 15_000 })
+    await screen.findByText('Draft saved', {}, AUTOSAVE_WAIT)
     expect((await seller.api.get('/campaigns')).items).toHaveLength(1)
   })
 
@@ -157,5 +164,53 @@ describe('campaigns', () => {
     expect(await screen.findByText('of 2 emails sent')).toBeOnTheScreen()
     expect(await screen.findByText('Sent')).toBeOnTheScreen()
     expect(await listMessages(server, 'faith@example.com')).toHaveLength(1)
+  })
+})
+
+describe('a draft that is open on two phones', () => {
+  async function openDraft() {
+    const seller = await createSeller(server, { plan: 'business' })
+    const draft = await createDraft(seller)
+    await renderApp(`/campaigns/${draft.id}`, { seller })
+    await screen.findByDisplayValue(draft.subject)
+    return { seller, draft }
+  }
+
+  async function listSubjects(seller: TestSeller) {
+    const { items } = await seller.api.get('/campaigns')
+    return items.map(({ subject }) => subject).sort()
+  }
+
+  it("shows the other phone's text until the first edit", async () => {
+    const { seller, draft } = await openDraft()
+    await editDraft(seller, draft, 'Theirs')
+    await joinEmailList(seller, 'refetch@example.com')
+    expect(await screen.findByDisplayValue('Theirs')).toBeOnTheScreen()
+  })
+
+  it('keeps both texts when both phones edit it', async () => {
+    const { seller, draft } = await openDraft()
+    await setNetworkConnected(false)
+    fireEvent.changeText(screen.getByLabelText('Subject'), 'Mine')
+    await editDraft(seller, draft, 'Theirs')
+    await setNetworkConnected(true)
+
+    await screen.findByText(/was changed on another phone/, {}, AUTOSAVE_WAIT)
+    await pressButton('Save as a new draft')
+
+    await screen.findByRole('button', { name: 'Preview' })
+    expect(await listSubjects(seller)).toEqual(['Mine', 'Theirs'])
+  })
+
+  it('keeps the typed text when the other phone sends it', async () => {
+    const { seller, draft } = await openDraft()
+    await setNetworkConnected(false)
+    fireEvent.changeText(screen.getByLabelText('Subject'), 'Mine')
+    await joinEmailList(seller, 'sent@example.com')
+    await seller.api.post(`/campaigns/${draft.id}/send`)
+    await setNetworkConnected(true)
+
+    await screen.findByText(/was sent from another phone/, {}, AUTOSAVE_WAIT)
+    expect(screen.getByDisplayValue('Mine')).toBeOnTheScreen()
   })
 })

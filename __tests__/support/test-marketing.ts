@@ -15,6 +15,19 @@ export function createDraft(seller: TestSeller) {
   return seller.api.put(`/campaigns/${randomUUID()}`, DRAFT)
 }
 
+/** As another phone would. */
+export function editDraft(
+  seller: TestSeller,
+  draft: { id: string; revision: number },
+  subject: string,
+) {
+  return seller.api.put(`/campaigns/${draft.id}`, {
+    ...DRAFT,
+    subject,
+    expectedRevision: draft.revision,
+  })
+}
+
 /** SAVE10, for 10%, by default. */
 export function createDiscount(seller: TestSeller, overrides = {}) {
   return seller.api.put(`/discounts/${randomUUID()}`, {
@@ -39,7 +52,9 @@ export async function findEmail(server: TestServer, textPart: string) {
   const { text, htmlUrl } = await waitUntil(async () => {
     const messages: { text: string; htmlUrl: string }[] =
       await server.api.get('/dev/messages')
-    return messages.findLast((message) => message.text.includes(textPart))
+    return messages.findLast(
+      (message) => message.htmlUrl && message.text.includes(textPart),
+    )
   })
   return { text, pageUrl: new URL(htmlUrl, server.url).href }
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
-import { useRef, useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type {
@@ -15,6 +15,7 @@ import { DeleteButton, TextField, UnsavedChangesGuard } from '@/components/form'
 import { StackScreen } from '@/components/layout'
 import { Button, Card, Text } from '@/components/ui'
 import { useActiveBusiness, useHasFeature } from '@/hooks/use-active-business'
+import { useCopyCampaign } from '@/hooks/use-campaigns'
 import { useDraftAutosave } from '@/hooks/use-draft-autosave'
 import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
@@ -27,17 +28,21 @@ import {
 
 import { BodyEditor } from './body-editor'
 import { CampaignLock } from './campaign-lock'
+import { DraftConflictFooter } from './draft-conflict-footer'
 import { FormatToolbar } from './format-toolbar'
 
 interface CampaignComposerProps {
   campaignId: string
   /** Absent for a new campaign. */
   draft?: Campaign
+  /** Called with `draft` once the form differs from it. */
+  onEdit?: (draft: Campaign) => void
 }
 
 export function CampaignComposer({
   campaignId,
   draft,
+  onEdit,
 }: CampaignComposerProps): ReactElement {
   const { t } = useTranslation('campaigns')
   const { id: businessId } = useActiveBusiness()
@@ -67,11 +72,21 @@ export function CampaignComposer({
       leaveScreen()
     },
   })
-  const autosave = useDraftAutosave(
-    campaignId,
-    { subject, bodyHtml },
-    !deleteDraft.isPending && !deleteDraft.isSuccess,
+  const copyCampaign = useCopyCampaign()
+  const isLeaving = [deleteDraft, copyCampaign].some(
+    ({ isPending, isSuccess }) => isPending || isSuccess,
   )
+  const autosave = useDraftAutosave({
+    campaignId,
+    expectedRevision: draft?.revision,
+    values: { subject, bodyHtml },
+    isEnabled: !isLeaving,
+  })
+  const hasChanges = ['saving', 'unsaved'].includes(autosave.status)
+  useEffect(() => {
+    if (draft && hasChanges) onEdit?.(draft)
+  }, [draft, hasChanges, onEdit])
+
   const openPreview = form.handleSubmit(async () => {
     editorRef.current?.blur()
     if (await autosave.saveDraft())
@@ -96,19 +111,27 @@ export function CampaignComposer({
         )
       }
       footer={
-        isUnlocked && (
-          <>
-            <FormatToolbar
-              editorRef={editorRef}
-              formatState={formatState}
-              selection={selection}
-            />
-            <Button
-              label={t('composer.continue')}
-              requiresConnection
-              onPress={openPreview}
-            />
-          </>
+        autosave.conflict ? (
+          <DraftConflictFooter
+            conflict={autosave.conflict}
+            isCopying={copyCampaign.isPending}
+            onCopy={() => copyCampaign.mutate({ subject, bodyHtml })}
+          />
+        ) : (
+          isUnlocked && (
+            <>
+              <FormatToolbar
+                editorRef={editorRef}
+                formatState={formatState}
+                selection={selection}
+              />
+              <Button
+                label={t('composer.continue')}
+                requiresConnection
+                onPress={openPreview}
+              />
+            </>
+          )
         )
       }
     >

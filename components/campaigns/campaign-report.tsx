@@ -1,15 +1,11 @@
 import { useMutation } from '@tanstack/react-query'
-import { randomUUID } from 'expo-crypto'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { Campaign } from '@/api/generated'
-import {
-  resendCampaignMutation,
-  saveCampaignDraftMutation,
-} from '@/api/generated/@tanstack/react-query.gen'
+import { resendCampaignMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { StackScreen } from '@/components/layout'
 import {
   AmountRow,
@@ -22,6 +18,7 @@ import {
   Text,
 } from '@/components/ui'
 import { useActiveBusiness, useHasFeature } from '@/hooks/use-active-business'
+import { useCopyCampaign } from '@/hooks/use-campaigns'
 import { showToast } from '@/lib/toast'
 import { formatDateTime } from '@/utils/dates'
 import { formatNumber } from '@/utils/money'
@@ -87,10 +84,7 @@ export function CampaignReport({
     ...resendCampaignMutation(),
     onSuccess: () => showToast(t('report.resending')),
   })
-  const copyCampaign = useMutation({
-    ...saveCampaignDraftMutation(),
-    onSuccess: (draft) => router.replace(`/campaigns/${draft.id}`),
-  })
+  const copyCampaign = useCopyCampaign()
 
   return (
     <StackScreen
@@ -127,12 +121,7 @@ export function CampaignReport({
             tone="info"
             title={t('report.copy')}
             isDisabled={copyCampaign.isPending}
-            onPress={() =>
-              copyCampaign.mutate({
-                path: { businessId, campaignId: randomUUID() },
-                body: { subject, bodyHtml },
-              })
-            }
+            onPress={() => copyCampaign.mutate({ subject, bodyHtml })}
           />
         )}
       </ListGroup>

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { Campaign } from '@/api/generated'
 import { CampaignComposer } from '@/components/campaigns/campaign-composer'
 import { CampaignReport } from '@/components/campaigns/campaign-report'
 import { LoadingScreen } from '@/components/layout'
@@ -12,14 +13,17 @@ export default function CampaignScreen(): ReactElement {
   const { t } = useTranslation('campaigns')
   const { campaignId } = useLocalSearchParams<{ campaignId: string }>()
   const query = useCampaign(campaignId)
-  const campaign = query.data
+  // The screen follows the server until the first edit. After it, a refetch must not replace the typed text.
+  const [editedDraft, setEditedDraft] = useState<Campaign>()
+  const campaign = editedDraft?.id === campaignId ? editedDraft : query.data
 
   if (campaign?.status === 'draft')
     return (
       <CampaignComposer
-        key={campaignId}
+        key={`${campaignId}:${campaign.revision}`}
         campaignId={campaignId}
         draft={campaign}
+        onEdit={setEditedDraft}
       />
     )
   if (campaign) return <CampaignReport campaign={campaign} />
