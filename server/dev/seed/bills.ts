@@ -158,10 +158,10 @@ export const billSteps: DemoStep[] = [
   ...DEMO_BILLS.flatMap(createSteps),
   ...REMINDER_RUN_DAYS_AGO.map((daysAgo) => ({
     daysAgo,
-    run: (demo: Demo) => {
+    run: async (demo: Demo) => {
       setLocalTime(demo, '09:00')
-      markOverdueBills(demo.context)
-      sendBillReminders(demo.context)
+      await markOverdueBills(demo.context)
+      await sendBillReminders(demo.context)
     },
   })),
 ]

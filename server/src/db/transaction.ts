@@ -51,15 +51,22 @@ export function runBatchTransaction<Row>(
   callback: (row: Row) => void,
 ): void {
   if (rows.length === 0) return
-  const errors = runTransaction(context, () =>
-    rows.map((row) => runSavepoint(context, () => callback(row))),
-  ).flatMap((outcome) =>
+  throwRejections(
+    runTransaction(context, () =>
+      rows.map((row) => runSavepoint(context, () => callback(row))),
+    ),
+  )
+}
+
+/** Throws the errors of the rows that failed, together. */
+export function throwRejections(outcomes: PromiseSettledResult<void>[]): void {
+  const errors = outcomes.flatMap((outcome) =>
     outcome.status === 'rejected' ? [outcome.reason] : [],
   )
   if (errors.length > 0)
     throw new AggregateError(
       errors,
-      `${errors.length} of ${rows.length} rows failed`,
+      `${errors.length} of ${outcomes.length} rows failed`,
     )
 }
 

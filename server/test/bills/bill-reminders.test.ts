@@ -5,6 +5,12 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '../../src/lib/dates.js'
+import { voidBill } from '../../src/modules/bills/bill-actions.js'
+import {
+  markOverdueBills,
+  sendBillReminders,
+} from '../../src/modules/bills/bill-reminders.js'
+import { getBillById } from '../../src/modules/bills/bills.js'
 import { updateBusiness } from '../../src/modules/businesses/businesses.js'
 import { setUpBill } from '../support/bills.js'
 import type { TestServer } from '../support/test-server.js'
@@ -61,6 +67,23 @@ it('sends no reminder for a void bill', async () => {
   await server.runJobs(8 * DAY_MS)
   expect(listReminders()).toEqual([])
 })
+
+it.each([markOverdueBills, sendBillReminders])(
+  'skips a bill that is voided after $name listed it',
+  async (runJob) => {
+    const { server, bill, reloadBill } = await setUpBill()
+    server.clock.advance(8 * DAY_MS)
+
+    const run = runJob(server.context)
+    voidBill(server.context, getBillById(server.context, bill.id))
+    await run
+
+    expect(await reloadBill()).toMatchObject({
+      status: 'void',
+      texts: [{ offsetDays: null }],
+    })
+  },
+)
 
 it('leaves a paid bill paid and sends no reminder', async () => {
   const { server, startPayment, listReminders, reloadBill } = await setUpBill()

@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest'
 import { DAY_MS, MINUTE_MS } from '../../src/lib/dates.js'
+import { updateBusiness } from '../../src/modules/businesses/businesses.js'
+import { reviewExpiringPlans } from '../../src/modules/plan-subscriptions/plan-expiry.js'
 import { createMember, createSeller } from '../support/sellers.js'
 import { insertProduct } from '../support/shop-data.js'
 import { createTestServer, TEST_START_TIME } from '../support/test-server.js'
@@ -45,6 +47,19 @@ it('keeps the plan for 3 days after expiry', async () => {
   expect(await getPlan()).toBe('business')
   await server.runJobs(MINUTE_MS)
   expect(await getPlan()).toBe('free')
+})
+
+it('keeps a plan that is renewed after the job listed it', async () => {
+  const { server, seller, getPlan } = await setUpPlan()
+  server.clock.advance(13 * DAY_MS)
+
+  const run = reviewExpiringPlans(server.context)
+  updateBusiness(server.context, seller.business.id, {
+    planExpiresAt: server.clock.now() + 30 * DAY_MS,
+  })
+  await run
+
+  expect(await getPlan()).toBe('business')
 })
 
 it('hides the products over the Free limit, deletes none, and says so once', async () => {

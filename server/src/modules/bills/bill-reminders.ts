@@ -1,8 +1,9 @@
 import { and, eq, lte, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { runInBatches } from '../../db/batches.js'
 import { bills, jobRuns, type Bill } from '../../db/schema/bills.js'
 import { businesses } from '../../db/schema/businesses.js'
-import { publishEvent, runBatchTransaction } from '../../db/transaction.js'
+import { publishEvent } from '../../db/transaction.js'
 import {
   addToDate,
   getLocalDate,
@@ -12,6 +13,7 @@ import {
 import { OPEN_FOR_SALES_CONDITION } from '../businesses/businesses.js'
 import { isBeingPaid } from '../payments/payment-progress.js'
 import { queuePaymentRequest } from './bill-texts.js'
+import { getBillById } from './bills.js'
 
 /** Days from the due date, ascending. */
 const REMINDER_OFFSETS_DAYS = [-2, 1, 3]
@@ -34,32 +36,44 @@ export function getNextReminderTime(
   return reminderDate ? getTimestamp(reminderDate, '00:00', timeZone) : null
 }
 
-export function markOverdueBills(context: Context): void {
-  const rows = context.db
-    .update(bills)
-    .set({ status: 'overdue' })
+export function markOverdueBills(context: Context): Promise<void> {
+  const isOverdue = and(
     // Literal, so that SQLite can match the partial index.
-    .where(and(sql`status = 'sent'`, lte(bills.overdueAt, context.clock.now())))
-    .returning({ businessId: bills.businessId })
+    sql`status = 'sent'`,
+    lte(bills.overdueAt, context.clock.now()),
+  )
+  const dueRows = context.db
+    .select({ id: bills.id, businessId: bills.businessId })
+    .from(bills)
+    .where(isOverdue)
     .all()
-  for (const businessId of new Set(rows.map((row) => row.businessId)))
+  return runInBatches(context, dueRows, ({ id, businessId }) => {
+    context.db
+      .update(bills)
+      .set({ status: 'overdue' })
+      .where(and(eq(bills.id, id), isOverdue))
+      .run()
     publishEvent(context, 'business:updated', { businessId })
+  })
 }
 
-export function sendBillReminders(context: Context): void {
+export function sendBillReminders(context: Context): Promise<void> {
   const now = context.clock.now()
   const previousRunAt = recordRun(context)
   const dueRows = context.db
-    .select({ bill: bills, timeZone: businesses.timeZone })
+    .select({ id: bills.id, timeZone: businesses.timeZone })
     .from(bills)
     .innerJoin(businesses, eq(businesses.id, bills.businessId))
     .where(and(lte(bills.nextReminderAt, now), OPEN_FOR_SALES_CONDITION))
     .all()
-  runBatchTransaction(context, dueRows, ({ bill, timeZone }) => {
+  return runInBatches(context, dueRows, ({ id, timeZone }) => {
+    const bill = getBillById(context, id)
+    const isDue = bill.nextReminderAt !== null && bill.nextReminderAt <= now
     const lastCheckAt = Math.max(previousRunAt, bill.createdAt)
     if (
+      isDue &&
       isSendingTime(now, lastCheckAt, timeZone) &&
-      !isBeingPaid(context, bill.id)
+      !isBeingPaid(context, id)
     )
       sendLatestReminder(context, bill, timeZone)
   })

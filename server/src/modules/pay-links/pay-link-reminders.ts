@@ -1,7 +1,6 @@
 import { and, between, eq, inArray, lt, sql } from 'drizzle-orm'
-import pLimit from 'p-limit'
 import type { Context } from '../../context.js'
-import { runGroupedTransaction } from '../../db/group-commit.js'
+import { runInBatches } from '../../db/batches.js'
 import { businesses, type Business } from '../../db/schema/businesses.js'
 import { orders, type Order } from '../../db/schema/orders.js'
 import { HOUR_MS } from '../../lib/dates.js'
@@ -26,22 +25,14 @@ const REMINDER_WINDOWS = [
   { minAgeMs: 24 * HOUR_MS, maxAgeMs: 72 * HOUR_MS },
 ]
 
-/** Reminders per commit. Requests are served between commits. */
-const BATCH_SIZE = 20
-
 interface DueReminder {
   orderId: string
   remindersSent: number
 }
 
-export async function sendPayLinkReminders(context: Context): Promise<void> {
-  const limitConcurrency = pLimit(BATCH_SIZE)
-  await Promise.all(
-    listDueReminders(context).map((reminder) =>
-      limitConcurrency(() =>
-        runGroupedTransaction(context, () => sendReminder(context, reminder)),
-      ),
-    ),
+export function sendPayLinkReminders(context: Context): Promise<void> {
+  return runInBatches(context, listDueReminders(context), (reminder) =>
+    sendReminder(context, reminder),
   )
 }
 

@@ -1,39 +1,42 @@
 import { and, isNull, lte, ne } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { runInBatches } from '../../db/batches.js'
 import { businesses, type Business } from '../../db/schema/businesses.js'
 import { planNotices } from '../../db/schema/plan-subscriptions.js'
-import { runBatchTransaction } from '../../db/transaction.js'
-import { updateBusiness } from '../businesses/businesses.js'
+import { getBusiness, updateBusiness } from '../businesses/businesses.js'
 import { hideProductsOverLimit } from '../catalog/product-limit.js'
 import { sendPlanAlert } from './plan-alerts.js'
-import { EXPIRY_NOTICE_MS, GRACE_PERIOD_MS } from './plan-terms.js'
+import {
+  EXPIRY_NOTICE_MS,
+  getPlanStatus,
+  GRACE_PERIOD_MS,
+} from './plan-terms.js'
 
-/** After downtime, only the latest of the two notices and the downgrade happens. */
-export function reviewExpiringPlans(context: Context): void {
-  const now = context.clock.now()
-  const expiringBusinesses = context.db
-    .select()
+export function reviewExpiringPlans(context: Context): Promise<void> {
+  const dueRows = context.db
+    .select({ id: businesses.id })
     .from(businesses)
     .where(
       and(
         ne(businesses.plan, 'free'),
-        lte(businesses.planExpiresAt, now + EXPIRY_NOTICE_MS),
+        lte(businesses.planExpiresAt, context.clock.now() + EXPIRY_NOTICE_MS),
         isNull(businesses.deletedAt),
       ),
     )
     .all()
-  runBatchTransaction(context, expiringBusinesses, (business) => {
-    const expiresAt = business.planExpiresAt ?? now
+  return runInBatches(context, dueRows, ({ id }) =>
+    reviewPlan(context, getBusiness(context, id)),
+  )
+}
 
-    if (now >= expiresAt + GRACE_PERIOD_MS) downgradeToFree(context, business)
-    else
-      sendNoticeOnce(
-        context,
-        business,
-        expiresAt,
-        now >= expiresAt ? 'expired' : 'expiring',
-      )
-  })
+/** After downtime, only the latest of the two notices and the downgrade happens. */
+function reviewPlan(context: Context, business: Business): void {
+  const now = context.clock.now()
+  const status = getPlanStatus(business, now)
+  const expiresAt = business.planExpiresAt
+  if (expiresAt === null || status === 'free' || status === 'active') return
+  if (now >= expiresAt + GRACE_PERIOD_MS) downgradeToFree(context, business)
+  else sendNoticeOnce(context, business, expiresAt, status)
 }
 
 function sendNoticeOnce(
