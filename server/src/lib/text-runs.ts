@@ -1,25 +1,10 @@
 import { createRequire } from 'node:module'
 import type { Bidi } from 'bidi-js'
+import type { FontFamily } from './fonts.js'
 
 const require = createRequire(import.meta.url)
 // The package's types describe an ES module, but Node loads its CommonJS build.
 const bidi = (require('bidi-js') as () => Bidi)()
-
-const FONT_FAMILIES = {
-  brand: ['be-vietnam-pro', 'BeVietnamPro'],
-  latin: ['noto-sans', 'NotoSans'],
-  ethiopic: ['noto-sans-ethiopic', 'NotoSansEthiopic'],
-  arabic: ['noto-sans-arabic', 'NotoSansArabic'],
-} as const
-
-const FONT_WEIGHTS = {
-  regular: '400Regular',
-  medium: '500Medium',
-  bold: '700Bold',
-} as const
-
-export type FontFamily = keyof typeof FONT_FAMILIES
-export type FontWeight = keyof typeof FONT_WEIGHTS
 
 export interface TextRun {
   family: FontFamily
@@ -28,14 +13,19 @@ export interface TextRun {
 }
 
 const ARABIC_CHARACTER = /\p{scx=Arabic}/u
-const RUN_PATTERN =
-  /(?<arabic>\p{scx=Arabic}+)|(?<ethiopic>\p{scx=Ethiopic}+)|[^\p{scx=Arabic}\p{scx=Ethiopic}]+/gu
 
-export function getFontPath(family: FontFamily, weight: FontWeight): string {
-  const [packageName, filePrefix] = FONT_FAMILIES[family]
-  const weightName = FONT_WEIGHTS[weight]
-  return require.resolve(
-    `@expo-google-fonts/${packageName}/${weightName}/${filePrefix}_${weightName}.ttf`,
+/** The characters that the Latin family lacks. Han includes kana, CJK punctuation and full-width forms. */
+const SCRIPT_PATTERNS: [FontFamily, RegExp][] = [
+  ['arabic', ARABIC_CHARACTER],
+  ['ethiopic', /\p{sc=Ethiopic}/u],
+  ['hangul', /\p{sc=Hangul}/u],
+  ['han', /[\p{sc=Han}\u3000-\u30ff\uff00-\uffef]/u],
+]
+
+function getFontFamily(character: string): FontFamily {
+  return (
+    SCRIPT_PATTERNS.find(([, pattern]) => pattern.test(character))?.[0] ??
+    'latin'
   )
 }
 
@@ -44,10 +34,13 @@ export function splitTextRuns(line: string): TextRun[] {
   const displayedLine = ARABIC_CHARACTER.test(line)
     ? bidi.getReorderedString(line, bidi.getEmbeddingLevels(line))
     : line
-  return Array.from(displayedLine.matchAll(RUN_PATTERN), (match): TextRun => {
-    const [text] = match
-    if (match.groups?.arabic)
-      return { family: 'arabic', text: [...text].reverse().join('') }
-    return { family: match.groups?.ethiopic ? 'ethiopic' : 'latin', text }
-  })
+  const runs: TextRun[] = []
+  for (const character of displayedLine) {
+    const family = getFontFamily(character)
+    const run = runs.at(-1)
+    if (run?.family !== family) runs.push({ family, text: character })
+    else if (family === 'arabic') run.text = character + run.text
+    else run.text += character
+  }
+  return runs
 }

@@ -89,12 +89,34 @@ it('keeps accents and drops emoji', async () => {
 it.each([
   ['Amharic', 'አበበ ቢቂላ'],
   ['Arabic', 'محمد'],
+  ['Chinese', '王小明'],
+  ['Japanese', '田中さくら'],
+  ['Korean', '김민수'],
   ['Amharic beside Latin', 'Wanjirũ አበበ'],
 ])('prints a name in %s', async (_script, buyerName) => {
   const { server, seller } = await setUpSeller()
   const order = await placePaidOrder(server, seller.business, { buyerName })
 
   expect(await readReceipt(server, order)).toContain(buyerName)
+})
+
+it('prints styled letters as plain ones', async () => {
+  const { server, seller } = await setUpSeller({ name: '𝓩𝓾𝓻𝓲 ℬ𝓮𝓪𝓭𝓼' })
+  const order = await placePaidOrder(server, seller.business)
+
+  expect(await readReceipt(server, order)).toContain('Zuri Beads')
+})
+
+it('keeps a letter that an earlier document used only under an accent', async () => {
+  const { server, seller } = await setUpSeller()
+  const readReceiptOf = async (buyerName: string) =>
+    readReceipt(
+      server,
+      await placePaidOrder(server, seller.business, { buyerName }),
+    )
+  await readReceiptOf('Ẍena')
+
+  expect(await readReceiptOf('Xena')).toContain('Xena')
 })
 
 it('continues 50 long lines over pages that repeat the headings', async () => {

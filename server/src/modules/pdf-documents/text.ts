@@ -1,8 +1,5 @@
-import {
-  getFontPath,
-  splitTextRuns,
-  type TextRun,
-} from '../../lib/text-runs.js'
+import { loadFont } from '../../lib/fonts.js'
+import { splitTextRuns, type TextRun } from '../../lib/text-runs.js'
 import { COLORS, type Pdf } from './page.js'
 
 // pdfkit has neither font fallback nor bidirectional text, so lines are broken and aligned here.
@@ -16,6 +13,9 @@ const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 }
 /** ©, ® and ™ are pictographic, but the font has them. */
 const EMOJI_PATTERN =
   /(?![©®™])[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}]|[\u{E0020}-\u{E007F}]|\u200D|\uFE0F|\u20E3/gu
+
+/** Styled letters such as 𝓩, common in Instagram names. Each has a plain equivalent. */
+const STYLED_LETTER_PATTERN = /(?=\p{L})[\u2100-\u214F]|[\u{1D400}-\u{1D7FF}]/gu
 
 export interface TextStyle {
   size?: number
@@ -36,55 +36,28 @@ export function toPrintableText(text: string): string {
   return text
     .normalize()
     .replace(EMOJI_PATTERN, '')
+    .replace(STYLED_LETTER_PATTERN, (letter) => letter.normalize('NFKC'))
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
 }
 
-// pdfkit also takes features as an object, which its type definitions omit.
-const NO_POSITIONING = {
-  kern: false,
-  mark: false,
-  mkmk: false,
-} as unknown as PDFKit.Mixins.OpenTypeFeatures[]
-
 const graphemeSegmenter = new Intl.Segmenter()
 
-/** Sets the run's font, which pdfkit reads at its first use, and returns the run's text options. */
 function selectFont(
   pdf: Pdf,
-  { family, text }: TextRun,
+  { family }: TextRun,
   { size = DEFAULT_SIZE, isBold }: TextStyle,
-): PDFKit.Mixins.TextOptions {
-  const weight = isBold ? 'bold' : 'regular'
-  pdf.font(getFontPath(family, weight), size)
-  // Decoding the positioning table takes most of a document's time, and Latin text needs it only for a combining accent.
-  return family === 'latin' && !/\p{M}/u.test(text)
-    ? { features: { ...NO_POSITIONING } }
-    : {}
-}
-
-/** Wrapping measures each word many times, and shaping it is slow. */
-const wordWidthsByPdf = new WeakMap<Pdf, Map<string, number>>()
-
-function measureWord(pdf: Pdf, word: string, style: TextStyle): number {
-  const wordWidths = wordWidthsByPdf.get(pdf) ?? new Map<string, number>()
-  wordWidthsByPdf.set(pdf, wordWidths)
-  const key = `${style.size} ${style.isBold} ${word}`
-  const wordWidth =
-    wordWidths.get(key) ??
-    splitTextRuns(word).reduce(
-      (width, run) =>
-        width + pdf.widthOfString(run.text, selectFont(pdf, run, style)),
-      0,
-    )
-  wordWidths.set(key, wordWidth)
-  return wordWidth
+): Pdf {
+  const font = loadFont(family, isBold ? 'bold' : 'regular')
+  // pdfkit also takes a parsed font, which its type definitions omit.
+  return pdf.font(font as unknown as Buffer, size)
 }
 
 function measureLine(pdf: Pdf, line: string, style: TextStyle): number {
-  return line
-    .split(/( )/)
-    .reduce((width, word) => width + measureWord(pdf, word, style), 0)
+  return splitTextRuns(line).reduce(
+    (width, run) => width + selectFont(pdf, run, style).widthOfString(run.text),
+    0,
+  )
 }
 
 /** Breaks `text` at spaces, and inside a word only when the word is wider than `width`. */
@@ -107,12 +80,15 @@ function wrapLines(
     )
   const lines: string[] = []
   let line = ''
+  let lineWidth = 0
   for (const segment of segments) {
-    if (line && isTooWide(line + segment)) {
+    if (line && lineWidth + measureLine(pdf, segment.trim(), style) > width) {
       lines.push(line.trim())
       line = ''
+      lineWidth = 0
     }
     line += segment
+    lineWidth += measureLine(pdf, segment, style)
   }
   return [...lines, line.trim()]
 }
@@ -146,12 +122,11 @@ function drawLine(
   let x = box.x + (box.width - lineWidth) * ALIGNMENT_FACTORS[align]
   if (link) pdf.link(x, box.y, lineWidth, size * LINE_HEIGHT, link)
   for (const run of splitTextRuns(line)) {
-    pdf.text(run.text, x, box.y + size * ASCENT, {
-      ...selectFont(pdf, run, style),
+    selectFont(pdf, run, style).text(run.text, x, box.y + size * ASCENT, {
       baseline: 'alphabetic',
       lineBreak: false,
     })
-    x += measureLine(pdf, run.text, style)
+    x += pdf.widthOfString(run.text)
   }
 }
 

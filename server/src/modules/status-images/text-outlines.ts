@@ -1,11 +1,6 @@
-import { openSync, type Font, type GlyphRun } from 'fontkit'
-import {
-  getFontPath,
-  splitTextRuns,
-  type FontFamily,
-  type FontWeight,
-  type TextRun,
-} from '../../lib/text-runs.js'
+import type { Font, GlyphRun } from 'fontkit'
+import { loadFont, type FontWeight } from '../../lib/fonts.js'
+import { splitTextRuns, type TextRun } from '../../lib/text-runs.js'
 
 // Text becomes SVG paths, so rendering needs neither system fonts nor fontconfig.
 
@@ -24,18 +19,6 @@ interface TextPosition {
   /** Wider text is scaled down. */
   maxWidth: number
   isCentered?: boolean
-}
-
-const fontsByName = new Map<string, Font>()
-
-function loadFont(family: FontFamily, weight: FontWeight): Font {
-  const name = `${family}-${weight}`
-  let font = fontsByName.get(name)
-  if (!font) {
-    font = openSync(getFontPath(family, weight)) as Font
-    fontsByName.set(name, font)
-  }
-  return font
 }
 
 function hasGlyph(font: Font, character: string): boolean {
