@@ -23,7 +23,7 @@ export function useBusinesses(): UseQueryResult<ListBusinessesResponse> {
   return useQuery({ ...listBusinessesOptions(), staleTime: 0 })
 }
 
-/** The server's answer for the typed slug; undefined while it is invalid or being checked. */
+/** The availability of the typed slug; undefined while it is invalid or being checked. */
 export function useSlugCheck(typedSlug: string): CheckSlugResponse | undefined {
   const slug = slugSchema.safeParse(typedSlug).data ?? ''
   const debouncedSlug = useDebouncedValue(slug, SLUG_CHECK_DELAY_MS)

@@ -15,6 +15,8 @@ const MAX_NAME_LENGTH = 60
 
 export type NewBusinessValues = Required<CreateBusinessData['body']>
 
+type BusinessSettingsValues = Pick<NewBusinessValues, 'name' | 'whatsappNumber'>
+
 export const slugSchema = createParsedSchema<string>((text) => {
   const slug = text.toLowerCase()
   if (!/^[a-z0-9-]+$/.test(slug))
@@ -38,6 +40,15 @@ export function createNewBusinessSchema(
     slug: slugSchema,
     country: z.custom<CountryCode>(),
     currency: selectionSchema,
+    whatsappNumber: createPhoneSchema(country),
+  })
+}
+
+export function createBusinessSettingsSchema(
+  country: string,
+): z.ZodType<BusinessSettingsValues, BusinessSettingsValues> {
+  return z.object({
+    name: createTextSchema(MAX_NAME_LENGTH),
     whatsappNumber: createPhoneSchema(country),
   })
 }

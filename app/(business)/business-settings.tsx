@@ -13,7 +13,7 @@ import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { setFieldErrors } from '@/lib/error-message'
 import { showToast } from '@/lib/toast'
-import { createBusinessSettingsSchema } from '@/schemas/business-settings.schema'
+import { createBusinessSettingsSchema } from '@/schemas/business.schema'
 import { formatPhone } from '@/utils/phone'
 
 export default function BusinessSettingsScreen(): ReactElement {
