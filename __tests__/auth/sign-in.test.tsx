@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { Linking } from 'react-native'
 
 import {
   createPhoneNumber,
@@ -72,12 +73,23 @@ describe('sign-in', () => {
 
   it('locks code entry after five wrong codes', async () => {
     const { wrongCode } = await requestCode(createPhoneNumber())
-    for (const triesLeft of [/4 tries/, /3 tries/, /2 tries/, /1 try/]) {
+    for (const remainingAttempts of [
+      /4 tries/,
+      /3 tries/,
+      /2 tries/,
+      /1 try/,
+    ]) {
       await enterText('6-digit code', wrongCode)
-      await screen.findByText(triesLeft)
+      await screen.findByText(remainingAttempts)
     }
     await enterText('6-digit code', wrongCode)
     expect(await screen.findByText(/try again in 1[45]:\d\d/)).toBeOnTheScreen()
+  })
+
+  it('opens the privacy policy', async () => {
+    await renderApp('/sign-in')
+    await pressButton('Privacy policy')
+    expect(Linking.openURL).toHaveBeenLastCalledWith(`${server.url}/privacy`)
   })
 
   it('switches to Swahili', async () => {

@@ -14,6 +14,7 @@ import { LANGUAGE_NAMES } from '@/constants/language.constant'
 import { useLanguage } from '@/hooks/use-language'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { getErrorMessage, setFieldErrors } from '@/lib/error-message'
+import { openPrivacyPolicy } from '@/lib/privacy-policy'
 import { signInSchema } from '@/schemas/sign-in.schema'
 import { usePreferencesStore } from '@/stores/preferences.store'
 
@@ -27,7 +28,7 @@ const INPUT_PROPS = {
 } as const
 
 export default function SignInScreen(): ReactElement {
-  const { t } = useTranslation('auth')
+  const { t } = useTranslation(['auth', 'settings'])
   const language = useLanguage()
   const otherLanguage = language === 'en' ? 'sw' : 'en'
   const setLanguage = usePreferencesStore((state) => state.setLanguage)
@@ -91,19 +92,25 @@ export default function SignInScreen(): ReactElement {
           control={form.control}
           name="identifier"
           label={t(`signIn.${channel}.label`)}
-          hint={t('signIn.hint')}
+          hint={t(`signIn.${channel}.hint`)}
           {...INPUT_PROPS[channel]}
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="send"
           onSubmitEditing={() => void submitForm()}
         />
-        <Button
-          variant="link"
-          label={t(`signIn.${channel}.switch`)}
-          className="self-start"
-          onPress={switchChannel}
-        />
+        <View className="flex-row flex-wrap justify-between gap-x-4">
+          <Button
+            variant="link"
+            label={t(`signIn.${channel}.switch`)}
+            onPress={switchChannel}
+          />
+          <Button
+            variant="link"
+            label={t('settings:privacyPolicy')}
+            onPress={openPrivacyPolicy}
+          />
+        </View>
       </View>
     </StackScreen>
   )
