@@ -10,6 +10,7 @@ import { AccountActions } from '@/components/settings/account-actions'
 import { OrderAlertCard } from '@/components/settings/order-alert-card'
 import { PreferenceRows } from '@/components/settings/preference-rows'
 import { Avatar, Card, Text } from '@/components/ui'
+import { useBusinesses } from '@/hooks/use-businesses'
 import { useSessionStore } from '@/stores/session.store'
 import { formatPhone } from '@/utils/phone'
 
@@ -21,6 +22,9 @@ export default function SettingsScreen(): ReactElement | null {
     enabled: sessionUser !== null,
   })
   const user = userQuery.data ?? sessionUser
+  const ownsBusiness = useBusinesses().data?.items.some(
+    ({ role }) => role === 'owner',
+  )
   if (!user) return null
 
   return (
@@ -35,7 +39,7 @@ export default function SettingsScreen(): ReactElement | null {
         </View>
       </Card>
       <PreferenceRows />
-      <OrderAlertCard user={user} />
+      {ownsBusiness && <OrderAlertCard user={user} />}
       <AccountActions />
       <Text variant="caption" className="py-2 text-center">
         Rafu {Constants.expoConfig?.version}

@@ -6,12 +6,17 @@ import { useTranslation } from 'react-i18next'
 import { signOutEverywhere } from '@/api/generated'
 import { ConfirmSheet, ListGroup, ListRow, Notice } from '@/components/ui'
 import { useUnsyncedEdits } from '@/hooks/use-edit-queue'
+import { openPrivacyPolicy } from '@/lib/privacy-policy'
 import { signOut } from '@/lib/session'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
+import { useBulkDraftStore } from '@/stores/bulk-draft.store'
 
 export function AccountActions(): ReactElement {
   const { t } = useTranslation('settings')
   const editCount = useUnsyncedEdits().length
+  const draftItemCount = useBulkDraftStore(
+    (drafts) => Object.values(drafts).flat().length,
+  )
   const hasActiveBusiness = useActiveBusinessStore(
     (state) => state.businessId !== null,
   )
@@ -36,6 +41,11 @@ export function AccountActions(): ReactElement {
   return (
     <>
       <ListGroup title={t('account')}>
+        <ListRow
+          icon="shield"
+          title={t('privacyPolicy')}
+          onPress={openPrivacyPolicy}
+        />
         <ListRow
           icon="log-out"
           title={t('signOut.action')}
@@ -74,6 +84,12 @@ export function AccountActions(): ReactElement {
                 ? { label: t('unsynced.review'), onPress: reviewEdits }
                 : undefined
             }
+          />
+        )}
+        {draftItemCount > 0 && (
+          <Notice
+            tone="warning"
+            message={t('unsynced.draftItems', { count: draftItemCount })}
           />
         )}
       </ConfirmSheet>
