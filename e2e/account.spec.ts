@@ -1,12 +1,11 @@
 import {
+  addStaffMember,
   createPhoneNumber,
   createSeller,
   expect,
   expectAccessible,
   readOneTimeCode,
-  selectBusiness,
   signInDemoOwner,
-  signInUser,
   test,
 } from './support'
 
@@ -36,18 +35,46 @@ test("removing a member closes the shop in the member's open app", async ({
   server,
 }) => {
   const owner = await createSeller(server, { plan: 'business' })
-  const phone = createPhoneNumber()
-  await owner.api.post('/invitations', { name: 'Brian', phone, role: 'orders' })
-  const member = await selectBusiness(
-    await signInUser(server, phone),
-    owner.business.id,
-  )
+  const member = await addStaffMember(owner, 'orders')
   await openApp('/more', { seller: member })
   await page.getByText('Customers').waitFor()
 
   await owner.api.delete(`/staff/${member.user.id}`)
 
   await expect(page.getByText('Set up your shop')).toBeVisible()
+})
+
+test("a lower plan closes the shop in a member's open app", async ({
+  page,
+  openApp,
+  server,
+}) => {
+  const owner = await createSeller(server, { plan: 'business' })
+  await openApp('/more', { seller: await addStaffMember(owner, 'orders') })
+  await page.getByText('Customers').waitFor()
+
+  await server.api.post(`/dev/businesses/${owner.business.id}`, {
+    plan: 'free',
+  })
+
+  await expect(page.getByText('Set up your shop')).toBeVisible()
+})
+
+test('a role change closes a screen that the new role may not open', async ({
+  page,
+  openApp,
+  server,
+}) => {
+  const owner = await createSeller(server, { plan: 'business' })
+  const member = await addStaffMember(owner, 'manager')
+  await openApp('/business-settings', { seller: member })
+  await page.getByLabel('WhatsApp number').fill('0722')
+
+  await owner.api.patch(`/staff/${member.user.id}`, { role: 'orders' })
+
+  await expect(
+    page.getByRole('tab', { name: 'Home', selected: true }),
+  ).toBeVisible()
 })
 
 test('leaving an edited form asks first', async ({ page, openApp, seller }) => {

@@ -24,6 +24,7 @@ import { formatPhone, getPhoneCountry } from '@/utils/phone'
 import { suggestSlug } from '@/utils/slug'
 
 import { SlugField } from './slug-field'
+import { StaffAccessNotice } from './staff-access-notice'
 
 type Country = ListCountriesResponse['items'][number]
 
@@ -36,7 +37,10 @@ export function NewBusinessForm({
 }): ReactElement {
   const { t } = useTranslation('businesses')
   const phone = useSessionStore((state) => state.user?.phone)
-  const isFirstBusiness = useBusinesses().data?.items.length === 0
+  const businessesQuery = useBusinesses()
+  const businesses = businessesQuery.data?.items
+  const [isFirstBusiness] = useState(businesses?.length === 0)
+  const staffBusiness = businesses?.find(({ role }) => role !== 'owner')
   const [isSlugEdited, setIsSlugEdited] = useState(false)
   const [country, setCountry] = useState(() =>
     findCountry(phone && getPhoneCountry(phone)),
@@ -79,6 +83,7 @@ export function NewBusinessForm({
       title={t('create.title')}
       hasBackButton={!isFirstBusiness}
       headerRight={isFirstBusiness && <SettingsButton />}
+      onRefresh={isFirstBusiness ? businessesQuery.refetch : undefined}
       footer={
         <Button
           label={t('create.submit')}
@@ -88,6 +93,9 @@ export function NewBusinessForm({
         />
       }
     >
+      {isFirstBusiness && staffBusiness && (
+        <StaffAccessNotice business={staffBusiness} />
+      )}
       <View className="gap-1 px-1 py-2">
         <Text variant="title">{t('create.heading')}</Text>
         <Text color="muted">{t('create.subheading')}</Text>
@@ -141,6 +149,11 @@ export function NewBusinessForm({
           autoComplete="tel"
         />
       </Card>
+      {isFirstBusiness && !staffBusiness && (
+        <Text variant="caption" className="px-1">
+          {t('staffAccess.hint')}
+        </Text>
+      )}
       <UnsavedChangesGuard
         hasUnsavedChanges={form.formState.isDirty}
         isSaving={createBusiness.isPending || createBusiness.isSuccess}
