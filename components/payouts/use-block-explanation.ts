@@ -23,6 +23,7 @@ const BLOCK_STYLES: Record<
   id_approval_required: { icon: 'lock', tone: 'warning' },
   shop_suspended: { icon: 'slash', tone: 'danger' },
   payout_destination_required: { icon: 'smartphone', tone: 'info' },
+  payouts_paused: { icon: 'pause-circle', tone: 'info' },
   balance_negative: { icon: 'trending-down', tone: 'warning' },
   payouts_on_hold: { icon: 'shield', tone: 'info' },
   balance_too_low: { icon: 'info', tone: 'info' },

@@ -117,6 +117,18 @@ a.console-row:hover {
   gap: 16px;
 }
 
+.console-steps {
+  display: grid;
+  gap: 16px;
+  margin: 0;
+  padding-left: 20px;
+}
+
+.console-steps li::marker {
+  color: var(--muted);
+  font-weight: 600;
+}
+
 .card.console-document {
   padding: 8px;
 }

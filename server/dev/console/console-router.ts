@@ -11,6 +11,7 @@ import {
 import { runDueWork } from '../../src/jobs/run-jobs.js'
 import { DAY_MS } from '../../src/lib/dates.js'
 import { AppError, requireFound } from '../../src/lib/errors.js'
+import { pauseTransfers } from '../../src/modules/payments/transfer-pause.js'
 import { PLAN_PERIOD_DAYS } from '../../src/modules/plans/plans.js'
 import type { StandIns } from '../stand-ins/index.js'
 import { STAND_IN_MODES } from '../stand-ins/mode.js'
@@ -92,6 +93,10 @@ export function createConsoleRouter(consoleContext: ConsoleContext): Router {
     consoleContext.advanceClock(clockSchema.parse(request.body).advanceMs)
     await runDueWork(context)
     response.json({ now: context.clock.now() })
+  })
+  router.post('/transfer-pause', (_request, response) => {
+    pauseTransfers(context, context.clock.now())
+    response.json({})
   })
   router.post('/providers/:name', (request, response) => {
     const { name, mode } = providerModeSchema.parse({

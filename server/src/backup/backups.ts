@@ -2,7 +2,9 @@ import { existsSync } from 'node:fs'
 import { mkdir, readdir, readFile, rename, rm } from 'node:fs/promises'
 import path from 'node:path'
 import Sqlite from 'better-sqlite3'
+import { connectDatabase } from '../db/connection.js'
 import type { StoragePaths } from '../environment/variables.js'
+import { pauseTransfers } from '../modules/payments/transfer-pause.js'
 import {
   createDiskStorage,
   TEMPORARY_FILE_SUFFIX,
@@ -25,16 +27,15 @@ export async function createBackup(
     )
   }
   const partialDirectory = `${backupDirectory}.partial`
+  const backupDatabasePath = path.join(partialDirectory, DATABASE_FILE_NAME)
   const backupFilesDirectory = path.join(partialDirectory, FILES_DIRECTORY_NAME)
   await mkdir(outputDirectory, { recursive: true })
   await mkdir(partialDirectory, { mode: 0o700 })
   try {
     // The first pass has files that are deleted just after the snapshot, the second those added just before it.
     await copyMissingFiles(storage.filesDirectory, backupFilesDirectory)
-    await copyDatabase(
-      storage.databasePath,
-      path.join(partialDirectory, DATABASE_FILE_NAME),
-    )
+    await copyDatabase(storage.databasePath, backupDatabasePath)
+    pauseBackupTransfers(backupDatabasePath, now)
     await copyMissingFiles(storage.filesDirectory, backupFilesDirectory)
     await rename(partialDirectory, backupDirectory)
   } finally {
@@ -70,6 +71,17 @@ export async function restoreBackup(
     await rename(partialPath, databasePath)
   } finally {
     await rm(partialPath, { force: true })
+  }
+}
+
+/** Done to the backup, not at restore, so that a copy put in place by hand is paused too. */
+function pauseBackupTransfers(databasePath: string, now: number): void {
+  const db = connectDatabase(databasePath)
+  try {
+    pauseTransfers({ db }, now)
+    db.$client.pragma('journal_mode = DELETE')
+  } finally {
+    db.$client.close()
   }
 }
 

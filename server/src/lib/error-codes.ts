@@ -39,6 +39,7 @@ export const ERROR_STATUSES = {
   id_approval_required: 403,
   payout_destination_required: 409,
   payouts_on_hold: 409,
+  payouts_paused: 409,
   balance_negative: 409,
   balance_too_low: 409,
   invalid_payout_status: 409,

@@ -10,9 +10,10 @@ import { sendBill, voidBill } from '../../src/modules/bills/bill-actions.js'
 import { getBillById } from '../../src/modules/bills/bills.js'
 import { getBusiness } from '../../src/modules/businesses/businesses.js'
 import { startOrderPayment } from '../../src/modules/checkout/order-payment.js'
+import { listQueueRows } from '../../src/modules/operator/work-queue.js'
+import { paymentQueue } from '../../src/modules/operator/work-queues.js'
 import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
 import { createPaymentAttempt } from '../../src/modules/payments/attempts.js'
-import { listUnconfirmedPayments } from '../../src/modules/payments/payments.js'
 import { requestPayout } from '../../src/modules/payouts/schedule-payouts.js'
 import { openPlanPurchase } from '../../src/modules/plan-subscriptions/plan-purchases.js'
 import { listRefundsByStatus } from '../../src/modules/refunds/refunds.js'
@@ -110,7 +111,7 @@ const COMMANDS = {
     1,
     ({ server }, _business, index) =>
       applyToOne(
-        listUnconfirmedPayments(server.context),
+        listQueueRows(server.context, paymentQueue).items,
         index,
         async (payment) => {
           const prompt = server.mpesa.prompts.find(({ callbackUrl }) =>

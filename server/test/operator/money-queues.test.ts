@@ -159,6 +159,34 @@ describe('an unresolved payout', () => {
   })
 })
 
+describe('a queue longer than one page', () => {
+  async function setUpLongQueue() {
+    const setup = await setUpConsole({ balance: 27 * 250_000_00 })
+    setup.server.context.providers.mpesa = null
+    await setup.payOut()
+    return {
+      ...setup,
+      firstPage: (await setup.browser.get('/operator/payouts')).text,
+    }
+  }
+
+  it('lists each record once across its pages', async () => {
+    const { browser, firstPage } = await setUpLongQueue()
+    const [nextPath = ''] =
+      /\/operator\/payouts\?cursor=[\w-]+/.exec(firstPage) ?? []
+    const paths = [firstPage, (await browser.get(nextPath)).text].map((text) =>
+      text.match(/\/operator\/payouts\/[\w-]+/g),
+    )
+    expect(paths.map(({ length }) => length)).toEqual([25, 2])
+    expect(new Set(paths.flat()).size).toBe(27)
+  })
+
+  it('counts all its records in the menu', async () => {
+    const { firstPage } = await setUpLongQueue()
+    expect(firstPage).toContain('<span class="console-count">27</span>')
+  })
+})
+
 describe('a payout outside Kenya', () => {
   async function setUpBankTransfer() {
     const setup = await setUpConsole({

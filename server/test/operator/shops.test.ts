@@ -1,16 +1,21 @@
 import { describe, expect, it } from 'vitest'
-import { placeOrder } from '../support/orders.js'
-import { setUpPayouts, signInOperator } from '../support/payouts.js'
-import { createSeller } from '../support/sellers.js'
 import { getBusiness } from '../../src/modules/businesses/businesses.js'
+import { placeOrder } from '../support/orders.js'
+import {
+  BANK_DESTINATION,
+  MPESA_DESTINATION,
+  setUpPayouts,
+  signInOperator,
+} from '../support/payouts.js'
+import { createSeller } from '../support/sellers.js'
 
 const SUSPENSION = {
   action: 'shop_suspended',
   reason: 'Counterfeit <b>goods</b>',
 }
 
-async function setUpShop() {
-  const setup = await setUpPayouts()
+async function setUpShop(options = {}) {
+  const setup = await setUpPayouts(options)
   const { browser } = await signInOperator(setup.server)
   return {
     ...setup,
@@ -37,6 +42,18 @@ describe('shop search', () => {
       .query({ search: seller.user.phone?.replace('+254', '0') })
     expect(text).toContain(path)
   })
+
+  it.each([
+    { destination: MPESA_DESTINATION, search: '0722 000 111' },
+    { destination: BANK_DESTINATION, search: BANK_DESTINATION.accountNumber },
+  ])(
+    'finds a shop by its $destination.type payout account',
+    async ({ destination, search }) => {
+      const { browser, path } = await setUpShop({ destination })
+      const { text } = await browser.get('/operator/shops').query({ search })
+      expect(text).toContain(path)
+    },
+  )
 
   it('reads % as text', async () => {
     const { browser } = await setUpShop()

@@ -17,6 +17,9 @@ const AUDIT_ACTIONS = [
   'payout_marked_failed',
   'shop_suspended',
   'shop_restored',
+  'payout_recorded',
+  'refund_recorded',
+  'transfers_resumed',
 ] as const
 
 /** What operators did. Append-only. */
@@ -27,11 +30,10 @@ export const auditEntries = sqliteTable(
     /** Not a user id: deleting an account erases its address. */
     operatorEmail: text().notNull(),
     action: text({ enum: AUDIT_ACTIONS }).notNull(),
-    businessId: text()
-      .notNull()
-      .references(() => businesses.id),
+    /** Null, as is `targetId`, for an action on the whole platform. */
+    businessId: text().references(() => businesses.id),
     /** The ID submission, payment, refund, payout or business acted on. */
-    targetId: text().notNull(),
+    targetId: text(),
     /** The reason, reference or M-Pesa code that the operator typed. */
     note: text().notNull(),
     createdAt: integer().notNull(),

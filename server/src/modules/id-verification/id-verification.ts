@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { eq, getTableColumns, inArray } from 'drizzle-orm'
+import { eq, inArray } from 'drizzle-orm'
 import type { Context } from '../../context.js'
-import { businesses, type Business } from '../../db/schema/businesses.js'
+import type { Business } from '../../db/schema/businesses.js'
 import { images } from '../../db/schema/catalog.js'
 import {
   idSubmissions,
@@ -87,17 +87,6 @@ export function deleteIdSubmission(context: Context, businessId: string): void {
     .get()
   if (submission)
     deleteImages(context, inArray(images.id, listIdImageIds(submission)))
-}
-
-/** Oldest first. */
-export function listPendingIds(context: Context): IdSubmission[] {
-  return context.db
-    .select(getTableColumns(idSubmissions))
-    .from(idSubmissions)
-    .innerJoin(businesses, eq(businesses.id, idSubmissions.businessId))
-    .where(eq(businesses.verified, 'pending'))
-    .orderBy(idSubmissions.submittedAt)
-    .all()
 }
 
 export function approveId(context: Context, businessId: string): void {

@@ -10,7 +10,7 @@ import {
   hasUnconfirmedPayment,
 } from '../payments/payments.js'
 import { calculateFees, type Fees } from '../plans/fees.js'
-import { findRefundOfPayment, needsRefundApproval } from '../refunds/refunds.js'
+import { isPaymentReversed, needsRefundApproval } from '../refunds/refunds.js'
 
 /** `reversed`: a refund or a lost dispute took the net amount back. */
 export const EARNINGS_STATUSES = ['expected', 'received', 'reversed'] as const
@@ -32,12 +32,9 @@ export function getPaymentEarnings(
   context: Context,
   payment: Payment,
 ): Earnings {
-  const isReversed =
-    payment.disputeLostAt !== null ||
-    findRefundOfPayment(context, payment.id) !== undefined
   return {
     ...payment,
-    status: isReversed ? 'reversed' : 'received',
+    status: isPaymentReversed(context, payment) ? 'reversed' : 'received',
     method: payment.provider,
     receipt: getMpesaReceipt(payment),
   }

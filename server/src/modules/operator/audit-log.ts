@@ -5,7 +5,7 @@ import { businesses, type Business } from '../../db/schema/businesses.js'
 import { decodeUpperBound } from '../../lib/descending-cursor.js'
 import { createPage, PAGE_SIZE, type Page } from '../../lib/pagination.js'
 
-export type AuditRow = AuditEntry & { business: Business }
+export type AuditRow = AuditEntry & { business: Business | null }
 
 export function recordAuditEntry(
   context: Context,
@@ -29,7 +29,7 @@ export function listAuditEntries(
   const rows = context.db
     .select({ entry: auditEntries, business: businesses })
     .from(auditEntries)
-    .innerJoin(businesses, eq(businesses.id, auditEntries.businessId))
+    .leftJoin(businesses, eq(businesses.id, auditEntries.businessId))
     .where(
       and(
         businessId ? eq(auditEntries.businessId, businessId) : undefined,

@@ -1,8 +1,9 @@
 import type { Context } from '../../context.js'
 import { requireFound } from '../../lib/errors.js'
-import { listPendingIds } from '../id-verification/id-verification.js'
 import { readImage } from '../media/images.js'
 import { recordAuditEntry } from './audit-log.js'
+import { findQueueRow } from './work-queue.js'
+import { idQueue } from './work-queues.js'
 
 /** An image can be seen only while its submission awaits a decision, and every view is logged. */
 export function viewIdImage(
@@ -12,7 +13,7 @@ export function viewIdImage(
   side: 'front' | 'back',
 ): Promise<Buffer> {
   const { businessId, frontImageId, backImageId } = requireFound(
-    listPendingIds(context).find(({ id }) => id === submissionId),
+    findQueueRow(context, idQueue, submissionId),
     `Pending ID submission ${submissionId}`,
   )
   const imageId = requireFound(

@@ -1,28 +1,48 @@
-import type { IdSubmission } from '../../db/schema/id-verification.js'
-import type { Payment, Refund } from '../../db/schema/payments.js'
-import type { Payout } from '../../db/schema/payouts.js'
+import { and, eq, gt, inArray, isNotNull, or, sql } from 'drizzle-orm'
+import { businesses } from '../../db/schema/businesses.js'
 import {
-  approveId,
-  listPendingIds,
-  rejectId,
-} from '../id-verification/id-verification.js'
+  idSubmissions,
+  type IdSubmission,
+} from '../../db/schema/id-verification.js'
+import {
+  payments,
+  refunds,
+  type Payment,
+  type Refund,
+} from '../../db/schema/payments.js'
+import {
+  OPEN_PAYOUT_STATUSES,
+  payouts,
+  type Payout,
+} from '../../db/schema/payouts.js'
+import { DAY_MS } from '../../lib/dates.js'
+import { approveId, rejectId } from '../id-verification/id-verification.js'
 import { isClaimable } from '../payments/payment-progress.js'
-import { listUnconfirmedPayments } from '../payments/payments.js'
-import { listOpenPayouts } from '../payouts/payouts.js'
 import { cancelPayout, settlePayout } from '../payouts/settle-payout.js'
 import {
   claimPayout,
   findPayoutHold,
   isPayoutUncovered,
 } from '../payouts/submit-payout.js'
-import { listRefundsByStatus } from '../refunds/refunds.js'
 import { claimReceipt } from '../settlement/receipt-claims.js'
 import { closeAsUnpaid } from '../settlement/settle-payment.js'
 import { releaseRefund, settleRefund } from '../settlement/settle-refund.js'
 import type { ActionHandlers, WorkQueue } from './work-queue.js'
 
+/** How long an attempt whose outcome no provider reported stays in the queue. */
+const UNKNOWN_OUTCOME_RETENTION_MS = 7 * DAY_MS
+
 export const idQueue: WorkQueue<IdSubmission> = {
-  listRows: listPendingIds,
+  table: idSubmissions,
+  getCondition: ({ db }) =>
+    inArray(
+      idSubmissions.businessId,
+      db
+        .select({ id: businesses.id })
+        .from(businesses)
+        .where(eq(businesses.verified, 'pending')),
+    ),
+  sortColumns: [idSubmissions.submittedAt],
   getActions: (context, { businessId }) => ({
     id_approved: () => approveId(context, businessId),
     id_rejected: (reason) => rejectId(context, businessId, reason),
@@ -30,7 +50,25 @@ export const idQueue: WorkQueue<IdSubmission> = {
 }
 
 export const paymentQueue: WorkQueue<Payment> = {
-  listRows: listUnconfirmedPayments,
+  table: payments,
+  // A union lets each half use its partial index; an OR would scan the table.
+  getCondition: ({ db, clock }) => {
+    const reportedPaid = db
+      .select({ rowId: payments.rowId })
+      .from(payments)
+      .where(and(sql`status = 'initiated'`, isNotNull(payments.reportedPaidAt)))
+    const outcomeUnknown = db
+      .select({ rowId: payments.rowId })
+      .from(payments)
+      .where(
+        and(
+          sql`is_outcome_unknown = 1`,
+          gt(payments.createdAt, clock.now() - UNKNOWN_OUTCOME_RETENTION_MS),
+        ),
+      )
+    return inArray(payments.rowId, reportedPaid.unionAll(outcomeUnknown))
+  },
+  sortColumns: [payments.isOutcomeUnknown, payments.createdAt],
   getActions: (context, payment) => ({
     ...(isClaimable(payment) && {
       payment_code_entered: (receipt) =>
@@ -41,8 +79,10 @@ export const paymentQueue: WorkQueue<Payment> = {
 }
 
 export const refundQueue: WorkQueue<Refund> = {
-  listRows: (context) =>
-    listRefundsByStatus(context, ['awaiting_approval', 'failed', 'unresolved']),
+  table: refunds,
+  getCondition: () =>
+    inArray(refunds.status, ['awaiting_approval', 'failed', 'unresolved']),
+  sortColumns: [refunds.createdAt],
   getActions: (context, { id, status }): ActionHandlers => {
     const release = (): void => releaseRefund(context, id)
     const markSent = (receipt: string): void =>
@@ -60,11 +100,13 @@ export const refundQueue: WorkQueue<Refund> = {
 }
 
 export const payoutQueue: WorkQueue<Payout> = {
-  listRows: (context) =>
-    listOpenPayouts(context).filter(
-      ({ channel, status }) =>
-        channel === 'operator' || status === 'unresolved',
+  table: payouts,
+  getCondition: () =>
+    and(
+      inArray(payouts.status, OPEN_PAYOUT_STATUSES),
+      or(eq(payouts.channel, 'operator'), eq(payouts.status, 'unresolved')),
     ),
+  sortColumns: [payouts.createdAt],
   getActions: (context, payout): ActionHandlers => {
     if (isPayoutUncovered(context, payout))
       return { payout_cancelled: () => cancelPayout(context, payout) }

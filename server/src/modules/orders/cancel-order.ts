@@ -15,7 +15,7 @@ import {
   tryConsumeRateLimit,
   type RateLimit,
 } from '../rate-limits/rate-limits.js'
-import { createRefund } from '../refunds/refunds.js'
+import { createRefund, isPaymentReversed } from '../refunds/refunds.js'
 import { clearOrderProblems } from './order-problems.js'
 import { releaseReservations } from './order-reservations.js'
 import { getOrderById, updateOrder } from './order-store.js'
@@ -76,13 +76,13 @@ export function returnItems(
   })
 }
 
-/** The payment that cancelling or returning would refund. A lost dispute has already returned the money. */
+/** The payment that cancelling or returning would refund. A lost dispute or a recorded refund has already returned the money. */
 export function findRefundablePayment(
   context: Context,
   orderId: string,
 ): Payment | undefined {
   const payment = findConfirmedPayment(context, orderId)
-  return payment?.disputeLostAt === null ? payment : undefined
+  return payment && !isPaymentReversed(context, payment) ? payment : undefined
 }
 
 function reverseSale(context: Context, order: Order, actor: Actor): Order {

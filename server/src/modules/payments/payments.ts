@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, lte, sql } from 'drizzle-orm'
+import { and, eq, lte, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
 import {
@@ -6,11 +6,7 @@ import {
   type OnlineMethod,
   type Payment,
 } from '../../db/schema/payments.js'
-import { DAY_MS } from '../../lib/dates.js'
 import { requireFound } from '../../lib/errors.js'
-
-/** How long the operator console lists an attempt whose outcome no provider reported. */
-const UNKNOWN_OUTCOME_LISTING_MS = 7 * DAY_MS
 
 export function getPayment(context: Context, paymentId: string): Payment {
   return requireFound(
@@ -113,29 +109,6 @@ export function hasUnconfirmedPayment(
   payableId: string,
 ): boolean {
   return listPayments(context, payableId).some(isUnconfirmed)
-}
-
-/** For the operator: attempts reported paid, then recent ones whose outcome is unknown. */
-export function listUnconfirmedPayments(context: Context): Payment[] {
-  const reportedPaid = context.db
-    .select()
-    .from(payments)
-    .where(and(sql`status = 'initiated'`, isNotNull(payments.reportedPaidAt)))
-    .all()
-  const outcomeUnknown = context.db
-    .select()
-    .from(payments)
-    .where(
-      and(
-        sql`is_outcome_unknown = 1`,
-        gt(
-          payments.createdAt,
-          context.clock.now() - UNKNOWN_OUTCOME_LISTING_MS,
-        ),
-      ),
-    )
-    .all()
-  return [...reportedPaid, ...outcomeUnknown]
 }
 
 export function findPaymentDueForQuery(context: Context): Payment | undefined {

@@ -6,6 +6,7 @@ import type {
 } from '../../db/schema/payouts.js'
 import { getLocalDate } from '../../lib/dates.js'
 import { getBalance } from '../ledger/ledger.js'
+import { areTransfersPaused } from '../payments/transfer-pause.js'
 import { getPayoutSettings } from './payout-settings.js'
 import { getPayableAmount } from './transfer-amounts.js'
 
@@ -14,6 +15,7 @@ export const PAYOUT_BLOCKS = [
   'id_approval_required',
   'shop_suspended',
   'payout_destination_required',
+  'payouts_paused',
   'balance_negative',
   'payouts_on_hold',
   'balance_too_low',
@@ -48,6 +50,7 @@ export function getPayoutSummary(
     id_approval_required: business.verified !== 'approved',
     shop_suspended: business.suspendedAt !== null,
     payout_destination_required: destination === null,
+    payouts_paused: areTransfersPaused(context),
     balance_negative: balance < 0,
     payouts_on_hold: heldUntil > now,
     balance_too_low: payableAmount === 0,

@@ -10,6 +10,7 @@ import { runBatchTransaction, runTransaction } from '../../db/transaction.js'
 import { AppError, requireFound } from '../../lib/errors.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
+import { areTransfersPaused } from '../payments/transfer-pause.js'
 import { getPayoutChannel } from './payout-channel.js'
 import { setPayoutSchedule } from './payout-settings.js'
 import { getPayoutSummary, type PayoutSummary } from './payout-summary.js'
@@ -41,8 +42,12 @@ export function requestPayout(context: Context, business: Business): Payout[] {
   })
 }
 
-/** A run that falls in a hold is queued and waits for its end. Any other block skips the run. */
+/**
+ * A run that falls in a hold is queued and waits for its end, and one that falls
+ * in a transfer pause stays due. Any other block skips the run.
+ */
 export function scheduleDuePayouts(context: Context): void {
+  if (areTransfersPaused(context)) return
   const dueSettings = context.db
     .select()
     .from(payoutSettings)

@@ -26,7 +26,7 @@ export const refundTask: OutboxTask<{ refundId: string }> = {
  */
 export function createRefund(context: Context, payment: Payment): Refund {
   const needsApproval = needsRefundApproval(context, payment)
-  if (payment.status === 'confirmed') debitSale(context, payment)
+  debitSale(context, payment)
 
   const refund = context.db
     .insert(refunds)
@@ -49,13 +49,18 @@ export function needsRefundApproval(
   payment: Payment,
 ): boolean {
   return (
-    payment.status === 'confirmed' &&
+    isCreditedToSeller(payment) &&
     getBalance(context, payment.businessId) < payment.net
   )
 }
 
+function isCreditedToSeller({ status, payableType }: Payment): boolean {
+  return status === 'confirmed' && payableType !== 'plan'
+}
+
 /** The seller gives back the net amount; Rafu gives up its fee and bears the processor's. */
 export function debitSale(context: Context, payment: Payment): void {
+  if (!isCreditedToSeller(payment)) return
   appendLedgerEntry(context, {
     businessId: payment.businessId,
     type: 'refund',
@@ -131,6 +136,14 @@ export function findRefundOfPayment(
     .from(refunds)
     .where(eq(refunds.paymentId, paymentId))
     .get()
+}
+
+/** A refund or a lost dispute has taken the money back. */
+export function isPaymentReversed(context: Context, payment: Payment): boolean {
+  return (
+    payment.disputeLostAt !== null ||
+    findRefundOfPayment(context, payment.id) !== undefined
+  )
 }
 
 export interface RefundWithMethod extends Refund {

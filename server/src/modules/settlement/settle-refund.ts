@@ -76,7 +76,7 @@ export function settleLostDispute(context: Context, paymentId: string): void {
     const refund = findRefundOfPayment(context, paymentId)
     if (refund)
       settleRefund(context, refund.id, { status: 'succeeded', receipt: null })
-    else if (payment.payableType !== 'plan') debitSale(context, payment)
+    else debitSale(context, payment)
     const disputed = updatePayment(context, paymentId, {
       disputeLostAt: context.clock.now(),
     })

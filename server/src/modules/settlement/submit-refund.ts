@@ -5,6 +5,7 @@ import { getMpesaResultUrls } from '../../lib/urls.js'
 import type { TransferResult } from '../../providers/payment-result.js'
 import { getPaymentProvider } from '../payments/payment-methods.js'
 import { getPayment } from '../payments/payments.js'
+import { areTransfersPaused } from '../payments/transfer-pause.js'
 import {
   getTransferErrorResult,
   TRANSFER_RESULT_TIMEOUT_MS,
@@ -21,6 +22,8 @@ export async function submitRefund(
   context: Context,
   refundId: string,
 ): Promise<void> {
+  // Resuming transfers enqueues the task again.
+  if (areTransfersPaused(context)) return
   if (getRefund(context, refundId).status !== 'queued') return
   const submissionToken = createToken()
   const refund = updateRefund(context, refundId, {

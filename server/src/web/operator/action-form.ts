@@ -1,44 +1,49 @@
 import { z } from 'zod'
 import { createTextSchema, parseInput } from '../../lib/validation.js'
-import type { OperatorAction } from '../../modules/operator/work-queue.js'
+import type {
+  ActionForm,
+  OperatorAction,
+} from '../../modules/operator/work-queue.js'
 
 export const MAX_NOTE_LENGTH = 200
 
+type ActionField =
+  'reason' | 'reference' | 'receipt' | 'paymentReference' | 'amount'
+
 /** What the operator must type for each action. An action that takes a reason is a refusal. */
-export const ACTION_FIELDS: Record<
-  OperatorAction,
-  'reason' | 'reference' | 'receipt' | null
-> = {
-  id_approved: null,
-  id_rejected: 'reason',
-  payment_code_entered: 'receipt',
-  payment_closed: 'reason',
-  refund_approved: null,
-  refund_retried: null,
-  refund_marked_sent: 'reference',
-  refund_marked_failed: 'reason',
-  payout_started: null,
-  payout_cancelled: null,
-  payout_marked_sent: 'reference',
-  payout_marked_failed: 'reason',
-  shop_suspended: 'reason',
-  shop_restored: null,
+export const ACTION_FIELDS: Record<OperatorAction, ActionField[]> = {
+  id_approved: [],
+  id_rejected: ['reason'],
+  payment_code_entered: ['receipt'],
+  payment_closed: ['reason'],
+  refund_approved: [],
+  refund_retried: [],
+  refund_marked_sent: ['reference'],
+  refund_marked_failed: ['reason'],
+  payout_started: [],
+  payout_cancelled: [],
+  payout_marked_sent: ['reference'],
+  payout_marked_failed: ['reason'],
+  shop_suspended: ['reason'],
+  shop_restored: [],
+  payout_recorded: ['amount', 'reference'],
+  refund_recorded: ['paymentReference'],
+  transfers_resumed: [],
 }
 
 export const actionSchema = z.enum(
   Object.keys(ACTION_FIELDS) as OperatorAction[],
 )
 
-export function parseActionForm(body: unknown): {
-  action: OperatorAction
-  note: string
-} {
+const noteSchema = createTextSchema(MAX_NOTE_LENGTH).min(1)
+
+export function parseActionForm(body: unknown): ActionForm {
   const { action } = parseInput(z.object({ action: actionSchema }), body ?? {})
-  const field = ACTION_FIELDS[action]
-  if (!field) return { action, note: '' }
+  const fields = ACTION_FIELDS[action]
   const values = parseInput(
-    z.object({ [field]: createTextSchema(MAX_NOTE_LENGTH).min(1) }),
+    z.object(Object.fromEntries(fields.map((field) => [field, noteSchema]))),
     body,
   )
-  return { action, note: values[field] ?? '' }
+  const { amount = '', ...notes } = values
+  return { action, note: Object.values(notes)[0] ?? '', typedAmount: amount }
 }

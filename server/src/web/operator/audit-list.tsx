@@ -4,6 +4,9 @@ import type { AuditRow } from '../../modules/operator/audit-log.js'
 import { usePage } from '../shared/page-context.js'
 import { useTranslator } from '../shared/use-translator.js'
 
+/** For times that belong to no shop. M-Pesa statements use it too. */
+export const PLATFORM_TIME_ZONE = 'Africa/Nairobi'
+
 export function shortenId(id: string): string {
   return id.slice(0, 8)
 }
@@ -28,12 +31,16 @@ export function AuditList({
               <span class="muted small">
                 {operatorEmail} ·{' '}
                 <time>
-                  {formatDateTime(createdAt, business.timeZone, language)}
-                </time>{' '}
-                · {shortenId(targetId)}
+                  {formatDateTime(
+                    createdAt,
+                    business?.timeZone ?? PLATFORM_TIME_ZONE,
+                    language,
+                  )}
+                </time>
+                {targetId && ` · ${shortenId(targetId)}`}
               </span>
             </span>
-            {showsShop && (
+            {showsShop && business && (
               <a
                 class="link small console-shop"
                 href={`/operator/shops/${business.id}`}

@@ -1,12 +1,15 @@
 import type { ComponentChildren, VNode } from 'preact'
 import type { Context } from '../../context.js'
+import { countQueueRows } from '../../modules/operator/work-queue.js'
 import {
   idQueue,
   paymentQueue,
   payoutQueue,
   refundQueue,
 } from '../../modules/operator/work-queues.js'
+import { areTransfersPaused } from '../../modules/payments/transfer-pause.js'
 import { Icon, type IconName } from '../shared/components/icon.js'
+import { Notice } from '../shared/components/status.js'
 import { RafuLayout } from '../shared/layouts/rafu-layout.js'
 import { useTranslator } from '../shared/use-translator.js'
 import { SignOutButton } from '../web-session/sign-in-pages.js'
@@ -21,21 +24,26 @@ const SECTION_ICONS = {
   audit: 'list',
 } satisfies Record<string, IconName>
 
-export type Section = keyof typeof SECTION_ICONS
+type MenuSection = keyof typeof SECTION_ICONS
+
+/** `restore` exists only while transfers are paused, and a banner links to it. */
+export type Section = MenuSection | 'restore'
 
 export interface Navigation {
   section: Section
   counts: Partial<Record<Section, number>>
+  areTransfersPaused: boolean
 }
 
 export function loadNavigation(context: Context, section: Section): Navigation {
   return {
     section,
+    areTransfersPaused: areTransfersPaused(context),
     counts: {
-      ids: idQueue.listRows(context).length,
-      payments: paymentQueue.listRows(context).length,
-      refunds: refundQueue.listRows(context).length,
-      payouts: payoutQueue.listRows(context).length,
+      ids: countQueueRows(context, idQueue),
+      payments: countQueueRows(context, paymentQueue),
+      refunds: countQueueRows(context, refundQueue),
+      payouts: countQueueRows(context, payoutQueue),
     },
   }
 }
@@ -62,7 +70,7 @@ export function ConsoleLayout({
     >
       <div class="console">
         <nav class="console-navigation" aria-label={t('title')}>
-          {(Object.keys(SECTION_ICONS) as Section[]).map((section) => (
+          {(Object.keys(SECTION_ICONS) as MenuSection[]).map((section) => (
             <a
               href={`/operator/${section}`}
               aria-current={section === navigation.section ? 'page' : undefined}
@@ -75,7 +83,16 @@ export function ConsoleLayout({
             </a>
           ))}
         </nav>
-        <div class="stack console-content">{children}</div>
+        <div class="stack">
+          {navigation.areTransfersPaused &&
+            navigation.section !== 'restore' && (
+              <Notice tone="warning">
+                {t('restore.banner')}{' '}
+                <a href="/operator/restore">{t('restore.bannerLink')}</a>
+              </Notice>
+            )}
+          {children}
+        </div>
       </div>
     </RafuLayout>
   )

@@ -13,7 +13,11 @@ import { usePage } from '../shared/page-context.js'
 import { setQueryParameters } from '../shared/query-string.js'
 import { useTranslator } from '../shared/use-translator.js'
 import { AuditList } from './audit-list.js'
-import { SectionLayout, type Navigation } from './console-layout.js'
+import {
+  SectionLayout,
+  type Navigation,
+  type Section,
+} from './console-layout.js'
 import type { RecordView } from './record-view.js'
 
 export interface ListedRecord {
@@ -30,8 +34,12 @@ interface RecordListProps {
 /** `outcome` is the action that led here, or `gone` for a record that has left the queue. */
 export function QueuePage({
   outcome,
+  nextCursor,
   ...list
-}: RecordListProps & { outcome?: OperatorAction | 'gone' }): VNode {
+}: RecordListProps & {
+  outcome?: OperatorAction | 'gone'
+  nextCursor: string | null
+}): VNode {
   const t = useTranslator('operator')
   return (
     <SectionLayout navigation={list.navigation}>
@@ -44,6 +52,11 @@ export function QueuePage({
       ) : (
         <EmptyCard icon="check" text={t('emptyQueue')} />
       )}
+      <NextPageLink
+        section={list.navigation.section}
+        cursor={nextCursor}
+        label={t('nextPage')}
+      />
     </SectionLayout>
   )
 }
@@ -101,17 +114,32 @@ export function AuditPage({
       ) : (
         <EmptyCard icon="list" text={t('audit.empty')} />
       )}
-      {page.nextCursor && (
-        <ButtonLink
-          variant="secondary"
-          href={setQueryParameters('/operator/audit', {
-            cursor: page.nextCursor,
-          })}
-        >
-          {t('audit.older')}
-        </ButtonLink>
-      )}
+      <NextPageLink
+        section="audit"
+        cursor={page.nextCursor}
+        label={t('audit.older')}
+      />
     </SectionLayout>
+  )
+}
+
+function NextPageLink({
+  section,
+  cursor,
+  label,
+}: {
+  section: Section
+  cursor: string | null
+  label: string
+}): VNode | null {
+  if (!cursor) return null
+  return (
+    <ButtonLink
+      variant="secondary"
+      href={setQueryParameters(`/operator/${section}`, { cursor })}
+    >
+      {label}
+    </ButtonLink>
   )
 }
 

@@ -5,7 +5,12 @@ import { getBusiness } from '../../modules/businesses/businesses.js'
 import { listAuditEntries } from '../../modules/operator/audit-log.js'
 import { viewIdImage } from '../../modules/operator/id-images.js'
 import { getShopActions, searchShops } from '../../modules/operator/shops.js'
-import type { QueueRow, WorkQueue } from '../../modules/operator/work-queue.js'
+import {
+  findQueueRow,
+  listQueueRows,
+  type QueueRow,
+  type WorkQueue,
+} from '../../modules/operator/work-queue.js'
 import {
   idQueue,
   paymentQueue,
@@ -32,6 +37,7 @@ import {
   describeRefund,
   describeShop,
 } from './record-views.js'
+import { createRestoreHandler } from './restore-page.js'
 
 const outcomeSchema = z.union([actionSchema, z.literal('gone')])
 
@@ -43,26 +49,29 @@ export function createOperatorRouter(context: Context): Router {
     queue: WorkQueue<Row>,
     describeRow: DescribeRow<Row>,
   ): void {
-    pages.get(`/${section}`, (request, response) =>
+    pages.get(`/${section}`, (request, response) => {
+      const { cursor, outcome } = getFormValues(request.query)
+      const { items, nextCursor } = listQueueRows(context, queue, cursor)
       sendPage(
         context,
         response,
         <QueuePage
           navigation={loadNavigation(context, section)}
-          records={queue
-            .listRows(context)
-            .map((row) => toListedRecord(context, request, row, describeRow))}
-          outcome={outcomeSchema.safeParse(request.query.outcome).data}
+          records={items.map((row) =>
+            toListedRecord(context, request, row, describeRow),
+          )}
+          outcome={outcomeSchema.safeParse(outcome).data}
+          nextCursor={nextCursor}
         />,
-      ),
-    )
+      )
+    })
     pages.all(
       `/${section}/:id`,
       createRecordHandler(context, {
         section,
         describeRow,
         getActions: queue.getActions,
-        findRow: (id) => queue.listRows(context).find((row) => row.id === id),
+        findRow: (id) => findQueueRow(context, queue, id),
       }),
     )
   }
@@ -111,6 +120,8 @@ export function createOperatorRouter(context: Context): Router {
       findRow: (id) => ({ id, businessId: getBusiness(context, id).id }),
     }),
   )
+
+  pages.all('/restore', createRestoreHandler(context))
 
   pages.get('/audit', (request, response) => {
     const page = listAuditEntries(context, {

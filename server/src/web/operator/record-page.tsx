@@ -4,14 +4,12 @@ import type { AuditRow } from '../../modules/operator/audit-log.js'
 import type { OperatorAction } from '../../modules/operator/work-queue.js'
 import { AmountList, AmountRow } from '../shared/components/amount-list.js'
 import { BackLink } from '../shared/components/back-link.js'
-import { Button } from '../shared/components/button.js'
-import { TextAreaField, TextField } from '../shared/components/fields.js'
-import { Form, getErrorMessage } from '../shared/components/form.js'
+import { getErrorMessage } from '../shared/components/form.js'
 import { Badge, Notice } from '../shared/components/status.js'
-import { EMPTY_FORM, type FormState } from '../shared/form-state.js'
+import type { FormState } from '../shared/form-state.js'
 import { usePage } from '../shared/page-context.js'
 import { useTranslator } from '../shared/use-translator.js'
-import { ACTION_FIELDS, MAX_NOTE_LENGTH } from './action-form.js'
+import { ActionCard } from './action-card.js'
 import { AuditList, shortenId } from './audit-list.js'
 import { ConsoleLayout, type Navigation } from './console-layout.js'
 import type { ListedRecord } from './list-pages.js'
@@ -36,7 +34,7 @@ export function RecordPage({
   const tWeb = useTranslator('web')
   const { language } = usePage()
   const { section } = navigation
-  const submittedAction = actions.find(
+  const hasSubmittedCard = actions.some(
     (action) => action === form.values.action,
   )
   return (
@@ -51,7 +49,7 @@ export function RecordPage({
           <Badge tone={view.status.tone}>{view.status.label}</Badge>
         </div>
       </header>
-      {form.error && !submittedAction && (
+      {form.error && !hasSubmittedCard && (
         <Notice tone="danger">{getErrorMessage(tWeb, form.error)}</Notice>
       )}
       <Notice tone="info">{view.guidance}</Notice>
@@ -87,7 +85,7 @@ export function RecordPage({
             <ActionCard
               url={`/operator/${section}/${id}`}
               action={action}
-              form={action === submittedAction ? form : EMPTY_FORM}
+              form={form}
             />
           ))}
         </div>
@@ -99,47 +97,5 @@ export function RecordPage({
         </section>
       )}
     </ConsoleLayout>
-  )
-}
-
-function ActionCard({
-  url,
-  action,
-  form,
-}: {
-  url: string
-  action: OperatorAction
-  form: FormState
-}): VNode {
-  const t = useTranslator('operator')
-  const field = ACTION_FIELDS[action]
-  return (
-    <div class="card">
-      <Form action={url} state={form}>
-        <input type="hidden" name="action" value={action} />
-        <div class="stack stack-tight">
-          <h2>{t(`actions.${action}.title`)}</h2>
-          <p class="muted small">{t(`actions.${action}.help`)}</p>
-        </div>
-        {field === 'reason' && (
-          <TextAreaField
-            name={field}
-            label={t('fields.reason')}
-            maxLength={MAX_NOTE_LENGTH}
-          />
-        )}
-        {field && field !== 'reason' && (
-          <TextField
-            name={field}
-            label={t(`fields.${field}`)}
-            autocomplete="off"
-            maxLength={MAX_NOTE_LENGTH}
-          />
-        )}
-        <Button variant={field === 'reason' ? 'danger' : 'primary'}>
-          {t(`actions.${action}.button`)}
-        </Button>
-      </Form>
-    </div>
   )
 }
