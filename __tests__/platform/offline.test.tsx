@@ -60,6 +60,21 @@ describe('a cold start with no network', () => {
   })
 })
 
+describe('the offline banner', () => {
+  it.each([
+    ['/delivery-areas', 'Changes are saved on this phone.'],
+    ['/product/bulk', 'Changes are saved on this phone.'],
+    ['/bills/new', 'Some actions need a connection.'],
+  ])('on %s says "%s"', async (route, message) => {
+    await renderApp(route, { seller: await createSeller(server) })
+    await screen.findByRole('button', { name: 'Back' })
+    setNetworkConnected(false)
+    expect(
+      await screen.findByText(`You're offline. ${message}`),
+    ).toBeOnTheScreen()
+  })
+})
+
 describe('a stock edit made offline while the last unit is sold', () => {
   async function renderRejectedStockEdit() {
     const seller = await createSeller(server)

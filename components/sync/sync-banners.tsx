@@ -9,6 +9,16 @@ import { Banner } from './banner'
 
 const EDITS_PATH = '/pending-edits'
 
+/** By first path segment, the screens whose every change goes through the edit queue. */
+const QUEUEING_ROUTES = [
+  'delivery-areas',
+  'discounts',
+  'pending-edits',
+  'product',
+  'products',
+  'site-designer',
+]
+
 function openEdits(): void {
   router.navigate(EDITS_PATH)
 }
@@ -28,17 +38,24 @@ export function SyncBanners(): ReactElement {
 function OfflineBanner(): ReactElement {
   const { t } = useTranslation('common')
   const waitingCount = useEditCount('waiting')
-  const isEditsScreen = usePathname() === EDITS_PATH
+  const pathname = usePathname()
+
+  function getMessage(): string {
+    if (waitingCount > 0)
+      return t('offline.bannerWithEdits', { count: waitingCount })
+    return QUEUEING_ROUTES.includes(pathname.split('/')[1] ?? '')
+      ? t('offline.bannerWithQueue')
+      : t('offline.banner')
+  }
+
   return (
     <Banner
       tone="warning"
       icon="wifi-off"
-      message={
-        waitingCount > 0
-          ? t('offline.bannerWithEdits', { count: waitingCount })
-          : t('offline.banner')
+      message={getMessage()}
+      onPress={
+        waitingCount > 0 && pathname !== EDITS_PATH ? openEdits : undefined
       }
-      onPress={waitingCount > 0 && !isEditsScreen ? openEdits : undefined}
     />
   )
 }
