@@ -14,7 +14,7 @@ interface UploadOptions {
   url: string
   /** Text fields are sent before the photos. */
   fields?: Record<string, string>
-  /** The local URI of each JPEG, by multipart field name. */
+  /** The local URI of each photo, by multipart field name. */
   photoUris: Record<string, string>
   onProgress?: (fraction: number) => void
 }

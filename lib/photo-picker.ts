@@ -7,7 +7,8 @@ import { getDeviceServices } from './device-services'
 import { showToast } from './toast'
 
 const MAX_SIDE_PIXELS = 1600
-const JPEG_QUALITY = 0.75
+const COMPRESSION_QUALITY = 0.75
+const MIME_TYPES_WITH_ALPHA = ['image/png', 'image/webp']
 
 export type PhotoSource = 'camera' | 'library'
 
@@ -45,6 +46,7 @@ async function compressPhoto({
   uri,
   width,
   height,
+  mimeType = '',
 }: ImagePicker.ImagePickerAsset): Promise<LocalPhoto> {
   const context = ImageManipulator.manipulate(uri)
   if (Math.max(width, height) > MAX_SIDE_PIXELS) {
@@ -54,8 +56,11 @@ async function compressPhoto({
   }
   const image = await context.renderAsync()
   const result = await image.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: JPEG_QUALITY,
+    // JPEG would turn a logo's transparent pixels black. The server puts them on white.
+    format: MIME_TYPES_WITH_ALPHA.includes(mimeType)
+      ? SaveFormat.WEBP
+      : SaveFormat.JPEG,
+    compress: COMPRESSION_QUALITY,
   })
   image.release()
   context.release()
@@ -65,7 +70,7 @@ async function compressPhoto({
 }
 
 /**
- * Returns resized JPEGs, or none when the user cancels. A denied camera falls
+ * Returns resized photos, or none when the user cancels. A denied camera falls
  * back to the library, and a photo that cannot be read is reported in a toast.
  * `onPhoto` receives each photo as soon as it is resized.
  */

@@ -9,10 +9,11 @@ const fileStorage = { deletePickedFile: jest.fn() }
 registerDeviceServices({ fileStorage } as never)
 
 function mockLibraryPhotos(...sizes) {
-  const assets = sizes.map(([width, height], index) => ({
+  const assets = sizes.map(([width, height, mimeType], index) => ({
     uri: `photo-${index}`,
     width,
     height,
+    mimeType,
   }))
   jest
     .mocked(ImagePicker.launchImageLibraryAsync)
@@ -44,6 +45,21 @@ it.each([
     expect(context.resize.mock.calls).toEqual(expectedCalls)
   },
 )
+
+it.each([
+  ['image/heic', 'jpeg'],
+  ['image/png', 'webp'],
+])('saves %s as %s', async (mimeType, format) => {
+  const saveAsync = jest.fn().mockResolvedValue({ uri: 'saved-photo' })
+  jest.mocked(ImageManipulator.manipulate).mockReturnValueOnce({
+    renderAsync: async () => ({ saveAsync, release: jest.fn() }),
+    release: jest.fn(),
+  } as never)
+  mockLibraryPhotos([800, 600, mimeType])
+  await pickPhotos('library')
+
+  expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format }))
+})
 
 it("deletes the picker's full-size copy", async () => {
   mockLibraryPhotos([4000, 3000])

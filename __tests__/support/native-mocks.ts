@@ -55,7 +55,7 @@ jest.mock('expo-image-picker', () => ({
   })),
 }))
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
   ImageManipulator: {
     manipulate: jest.fn((uri) => ({
       resize: jest.fn(),
