@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import { launchImageLibraryAsync } from 'expo-image-picker'
 
 import {
   addProduct,
@@ -103,6 +104,18 @@ describe('product editor', () => {
         { photos: [photos[2], photos[1]] },
       ]),
     )
+  })
+
+  it('cannot be saved while picked photos are still being prepared', async () => {
+    await openEditor()
+    jest
+      .mocked(launchImageLibraryAsync)
+      .mockReturnValueOnce(new Promise(() => undefined))
+    await pressButton('Add photo')
+    await pressButton('Choose from library')
+    expect(
+      await screen.findByRole('button', { name: 'Save changes', busy: true }),
+    ).toBeOnTheScreen()
   })
 
   it.each([

@@ -18,11 +18,16 @@ interface PhotoStripProps {
   form: ProductForm
   /** Asks for a photo as soon as the form opens. */
   startsWithPicker: boolean
+  /** True until the picked photos are resized and in the form. */
+  isPicking: boolean
+  onPickingChange: (isPicking: boolean) => void
 }
 
 export function PhotoStrip({
   form,
   startsWithPicker,
+  isPicking,
+  onPickingChange,
 }: PhotoStripProps): ReactElement {
   const { t } = useTranslation('products')
   const colors = useThemeColors()
@@ -31,16 +36,15 @@ export function PhotoStrip({
     fieldState,
   } = useController({ control: form.control, name: 'photos' })
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(startsWithPicker)
-  const [isPicking, setIsPicking] = useState(false)
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null)
 
   async function addPhotos(source: PhotoSource): Promise<void> {
-    setIsPicking(true)
+    onPickingChange(true)
     const pickedPhotos = await pickPhotos(
       source,
       MAX_PHOTO_COUNT - photos.length,
     )
-    setIsPicking(false)
+    onPickingChange(false)
     if (pickedPhotos.length === 0) return
     onChange([
       ...form.getValues('photos'),

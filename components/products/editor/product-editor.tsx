@@ -41,6 +41,7 @@ export function ProductEditor({
   const remainingCount = useRemainingProductCount()
   const [sharedProduct, setSharedProduct] = useState<LocalProduct | null>(null)
   const [conflicts, setConflicts] = useState<StockConflict[]>([])
+  const [isPickingPhotos, setIsPickingPhotos] = useState(false)
   const { saveProduct, isPending, isSaved } = useSaveProduct({
     form,
     baseline,
@@ -72,7 +73,7 @@ export function ProductEditor({
       footer={
         <Button
           label={isNew ? t('editor.create') : t('common:actions.saveChanges')}
-          isLoading={isPending}
+          isLoading={isPending || isPickingPhotos}
           isDisabled={isSaved}
           onPress={submitForm}
         />
@@ -80,7 +81,12 @@ export function ProductEditor({
     >
       {isOverLimit && <ProductLimitNotice remainingCount={0} />}
       {product.isWaiting && !isPending && <WaitingBadge />}
-      <PhotoStrip form={form} startsWithPicker={isNew && !rejectedEdit} />
+      <PhotoStrip
+        form={form}
+        startsWithPicker={isNew && !rejectedEdit}
+        isPicking={isPickingPhotos}
+        onPickingChange={setIsPickingPhotos}
+      />
       <Card>
         <PriceField control={control} name="price" nextFieldName="name" />
         <TextField
