@@ -4,7 +4,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
 import { TextInput } from 'react-native'
 
-import { queryClient } from '@/lib/query-client'
+import { getBulkDraft } from '@/lib/products/bulk-draft'
+import { signOut } from '@/lib/session'
 
 import {
   addProducts,
@@ -137,11 +138,24 @@ describe('a bulk draft', () => {
     expect(readdirSync(device.durableDirectory)).toEqual([])
   })
 
+  it('is deleted with its files on sign-out', async () => {
+    const { seller, device } = await choosePhotos(2)
+    await fillField('Price of item 1', '500')
+
+    await signOut()
+
+    await screen.findByRole('button', { name: 'Send code' })
+    expect(getBulkDraft(seller.business.id)).toEqual([])
+    expect(readdirSync(device.durableDirectory)).toEqual([])
+  })
+
   it('cannot be submitted once it has outgrown the Free plan', async () => {
     const { seller } = await choosePhotos(2, 8)
+    // A submission that fails validation does not lift the limit.
+    await pressButton('Add 2 products')
+    await screen.findAllByText('Fill this in.')
 
     await addProducts(seller, 1)
-    await queryClient.invalidateQueries()
 
     await screen.findByText('1 more product fits on your Free plan.')
     expect(

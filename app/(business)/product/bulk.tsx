@@ -17,14 +17,14 @@ import { useRemainingProductCount } from '@/hooks/use-products'
 export default function BulkAddScreen(): ReactElement {
   const { t } = useTranslation('products')
   const { form, rows, isAddingPhotos, addPhotos, removeRows } = useBulkForm()
-  const { isSubmitting, isSubmitted } = form.formState
+  const { isSubmitting, isSubmitSuccessful } = form.formState
   const queueItems = useQueueBulkItems()
   const remainingCount = useRemainingProductCount()
   const freeRowCount =
     Math.min(MAX_BULK_PHOTO_COUNT, remainingCount ?? Infinity) - rows.length
   const hasRows = rows.length > 0
   // A draft can outgrow the plan while it is stored. Submitted rows count towards the limit themselves.
-  const isOverLimit = freeRowCount < 0 && !isSubmitting && !isSubmitted
+  const isOverLimit = freeRowCount < 0 && !isSubmitting && !isSubmitSuccessful
 
   const submitForm = form.handleSubmit(async ({ items }) => {
     if (await queueItems(items)) router.dismissTo('/products')
