@@ -19,6 +19,7 @@ const SUBJECT_ICONS: Record<ActionItem['subjectType'], IconName> = {
   bill: 'file-text',
   product: 'tag',
   campaign: 'mail',
+  owner_alert: 'bell',
 }
 
 export function ActionItemRow({ item }: { item: ActionItem }): ReactElement {
