@@ -108,6 +108,24 @@ describe('the orders export', () => {
     },
   )
 
+  it.each([
+    ['007', "'007"],
+    ['12/4', "'12/4"],
+    ['12E3', "'12E3"],
+    ['12', '12'],
+    ['12B Rose Court', '12B Rose Court'],
+  ])(
+    'writes the address %s as %s, which a spreadsheet does not convert',
+    async (address, expectedCell) => {
+      const { server, seller } = await setUpSeller()
+      await placeConfirmedOrder(server, seller, { address })
+
+      expect(await exportRows(seller)).toMatchObject([
+        { Address: expectedCell },
+      ])
+    },
+  )
+
   it("includes only this business's orders of the local dates", async () => {
     const { server, seller } = await setUpSeller()
     await placeConfirmedOrder(server, createSeller(server))

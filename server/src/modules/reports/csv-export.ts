@@ -22,11 +22,15 @@ export interface CsvColumn<Row> {
   getCell: (row: Row) => string | number | null
 }
 
+/** A spreadsheet rewrites these even in quotes: `007` as 7, `12/4` as a date. Date and phone cells contain a space. */
+const NUMBER_LIKE_TEXT = /^(?![1-9]\d{0,10}$)\d[\d/:.,e%-]*$/i
+
 // Every text is quoted, so that a semicolon in it starts no cell where that is the list separator.
 const CSV_OPTIONS: Options = {
   record_delimiter: 'windows',
   quoted_string: true,
   escape_formulas: true,
+  cast: { string: (text) => (NUMBER_LIKE_TEXT.test(text) ? `'${text}` : text) },
 }
 
 export function getTimeRange(
