@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { SalesSummary } from '@/api/generated'
-import { Card, Text } from '@/components/ui'
+import { Badge, Card, Text } from '@/components/ui'
 import { cn } from '@/utils/cn'
 import { formatDate, formatWeekday } from '@/utils/dates'
 import { formatNumber } from '@/utils/money'
@@ -19,6 +19,11 @@ export function MonthCard({
   const { t } = useTranslation('home')
   const [selectedDate, setSelectedDate] = useState<string | null>(null)
   const selectedDay = days.find(({ date }) => date === selectedDate)
+  const axisLabels = [
+    days[0] ? formatDate(days[0].date) : '',
+    t('chart.period'),
+    t('chart.today'),
+  ]
 
   return (
     <Card className="gap-2">
@@ -47,9 +52,11 @@ export function MonthCard({
         onSelect={setSelectedDate}
       />
       <View className="flex-row justify-between">
-        <Text variant="caption">{days[0] && formatDate(days[0].date)}</Text>
-        <Text variant="caption">{t('chart.period')}</Text>
-        <Text variant="caption">{t('chart.today')}</Text>
+        {axisLabels.map((label) => (
+          <Text key={label} variant="caption" maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+        ))}
       </View>
     </Card>
   )
@@ -63,7 +70,7 @@ interface FigureProps {
 
 function Figure({ caption, amount, children }: FigureProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-end gap-x-2 gap-y-1">
+    <View className="flex-row flex-wrap items-end justify-between gap-x-2 gap-y-1">
       <View className="max-w-full">
         <Text variant="caption" numberOfLines={1}>
           {caption}
@@ -84,22 +91,10 @@ function ChangeBadge({
   if (percent === null) return null
   const change = `${percent > 0 ? '+' : '−'}${formatNumber(Math.abs(percent))}%`
   return (
-    // Beside a long amount the label takes two lines, which Badge does not allow.
-    <View className="mb-1 min-w-[84px] flex-1 items-end">
-      <View
-        className={cn(
-          'rounded-xl px-2.5 py-[3px]',
-          percent > 0 ? 'bg-success-fill' : 'bg-neutral-fill',
-        )}
-      >
-        <Text
-          variant="label"
-          color={percent > 0 ? 'success' : 'neutral'}
-          className="text-center"
-        >
-          {percent === 0 ? t('month.same') : t('month.change', { change })}
-        </Text>
-      </View>
-    </View>
+    <Badge
+      tone={percent > 0 ? 'success' : 'neutral'}
+      label={percent === 0 ? t('month.same') : t('month.change', { change })}
+      className="mb-1"
+    />
   )
 }

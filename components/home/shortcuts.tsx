@@ -65,7 +65,12 @@ export function Shortcuts(): ReactElement {
           <View className="h-14 w-14 items-center justify-center rounded-full bg-card">
             <Icon name={icon} size={22} />
           </View>
-          <Text variant="caption" weight="medium" className="text-center">
+          <Text
+            variant="caption"
+            weight="medium"
+            maxFontSizeMultiplier={1.15}
+            className="text-center"
+          >
             {t(`shortcuts.${name}`)}
           </Text>
         </Pressable>

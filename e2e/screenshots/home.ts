@@ -115,6 +115,15 @@ test('Home of a suspended shop', async ({ page, openApp, server }) => {
         json: { ...seller.business, isSuspended: true },
       }),
   )
+  const home = await seller.api.get('/home')
+  await page.route(
+    `${server.url}/businesses/${seller.business.id}/home`,
+    async (route) =>
+      route.fulfill({
+        response: await route.fetch(),
+        json: { ...home, payout: { ...home.payout, date: null } },
+      }),
+  )
   await openApp('/', { seller })
   await page.getByText('This shop is suspended').waitFor()
   await page.getByText('This month').waitFor()

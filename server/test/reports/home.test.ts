@@ -144,7 +144,7 @@ describe('roles', () => {
 })
 
 describe('setup steps', () => {
-  it('are ticked off as the shop is set up', async () => {
+  it('are marked done as the shop is set up', async () => {
     const { server, seller } = await setUpSeller({ verified: 'pending' })
     insertProduct(server, seller.business)
     insertDeliveryArea(server, seller.business)
