@@ -131,7 +131,7 @@ describe('discounts', () => {
     await screen.findByText('Delete SAVE10?')
     await pressButton('Delete code')
     expect(
-      await screen.findByText('Give buyers a reason to order today'),
+      await screen.findByText('Give buyers a reason to order'),
     ).toBeOnTheScreen()
     expect((await seller.api.get('/discounts')).items).toEqual([])
   })

@@ -7,8 +7,8 @@ import type { CampaignSummary } from '@/api/generated'
 import { QueryList } from '@/components/layout'
 import {
   Card,
+  CardSkeleton,
   EmptyState,
-  ListSkeleton,
   PlanNotice,
   Text,
 } from '@/components/ui'
@@ -75,7 +75,13 @@ export function CampaignList(): ReactElement {
       items={campaigns}
       keyExtractor={(campaign) => campaign.id}
       renderItem={({ item }) => <CampaignRow campaign={item} />}
-      skeleton={<ListSkeleton leading="none" />}
+      skeleton={
+        <>
+          <CardSkeleton />
+          <CardSkeleton />
+          <CardSkeleton />
+        </>
+      }
       header={
         !isUnlocked &&
         campaigns.length > 0 && (

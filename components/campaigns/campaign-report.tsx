@@ -37,9 +37,14 @@ function DeliveryCard({ campaign }: { campaign: Campaign }): ReactElement {
         <CampaignBadge campaign={campaign} />
         <Text variant="caption">{formatDateTime(updatedAt)}</Text>
       </View>
-      <Text role="heading" variant="heading">
-        {campaign.subject}
-      </Text>
+      <View className="gap-0.5">
+        <Text role="heading" variant="heading">
+          {campaign.subject}
+        </Text>
+        <Text color="muted" numberOfLines={2}>
+          {campaign.excerpt}
+        </Text>
+      </View>
       <Divider />
       <View>
         <Text variant="display">{formatNumber(sentCount)}</Text>

@@ -35,7 +35,7 @@ export function SubscriberSheet({
   return (
     <>
       <Sheet
-        isOpen={subscriber !== null}
+        isOpen={subscriber !== null && !confirmation.isOpen}
         onClose={onClose}
         title={subscriber?.email ?? ''}
         description={

@@ -47,12 +47,12 @@ test('discounts locked by plan', async ({ page, openApp, seller, server }) => {
   await page.getByText('Sell more with discount codes').waitFor()
   await captureScreen(page, 'discounts-locked')
 
-  const formerSubscriber = await createSeller(server, { plan: 'starter' })
-  await createDiscount(formerSubscriber)
-  await server.api.post(`/dev/businesses/${formerSubscriber.business.id}`, {
+  const downgradedSeller = await createSeller(server, { plan: 'starter' })
+  await createDiscount(downgradedSeller)
+  await server.api.post(`/dev/businesses/${downgradedSeller.business.id}`, {
     plan: 'free',
   })
-  await openApp('/discounts', { seller: formerSubscriber })
+  await openApp('/discounts', { seller: downgradedSeller })
   await page.getByText('Your codes are paused').waitFor()
   await captureScreen(page, 'discounts-paused')
 })

@@ -85,6 +85,14 @@ describe('a draft', () => {
     expect($('.body div').html()).toBe('<p>One<br>two</p><p>Three</p>')
   })
 
+  it('has an excerpt that separates unpunctuated lines with a dot', async () => {
+    const { draft } = await setUpDraft({
+      bodyHtml:
+        '<h2>Sale</h2><p>15% off.</p><ul><li>Bags</li><li>Hats</li></ul>',
+    })
+    expect(draft.excerpt).toBe('Sale · 15% off. Bags · Hats')
+  })
+
   it('accepts deeply nested markup', async () => {
     expect(
       (await setUpDraft({ bodyHtml: `Hi${'<b>'.repeat(6_000)}` })).draft
@@ -126,7 +134,7 @@ describe('a draft', () => {
     expect((await seller.api.get(path)).body.subject).toBe('New arrivals')
   })
 
-  it('is out of reach of another business', async () => {
+  it('is inaccessible to another business', async () => {
     const { server, seller, draft, path } = await setUpDraft()
     const otherSeller = createSeller(server, { plan: 'pro' })
     await saveDraft(

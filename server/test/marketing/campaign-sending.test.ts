@@ -141,17 +141,19 @@ describe('sending', () => {
   it('skips buyers who unsubscribe in mid-send, queued or not', async () => {
     const { server, addresses, getCampaign } = await setUpCampaign(45)
     await sendFirstEmails(server)
-    const leavingAddresses = [addresses[19], addresses[44]]
+    const unsubscribedAddresses = [addresses[19], addresses[44]]
     for (const { email, unsubscribeToken } of server.context.db
       .select()
       .from(subscribers)
       .all()) {
-      if (leavingAddresses.includes(email))
+      if (unsubscribedAddresses.includes(email))
         await server.http.post(`/u/${unsubscribeToken}`)
     }
     await server.drainOutbox()
     expect(listRecipients(server)).toEqual(
-      addresses.filter((address) => !leavingAddresses.includes(address)).sort(),
+      addresses
+        .filter((address) => !unsubscribedAddresses.includes(address))
+        .sort(),
     )
     expect(await getCampaign()).toMatchObject({
       status: 'sent',

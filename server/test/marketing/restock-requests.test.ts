@@ -35,7 +35,7 @@ async function setUpProduct(overrides = {}) {
         email,
         language,
       }),
-    countWaiting: () =>
+    getWaitingCount: () =>
       countWaitingBuyers(server.context, [variantId]).get(variantId) ?? 0,
     restockProduct: async () => {
       await changeStock(seller, product, 0, 3)
@@ -46,10 +46,10 @@ async function setUpProduct(overrides = {}) {
 
 describe('a request', () => {
   it('counts a repeated address once', async () => {
-    const { server, business, product, countWaiting } = await setUpProduct()
+    const { server, business, product, getWaitingCount } = await setUpProduct()
     await requestRestock(server, business, product, 'amina@example.com')
     await requestRestock(server, business, product, ' Amina@example.com')
-    expect(countWaiting()).toBe(1)
+    expect(getWaitingCount()).toBe(1)
   })
 
   it('is not a subscription', async () => {
@@ -59,8 +59,8 @@ describe('a request', () => {
   })
 
   it('is not stored for a variant in stock', async () => {
-    const { addRequest, countWaiting } = await setUpProduct({ stock: 1 })
-    expect([addRequest(), countWaiting()]).toEqual(['in_stock', 0])
+    const { addRequest, getWaitingCount } = await setUpProduct({ stock: 1 })
+    expect([addRequest(), getWaitingCount()]).toEqual(['in_stock', 0])
   })
 
   it.each([
@@ -192,13 +192,13 @@ describe('the email', () => {
   })
 
   it('waits when the variant sold out again before the task ran', async () => {
-    const { server, seller, product, addRequest, countWaiting } =
+    const { server, seller, product, addRequest, getWaitingCount } =
       await setUpProduct()
     addRequest()
     await changeStock(seller, product, 0, 3)
     await changeStock(seller, product, 3, 0)
     await server.runJobs()
-    expect([server.email.messages.length, countWaiting()]).toEqual([0, 1])
+    expect([server.email.messages.length, getWaitingCount()]).toEqual([0, 1])
   })
 
   it('waits until a hidden product is shown', async () => {
@@ -216,12 +216,12 @@ describe('the email', () => {
   })
 
   it('pauses on a plan without restock emails', async () => {
-    const { server, business, addRequest, restockProduct, countWaiting } =
+    const { server, business, addRequest, restockProduct, getWaitingCount } =
       await setUpProduct()
     addRequest()
     updateBusiness(server.context, business.id, { plan: 'starter' })
     await restockProduct()
-    expect([server.email.messages.length, countWaiting()]).toEqual([0, 1])
+    expect([server.email.messages.length, getWaitingCount()]).toEqual([0, 1])
   })
 
   it('reaches each of more buyers than one batch holds, once', async () => {

@@ -36,6 +36,7 @@ export function removeBlankLines(bodyHtml: string): string {
 export function getExcerpt(bodyText: string): string {
   return bodyText
     .slice(0, EXCERPT_LENGTH)
+    .replace(/(?<=[.!?:])\s*\n[\s•]*/g, ' ')
     .replace(/\s*\n[\s•]*/g, ' · ')
     .toWellFormed()
 }
