@@ -1,6 +1,6 @@
 import {
   createDraft,
-  findEmail,
+  editDraft,
   joinEmailList,
 } from '../../__tests__/support/test-marketing'
 import {
@@ -10,7 +10,6 @@ import {
   test,
   waitUntil,
 } from '../support'
-import { capturePage } from '../support/web-pages'
 
 test('subscribers', async ({ page, openApp, server }) => {
   await openApp('/email-marketing', {
@@ -26,14 +25,15 @@ test('subscribers', async ({ page, openApp, server }) => {
   await captureScreen(page, 'subscriber')
   await page.getByRole('button', { name: 'Unsubscribe them' }).click()
   await captureScreen(page, 'subscriber-remove')
+
+  await page.reload()
+  await page.getByRole('tab', { name: /Subscribers/ }).click()
+  await page.getByPlaceholder('Search by email').fill('wanjiku')
+  await page.getByText('wanjiku.kamau@example.com').click()
+  await captureScreen(page, 'subscriber-unsubscribed')
 })
 
-test('a campaign from draft to inbox', async ({
-  page,
-  openApp,
-  server,
-  context,
-}) => {
+test('a campaign from draft to report', async ({ page, openApp, server }) => {
   await openApp('/email-marketing', {
     seller: await signInDemoOwner(server, 'savanna-home'),
   })
@@ -55,40 +55,6 @@ test('a campaign from draft to inbox', async ({
   await page.getByText(/of \d+ emails sent/).waitFor()
   await page.getByText('You can close the app').waitFor({ state: 'hidden' })
   await captureScreen(page, 'campaign-sent')
-
-  const email = await findEmail(server, '/u/')
-  const buyerPage = await context.newPage()
-  await buyerPage.goto(email.pageUrl)
-  await capturePage(buyerPage, 'email-campaign')
-  await buyerPage.goto(email.text.match(/\S+\/u\/\S+/)![0])
-  await capturePage(buyerPage, 'unsubscribe')
-  await buyerPage.getByRole('button', { name: 'Unsubscribe' }).click()
-  await buyerPage
-    .getByRole('heading', { name: "You're unsubscribed" })
-    .waitFor()
-  await capturePage(buyerPage, 'unsubscribe-done')
-})
-
-test('restock email', async ({ page, server }) => {
-  const seller = await signInDemoOwner(server, 'savanna-home')
-  const [product] = (await seller.api.get('/products?filter=sold_out')).items
-  await seller.api.patch(`/products/${product.id}`, {
-    variants: [{ id: product.variants[0].id, stock: 3, expectedStock: 0 }],
-  })
-  const email = await findEmail(server, 'Order now')
-  await page.goto(email.pageUrl)
-  await capturePage(page, 'email-restock')
-})
-
-test('an email with a logo', async ({ page, server }) => {
-  const seller = await signInDemoOwner(server)
-  await server.api.post('/dev/businesses/zuri-threads', { plan: 'business' })
-  const { id } = await createDraft(seller)
-  await seller.api.post(`/campaigns/${id}/test`, { email: 'owner@example.com' })
-  await seller.api.delete(`/campaigns/${id}`)
-  await server.api.post('/dev/businesses/zuri-threads', { plan: 'starter' })
-  await page.goto((await findEmail(server, 'list of Zuri Threads')).pageUrl)
-  await capturePage(page, 'email-campaign-with-logo')
 })
 
 test('first campaign', async ({ page, openApp, server }) => {
@@ -103,6 +69,21 @@ test('first campaign', async ({ page, openApp, server }) => {
   await captureScreen(page, 'campaign-errors')
   await page.getByRole('button', { name: 'Add a link' }).click()
   await captureScreen(page, 'campaign-link')
+})
+
+test('a draft that another phone changed', async ({
+  page,
+  openApp,
+  server,
+}) => {
+  const seller = await createSeller(server, { plan: 'business' })
+  const draft = await createDraft(seller)
+  await openApp(`/campaigns/${draft.id}`, { seller })
+  await page.getByLabel('Subject').waitFor()
+  await editDraft(seller, draft, 'Baskets are back')
+  await page.getByLabel('Subject').fill('New baskets, 15% off')
+  await page.getByRole('button', { name: 'Save as a new draft' }).waitFor()
+  await captureScreen(page, 'campaign-conflict')
 })
 
 test('campaigns locked by plan', async ({ page, openApp, seller }) => {
