@@ -8,20 +8,32 @@ import dressImage from '@/assets/images/showcase/dress.jpg'
 import sandalsImage from '@/assets/images/showcase/sandals.jpg'
 import { IconTile, Image, Text } from '@/components/ui'
 import { SHADOWS } from '@/constants/theme.constant'
+import { useHasLargeText } from '@/hooks/use-has-large-text'
 import { useThemeColors } from '@/hooks/use-theme'
+import { cn } from '@/utils/cn'
 
 const HEIGHT_RATIO = 0.36
+const COMPACT_HEIGHT_RATIO = 0.24
+const MIN_TALL_WINDOW_HEIGHT = 780
 
-/** Three products on a shelf, and the payment for one of them. */
-export function WelcomeIllustration(): ReactElement {
-  const { t } = useTranslation('auth')
+/** Three products on a shelf, and a payment. It shrinks so that the form stays on screen. */
+export function WelcomeIllustration(): ReactElement | null {
   const colors = useThemeColors()
   const { height } = useWindowDimensions()
+  const isTall = height >= MIN_TALL_WINDOW_HEIGHT
+  const hasLargeText = useHasLargeText()
+  if (hasLargeText) return null
+
   return (
     <View
       aria-hidden
-      className="overflow-hidden rounded-3xl px-5 pb-20"
-      style={{ height: height * HEIGHT_RATIO }}
+      className={cn(
+        'overflow-hidden rounded-3xl',
+        isTall ? 'px-5 pb-20' : 'px-8 pb-3',
+      )}
+      style={{
+        height: height * (isTall ? HEIGHT_RATIO : COMPACT_HEIGHT_RATIO),
+      }}
     >
       <LinearGradient
         colors={[colors['primary-light'], colors['primary-dark']]}
@@ -43,19 +55,26 @@ export function WelcomeIllustration(): ReactElement {
         />
       </View>
       <View className="h-2.5 rounded-full bg-on-primary" />
-      <View
-        className="absolute bottom-3.5 flex-row items-center gap-2.5 self-center rounded-2xl bg-card py-2 pl-2 pr-4"
-        style={SHADOWS.floating}
-      >
-        <IconTile icon="check" tone="success" />
-        <View>
-          <Text weight="bold" maxFontSizeMultiplier={1}>
-            {t('illustration.amount')}
-          </Text>
-          <Text variant="caption" maxFontSizeMultiplier={1}>
-            {t('illustration.status')}
-          </Text>
-        </View>
+      {isTall && <PaymentCard />}
+    </View>
+  )
+}
+
+function PaymentCard(): ReactElement {
+  const { t } = useTranslation('auth')
+  return (
+    <View
+      className="absolute bottom-3.5 flex-row items-center gap-2.5 self-center rounded-2xl bg-card py-2 pl-2 pr-4"
+      style={SHADOWS.floating}
+    >
+      <IconTile icon="check" tone="success" />
+      <View>
+        <Text weight="bold" maxFontSizeMultiplier={1}>
+          {t('illustration.amount')}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={1}>
+          {t('illustration.status')}
+        </Text>
       </View>
     </View>
   )

@@ -14,6 +14,10 @@ test('sign-in', async ({ page, openApp, server }) => {
   await page.getByText('Your shop, one link away').waitFor()
   await captureScreen(page, 'sign-in')
 
+  await page.getByRole('button', { name: 'Use email instead' }).click()
+  await captureScreen(page, 'sign-in-email')
+  await page.getByRole('button', { name: 'Use phone instead' }).click()
+
   await page.getByLabel('Phone number').fill('0712 34')
   await page.getByRole('button', { name: 'Send code' }).click()
   await captureScreen(page, 'sign-in-error')
@@ -27,9 +31,15 @@ test('sign-in', async ({ page, openApp, server }) => {
 
   const wrongCode =
     (await readOneTimeCode(server, phone)) === '000000' ? '111111' : '000000'
-  for (let triesLeft = MAX_WRONG_CODES - 1; triesLeft > 0; triesLeft--) {
+  for (
+    let remainingAttempts = MAX_WRONG_CODES - 1;
+    remainingAttempts > 0;
+    remainingAttempts--
+  ) {
     await codeInput.fill(wrongCode)
-    await page.getByText(new RegExp(`${triesLeft} tr(y|ies) left`)).waitFor()
+    await page
+      .getByText(new RegExp(`${remainingAttempts} tr(y|ies) left`))
+      .waitFor()
   }
   await captureScreen(page, 'sign-in-code-wrong')
   await codeInput.fill(wrongCode)
@@ -62,4 +72,11 @@ test('sign-in in Swahili at 320 dp', async ({ page, openApp }) => {
   await openApp('/sign-in', { language: 'sw' })
   await page.getByText('Tuma msimbo').waitFor()
   await captureScreen(page, 'sign-in-narrow')
+})
+
+test('sign-in on a short screen', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 360, height: 720 })
+  await openApp('/sign-in')
+  await page.getByText('Send code').waitFor()
+  await captureScreen(page, 'sign-in-short')
 })
