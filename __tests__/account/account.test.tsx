@@ -137,7 +137,7 @@ describe('Account settings', () => {
     )
   })
 
-  it('names what prevents deletion', async () => {
+  async function openBlockedDeletion() {
     const seller = await createSeller(server)
     await seller.api.post('/bills', {
       customerName: 'Amina',
@@ -146,9 +146,19 @@ describe('Account settings', () => {
       lines: [{ description: 'Tailoring', quantity: 1, unitPrice: 800_00 }],
     })
     await renderApp('/delete-account', { seller })
+  }
+
+  it('names what prevents deletion', async () => {
+    await openBlockedDeletion()
     expect(
       await screen.findByText('Collect or void the unpaid bills'),
     ).toBeOnTheScreen()
+  })
+
+  it('opens the business that prevents deletion', async () => {
+    await openBlockedDeletion()
+    await pressButton(/Open this shop/)
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen()
   })
 
   it('signs out everywhere', async () => {

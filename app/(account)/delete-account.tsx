@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { deleteAccount } from '@/api/generated'
 import { checkAccountDeletionOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { QueryState, StackScreen } from '@/components/layout'
+import { DeletionBlockers } from '@/components/settings/deletion-blockers'
 import { DeletionSummary } from '@/components/settings/deletion-summary'
 import { Button, ConfirmSheet } from '@/components/ui'
 import { useDisclosure } from '@/hooks/use-disclosure'
@@ -14,7 +15,7 @@ import { showToast } from '@/lib/toast'
 export default function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('settings')
   const confirmation = useDisclosure()
-  // A cached answer could hide a shop or a balance that the deletion would affect.
+  // A cached response could hide a shop or a balance that the deletion would affect.
   const query = useQuery({
     ...checkAccountDeletionOptions(),
     staleTime: 0,
@@ -50,7 +51,13 @@ export default function DeleteAccountScreen(): ReactElement {
       }
     >
       <QueryState query={query}>
-        {(check) => <DeletionSummary check={check} />}
+        {({ canDelete, businesses }) =>
+          canDelete ? (
+            <DeletionSummary businesses={businesses} />
+          ) : (
+            <DeletionBlockers businesses={businesses} />
+          )
+        }
       </QueryState>
       <ConfirmSheet
         isOpen={confirmation.isOpen}

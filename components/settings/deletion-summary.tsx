@@ -1,62 +1,21 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { AccountDeletionCheck, DeletionBlocker } from '@/api/generated'
-import {
-  EmptyState,
-  ListGroup,
-  ListRow,
-  Notice,
-  type IconName,
-} from '@/components/ui'
+import type { AccountDeletionCheck } from '@/api/generated'
+import { EmptyState, ListGroup, ListRow, Notice } from '@/components/ui'
 import { formatMoney } from '@/utils/money'
 
-const BLOCKER_ICONS: Record<DeletionBlocker, IconName> = {
-  open_orders: 'inbox',
-  open_bills: 'file-text',
-  open_payments: 'clock',
-  open_refunds: 'corner-up-left',
-  open_payouts: 'send',
-  positive_balance: 'credit-card',
-  negative_balance: 'credit-card',
-}
+const EFFECTS = [
+  { name: 'erased', icon: 'user-x' },
+  { name: 'left', icon: 'log-out' },
+  { name: 'kept', icon: 'archive' },
+] as const
 
-/** What prevents the deletion, or else what it will do. */
+/** What deleting the account will do. */
 export function DeletionSummary({
-  check,
-}: {
-  check: AccountDeletionCheck
-}): ReactElement {
+  businesses,
+}: Pick<AccountDeletionCheck, 'businesses'>): ReactElement {
   const { t } = useTranslation('settings')
-  const { businesses, canDelete } = check
-
-  if (!canDelete) {
-    return (
-      <>
-        <EmptyState
-          icon="lock"
-          title={t('deletion.blockedTitle')}
-          message={t('deletion.blockedMessage')}
-          className="pb-2 pt-6"
-        />
-        {businesses.map((business) => (
-          <ListGroup key={business.id} title={business.name}>
-            {business.blockers.map((blocker) => (
-              <ListRow
-                key={blocker}
-                icon={BLOCKER_ICONS[blocker]}
-                tone="warning"
-                title={t(`deletion.blockers.${blocker}`, {
-                  amount: formatMoney(business.balance, business),
-                })}
-              />
-            ))}
-          </ListGroup>
-        ))}
-      </>
-    )
-  }
-
   return (
     <>
       <EmptyState
@@ -66,6 +25,16 @@ export function DeletionSummary({
         message={t('deletion.message')}
         className="pb-2 pt-6"
       />
+      <ListGroup>
+        {EFFECTS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`deletion.effects.${name}.title`)}
+            subtitle={t(`deletion.effects.${name}.detail`)}
+          />
+        ))}
+      </ListGroup>
       <ListGroup
         title={t('deletion.closingTitle')}
         footnote={t('deletion.closingFootnote')}

@@ -69,12 +69,20 @@ test('loading and load error', async ({ page, openApp, server, seller }) => {
 
 test('settings', async ({ page, openApp, seller }) => {
   await openApp('/settings', { seller })
-  await page.getByText('Signed in as').waitFor()
+  await page.getByRole('switch').waitFor()
   await captureScreen(page, 'settings')
 
   await page.getByRole('button', { name: /Appearance/ }).click()
   await captureScreen(page, 'settings-appearance')
   await page.getByRole('radio', { name: 'Same as phone' }).click()
+
+  await page.getByRole('button', { name: /Language/ }).click()
+  await captureScreen(page, 'settings-language')
+  await page.getByRole('radio', { name: 'English' }).click()
+
+  await page.getByRole('button', { name: /Sign out everywhere/ }).click()
+  await captureScreen(page, 'settings-sign-out-everywhere')
+  await page.getByRole('button', { name: 'Cancel' }).click()
 
   await page.getByRole('button', { name: 'Sign out', exact: true }).click()
   await captureScreen(page, 'settings-sign-out')
@@ -84,6 +92,8 @@ test('account deletion', async ({ page, openApp, server, seller }) => {
   await openApp('/delete-account', { seller })
   await page.getByText('These shops close for good').waitFor()
   await captureScreen(page, 'delete-account')
+  await page.getByRole('button', { name: 'Delete my account' }).click()
+  await captureScreen(page, 'delete-account-confirm')
 
   await openApp('/delete-account', { seller: await signInDemoOwner(server) })
   await page.getByText(/can't be deleted yet/).waitFor()
