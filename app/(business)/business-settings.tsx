@@ -50,7 +50,7 @@ export default function BusinessSettingsScreen(): ReactElement {
         />
       }
     >
-      <Card>
+      <Card className="gap-4">
         <TextField
           control={form.control}
           name="name"

@@ -3,6 +3,7 @@ import {
   captureScreen,
   createSeller,
   signInDemoOwner,
+  signInUser,
   test,
 } from '../support'
 
@@ -38,6 +39,9 @@ test('staff invitation', async ({ page, openApp, server }) => {
   await page.getByRole('button', { name: 'Send invitation' }).click()
   await page.getByText('Invitation sent').waitFor()
   await captureScreen(page, 'staff-invited')
+
+  await page.getByRole('button', { name: /Achieng Odhiambo/ }).click()
+  await captureScreen(page, 'staff-invitation-cancel')
 })
 
 test('staff locked by plan', async ({ page, openApp, seller }) => {
@@ -55,4 +59,43 @@ test('staff paused by a lower plan', async ({ page, openApp, server }) => {
   await openApp('/staff', { seller })
   await page.getByText('Brian').waitFor()
   await captureScreen(page, 'staff-paused')
+})
+
+for (const role of ['manager', 'orders']) {
+  test(`more for the ${role} role`, async ({ page, openApp, server }) => {
+    const owner = await createSeller(server, { plan: 'business' })
+    await openApp('/more', { seller: await addStaffMember(owner, role) })
+    await page.getByText('Customers').waitFor()
+    await captureScreen(page, `more-${role}-role`)
+  })
+}
+
+test('invitation while on Create business', async ({
+  page,
+  openApp,
+  server,
+}) => {
+  const owner = await createSeller(server, { plan: 'business' })
+  const invitee = await signInUser(server)
+  await openApp('/', { seller: invitee })
+  await page.getByText(/Joining a shop as staff/).scrollIntoViewIfNeeded()
+  await captureScreen(page, 'business-new-staff-hint')
+
+  await owner.api.post('/invitations', {
+    name: 'Brian',
+    phone: invitee.identifier,
+    role: 'orders',
+  })
+  // The app refetches when it returns to the foreground.
+  for (const visibilityState of ['hidden', 'visible']) {
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      })
+      document.dispatchEvent(new Event('visibilitychange'))
+    }, visibilityState)
+  }
+  await page.getByText('Open that shop').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'business-new-staff-access')
 })
