@@ -10,7 +10,7 @@ import { useLanguageSync } from '@/hooks/use-language-sync'
 import { AppProviders } from '@/providers/app-providers'
 import { useSessionStore } from '@/stores/session.store'
 
-export { ErrorBoundary } from '@/components/sync/error-boundary'
+export { ErrorBoundary } from '@/components/layout/error-boundary'
 
 void SplashScreen.preventAutoHideAsync()
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto'
 import { useTranslation } from 'react-i18next'
 
+import { isEditOfType } from '@/lib/edit-queue/edit-type'
 import { createProductEdit } from '@/lib/edits/product.edit'
 import { deleteBulkDraft, getDraftPhoto } from '@/lib/products/bulk-draft'
 import type { BulkValues } from '@/schemas/product.schema'
@@ -8,11 +9,7 @@ import { useBulkAddStore } from '@/stores/bulk-add.store'
 import { useBulkDraftStore } from '@/stores/bulk-draft.store'
 
 import { useActiveBusiness } from './use-active-business'
-import {
-  isEditOfType,
-  useEditMutation,
-  useUnsyncedEdits,
-} from './use-edit-queue'
+import { useEditMutation, useUnsyncedEdits } from './use-edit-queue'
 import { useMoney } from './use-money'
 
 export interface BulkProgress {

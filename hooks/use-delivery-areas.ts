@@ -3,6 +3,7 @@ import { useMemo } from 'react'
 
 import type { DeliveryArea, ListDeliveryAreasResponse } from '@/api/generated'
 import { listDeliveryAreasOptions } from '@/api/generated/@tanstack/react-query.gen'
+import { isEditOfType } from '@/lib/edit-queue/edit-type'
 import {
   createAreaEdit,
   deleteAreaEdit,
@@ -11,7 +12,7 @@ import {
 import type { QueuedEdit } from '@/stores/edit-queue.store'
 
 import { useActiveBusiness } from './use-active-business'
-import { isEditOfType, usePendingEdits } from './use-edit-queue'
+import { usePendingEdits } from './use-edit-queue'
 
 export type LocalArea = DeliveryArea & { isWaiting?: boolean }
 

@@ -7,11 +7,12 @@ import type {
   ListDiscountsResponse,
 } from '@/api/generated'
 import { listDiscountsOptions } from '@/api/generated/@tanstack/react-query.gen'
+import { isEditOfType } from '@/lib/edit-queue/edit-type'
 import { deleteDiscountEdit, saveDiscountEdit } from '@/lib/edits/discount.edit'
 import type { QueuedEdit } from '@/stores/edit-queue.store'
 
 import { useActiveBusiness } from './use-active-business'
-import { isEditOfType, usePendingEdits } from './use-edit-queue'
+import { usePendingEdits } from './use-edit-queue'
 
 /** `status` and `url` are absent until the server has the code. */
 export interface DiscountItem extends DiscountInput {

@@ -5,7 +5,6 @@ import {
 } from '@tanstack/react-query'
 import { useShallow } from 'zustand/react/shallow'
 
-import { getDeviceServices } from '@/lib/device-services'
 import { submitEdit } from '@/lib/edit-queue/edit-actions'
 import type {
   EditInput,
@@ -13,7 +12,6 @@ import type {
   EditType,
   OperationData,
 } from '@/lib/edit-queue/edit-type'
-import type { LocalPhoto } from '@/lib/photo-picker'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 import {
   useEditQueueStore,
@@ -21,9 +19,6 @@ import {
   type QueuedEdit,
 } from '@/stores/edit-queue.store'
 import { useSessionStore } from '@/stores/session.store'
-
-export type TypedEdit<Data extends OperationData> = QueuedEdit &
-  Pick<Data, 'path' | 'body'>
 
 function useUserEdits(isMatch: (edit: QueuedEdit) => boolean): QueuedEdit[] {
   const userId = useSessionStore((state) => state.user?.id)
@@ -55,13 +50,6 @@ export function usePendingEdits(): QueuedEdit[] {
   )
 }
 
-export function isEditOfType<Data extends OperationData>(
-  edit: QueuedEdit,
-  editType: EditType<Data>,
-): edit is TypedEdit<Data> {
-  return edit.method === editType.method && edit.url === editType.url
-}
-
 /** The edit that a form's `?editId=` parameter names. */
 export function useRejectedEdit(
   editId: string | undefined,
@@ -83,14 +71,6 @@ export function useEditCount(status: QueuedEdit['status']): number {
       edits.filter((edit) => edit.userId === userId && edit.status === status)
         .length,
   )
-}
-
-export function getEditPhotos(edit: QueuedEdit): LocalPhoto[] {
-  const { fileStorage } = getDeviceServices()
-  return edit.photos.map(({ id, fileName }) => ({
-    id,
-    uri: fileStorage.getDurableFileUri(fileName),
-  }))
 }
 
 /** The uploaded fraction of a queued photo, from 0 to 1. */

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 
 import type { Business } from '@/api/generated'
+import { getEditPhotos } from '@/lib/edit-queue/queue-storage'
 import {
   applyProductChanges,
   type LocalProduct,
@@ -16,7 +17,6 @@ import {
 import type { QueuedEdit } from '@/stores/edit-queue.store'
 
 import { useActiveBusiness } from './use-active-business'
-import { getEditPhotos } from './use-edit-queue'
 import { useZodForm } from './use-zod-form'
 
 export type ProductForm = UseFormReturn<

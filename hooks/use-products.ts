@@ -19,6 +19,7 @@ import {
   listProductsInfiniteOptions,
   listProductsInfiniteQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { isEditOfType } from '@/lib/edit-queue/edit-type'
 import { createProductEdit } from '@/lib/edits/product.edit'
 import {
   getNextCursor,
@@ -32,10 +33,10 @@ import {
   matchesSearch,
   sortNewestFirst,
 } from '@/lib/products/product-filters'
+import { overlayProductEdits } from '@/lib/products/product-overlay'
 
-import { overlayProductEdits } from './product-overlay'
 import { useActiveBusiness } from './use-active-business'
-import { isEditOfType, usePendingEdits } from './use-edit-queue'
+import { usePendingEdits } from './use-edit-queue'
 
 type ProductPages = InfiniteData<ListProductsResponse>
 type ProductPagesQuery = UseInfiniteQueryResult<ProductPages>

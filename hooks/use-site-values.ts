@@ -1,14 +1,11 @@
 import type { Business, UpdateSiteData } from '@/api/generated'
+import { isEditOfType } from '@/lib/edit-queue/edit-type'
+import { getEditPhotos } from '@/lib/edit-queue/queue-storage'
 import { updateSiteEdit } from '@/lib/edits/site.edit'
 import type { SiteImage, SiteValues } from '@/schemas/site.schema'
 
 import { useActiveBusiness } from './use-active-business'
-import {
-  getEditPhotos,
-  isEditOfType,
-  usePendingEdits,
-  useRejectedEdit,
-} from './use-edit-queue'
+import { usePendingEdits, useRejectedEdit } from './use-edit-queue'
 
 type SiteDesign = UpdateSiteData['body']
 

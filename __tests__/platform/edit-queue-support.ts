@@ -6,6 +6,7 @@ import { AxiosError, getAdapter } from 'axios'
 import { client } from '@/api/generated/client.gen'
 import { submitEdit } from '@/lib/edit-queue/edit-actions'
 import { getEdits } from '@/lib/edit-queue/queue-storage'
+import { createProductEdit, updateProductEdit } from '@/lib/edits/product.edit'
 
 import { createSeller, PHOTO_PATH, renderApp, waitUntil } from '../support'
 
@@ -31,25 +32,24 @@ export function submitNewProduct(
     id: randomUUID(),
     uri: PHOTO_PATH,
   }))
-  return submitEdit(
-    { method: 'POST', url: '/businesses/{businessId}/products' },
-    {
-      path: { businessId: seller.business.id },
-      body: { id, price, imageIds: photos.map((photo) => photo.id) },
-      resourceId: id,
-      title: 'New kiondo',
-      photos,
-      isBackground,
-    },
-  )
+  return submitEdit(createProductEdit, {
+    path: { businessId: seller.business.id },
+    body: { id, price, imageIds: photos.map((photo) => photo.id) },
+    resourceId: id,
+    title: 'New kiondo',
+    photos,
+    isBackground,
+  })
 }
 
 export function submitProductChange(seller, productId, body) {
   const path = { businessId: seller.business.id, productId }
-  return submitEdit(
-    { method: 'PATCH', url: '/businesses/{businessId}/products/{productId}' },
-    { path, body, resourceId: productId, title: 'Kiondo change' },
-  )
+  return submitEdit(updateProductEdit, {
+    path,
+    body,
+    resourceId: productId,
+    title: 'Kiondo change',
+  })
 }
 
 export function waitForEmptyQueue(timeoutMs?: number) {

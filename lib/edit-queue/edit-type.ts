@@ -1,4 +1,4 @@
-import type { EditMethod } from '@/stores/edit-queue.store'
+import type { EditMethod, QueuedEdit } from '@/stores/edit-queue.store'
 
 import type { LocalPhoto } from '../photo-picker'
 
@@ -37,3 +37,13 @@ export interface EditInput<Data extends OperationData> extends Pick<
 
 export type EditOutcome<Result> =
   { status: 'synced'; data: Result } | { status: 'queued' }
+
+type TypedEdit<Data extends OperationData> = QueuedEdit &
+  Pick<Data, 'path' | 'body'>
+
+export function isEditOfType<Data extends OperationData>(
+  edit: QueuedEdit,
+  editType: EditType<Data>,
+): edit is TypedEdit<Data> {
+  return edit.method === editType.method && edit.url === editType.url
+}

@@ -1,6 +1,7 @@
 import { useEditQueueStore, type QueuedEdit } from '@/stores/edit-queue.store'
 
 import { getDeviceServices } from '../device-services'
+import type { LocalPhoto } from '../photo-picker'
 
 export function getEdits(): QueuedEdit[] {
   return useEditQueueStore.getState().edits
@@ -46,4 +47,12 @@ export function getDependentEdits(edit: QueuedEdit): QueuedEdit[] {
   return resourceEdits.slice(
     resourceEdits.findIndex(({ id }) => id === edit.id) + 1,
   )
+}
+
+export function getEditPhotos(edit: QueuedEdit): LocalPhoto[] {
+  const { fileStorage } = getDeviceServices()
+  return edit.photos.map(({ id, fileName }) => ({
+    id,
+    uri: fileStorage.getDurableFileUri(fileName),
+  }))
 }

@@ -6,7 +6,8 @@ import { DiscountEditor } from '@/components/discounts/discount-editor'
 import { QueryState, StackScreen } from '@/components/layout'
 import { CardSkeleton, EmptyState } from '@/components/ui'
 import { useDiscounts } from '@/hooks/use-discounts'
-import { isEditOfType, useRejectedEdit } from '@/hooks/use-edit-queue'
+import { useRejectedEdit } from '@/hooks/use-edit-queue'
+import { isEditOfType } from '@/lib/edit-queue/edit-type'
 import { saveDiscountEdit } from '@/lib/edits/discount.edit'
 
 export default function DiscountScreen(): ReactElement {

@@ -1,19 +1,20 @@
+import { isEditOfType } from '@/lib/edit-queue/edit-type'
+import { getEditPhotos } from '@/lib/edit-queue/queue-storage'
 import {
   archiveProductEdit,
   createProductEdit,
   productActionEdit,
   updateProductEdit,
 } from '@/lib/edits/product.edit'
+import type { QueuedEdit } from '@/stores/edit-queue.store'
+
 import {
   applyProductChanges,
   createBlankProduct,
   getActionChanges,
   type LocalProduct,
   type ProductChanges,
-} from '@/lib/products/local-product'
-import type { QueuedEdit } from '@/stores/edit-queue.store'
-
-import { getEditPhotos, isEditOfType } from './use-edit-queue'
+} from './local-product'
 
 /** Applies `edits`, oldest first. A product that no edit touches keeps its identity, so its row does not re-render. */
 export function overlayProductEdits(

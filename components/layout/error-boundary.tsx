@@ -3,9 +3,10 @@ import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { ThemeRoot } from '@/components/layout/theme-root'
 import { EmptyState } from '@/components/ui'
 import { useDeviceServices } from '@/hooks/use-device-services'
+
+import { ThemeRoot } from './theme-root'
 
 /** Replaces the root layout after a render error, so it applies the theme itself. */
 export function ErrorBoundary({
