@@ -48,9 +48,7 @@ export function CodeInput({
                 isDisabled && 'opacity-50',
               )}
             >
-              <Text variant="title" maxFontSizeMultiplier={1.2}>
-                {value[index]}
-              </Text>
+              <Text variant="title">{value[index]}</Text>
             </View>
           ))}
         </View>

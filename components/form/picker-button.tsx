@@ -35,8 +35,8 @@ export function PickerButton({
     >
       <Text
         variant="bodyLarge"
-        numberOfLines={1}
-        className={cn('flex-1', !valueText && 'text-placeholder')}
+        numberOfLines={2}
+        className={cn('flex-1 py-2', !valueText && 'text-placeholder')}
       >
         {valueText ?? placeholder}
       </Text>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { useHasLargeText } from '@/hooks/use-has-large-text'
 import { cn } from '@/utils/cn'
 
 import { Text } from './text'
@@ -17,6 +18,7 @@ export function AmountRow({
   amount,
   variant = 'line',
 }: AmountRowProps): ReactElement {
+  const hasLargeText = useHasLargeText()
   const isLine = variant === 'line'
   const textVariant = isLine ? 'body' : 'subheading'
   const color = variant === 'net' ? 'success' : 'foreground'
@@ -24,18 +26,19 @@ export function AmountRow({
     <View
       accessible
       className={cn(
-        'flex-row items-center gap-3',
+        'flex-row items-center gap-x-3',
+        hasLargeText && 'flex-wrap',
         variant === 'net' && 'rounded-xl bg-success-fill px-3 py-2.5',
       )}
     >
       <Text
         variant={textVariant}
         color={isLine ? 'muted' : color}
-        className="flex-1"
+        className="shrink"
       >
         {label}
       </Text>
-      <Text variant={textVariant} color={color}>
+      <Text variant={textVariant} color={color} className="ml-auto shrink-0">
         {amount}
       </Text>
     </View>

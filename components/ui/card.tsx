@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { useHasLargeText } from '@/hooks/use-has-large-text'
 import { cn } from '@/utils/cn'
 
 import { Pressable } from './pressable'
@@ -27,6 +28,7 @@ export function Card({
   className,
   ...pressHandlers
 }: CardProps): ReactElement {
+  const hasLargeText = useHasLargeText()
   const Container = pressHandlers.onPress ? Pressable : View
   return (
     <Container
@@ -36,11 +38,16 @@ export function Card({
     >
       <SurfaceContext value="card">
         {title ? (
-          <View className="flex-row items-center gap-3">
-            <Text role="heading" variant="subheading" className="flex-1">
+          <View
+            className={cn(
+              'flex-row items-center justify-between gap-3',
+              hasLargeText && 'flex-wrap',
+            )}
+          >
+            <Text role="heading" variant="subheading" className="shrink">
               {title}
             </Text>
-            <View className="-my-3">{action}</View>
+            {action ? <View className="-my-3">{action}</View> : null}
           </View>
         ) : null}
         {children}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import type { Tone } from '@/constants/theme.constant'
+import { useHasLargeText } from '@/hooks/use-has-large-text'
 import { cn } from '@/utils/cn'
 
 import { Icon, type IconName } from './icon'
@@ -17,6 +18,7 @@ interface ListRowProps {
   /** Replaces the icon tile, for example with an avatar. */
   leading?: ReactNode
   value?: string | number
+  /** A badge. With large text it moves below the title. */
   trailing?: ReactNode
   onPress?: () => void
   hasChevron?: boolean
@@ -42,6 +44,9 @@ export function ListRow({
   isDisabled = false,
   className,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText()
+  // A count is short enough to stay beside the title.
+  const isValueBelow = hasLargeText && typeof value === 'string'
   const rowClasses = cn(
     'min-h-14 flex-row items-center gap-3 px-4 py-2.5',
     isDisabled && 'opacity-50',
@@ -55,18 +60,22 @@ export function ListRow({
           variant="bodyLarge"
           weight="medium"
           color={isDestructive ? 'danger' : 'foreground'}
-          numberOfLines={2}
+          numberOfLines={hasLargeText ? undefined : 2}
         >
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {isValueBelow && <Text color="muted">{value}</Text>}
+        {hasLargeText && trailing ? (
+          <View className="mt-1 items-start">{trailing}</View>
+        ) : null}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isValueBelow && (
         <Text color="muted" className="max-w-[50%] text-right">
           {value}
         </Text>
       )}
-      {trailing}
+      {!hasLargeText && trailing}
       {isSelected && <Icon name="check" color="link" />}
       {hasChevron && (
         <View className="-mx-1">

@@ -50,6 +50,7 @@ export function SearchField({
     <View
       className={cn(
         'min-h-11 flex-row items-center gap-2 rounded-full pl-4',
+        !text && 'pr-4',
         useControlFillClass(),
         className,
       )}

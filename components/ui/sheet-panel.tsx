@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { SHEET_RADIUS, SPACING } from '@/constants/theme.constant'
+import { SHEET_CORNER_RADIUS, SPACING } from '@/constants/theme.constant'
 import { useThemeColors } from '@/hooks/use-theme'
 import { useSheetStackStore } from '@/stores/sheet-stack.store'
 
@@ -148,7 +148,7 @@ function SheetHandle(): ReactElement {
 const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
   sheet: {
-    borderTopLeftRadius: SHEET_RADIUS,
-    borderTopRightRadius: SHEET_RADIUS,
+    borderTopLeftRadius: SHEET_CORNER_RADIUS,
+    borderTopRightRadius: SHEET_CORNER_RADIUS,
   },
 })

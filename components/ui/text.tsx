@@ -5,6 +5,8 @@ import { Text as NativeText, type TextProps } from 'react-native'
 import { cn } from '@/utils/cn'
 
 export const MAX_FONT_SCALE = 1.6
+/** Text that is already large grows less, so that an amount still fits on its line. */
+const MAX_HEADLINE_FONT_SCALE = 1.25
 
 const getTextClasses = cva('', {
   variants: {
@@ -49,9 +51,12 @@ export function Text({
   className,
   ...props
 }: TextProps & TextVariants): ReactElement {
+  const isHeadline = variant === 'display' || variant === 'title'
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        isHeadline ? MAX_HEADLINE_FONT_SCALE : MAX_FONT_SCALE
+      }
       className={cn(
         'text-foreground',
         getTextClasses({ variant, weight, color }),
