@@ -82,7 +82,7 @@ export const FONT_SIZES = {
 } as const
 
 export const SPACING = { gutter: 16, cardGap: 12 } as const
-export const SHEET_RADIUS = 24
+export const SHEET_CORNER_RADIUS = 24
 export const TAB_BAR_HEIGHT = 64
 
 export const SHADOWS = {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createJSONStorage, type PersistOptions } from 'zustand/middleware'
 
-/** Hydration is left to `startApp`, which awaits it before the first screen. */
+/** Hydration is left to `restoreApp`, which awaits it before the first screen. */
 export function createPersistOptions<State>(
   storeName: string,
 ): PersistOptions<State> {

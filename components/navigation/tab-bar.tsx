@@ -20,7 +20,7 @@ const TABS = [
   { name: 'more', labelKey: 'tabs.more', icon: 'grid' },
 ] as const
 
-const FADE_HEIGHT = 24
+const GRADIENT_TOP_MARGIN = 24
 /** Android's three-button bar fills the whole bottom inset. */
 const SYSTEM_BAR_GAP = 8
 /** Below this window width, narrower margins leave room for the tab labels. */
@@ -47,7 +47,10 @@ export function TabBar({
       <LinearGradient
         colors={[`${colors.background}00`, colors.background]}
         locations={[0, 0.6]}
-        style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT + FADE_HEIGHT }]}
+        style={[
+          styles.fade,
+          { height: bottom + TAB_BAR_HEIGHT + GRADIENT_TOP_MARGIN },
+        ]}
       />
       <View
         className={cn(
