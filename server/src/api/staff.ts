@@ -60,7 +60,7 @@ export const staffRoutes = [
     params: memberParamsSchema,
     body: z.object({ role: staffRoleSchema }),
     handle: ({ context, business, params, body }) =>
-      setStaffRole(context, business.id, params.userId, body.role),
+      setStaffRole(context, business, params.userId, body.role),
   }),
 
   defineBusinessRoute({

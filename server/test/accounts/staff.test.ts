@@ -17,6 +17,20 @@ it('applies a new role to the next request', async () => {
   expect((await member.api.get('')).body.permissions).toContain('view_sales')
 })
 
+it.each([
+  ['manager', [{ title: 'Your role is now Manager' }]],
+  ['orders', []],
+])(
+  'notifies an Orders member who is given the role %s with %j',
+  async (role, expectedNotifications) => {
+    const { owner, member, memberPath } = await setUpStaff()
+    await owner.api.patch(memberPath).send({ role }).expect(204)
+    expect((await member.api.get('/notifications')).body.items).toMatchObject(
+      expectedNotifications,
+    )
+  },
+)
+
 it("ends a removed member's API access", async () => {
   const { owner, member, memberPath } = await setUpStaff()
   await owner.api.delete(memberPath).expect(204)

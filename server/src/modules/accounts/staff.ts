@@ -1,10 +1,13 @@
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
-import { members } from '../../db/schema/businesses.js'
+import { members, type Business } from '../../db/schema/businesses.js'
 import type { StaffRole } from '../../db/schema/invitations.js'
 import { users } from '../../db/schema/users.js'
 import { publishEvent } from '../../db/transaction.js'
+import { getTranslator } from '../../i18n/index.js'
 import { requireFound } from '../../lib/errors.js'
+import { getUser } from '../auth/users.js'
+import { notifyUser } from '../notifications/notify.js'
 
 interface StaffMember {
   userId: string
@@ -35,20 +38,32 @@ export function listStaffMembers(
     .all()
 }
 
+/** Notifies the member, because the new role can close the screen that they have open. */
 export function setStaffRole(
   context: Context,
-  businessId: string,
+  business: Business,
   userId: string,
   role: StaffRole,
 ): void {
-  const member = context.db
-    .update(members)
-    .set({ role })
-    .where(and(matchStaff(businessId), eq(members.userId, userId)))
-    .returning()
-    .get()
-  requireFound(member, `Staff member ${userId}`)
-  publishEvent(context, 'business:updated', { businessId })
+  const condition = and(matchStaff(business.id), eq(members.userId, userId))
+  const member = requireFound(
+    context.db.select().from(members).where(condition).get(),
+    `Staff member ${userId}`,
+  )
+  if (member.role === role) return
+
+  context.db.update(members).set({ role }).where(condition).run()
+  notifyUser(context, business, getUser(context, userId), {
+    path: '/more',
+    buildText: (language) => {
+      const t = getTranslator(language, 'staff')
+      return {
+        title: t('roleChanged.title', { role: t(`roles.${role}`) }),
+        body: t(`roleChanged.${role}`),
+      }
+    },
+  })
+  publishEvent(context, 'business:updated', { businessId: business.id })
 }
 
 export function removeStaffMember(

@@ -95,7 +95,7 @@ const getInsertQuery = definePreparedQuery((db) =>
     .prepare(),
 )
 
-function notifyUser(
+export function notifyUser(
   context: Context,
   business: Business,
   user: User,
