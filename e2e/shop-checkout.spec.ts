@@ -1,4 +1,6 @@
-import { answerMpesaPrompt, expect, test } from './support'
+import { randomUUID } from 'node:crypto'
+
+import { answerMpesaPrompt, createSeller, expect, test } from './support'
 import { buyDemoItem, fillCheckout, submitCheckout } from './support/shop-pages'
 
 test('the pay button follows the area and the method', async ({
@@ -75,6 +77,46 @@ test('Enter in another field places the order', async ({ page, server }) => {
   ).toBeVisible()
 })
 
+test('a buyer who leaves the card page buys the last unit for cash', async ({
+  page,
+  server,
+}) => {
+  const { api } = await createSeller(server)
+  const product = await api.post('/products', {
+    id: randomUUID(),
+    price: 100_00,
+  })
+  await page.goto(product.url)
+  await page.getByRole('button', { name: 'Buy now' }).click()
+  await fillCheckout(page, 'Card')
+  await submitCheckout(page)
+  await page.getByRole('link', { name: 'Go back without paying' }).click()
+
+  await page.getByRole('link', { name: 'Change details or pay cash' }).click()
+  await page.getByRole('radio', { name: /^Cash/ }).check()
+  await submitCheckout(page)
+
+  await expect(
+    page.getByRole('heading', { name: 'Order confirmed' }),
+  ).toBeVisible()
+})
+
+test('a stopped submission can be sent again', async ({ page, server }) => {
+  await page.clock.install()
+  await page.goto(`${server.url}/zuri-threads/p/1`)
+  // A 204 ends the navigation and keeps the page, as the Stop button does.
+  await page.route('**/cart', (route) => route.fulfill({ status: 204 }), {
+    times: 1,
+  })
+  const addButton = page.getByRole('button', { name: 'Add to cart' })
+  await Promise.all([page.waitForResponse('**/cart'), addButton.click()])
+
+  await page.clock.fastForward(20_000)
+  await addButton.click()
+
+  await expect(page.getByRole('heading', { name: 'Your cart' })).toBeVisible()
+})
+
 test('Back from the card page leads to the unpaid order', async ({
   page,
   server,
@@ -83,7 +125,7 @@ test('Back from the card page leads to the unpaid order', async ({
 
   await page.goBack()
   await page.reload()
-  await page.getByRole('link', { name: 'Finish paying' }).click()
+  await page.getByRole('link', { name: 'Pay that one instead' }).click()
 
   await expect(
     page.getByRole('heading', { name: 'Waiting for your card payment' }),

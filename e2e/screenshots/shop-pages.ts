@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto'
 import { createReadStream } from 'node:fs'
 
+import type { Page } from '@playwright/test'
+
+import type { TestServer } from '../../__tests__/support/test-server'
 import {
   answerMpesaPrompt,
   createSeller,
   signInDemoOwner,
   test,
+  type TestSeller,
 } from '../support'
+import { getDemoPhotoPath } from '../support/product-pages'
 import {
   fillCheckout,
   LONG_SHOP_NAME,
@@ -15,6 +20,26 @@ import {
   submitCheckout,
 } from '../support/shop-pages'
 import { captureBothLanguages, capturePage } from '../support/web-pages'
+
+function uploadDemoPhotos(
+  page: Page,
+  server: TestServer,
+  { business, token }: TestSeller,
+  names: string[],
+) {
+  return Promise.all(
+    names.map(async (name) => {
+      const response = await page.request.post(
+        `${server.url}/businesses/${business.id}/images`,
+        {
+          headers: { Authorization: `Bearer ${token}` },
+          multipart: { file: createReadStream(getDemoPhotoPath(name)) },
+        },
+      )
+      return (await response.json()).id
+    }),
+  )
+}
 
 for (const theme of SITE_THEMES) {
   test(`${theme} theme`, async ({ page, server }) => {
@@ -75,6 +100,37 @@ test('catalogue states', async ({ page, server }) => {
   }
 })
 
+test('the second catalogue page', async ({ page, server }) => {
+  const seller = await createSeller(server, { plan: 'starter' })
+  const imageIds = await uploadDemoPhotos(page, server, seller, [
+    'denim-jacket',
+    'linen-shirt',
+    'leather-tote',
+  ])
+  // Every fourth product has no photo.
+  for (let index = 0; index < 28; index++)
+    await seller.api.post('/products', {
+      id: randomUUID(),
+      price: 1_500_00,
+      imageIds: imageIds.slice(index % 4),
+    })
+  await page.goto(seller.business.siteUrl)
+  await page.getByRole('link', { name: 'Next' }).click()
+  await page.getByText('Page 2').waitFor()
+  await captureBothLanguages(page, 'second-page')
+})
+
+test('a cart with several lines', async ({ page, server }) => {
+  for (const itemNumber of [1, 1, 11, 6]) {
+    await page.goto(`${server.url}/zuri-threads/p/${itemNumber}`)
+    await page.getByRole('button', { name: 'Add to cart' }).click()
+    await page.getByRole('heading', { name: 'Your cart' }).waitFor()
+  }
+  await captureBothLanguages(page, 'cart-several-lines')
+  await page.goto(`${server.url}/zuri-threads/checkout?code=SAVE10`)
+  await captureBothLanguages(page, 'checkout-several-lines')
+})
+
 test('checkout states', async ({ page, server }) => {
   await page.goto(`${server.url}/zuri-threads/p/1`)
   await page.getByRole('button', { name: 'Buy now' }).click()
@@ -92,6 +148,10 @@ test('checkout states', async ({ page, server }) => {
   const checkoutUrl = page.url()
   await submitCheckout(page)
   await page.getByText('Check your phone').waitFor()
+  await page.getByRole('link', { name: 'Change details or pay cash' }).click()
+  await page.getByText('This takes the place of').waitFor()
+  await captureBothLanguages(page, 'checkout-changed-order')
+  await page.context().clearCookies()
   await page.goto(checkoutUrl)
   await captureBothLanguages(page, 'checkout-reserved')
   await answerMpesaPrompt(server, phone, 'cancel')
@@ -107,20 +167,12 @@ test('long text, a large price, many variants and several photos', async ({
   server,
 }) => {
   const seller = await createSeller(server)
-  const { id: businessId, siteUrl } = seller.business
-  const imageIds = []
-  for (const name of ['denim-jacket', 'shop-banner', 'linen-shirt']) {
-    const response = await page.request.post(
-      `${server.url}/businesses/${businessId}/images`,
-      {
-        headers: { Authorization: `Bearer ${seller.token}` },
-        multipart: {
-          file: createReadStream(`server/dev/seed/images/${name}.jpg`),
-        },
-      },
-    )
-    imageIds.push((await response.json()).id)
-  }
+  const { siteUrl } = seller.business
+  const imageIds = await uploadDemoPhotos(page, server, seller, [
+    'denim-jacket',
+    'shop-banner',
+    'linen-shirt',
+  ])
   await seller.api.post('/products', {
     id: randomUUID(),
     name: 'Hand-embroidered stonewashed denim jacket with kitenge lining',

@@ -1,3 +1,5 @@
+const BUSY_TIMEOUT_MS = 20_000
+
 // Shows a spinner in the pressed button and ignores repeated submits of a POST form.
 // The button stays enabled, because a disabled submitter's name and value are not sent.
 document.addEventListener('submit', (event) => {
@@ -6,6 +8,10 @@ document.addEventListener('submit', (event) => {
   if ([...form.elements].some((element) => element.hasAttribute('aria-busy')))
     event.preventDefault()
   else submitter?.setAttribute('aria-busy', 'true')
+  // A stopped or stalled navigation fires no event, and would leave the form locked.
+  setTimeout(() => {
+    if (!event.defaultPrevented) clearBusyButtons()
+  }, BUSY_TIMEOUT_MS)
 })
 
 function clearBusyButtons() {

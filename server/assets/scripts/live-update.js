@@ -1,7 +1,11 @@
+const POLL_TIMEOUT_MS = 15_000
+
 const { liveState, liveIntervalSeconds, liveUrl } = document.body.dataset
 
 async function reloadIfStateChanged() {
-  const response = await fetch(liveUrl)
+  const controller = new AbortController()
+  setTimeout(() => controller.abort(), POLL_TIMEOUT_MS)
+  const response = await fetch(liveUrl, { signal: controller.signal })
   if (!response.ok) return
   const page = new DOMParser().parseFromString(
     await response.text(),
@@ -11,7 +15,7 @@ async function reloadIfStateChanged() {
 }
 
 async function pollState() {
-  // A request that fails on a weak connection is repeated at the next interval.
+  // A request that fails or stalls on a weak connection is repeated at the next interval.
   if (!document.hidden) await reloadIfStateChanged().catch(() => undefined)
   setTimeout(pollState, liveIntervalSeconds * 1000)
 }

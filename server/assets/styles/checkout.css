@@ -23,11 +23,35 @@
 .checkout-items {
   margin-inline: -16px;
   padding: 14px 16px;
-  background: var(--subtle);
+  background: var(--panel);
 }
 
 .checkout-fields {
-  gap: 14px;
+  gap: 28px;
+}
+
+.checkout-fields section {
+  gap: 12px;
+}
+
+/* The payment methods' legend is one of the section headings. */
+.checkout-fields h2,
+.checkout-fields legend {
+  color: var(--text);
+  font: var(--heading-weight) 1.0625rem/1.2 var(--heading-font);
+  letter-spacing: normal;
+}
+
+.checkout-fields legend.label {
+  margin-bottom: 12px;
+}
+
+.checkout-totals {
+  gap: 8px;
+}
+
+.checkout-totals [open] {
+  margin-bottom: 8px;
 }
 
 .checkout-heading {
@@ -42,8 +66,10 @@
   white-space: nowrap;
 }
 
-.checkout .checkbox {
-  margin-top: 8px;
+.button-lines .button-amount {
+  display: block;
+  font-size: 0.875em;
+  font-weight: 400;
 }
 
 .cash-only,
@@ -56,115 +82,43 @@ form:has([value='cod']:checked) .cash-only {
 }
 
 .checkout-heading h1 {
-  font-size: 1.25rem;
-}
-
-.cart-line {
-  align-items: flex-start;
-  padding-bottom: 16px;
-  border-bottom: 1px solid var(--line);
-}
-
-.cart-line .thumbnail {
-  width: 76px;
-  height: 95px;
-}
-
-.cart-line .item-title {
-  text-decoration: none;
-}
-
-.cart-controls {
-  display: flex;
-  align-items: center;
-  gap: 4px;
-  margin-top: 6px;
-}
-
-.stepper {
-  display: flex;
-  align-items: center;
-  border: 1px solid var(--line);
-  border-radius: var(--radius-button);
-  background: var(--surface);
-  font-weight: 600;
-}
-
-.stepper span {
-  min-width: 20px;
-  text-align: center;
-}
-
-.cart {
-  display: flex;
-  flex-direction: column;
-  gap: 16px;
-  max-width: 600px;
-  padding-block: 8px 24px;
-}
-
-.cart-summary .amount-total {
-  padding: 0;
-  border: 0;
-}
-
-.order-steps {
-  display: grid;
-  grid-template-columns: repeat(3, 1fr);
-  gap: 6px;
-  padding-block: 8px;
-  color: var(--muted);
-  font-size: 0.75rem;
-  text-align: center;
-}
-
-.order-steps li::before {
-  content: '';
-  display: block;
-  height: 6px;
-  margin-bottom: 8px;
-  border-radius: 3px;
-  background: var(--line);
-}
-
-.order-steps .step-reached::before {
-  background: var(--primary-text);
-}
-
-.order-steps [aria-current] {
-  color: var(--text);
-  font-weight: 600;
-}
-
-.order-card {
-  padding: 16px;
-}
-
-.countdown {
-  font-variant-numeric: tabular-nums;
+  font-size: 1.375rem;
 }
 
 @media (min-width: 900px) {
-  .checkout,
-  .cart {
+  .checkout-header {
+    max-width: 1100px;
+  }
+  .checkout {
     display: grid;
-    grid-template-columns: minmax(0, 1fr) 420px;
+    grid-template: auto auto 1fr auto auto / minmax(0, 1fr) 420px;
     align-items: start;
     gap: 0 64px;
     max-width: 1100px;
     padding-block: 8px 72px;
   }
-  .checkout {
-    grid-template-rows: auto auto 1fr auto auto;
-  }
-  .checkout-heading,
-  .cart > h1 {
+  .checkout-heading {
     grid-column: 1 / -1;
-    margin-bottom: 20px;
+    gap: 16px;
+    margin-bottom: 28px;
+  }
+  .checkout-heading h1 {
+    font-size: 2.25rem;
   }
   .checkout-fields {
     grid-area: 2 / 1 / 4;
-    gap: 18px;
+    gap: 36px;
+  }
+  .checkout-contact {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+  .checkout-contact h2 {
+    grid-column: 1 / -1;
+  }
+  .checkout-fields h2,
+  .checkout-fields legend {
+    font-size: 1.25rem;
   }
   .checkout-items {
     grid-area: 2 / 2;
@@ -176,7 +130,7 @@ form:has([value='cod']:checked) .cash-only {
     grid-area: 3 / 2;
     padding: 0 24px 24px;
     border-radius: 0 0 var(--radius-card) var(--radius-card);
-    background: var(--subtle);
+    background: var(--panel);
   }
   .checkout .action-bar {
     grid-area: 4 / 1;
@@ -185,18 +139,5 @@ form:has([value='cod']:checked) .cash-only {
   .checkout-privacy {
     grid-area: 5 / 1;
     padding: 12px 0 0;
-  }
-  .checkout-heading h1,
-  .cart h1 {
-    font-size: 2.25rem;
-  }
-  .cart-line .thumbnail {
-    width: 104px;
-    height: 130px;
-  }
-  .cart-summary {
-    padding: 24px;
-    border-radius: var(--radius-card);
-    background: var(--subtle);
   }
 }

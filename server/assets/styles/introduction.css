@@ -11,6 +11,7 @@
   font-size: clamp(2.25rem, 5.5vw, 4.5rem);
   line-height: 1.02;
   letter-spacing: -0.04em;
+  text-wrap: balance;
 }
 
 .introduction-lead {

@@ -30,7 +30,7 @@ h2 {
 }
 
 .brand,
-.button {
+.button:not(.button-text) {
   text-transform: uppercase;
 }
 
@@ -78,6 +78,9 @@ h2 {
 
 .subscribe {
   border-top: 6px solid var(--accent);
+}
+
+.product .subscribe {
   background: var(--subtle);
 }
 

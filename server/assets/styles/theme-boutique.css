@@ -25,13 +25,13 @@
   --radius-card: 4px;
   --radius-field: 4px;
   --radius-button: 2px;
+  --heading-font: 'DM Serif Display', Georgia, serif;
+  --heading-weight: 400;
 }
 
 h1,
 h2,
 .brand {
-  font-family: 'DM Serif Display', Georgia, serif;
-  font-weight: 400;
   letter-spacing: 0;
 }
 
@@ -44,10 +44,10 @@ h2 {
 }
 
 .brand {
-  font-size: 1.5rem;
+  font: 400 1.5rem/1.5 var(--heading-font);
 }
 
-.button {
+.button:not(.button-text) {
   font-size: 0.8125rem;
   font-weight: 600;
   letter-spacing: 0.1em;
@@ -115,8 +115,8 @@ h2 {
   background: var(--accent);
 }
 
-.highlights {
-  justify-content: center;
+.toolbar .tabs {
+  justify-content: safe center;
 }
 
 .toolbar .chip,
@@ -133,8 +133,17 @@ h2 {
   color: var(--text);
 }
 
-.subscribe {
+.product .subscribe {
   background: var(--subtle);
+}
+
+.checkout-heading h1 {
+  font-size: clamp(1.75rem, 4vw, 2.5rem);
+}
+
+.checkout-fields h2,
+.checkout-fields legend {
+  font-size: 1.25rem;
 }
 
 .card-photo {
@@ -167,7 +176,17 @@ h2 {
   font-weight: 600;
 }
 
+@media (max-width: 359px) {
+  .action-bar .button {
+    padding-inline: 10px;
+    letter-spacing: 0.02em;
+  }
+}
+
 @media (min-width: 900px) {
+  .toolbar .tabs {
+    justify-content: flex-start;
+  }
   .brand {
     font-size: 2rem;
   }
@@ -195,10 +214,7 @@ h2 {
     grid-column: 2;
   }
   .card-name {
-    font:
-      400 1.375rem/1.3 'DM Serif Display',
-      Georgia,
-      serif;
+    font: 400 1.375rem/1.3 var(--heading-font);
   }
   .gallery-track {
     border-radius: 999px 999px 0 0;

@@ -1,6 +1,7 @@
 .theme-market {
   --page: #f3f4f6;
   --subtle: #e8eaee;
+  --panel: var(--surface);
   --line: #dcdfe4;
 }
 
@@ -118,6 +119,12 @@
 }
 
 .shop-details {
+  margin-top: -24px;
+  padding-top: 0;
+  background: none;
+}
+
+.shop-details .container {
   gap: 8px;
 }
 
@@ -174,8 +181,11 @@
     padding-block: 16px 40px;
   }
   .product-grid,
-  .shop-details {
+  .shop-details .container {
     gap: 12px;
+  }
+  .related-products .product-grid {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
   }
   .card-photo {
     width: 116px;
@@ -189,6 +199,7 @@
     gap: 24px;
   }
   .product-details {
+    align-self: stretch;
     margin: 0;
     padding: 32px;
     border-radius: var(--radius-card);

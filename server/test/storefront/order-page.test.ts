@@ -36,6 +36,16 @@ describe('awaiting payment', () => {
     expect((await openOrder()).heading).toBe('Still checking')
   })
 
+  it('does not clear the retry form with a timed refresh', async () => {
+    const { server, openOrder } = await setUpOrder()
+    server.clock.advance(2 * MINUTE_MS)
+
+    const { html } = await openOrder()
+
+    expect(html).not.toContain('http-equiv="refresh"')
+    expect(html).toContain('Check again')
+  })
+
   it('explains a failed prompt', async () => {
     const { server, openOrder } = await setUpOrder()
     await server.mpesa.fail(undefined, 2001)

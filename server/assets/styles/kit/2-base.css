@@ -3,6 +3,7 @@
   --page: #fff;
   --surface: #fff;
   --subtle: #f3f4f6;
+  --panel: var(--subtle);
   --text: #0a0a0a;
   --muted: #4b5563;
   --line: #e5e7eb;
@@ -20,6 +21,8 @@
   --radius-button: 999px;
   --gutter: 16px;
   --font: 'Be Vietnam Pro', 'Be Vietnam Pro Fallback', system-ui, sans-serif;
+  --heading-font: var(--font);
+  --heading-weight: 700;
 }
 
 @media (min-width: 900px) {
@@ -78,7 +81,8 @@ fieldset {
 
 h1,
 h2 {
-  font-weight: 700;
+  font-family: var(--heading-font);
+  font-weight: var(--heading-weight);
   line-height: 1.2;
   letter-spacing: -0.015em;
 }
@@ -155,6 +159,12 @@ summary {
   overflow: hidden;
   clip-path: inset(50%);
   white-space: nowrap;
+}
+
+@media (scripting: none) {
+  .script-only {
+    display: none;
+  }
 }
 
 @media (prefers-reduced-motion: reduce) {

@@ -120,8 +120,8 @@ span.logo {
   cursor: pointer;
 }
 
-.icon-button:hover,
-.icon-button:active {
+.icon-button:hover:not(:disabled),
+.icon-button:active:not(:disabled) {
   background: var(--subtle);
 }
 
@@ -160,9 +160,17 @@ span.logo {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
-  gap: 0 16px;
+  justify-content: center;
+  gap: 0 24px;
   padding-block: 10px;
+}
+
+.footer-links {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
+  gap: 0 20px;
 }
 
 .site-footer nav,
@@ -172,6 +180,10 @@ span.logo {
   gap: 6px;
   min-height: 44px;
   text-decoration: none;
+}
+
+.site-footer a:hover {
+  text-decoration: underline;
 }
 
 .site-footer nav a {
@@ -193,6 +205,12 @@ span.logo {
   --page: #f0f2f5;
   --subtle: #e7e9ee;
   --line: #dfe2e7;
+}
+
+@media (min-width: 600px) {
+  .site-footer .container {
+    justify-content: space-between;
+  }
 }
 
 @media (min-width: 900px) {

@@ -54,6 +54,7 @@
 }
 
 .button-text {
+  min-height: 44px;
   color: var(--primary-text);
   font-weight: 600;
   text-decoration: underline;

@@ -137,6 +137,17 @@
   padding-top: 16px;
 }
 
+.empty-catalog {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: 12px;
+  padding: 48px 16px;
+  background: var(--subtle);
+  border-radius: var(--radius-card);
+  text-align: center;
+}
+
 @media (hover: hover) {
   .product-link:hover img {
     transform: scale(1.04);
@@ -189,15 +200,4 @@
   .card-price {
     font-size: 1rem;
   }
-}
-
-.empty-catalog {
-  display: flex;
-  flex-direction: column;
-  align-items: center;
-  gap: 12px;
-  padding: 48px 16px;
-  background: var(--subtle);
-  border-radius: var(--radius-card);
-  text-align: center;
 }

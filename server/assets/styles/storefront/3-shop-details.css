@@ -1,7 +1,19 @@
+/* On a short page, the band reaches down to the footer. */
+main:has(> .shop-details) {
+  display: flex;
+  flex-direction: column;
+}
+
 .shop-details {
+  flex: 1;
+  margin-top: 8px;
+  padding-block: 36px;
+  background: var(--subtle);
+}
+
+.shop-details .container {
   display: grid;
   gap: 32px;
-  padding-bottom: 40px;
 }
 
 .shop-details section {
@@ -14,7 +26,7 @@
   align-self: flex-start;
 }
 
-.delivery-prices div {
+.delivery-prices div:not(:last-child) {
   padding-bottom: 8px;
   border-bottom: 1px solid var(--line);
 }
@@ -30,12 +42,18 @@
   background: var(--primary-tint);
 }
 
+.shop-details .subscribe {
+  background: var(--surface);
+}
+
 @media (min-width: 900px) {
   .shop-details {
+    padding-block: 48px 64px;
+  }
+  .shop-details .container {
     grid-auto-columns: minmax(0, 1fr);
     grid-auto-flow: column;
     gap: 56px;
-    padding-bottom: 72px;
   }
   .shop-details section {
     padding-top: 24px;

@@ -30,9 +30,12 @@
   color: var(--muted);
   scroll-margin-top: 100vh;
   outline-offset: -4px;
-  cursor: zoom-in;
   scroll-snap-align: center;
   position: relative;
+}
+
+a.gallery-slide {
+  cursor: zoom-in;
 }
 
 .gallery-slide img {
@@ -150,7 +153,14 @@
   width: 92px;
 }
 
+.quantity-field .input {
+  padding-left: 18px;
+  border-radius: var(--radius-button);
+}
+
 .product-facts {
+  padding-top: 12px;
+  border-top: 1px solid var(--line);
   color: var(--muted);
   font-size: 0.875rem;
 }
@@ -159,11 +169,15 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  min-height: 28px;
+  min-height: 34px;
+}
+
+.product-facts .icon {
+  color: var(--primary-text);
 }
 
 .product-facts a {
-  padding-block: 4px;
+  padding-block: 6px;
 }
 
 /* A product with no choices has only hidden fields. */
@@ -181,9 +195,9 @@
 
 @media (min-width: 900px) {
   .product {
-    grid-template-columns: minmax(0, 588px) minmax(0, 480px);
+    grid-template-columns: minmax(0, 588px) minmax(380px, 1fr);
     align-items: start;
-    gap: 80px;
+    gap: 64px;
     padding-block: 12px 72px;
   }
   .gallery {
@@ -207,6 +221,14 @@
   .product-details {
     gap: 24px;
     padding-top: 16px;
+  }
+  .product-title {
+    flex-direction: column-reverse;
+    gap: 6px;
+  }
+  .product-facts {
+    padding-top: 20px;
+    font-size: 0.9375rem;
   }
   .product-title h1 {
     font-size: 2.25rem;

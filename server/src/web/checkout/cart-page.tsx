@@ -63,13 +63,18 @@ function CartLine({ shop, line }: { shop: Business; line: QuoteLine }): VNode {
   return (
     <li class="item-row cart-line">
       <Thumbnail imageId={product.photos[0] ?? null} />
-      <div class="item-text">
-        <a class="item-title" href={`/${shop.slug}/p/${product.itemNumber}`}>
-          {name}
-        </a>
-        <span class="muted small">
-          {quantity > 1 &&
-            `${quantity} × ${formatMoney(product.price, shop.currency)} = `}
+      <div class="item-body">
+        <div class="item-text">
+          <a class="item-title" href={`/${shop.slug}/p/${product.itemNumber}`}>
+            {name}
+          </a>
+          {quantity > 1 && (
+            <span class="hint">
+              {quantity} × {formatMoney(product.price, shop.currency)}
+            </span>
+          )}
+        </div>
+        <span class="item-amount">
           {formatMoney(line.amount, shop.currency)}
         </span>
         <Form class="cart-controls" action={`/${shop.slug}/cart/${variant.id}`}>
@@ -117,12 +122,7 @@ export function CartRefusalNotice({
   )
 }
 
-export function CartPage({
-  shop,
-  review,
-
-  notice,
-}: CartPageProps): VNode {
+export function CartPage({ shop, review, notice }: CartPageProps): VNode {
   const t = useTranslator('checkout')
   const subtotalLabel = useTranslator('web')('amounts.subtotal')
   const { quote, lines } = review
@@ -141,7 +141,7 @@ export function CartPage({
       cartItemCount={countItems(lines)}
       title={t('cart.title')}
       width="full"
-      stylesheets={['checkout']}
+      stylesheets={['cart']}
     >
       <div class="container cart">
         <h1>{t('cart.title')}</h1>

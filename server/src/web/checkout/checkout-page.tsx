@@ -84,8 +84,8 @@ function SubmitButton({
   if (!isInKenya(shop)) {
     return (
       <Button icon="message-circle">
-        <span>
-          {t('submit.whatsapp')} · {total}
+        <span class="button-lines">
+          {t('submit.whatsapp')} {total}
         </span>
       </Button>
     )

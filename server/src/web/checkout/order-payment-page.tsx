@@ -72,6 +72,11 @@ export function OrderPaymentPage(props: OrderPaymentPageProps): VNode {
     <OrderLayout
       tracking={tracking}
       liveUpdate={getPaymentLiveUpdate(progress, url)}
+      summary={
+        progress.status === 'waiting' ? undefined : (
+          <OrderSummary tracking={tracking} />
+        )
+      }
     >
       <PaymentPanel
         progress={progress}
@@ -88,12 +93,12 @@ export function OrderPaymentPage(props: OrderPaymentPageProps): VNode {
       {canChangeOrder && (
         <ButtonLink
           variant="text"
+          icon="edit-2"
           href={`/${shop.slug}/checkout?changedOrder=${order.number}`}
         >
           {t('change')}
         </ButtonLink>
       )}
-      {progress.status !== 'waiting' && <OrderSummary tracking={tracking} />}
     </OrderLayout>
   )
 }

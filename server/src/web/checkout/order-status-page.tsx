@@ -63,6 +63,36 @@ function OrderSteps({ currentStep }: { currentStep: Step }): VNode {
   )
 }
 
+function OrderActions({
+  tracking: { shop, order },
+}: {
+  tracking: OrderTracking
+}): VNode {
+  const t = useTranslator('order-status')
+  const shopLinkLabel = useTranslator('checkout')('cart.continue')
+  const hasReceipt = order.paidAt !== null || order.deliveredAt !== null
+  return (
+    <>
+      {hasReceipt && (
+        <ButtonLink
+          variant="secondary"
+          icon="download"
+          href={`/o/${order.token}/receipt.pdf`}
+        >
+          {t('receipt')}
+        </ButtonLink>
+      )}
+      <ButtonLink
+        variant={hasReceipt ? 'text' : 'secondary'}
+        icon="shopping-bag"
+        href={`/${shop.slug}`}
+      >
+        {shopLinkLabel}
+      </ButtonLink>
+    </>
+  )
+}
+
 export function OrderStatusPage({
   tracking,
   state,
@@ -81,6 +111,8 @@ export function OrderStatusPage({
       liveUpdate={
         isFinal ? undefined : { url, state, intervalSeconds: POLL_SECONDS }
       }
+      summary={<OrderSummary tracking={tracking} />}
+      actions={<OrderActions tracking={tracking} />}
     >
       <StatusHero tone={tone} icon={icon} title={t(`states.${state}.title`)}>
         <RichText
@@ -109,16 +141,6 @@ export function OrderStatusPage({
         refunds={tracking.extraRefunds}
         currency={order.currency}
       />
-      <OrderSummary tracking={tracking} />
-      {(order.paidAt !== null || order.deliveredAt !== null) && (
-        <ButtonLink
-          variant="secondary"
-          icon="download"
-          href={`${url}/receipt.pdf`}
-        >
-          {t('receipt')}
-        </ButtonLink>
-      )}
     </OrderLayout>
   )
 }

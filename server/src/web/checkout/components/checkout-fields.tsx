@@ -92,28 +92,35 @@ export function CheckoutFields({
   const offersPickup = quote.areas.some((area) => area.fee === 0)
   return (
     <div class="stack checkout-fields">
-      <TextField
-        name="buyerName"
-        label={t('fields.buyerName')}
-        autocomplete="name"
-        autocapitalize="words"
-      />
-      <TextField
-        name="buyerPhone"
-        label={t('fields.buyerPhone')}
-        type="tel"
-        autocomplete="tel"
-      />
-      {quote.areas.length > 0 && <AreaField shop={shop} quote={quote} />}
-      <TextField
-        name="address"
-        label={t('fields.address')}
-        autocomplete="address-line1"
-        required={offersPickup ? false : undefined}
-      />
+      <section class="stack checkout-contact">
+        <h2>{t('sections.contact')}</h2>
+        <TextField
+          name="buyerName"
+          label={t('fields.buyerName')}
+          autocomplete="name"
+          autocapitalize="words"
+        />
+        <TextField
+          name="buyerPhone"
+          label={t('fields.buyerPhone')}
+          type="tel"
+          autocomplete="tel"
+        />
+      </section>
+      <section class="stack">
+        <h2>{t('sections.delivery')}</h2>
+        {quote.areas.length > 0 && <AreaField shop={shop} quote={quote} />}
+        <TextField
+          name="address"
+          label={t('fields.address')}
+          autocomplete="address-line1"
+          required={offersPickup ? false : undefined}
+        />
+      </section>
       <PaymentMethodField shop={shop} quote={quote} methods={methods} />
-      <TextAreaField name="note" label={t('fields.note')} isOptional />
-      <div>
+      <section class="stack">
+        <h2>{t('sections.extras')}</h2>
+        <TextAreaField name="note" label={t('fields.note')} isOptional />
         <TextField
           name="buyerEmail"
           label={t('fields.buyerEmail')}
@@ -125,7 +132,7 @@ export function CheckoutFields({
           name="emailOptIn"
           label={t('fields.emailOptIn', { shopName: shop.name })}
         />
-      </div>
+      </section>
     </div>
   )
 }

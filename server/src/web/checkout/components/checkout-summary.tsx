@@ -31,7 +31,7 @@ export function CheckoutItems({ shop, quote }: SummaryProps): VNode {
             unitPrice={line.product.price}
             currency={shop.currency}
           >
-            {quote.discount && line === quote.lines.at(-1) && (
+            {quote.discount && quote.lines.length === 1 && (
               <Badge tone="success">
                 {quote.discount.code} · −
                 {formatMoney(quote.discountAmount, shop.currency)}
@@ -48,7 +48,7 @@ export function CheckoutItems({ shop, quote }: SummaryProps): VNode {
 
 function DiscountField({
   shop,
-  quote: { discountRefusal },
+  quote: { discount, discountRefusal },
 }: SummaryProps): VNode | null {
   const t = useTranslator('checkout')
   const refusalText = useTranslator('storefront')(
@@ -58,8 +58,16 @@ function DiscountField({
   if (!hasFeature(shop, 'discounts') && !typedCode)
     return <input type="hidden" name="discountCode" value="" />
   return (
-    <details class="disclosure" id="discount" open={Boolean(typedCode)}>
-      <summary class="link">{t('discount.open')}</summary>
+    <details
+      class="disclosure"
+      id="discount"
+      open={Boolean(typedCode) && !discount}
+    >
+      <summary class="link">
+        {discount
+          ? t('discount.applied', { code: discount.code })
+          : t('discount.open')}
+      </summary>
       <TextField
         name="discountCode"
         label={t('fields.discountCode')}

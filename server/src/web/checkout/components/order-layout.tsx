@@ -1,4 +1,4 @@
-import type { VNode } from 'preact'
+import type { ComponentChildren, VNode } from 'preact'
 import type { OrderTracking } from '../../../modules/storefront/order-tracking.js'
 import { MessageSellerLink } from '../../shared/components/message-seller-link.js'
 import type { PageOptions } from '../../shared/layouts/document.js'
@@ -10,11 +10,16 @@ interface OrderLayoutProps extends Pick<
   'liveUpdate' | 'children'
 > {
   tracking: OrderTracking
+  /** Beside `children` on a wide screen. */
+  summary?: VNode
+  actions?: ComponentChildren
 }
 
 export function OrderLayout({
   tracking: { shop, order, state },
   liveUpdate,
+  summary,
+  actions,
   children,
 }: OrderLayoutProps): VNode {
   const t = useTranslator('order-status')
@@ -25,13 +30,25 @@ export function OrderLayout({
       shop={shop}
       cartItemCount={0}
       title={t('title', values)}
-      stylesheets={['checkout']}
+      width="full"
+      stylesheets={['order']}
       liveUpdate={liveUpdate}
     >
-      {children}
-      {state !== 'whatsapp' && (
-        <MessageSellerLink shop={shop} message={t('whatsappMessage', values)} />
-      )}
+      <div
+        class={`container container-narrow stack${summary ? ' order-columns' : ''}`}
+      >
+        <div class="stack order-state">{children}</div>
+        {summary}
+        <div class="stack stack-tight order-actions">
+          {actions}
+          {state !== 'whatsapp' && (
+            <MessageSellerLink
+              shop={shop}
+              message={t('whatsappMessage', values)}
+            />
+          )}
+        </div>
+      </div>
     </StoreLayout>
   )
 }

@@ -27,7 +27,7 @@ export function OrderSummary({
     order.total > 0 &&
     (payment || order.method === 'cod')
   return (
-    <section class="card stack">
+    <section class="card stack order-summary">
       <div class="row row-between">
         <h2>{t('title', { number: order.number })}</h2>
         <span class="hint">

@@ -41,7 +41,10 @@ export function PageFooter({
   return (
     <footer class="site-footer">
       <div class="container">
-        {children}
+        <div class="footer-links">
+          {children}
+          <a href="/privacy">{t('privacyPolicy')}</a>
+        </div>
         {url && (
           <nav aria-label={t('language')}>
             <Icon name="globe" size={16} />

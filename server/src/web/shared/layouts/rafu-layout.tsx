@@ -1,4 +1,5 @@
 import type { ComponentChildren, VNode } from 'preact'
+import { RAFU_COLORS } from '../../../lib/brand.js'
 import { getAssetUrl } from '../assets.js'
 import { Document, type PageOptions } from './document.js'
 import { PageFooter, PageMain, type PageWidth } from './page-parts.js'
@@ -8,8 +9,6 @@ interface RafuLayoutProps extends PageOptions {
   homeUrl?: string
   headerActions?: ComponentChildren
 }
-
-const RAFU_COLORS = { primary: '#f7a737', accent: '#0a0a0a' }
 
 export function RafuLayout({
   width,

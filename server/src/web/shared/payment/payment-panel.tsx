@@ -48,6 +48,7 @@ export function getPaymentLiveUpdate(
       url,
       state: `waiting:${progress.method}:${progress.canRetry}`,
       intervalSeconds: WAITING_POLL_SECONDS,
+      hasOpenForm: progress.canRetry,
     }
   }
   const code = progress.status === 'unpaid' ? null : progress.code
@@ -126,7 +127,18 @@ function WaitingPanel({
         <RichText text={t(`payment.${textKey}.message`, values)} />
       </StatusHero>
       {children}
-      <p class="centered muted small">{t('payment.autoUpdate')}</p>
+      <p class={`centered muted small${canRetry ? ' script-only' : ''}`}>
+        {t('payment.autoUpdate')}
+      </p>
+      {canRetry && (
+        <noscript>
+          <div class="stack">
+            <ButtonLink icon="refresh-cw" href={url}>
+              {t('payment.checkAgain')}
+            </ButtonLink>
+          </div>
+        </noscript>
+      )}
       {checkoutUrl && (
         <ButtonLink variant="secondary" href={checkoutUrl}>
           {t('payment.openCardPage')}

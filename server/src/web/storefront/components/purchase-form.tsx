@@ -7,7 +7,7 @@ import { useTranslator } from '../../shared/use-translator.js'
 import { VariantPicker } from './variant-picker.js'
 
 const FORM_ID = 'purchase'
-/** The cart goes higher. */
+/** The cart accepts larger quantities. */
 const MAX_SELECTABLE_QUANTITY = 10
 
 export function PurchaseForm({

@@ -92,10 +92,12 @@ export function ShopDetails({
   subscribeForm: EmailFormState
 }): VNode {
   return (
-    <div class="container shop-details">
-      <About shop={profile.shop} />
-      {profile.areas.length > 0 && <DeliveryPrices profile={profile} />}
-      <Subscribe shop={profile.shop} form={subscribeForm} />
+    <div class="shop-details">
+      <div class="container">
+        <About shop={profile.shop} />
+        {profile.areas.length > 0 && <DeliveryPrices profile={profile} />}
+        <Subscribe shop={profile.shop} form={subscribeForm} />
+      </div>
     </div>
   )
 }
