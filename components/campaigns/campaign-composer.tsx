@@ -97,7 +97,8 @@ export function CampaignComposer({
     <StackScreen
       title={draft ? t('composer.editTitle') : t('newCampaign')}
       headerRight={
-        draft && (
+        draft &&
+        !autosave.conflict && (
           <DeleteButton
             label={t('delete.action')}
             title={t('delete.title')}

@@ -13,6 +13,7 @@ import { Button, ConfirmSheet, Sheet } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useSubscriberCount } from '@/hooks/use-campaigns'
 import { useDisclosure } from '@/hooks/use-disclosure'
+import { invalidateBusinessQueries } from '@/lib/query-client'
 import { formatNumber } from '@/utils/money'
 
 import { TestEmailForm } from './test-email-form'
@@ -36,6 +37,11 @@ export function SendActions({ draft }: { draft: Campaign }): ReactElement {
       queryClient.setQueryData(getCampaignQueryKey({ path }), campaign)
       router.dismissTo('/email-marketing')
       router.push(`/campaigns/${campaign.id}`)
+    },
+    // Another phone may have changed or sent the draft, so the preview is refetched.
+    onError: () => {
+      confirmation.close()
+      void invalidateBusinessQueries(businessId)
     },
   })
 
@@ -75,7 +81,12 @@ export function SendActions({ draft }: { draft: Campaign }): ReactElement {
         confirmLabel={t('send.confirm')}
         isLoading={sendCampaign.isPending}
         requiresConnection
-        onConfirm={() => sendCampaign.mutate({ path })}
+        onConfirm={() =>
+          sendCampaign.mutate({
+            path,
+            body: { expectedRevision: draft.revision },
+          })
+        }
       >
         <MessagePreview label={t('composer.subject')} text={draft.subject} />
       </ConfirmSheet>

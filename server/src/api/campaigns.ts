@@ -56,6 +56,7 @@ const campaignSchema = z
   .meta({ id: 'Campaign' })
 
 const paramsSchema = z.object({ campaignId: z.uuid() })
+const revisionSchema = z.int32().min(0).optional()
 
 function toSummary(
   context: Context,
@@ -128,13 +129,9 @@ export const campaignRoutes = [
     body: z.object({
       subject: createTextSchema(MAX_SUBJECT_LENGTH),
       bodyHtml: createTextSchema(MAX_BODY_LENGTH),
-      expectedRevision: z
-        .int32()
-        .min(0)
-        .optional()
-        .describe(
-          'The revision that the composer opened; absent for a new draft',
-        ),
+      expectedRevision: revisionSchema.describe(
+        'The revision that the composer opened; absent for a new draft',
+      ),
       editorId: z
         .uuid()
         .optional()
@@ -204,11 +201,21 @@ export const campaignRoutes = [
     path: '/campaigns/:campaignId/send',
     permission: 'manage_marketing',
     params: paramsSchema,
+    body: z.object({
+      expectedRevision: revisionSchema.describe(
+        'The revision that the sender previewed',
+      ),
+    }),
     response: campaignSchema,
-    handle: ({ context, business, params }) =>
+    handle: ({ context, business, params, body }) =>
       toCampaignResponse(
         context,
-        startCampaign(context, business, params.campaignId),
+        startCampaign(
+          context,
+          business,
+          params.campaignId,
+          body.expectedRevision,
+        ),
       ),
   }),
 

@@ -222,6 +222,18 @@ describe('starting a campaign', () => {
     ).toEqual(expectedFields)
   })
 
+  it('refuses a draft that changed after its preview', async () => {
+    const { server, seller, draft, path } = await setUpDraft()
+    insertSubscribers(server, seller.business, 1)
+    const expectedRevision = draft.revision
+    await saveDraft(seller, { subject: 'Changed', expectedRevision }, draft.id)
+    const { body } = await seller.api
+      .post(`${path}/send`)
+      .send({ expectedRevision })
+      .expect(409)
+    expect(body.code).toBe('draft_changed')
+  })
+
   it('needs a subscriber', async () => {
     const { seller, path } = await setUpDraft()
     expect((await seller.api.post(`${path}/send`).expect(409)).body.code).toBe(

@@ -19,7 +19,11 @@ import {
   type OutboxTask,
 } from '../outbox/outbox.js'
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limits.js'
-import { getCampaign, getSendableDraft } from './campaigns.js'
+import {
+  createRevisionError,
+  getCampaign,
+  getSendableDraft,
+} from './campaigns.js'
 
 // Starting a campaign writes one task. Each task queues one batch of deliveries and then the next task,
 // in the transaction that advances the campaign's position, so a restart resumes where it stopped.
@@ -54,8 +58,11 @@ export function startCampaign(
   context: Context,
   business: Business,
   campaignId: string,
+  expectedRevision?: number,
 ): Campaign {
-  getSendableDraft(context, business, campaignId)
+  const draft = getSendableDraft(context, business, campaignId)
+  if (expectedRevision !== undefined && expectedRevision !== draft.revision)
+    throw createRevisionError(draft, expectedRevision)
   const recipientCount = countSubscribers(context, business.id)
   const lastSubscriberId = context.db
     .select({ id: max(subscribers.id) })

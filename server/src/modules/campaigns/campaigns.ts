@@ -96,13 +96,18 @@ export function saveDraft(
     })
     .run()
   const draft = getDraft(context, business.id, campaignId)
-  if (changes === 0) {
-    throw new AppError(
-      'draft_changed',
-      `Campaign ${campaignId} has revision ${draft.revision}, not expectedRevision ${expectedRevision}`,
-    )
-  }
+  if (changes === 0) throw createRevisionError(draft, expectedRevision)
   return draft
+}
+
+export function createRevisionError(
+  { id, revision }: Campaign,
+  expectedRevision: number,
+): AppError {
+  return new AppError(
+    'draft_changed',
+    `Campaign ${id} has revision ${revision}, not expectedRevision ${expectedRevision}`,
+  )
 }
 
 export function deleteDraft(
