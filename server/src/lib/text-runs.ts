@@ -20,6 +20,8 @@ const SCRIPT_PATTERNS: [FontFamily, RegExp][] = [
   ['ethiopic', /\p{sc=Ethiopic}/u],
   ['hangul', /\p{sc=Hangul}/u],
   ['han', /[\p{sc=Han}\u3000-\u30ff\uff00-\uffef]/u],
+  // Only the Han font has arrows and symbols such as ≥ and ✓. It has no emoji.
+  ['han', /(?!\p{Extended_Pictographic})[\u2190-\u21ff\u2213-\u27bf]/u],
 ]
 
 function getFontFamily(character: string): FontFamily {

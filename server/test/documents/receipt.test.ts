@@ -100,6 +100,19 @@ it.each([
   expect(await readReceipt(server, order)).toContain(buyerName)
 })
 
+it.each([
+  ['symbols as typed', 'Size 38 → 42 ✓', 'Size 38 → 42 ✓'],
+  ['emoji alone as "Item"', '👗👠', 'Amount Item 1'],
+])('prints a product name of %s', async (_kind, name, expectedText) => {
+  const { server, seller } = await setUpSeller()
+  const { variantId } = insertProduct(server, seller.business, { name })
+  const order = await placePaidOrder(server, seller.business, {
+    lines: [{ variantId, quantity: 1 }],
+  })
+
+  expect(await readReceipt(server, order)).toContain(expectedText)
+})
+
 it('prints styled letters as plain ones', async () => {
   const { server, seller } = await setUpSeller({ name: '𝓩𝓾𝓻𝓲 ℬ𝓮𝓪𝓭𝓼' })
   const order = await placePaidOrder(server, seller.business)

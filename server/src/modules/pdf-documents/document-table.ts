@@ -14,6 +14,7 @@ import {
   drawText,
   measureHeight,
   measureWidth,
+  toPrintableText,
   type TextStyle,
 } from './text.js'
 
@@ -37,7 +38,9 @@ export function drawLines(
     t('columns.amount'),
   ]
   const rows = content.lines.map((line) => ({
-    line,
+    // A description may consist of emoji alone.
+    description: toPrintableText(line.description) || t('columns.item'),
+    detail: line.detail ?? '',
     figures: getFigures(line, content.currency),
   }))
   const figureWidths = headings.map((_heading, index) =>
@@ -59,6 +62,13 @@ export function drawLines(
     y: number,
     style?: TextStyle,
   ): number {
+    // Drawn from the left, which is the order of copied and spoken text.
+    const bottom = drawText(
+      pdf,
+      description,
+      { x: MARGIN + PADDING, y, width },
+      style,
+    )
     let x = MARGIN + PADDING + width
     figureWidths.forEach((figureWidth, index) => {
       drawText(
@@ -69,7 +79,7 @@ export function drawLines(
       )
       x += figureWidth
     })
-    return drawText(pdf, description, { x: MARGIN + PADDING, y, width }, style)
+    return bottom
   }
 
   function drawHeadings(y: number): number {
@@ -84,17 +94,13 @@ export function drawLines(
   }
 
   let y = drawHeadings(top)
-  for (const { line, figures } of rows) {
-    const detail = line.detail ?? ''
+  for (const { description, detail, figures } of rows) {
     const height =
-      Math.max(
-        measureHeight(pdf, line.description, width),
-        measureHeight(pdf, '0', width),
-      ) +
+      measureHeight(pdf, description, width) +
       measureHeight(pdf, detail, width, DETAIL_STYLE) +
       2 * PADDING
     if (reserveHeight(pdf, y, height) !== y) y = drawHeadings(MARGIN)
-    const detailY = drawCells(line.description, figures, y + PADDING)
+    const detailY = drawCells(description, figures, y + PADDING)
     drawText(
       pdf,
       detail,

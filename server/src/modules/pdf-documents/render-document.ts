@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers'
-import { toBuffer as renderQrCode } from 'qrcode'
+import { create as createQrCode } from 'qrcode'
 import type { Context } from '../../context.js'
 import type { Business } from '../../db/schema/businesses.js'
 import { getTranslator } from '../../i18n/index.js'
@@ -51,7 +51,7 @@ export async function renderDocument(
   y = drawLines(pdf, content, y)
   y = drawTotals(pdf, content, y)
   y = drawNotes(pdf, content.notes, y + 24)
-  if (content.link) await drawLink(pdf, content.link, y + 10)
+  if (content.link) drawLink(pdf, content.link, y + 10)
   drawPageFrames(pdf, business, content)
   pdf.end()
   return buffer(pdf)
@@ -66,15 +66,27 @@ function drawNotes(pdf: Pdf, notes: string[], top: number): number {
   return y
 }
 
-async function drawLink(
+/** As vector squares: encoding and embedding a PNG takes a third of a document's time. */
+function drawQrCode(pdf: Pdf, url: string, top: number): void {
+  const { size, data } = createQrCode(url).modules
+  pdf
+    .save()
+    .translate(MARGIN, top)
+    .scale(QR_CODE_SIZE / size)
+  data.forEach((isDark, index) => {
+    if (isDark) pdf.rect(index % size, Math.floor(index / size), 1, 1)
+  })
+  pdf.fill(COLORS.text).restore()
+}
+
+function drawLink(
   pdf: Pdf,
   { label, url }: NonNullable<DocumentContent['link']>,
   top: number,
-): Promise<void> {
+): void {
   const y = reserveHeight(pdf, top, QR_CODE_SIZE)
-  pdf.image(await renderQrCode(url, { margin: 0 }), MARGIN, y, {
-    width: QR_CODE_SIZE,
-  })
+  drawQrCode(pdf, url, y)
+  pdf.link(MARGIN, y, CONTENT_WIDTH, QR_CODE_SIZE, url)
   const column = {
     x: MARGIN + QR_CODE_SIZE + 16,
     width: CONTENT_WIDTH - QR_CODE_SIZE - 16,
@@ -84,7 +96,7 @@ async function drawLink(
     pdf,
     url,
     { ...column, y: urlY + 2 },
-    { size: 9.5, color: COLORS.muted, link: url },
+    { size: 9.5, color: COLORS.muted },
   )
 }
 
