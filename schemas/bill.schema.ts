@@ -42,7 +42,7 @@ export function getBillValues(
     customerPhone: sourceBill
       ? formatPhone(sourceBill.customerPhone, business.country)
       : '',
-    language: getLanguage(),
+    language: sourceBill?.language ?? getLanguage(),
     dueDate: getDateFromToday(DEFAULT_DUE_DAY_COUNT),
     lines: sourceBill?.lines.map(({ description, quantity, unitPrice }) => ({
       description,

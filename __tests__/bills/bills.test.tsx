@@ -10,6 +10,7 @@ import {
   setNetworkConnected,
   setUpApp,
 } from '../support'
+import { loseCardDispute } from '../support/test-disputes'
 import { addBill, startMpesaPayment } from '../support/test-payments'
 
 const server = setUpApp()
@@ -22,11 +23,11 @@ async function setUpBill(plan = 'free') {
 it('sends a bill with the total of its lines', async () => {
   const seller = await createSeller(server)
   await renderApp('/bills/new', { seller })
-  await userEvent.paste(await screen.findByLabelText('Name'), 'Amina Wanjiru')
-  await userEvent.paste(screen.getByLabelText('Phone number'), '0712 345 678')
-  await userEvent.paste(screen.getByLabelText('Item 1'), 'Kikoi scarf')
-  await userEvent.paste(screen.getByLabelText('Price each'), 'Ksh 1,500')
-  await userEvent.paste(screen.getByLabelText('Quantity'), '3')
+  await fillField('Name', 'Amina Wanjiru')
+  await fillField('Phone number', '0712 345 678')
+  await fillField('Item 1', 'Kikoi scarf')
+  await fillField('Price each', 'Ksh 1,500')
+  await fillField('Quantity', '3')
   await pressButton('Send bill · KES 4,500')
 
   expect(await screen.findByText('INV-0001')).toBeOnTheScreen()
@@ -45,7 +46,7 @@ it('adds a second line', async () => {
 it('keeps the input and sends nothing when a field is invalid', async () => {
   const seller = await createSeller(server)
   await renderApp('/bills/new', { seller })
-  await userEvent.paste(await screen.findByLabelText('Phone number'), '0712')
+  await fillField('Phone number', '0712')
   await pressButton('Send bill')
 
   expect(await screen.findByText(/0712 345 678/)).toBeOnTheScreen()
@@ -118,6 +119,14 @@ it('prefills a new bill from an earlier one', async () => {
   })
 })
 
+it("keeps the customer's language in a copy", async () => {
+  const { seller, bill } = await setUpBill()
+  const { id } = await seller.api.post('/bills', { ...bill, language: 'sw' })
+  await renderApp(`/bills/new?sourceBillId=${id}`, { seller })
+
+  expect(await screen.findByRole('radio', { name: 'Kiswahili' })).toBeChecked()
+})
+
 it('opens the invoice PDF', async () => {
   const { seller, bill } = await setUpBill()
   await renderApp(`/bills/${bill.id}`, { seller })
@@ -154,6 +163,24 @@ it('shows the fees and the net amount of a paid bill', async () => {
   expect(screen.getByText('Rafu fee, 2%')).toBeOnTheScreen()
 })
 
+it('explains the refund of a wrong amount', async () => {
+  const { seller, bill } = await setUpBill()
+  await startMpesaPayment(server, bill.url)
+  await answerMpesaPrompt(server, bill.customerPhone, 'wrong-amount')
+  await renderApp(`/bills/${bill.id}`, { seller })
+
+  expect(await screen.findByText(/paid a different amount/)).toBeOnTheScreen()
+})
+
+it('shows a bill as reversed after a lost dispute', async () => {
+  const { seller, bill } = await setUpBill()
+  await loseCardDispute(server, bill.url)
+  await renderApp(`/bills/${bill.id}`, { seller })
+
+  expect(await screen.findByText('Reversed')).toBeOnTheScreen()
+  expect(screen.queryByText('Paid')).toBeNull()
+})
+
 it('confirms a lost callback with the M-Pesa code', async () => {
   const { seller, bill } = await setUpBill()
   await startMpesaPayment(server, bill.url)
@@ -162,7 +189,7 @@ it('confirms a lost callback with the M-Pesa code', async () => {
   await server.api.post('/dev/clock', { advanceMs: 100_000 })
   await renderApp(`/bills/${bill.id}`, { seller })
   await pressButton('Enter the M-Pesa code')
-  await userEvent.paste(await screen.findByLabelText('M-Pesa code'), receipt)
+  await fillField('M-Pesa code', receipt)
   await pressButton('Check with M-Pesa')
 
   expect(

@@ -22,7 +22,7 @@ export function BillCustomerCard({ bill }: { bill: BillDetail }): ReactElement {
         <Text role="heading" variant="subheading" className="flex-1">
           {bill.customerName}
         </Text>
-        <BillStatusBadge status={bill.status} />
+        <BillStatusBadge bill={bill} />
       </View>
       <View className="gap-1.5">
         <DetailLine icon="calendar" text={formatBillDate(bill)} />

@@ -5,22 +5,25 @@ import type { BillDetail } from '@/api/generated'
 import { ActionSheet, Button, IconButton } from '@/components/ui'
 import { useDisclosure } from '@/hooks/use-disclosure'
 
+import { getBillState } from './bill-status'
 import {
   useBillActions,
   type BillAction,
   type BillActionProps,
 } from './use-bill-actions'
 
-function getNextAction({
-  hasUnconfirmedPayment,
-  actions,
-  status,
-}: BillDetail): BillAction {
-  if (hasUnconfirmedPayment) return 'enter_mpesa_code'
-  if (actions.includes('retry_refund')) return 'retry_refund'
-  if (status === 'overdue') return 'resend'
-  if (status === 'sent') return 'share'
-  return status === 'paid' ? 'receipt' : 'copy'
+const NEXT_ACTIONS = {
+  sent: 'share',
+  overdue: 'resend',
+  paid: 'receipt',
+  void: 'copy',
+  disputed: 'copy',
+} as const
+
+function getNextAction(bill: BillDetail): BillAction {
+  if (bill.hasUnconfirmedPayment) return 'enter_mpesa_code'
+  if (bill.actions.includes('retry_refund')) return 'retry_refund'
+  return NEXT_ACTIONS[getBillState(bill)]
 }
 
 export function BillNextButton(props: BillActionProps): ReactElement {
@@ -32,7 +35,8 @@ export function BillMenu(props: BillActionProps): ReactElement {
   const { t } = useTranslation('common')
   const menu = useDisclosure()
   const getActionProps = useBillActions(props)
-  const { actions, status, number } = props.bill
+  const { actions, number } = props.bill
+  const state = getBillState(props.bill)
   return (
     <>
       <IconButton
@@ -46,8 +50,8 @@ export function BillMenu(props: BillActionProps): ReactElement {
         title={number}
         actions={[
           ...actions.filter((action) => action !== 'void').map(getActionProps),
-          status !== 'void' && getActionProps('share'),
-          status === 'paid' && getActionProps('receipt'),
+          state !== 'void' && state !== 'disputed' && getActionProps('share'),
+          state === 'paid' && getActionProps('receipt'),
           getActionProps('invoice'),
           getActionProps('copy'),
           actions.includes('void') && {

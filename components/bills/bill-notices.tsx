@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Notice } from '@/components/ui'
 
+import { getBillState } from './bill-status'
 import { useBillActions, type BillActionProps } from './use-bill-actions'
 
 export function BillNotices(props: BillActionProps): ReactElement {
@@ -12,10 +13,29 @@ export function BillNotices(props: BillActionProps): ReactElement {
     hasUnconfirmedPayment,
     texts,
     actions,
+    refunds,
     customerName: name,
   } = props.bill
+  const state = getBillState(props.bill)
+  // While a bill is open, only a wrong amount is refunded.
+  const hasWrongAmount =
+    (state === 'sent' || state === 'overdue') && refunds.length > 0
   return (
     <>
+      {state === 'disputed' && (
+        <Notice
+          tone="danger"
+          title={t('notice.disputed.title')}
+          message={t('notice.disputed.message', { name })}
+        />
+      )}
+      {hasWrongAmount && !hasUnconfirmedPayment && (
+        <Notice
+          tone="warning"
+          title={t('notice.wrongAmount.title')}
+          message={t('notice.wrongAmount.message', { name })}
+        />
+      )}
       {hasUnconfirmedPayment && (
         <Notice
           tone="warning"

@@ -9,6 +9,7 @@ import { getBillOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { RowHeading } from '@/components/orders/row-heading'
 import { Avatar, Card, Text } from '@/components/ui'
 import { useBillPath } from '@/hooks/use-bills'
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen'
 import { joinLabels } from '@/lib/order-labels'
 
 import { BillStatusBadge, formatBillDate } from './bill-status'
@@ -21,6 +22,7 @@ export const BillRow = memo(function BillRow({
   const { t } = useTranslation('bills')
   const queryClient = useQueryClient()
   const path = useBillPath(bill.id)
+  const isNarrow = useIsNarrowScreen()
   const { description, lineCount } = bill
   return (
     <Card
@@ -28,7 +30,7 @@ export const BillRow = memo(function BillRow({
       onPress={() => router.push(`/bills/${bill.id}`)}
       onPressIn={() => void queryClient.prefetchQuery(getBillOptions({ path }))}
     >
-      <Avatar name={bill.customerName} />
+      {!isNarrow && <Avatar name={bill.customerName} />}
       <View className="flex-1 gap-1.5">
         <View>
           <RowHeading
@@ -46,7 +48,7 @@ export const BillRow = memo(function BillRow({
           </Text>
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <BillStatusBadge status={bill.status} />
+          <BillStatusBadge bill={bill} />
           <Text variant="caption">{formatBillDate(bill)}</Text>
         </View>
       </View>

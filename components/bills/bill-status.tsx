@@ -6,27 +6,31 @@ import { Badge } from '@/components/ui'
 import type { Tone } from '@/constants/theme.constant'
 import { formatDate } from '@/utils/dates'
 
-const STATUS_TONES: Record<BillStatus, Tone> = {
+type BillState = BillStatus | 'disputed'
+
+const STATE_TONES: Record<BillState, Tone> = {
   sent: 'warning',
   overdue: 'danger',
   paid: 'success',
   void: 'neutral',
+  disputed: 'danger',
 }
 
-export function BillStatusBadge({
+/** The status, unless a lost dispute reversed the payment. */
+export function getBillState({
   status,
-}: {
-  status: BillStatus
-}): ReactElement {
-  return (
-    <Badge tone={STATUS_TONES[status]} label={t(`bills:status.${status}`)} />
-  )
+  disputeLostAt,
+}: BillSummary): BillState {
+  return disputeLostAt ? 'disputed' : status
 }
 
-export function formatBillDate({
-  status,
-  closedAt,
-  dueDate,
-}: BillSummary): string {
-  return t(`bills:date.${status}`, { date: formatDate(closedAt ?? dueDate) })
+export function BillStatusBadge({ bill }: { bill: BillSummary }): ReactElement {
+  const state = getBillState(bill)
+  return <Badge tone={STATE_TONES[state]} label={t(`bills:status.${state}`)} />
+}
+
+export function formatBillDate(bill: BillSummary): string {
+  return t(`bills:date.${getBillState(bill)}`, {
+    date: formatDate(bill.disputeLostAt ?? bill.closedAt ?? bill.dueDate),
+  })
 }

@@ -15,7 +15,7 @@ const TEXT_DOT_CLASSES = {
 
 export function BillTimelineCard({ bill }: { bill: BillDetail }): ReactElement {
   const { t } = useTranslation('bills')
-  const { nextReminderDate, closedAt, earnings } = bill
+  const { nextReminderDate, closedAt, disputeLostAt, earnings } = bill
 
   function getOffsetLabel(offsetDays: number | null): string | null {
     if (offsetDays === null) return null
@@ -28,7 +28,12 @@ export function BillTimelineCard({ bill }: { bill: BillDetail }): ReactElement {
     nextReminderDate !== null && {
       title: t('timeline.nextReminder'),
       caption: `${formatWeekday(nextReminderDate)}, ${formatDate(nextReminderDate)}`,
-      dotClassName: 'border border-border-strong',
+      dotClassName: 'border-2 border-border-strong',
+    },
+    disputeLostAt !== null && {
+      title: t('timeline.disputed'),
+      caption: formatDateTime(disputeLostAt),
+      dotClassName: 'bg-danger',
     },
     closedAt !== null && {
       title: t(earnings ? 'timeline.paid' : 'timeline.void', {

@@ -62,8 +62,7 @@ export function ContactFieldsCard<Values extends FieldValues, Output>({
         label={t('new.name')}
         autoCapitalize="words"
         autoComplete="off"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus(phoneField)}
+        nextFieldName={phoneField}
       />
       <PhoneField
         control={control}

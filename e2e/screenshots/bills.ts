@@ -1,3 +1,4 @@
+import { loseCardDispute } from '../../__tests__/support/test-disputes'
 import {
   answerMpesaPrompt,
   captureScreen,
@@ -5,7 +6,7 @@ import {
   test,
 } from '../support'
 import { sendBill } from '../support/billing'
-import { capturePage } from '../support/web-pages'
+import { captureBothLanguages, capturePage } from '../support/web-pages'
 
 test('bill screens', async ({ page, openApp, server }) => {
   await openApp('/bills', { seller: await signInDemoOwner(server) })
@@ -168,4 +169,18 @@ test('a bill paid in the wrong amount', async ({
   await openApp(`/bills/${bill.id}`, { seller })
   await page.getByText(/^Refund of/).waitFor()
   await captureScreen(page, 'bill-refund')
+})
+
+test('a disputed bill', async ({ page, openApp, seller, server }) => {
+  const bill = await sendBill(seller)
+  await loseCardDispute(server, bill.url)
+  await openApp('/bills', { seller })
+  await page.getByText('Reversed').waitFor()
+  await captureScreen(page, 'bills-list-disputed')
+  await page.getByText(bill.customerName).click()
+  await page.getByText('Card dispute lost', { exact: true }).waitFor()
+  await captureScreen(page, 'bill-disputed')
+
+  await page.goto(bill.url)
+  await captureBothLanguages(page, 'bill-disputed')
 })

@@ -7,6 +7,7 @@ import {
 } from '../db/schema/bills.js'
 import type { Business } from '../db/schema/businesses.js'
 import { getLocalDate } from '../lib/dates.js'
+import { LANGUAGES } from '../lib/languages.js'
 import { getWhatsAppUrl } from '../lib/urls.js'
 import { BILL_ACTIONS, listBillActions } from '../modules/bills/bill-actions.js'
 import { buildBillText, listBillTexts } from '../modules/bills/bill-texts.js'
@@ -38,6 +39,12 @@ export const billSummarySchema = z
     status: billStatusSchema,
     createdAt: z.int(),
     closedAt: z.int().nullable().describe('When it was paid or voided'),
+    disputeLostAt: z
+      .int()
+      .nullable()
+      .describe(
+        'When the bank took back the card payment. The status stays paid.',
+      ),
   })
   .meta({ id: 'BillSummary' })
 
@@ -45,6 +52,7 @@ export const billDetailSchema = z
   .object({
     ...billSummarySchema.shape,
     customerPhone: z.string(),
+    language: z.enum(LANGUAGES).describe("Of the customer's texts"),
     lines: z.array(
       z.object({
         description: z.string(),
@@ -80,12 +88,18 @@ export const billDetailSchema = z
   })
   .meta({ id: 'BillDetail' })
 
-export function toBillSummary(bill: Bill): z.input<typeof billSummarySchema> {
+export function toBillSummary(
+  context: Context,
+  bill: Bill,
+): z.input<typeof billSummarySchema> {
+  const payment =
+    bill.status === 'paid' ? findConfirmedPayment(context, bill.id) : undefined
   return {
     ...bill,
     number: formatBillNumber(bill.number),
     description: bill.lines[0]?.description ?? '',
     lineCount: bill.lines.length,
+    disputeLostAt: payment?.disputeLostAt ?? null,
   }
 }
 
@@ -97,10 +111,14 @@ export function toBillDetail(
   const payment = findConfirmedPayment(context, bill.id)
   const claimablePayment = findClaimablePayment(context, bill.id)
   const isUnconfirmed = hasUnconfirmedPayment(context, bill.id)
+  const summary = toBillSummary(context, bill)
   const shareText = buildBillText(context, bill)
+  // The text would ask for money that is paid, or thank for money that was taken back.
+  const isTextMisleading = isUnconfirmed || summary.disputeLostAt !== null
   return {
-    ...toBillSummary(bill),
+    ...summary,
     customerPhone: bill.customerPhone,
+    language: bill.language,
     lines: bill.lines.map((line) => ({
       ...line,
       amount: line.quantity * line.unitPrice,
@@ -121,7 +139,7 @@ export function toBillDetail(
     shareText,
     whatsappUrl: getWhatsAppUrl(
       bill.customerPhone,
-      isUnconfirmed ? undefined : shareText,
+      isTextMisleading ? undefined : shareText,
     ),
   }
 }

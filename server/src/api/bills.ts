@@ -38,7 +38,7 @@ import { receiptClaimSchema } from './order-schemas.js'
 
 const paramsSchema = z.object({ billId: z.string().max(64) })
 
-const BILL_ACTION = {
+const ACTION_ROUTE = {
   method: 'post',
   permission: 'manage_bills',
   params: paramsSchema,
@@ -58,7 +58,10 @@ export const billRoutes = [
     response: createPageSchema(billSummarySchema),
     handle: ({ context, business, query }) => {
       const { items, nextCursor } = listBills(context, business.id, query)
-      return { items: items.map(toBillSummary), nextCursor }
+      return {
+        items: items.map((bill) => toBillSummary(context, bill)),
+        nextCursor,
+      }
     },
   }),
 
@@ -154,7 +157,7 @@ export const billRoutes = [
   }),
 
   defineBusinessRoute({
-    ...BILL_ACTION,
+    ...ACTION_ROUTE,
     operationId: 'resendBill',
     summary: 'Text an unpaid bill again',
     path: '/bills/:billId/resend',
@@ -167,7 +170,7 @@ export const billRoutes = [
   }),
 
   defineBusinessRoute({
-    ...BILL_ACTION,
+    ...ACTION_ROUTE,
     operationId: 'voidBill',
     summary: 'Void an unpaid bill and tell the customer',
     path: '/bills/:billId/void',
@@ -176,7 +179,7 @@ export const billRoutes = [
   }),
 
   defineBusinessRoute({
-    ...BILL_ACTION,
+    ...ACTION_ROUTE,
     operationId: 'claimBillReceipt',
     summary:
       "Ask M-Pesa about a typed code. Only M-Pesa's answer can confirm the payment.",
@@ -196,7 +199,7 @@ export const billRoutes = [
   }),
 
   defineBusinessRoute({
-    ...BILL_ACTION,
+    ...ACTION_ROUTE,
     operationId: 'retryBillRefund',
     summary: "Send a bill's failed refunds again",
     path: '/bills/:billId/retry-refund',

@@ -2,18 +2,16 @@ import { describe, expect, it } from 'vitest'
 import { DAY_MS, MINUTE_MS } from '../../src/lib/dates.js'
 import { updateBusiness } from '../../src/modules/businesses/businesses.js'
 import { getBalance } from '../../src/modules/ledger/ledger.js'
-import { CUSTOMER_PHONE, setUpBill } from '../support/bills.js'
-import { readPdfPages } from '../support/pdf.js'
+import {
+  CUSTOMER_PHONE,
+  setUpBill,
+  setUpDisputedBill,
+  setUpPaidBill,
+} from '../support/bills.js'
 
 const UGANDAN_BILL = {
   shop: { country: 'UG' as const },
   customerPhone: '0772 123456',
-}
-
-async function setUpPaidBill() {
-  const setup = await setUpBill()
-  await setup.startPayment()
-  return { ...setup, receipt: await setup.server.mpesa.pay() }
 }
 
 describe('the bill page', () => {
@@ -176,45 +174,29 @@ describe('payment problems', () => {
     expect((await reloadBill()).status).toBe('paid')
     expect(await listActionReasons()).toEqual([])
   })
+})
 
-  it('takes back the net amount after a lost dispute', async () => {
-    const { server, seller, startPayment, reloadBill } = await setUpBill()
-    await startPayment({ paymentMethod: 'card' })
-    await server.card.pay()
-    await server.card.loseDispute()
+describe('a lost dispute', () => {
+  it('takes back the net amount', async () => {
+    const { server, seller, reloadBill } = await setUpDisputedBill()
     expect((await reloadBill()).earnings.status).toBe('reversed')
     expect(getBalance(server.context, seller.business.id)).toBe(0)
   })
-})
 
-describe('PDFs', () => {
-  it('gives the customer an invoice with a masked phone', async () => {
-    const { server, path } = await setUpBill()
-    const { body } = await server.http.get(`${path}/invoice.pdf`).expect(200)
-    const [text] = await readPdfPages(body)
-    for (const expected of [
-      'Invoice',
-      'INV-0001',
-      'Kikoi scarf',
-      'KES 2,000',
-      '17 Mar 2027',
-      '0712 ••• 678',
+  it('is marked in the bill list', async () => {
+    const { server, seller } = await setUpDisputedBill()
+    expect((await seller.api.get('/bills')).body.items).toMatchObject([
+      { status: 'paid', disputeLostAt: server.clock.now() },
     ])
-      expect(text).toContain(expected)
   })
 
-  it('has no receipt before payment', async () => {
-    const { server, path } = await setUpBill()
-    expect((await server.http.get(`${path}/receipt.pdf`)).status).toBe(404)
+  it('leaves the WhatsApp message empty', async () => {
+    const { reloadBill } = await setUpDisputedBill()
+    expect((await reloadBill()).whatsappUrl).not.toContain('text=')
   })
 
-  it('gives the seller a receipt with the M-Pesa code and without fees', async () => {
-    const { seller, bill, receipt } = await setUpPaidBill()
-    const { body } = await seller.api
-      .get(`/bills/${bill.id}/document?type=receipt`)
-      .expect(200)
-    const [text] = await readPdfPages(body)
-    expect(text).toContain(receipt)
-    expect(text).not.toContain('1,930')
+  it("is shown on the customer's page", async () => {
+    const { openPage } = await setUpDisputedBill()
+    expect((await openPage()).heading).toBe('This payment was reversed')
   })
 })

@@ -43,7 +43,7 @@ it('becomes overdue at local midnight after the due date', async () => {
 })
 
 it.each([1, 2])(
-  'skips the early reminder of a bill due in %i days',
+  'skips the early reminder when dueInDays is %i',
   async (dueInDays) => {
     const { server, listReminders } = await setUpBill({ dueInDays })
     await runJobsHourly(server, 30)

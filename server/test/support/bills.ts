@@ -70,3 +70,17 @@ export async function setUpBill({
       server.sms.messages.filter(({ text }) => text.includes('reminder')),
   }
 }
+
+export async function setUpPaidBill() {
+  const setup = await setUpBill()
+  await setup.startPayment()
+  return { ...setup, receipt: await setup.server.mpesa.pay() }
+}
+
+export async function setUpDisputedBill() {
+  const setup = await setUpBill()
+  await setup.startPayment({ paymentMethod: 'card' })
+  await setup.server.card.pay()
+  await setup.server.card.loseDispute()
+  return setup
+}

@@ -6,7 +6,7 @@ import { getTranslator } from '../../i18n/index.js'
 import { formatDate, formatDateTime, getLocalDate } from '../../lib/dates.js'
 import type { Language } from '../../lib/languages.js'
 import { getBusiness } from '../businesses/businesses.js'
-import { findConfirmedPayment } from '../payments/payments.js'
+import { findConfirmedPayment, getMpesaReceipt } from '../payments/payments.js'
 import { listRefunds } from '../refunds/refunds.js'
 import { getBillTextValues } from './bill-texts.js'
 import { isBillOpen } from './bills.js'
@@ -81,7 +81,7 @@ function listFacts(
       },
     )
   }
-  if (payment?.provider === 'mpesa' && payment.receipt)
-    facts.push({ label: t('facts.mpesaCode'), value: payment.receipt })
+  const receipt = getMpesaReceipt(payment)
+  if (receipt) facts.push({ label: t('facts.mpesaCode'), value: receipt })
   return facts
 }
