@@ -8,10 +8,7 @@ import { QueryState, StackScreen } from '@/components/layout'
 import { CurrentPlanCard } from '@/components/plan/current-plan-card'
 import { PlanCard } from '@/components/plan/plan-card'
 import { Notice, SectionTitle, Text } from '@/components/ui'
-import {
-  useActiveBusiness,
-  useHasPermission,
-} from '@/hooks/use-active-business'
+import { useActiveBusiness } from '@/hooks/use-active-business'
 
 export default function PlanScreen(): ReactElement {
   const { t } = useTranslation('plan')
@@ -20,7 +17,6 @@ export default function PlanScreen(): ReactElement {
     requiredPlan?: string
   }>()
   const business = useActiveBusiness()
-  const canManagePlan = useHasPermission('manage_plan')
   const query = useQuery(listPlansOptions())
 
   const isAtProductLimit =
@@ -67,9 +63,6 @@ export default function PlanScreen(): ReactElement {
           </>
         )}
       </QueryState>
-      <Notice
-        message={canManagePlan ? t('managedOnWeb') : t('managedByOwner')}
-      />
     </StackScreen>
   )
 }

@@ -7,7 +7,7 @@ import {
 } from '../support'
 import { signInToAccount } from '../support/billing'
 import { LONG_SHOP_NAME } from '../support/shop-pages'
-import { captureBothLanguages } from '../support/web-pages'
+import { captureBothLanguages, capturePage } from '../support/web-pages'
 
 const DAY_MS = 86_400_000
 
@@ -37,6 +37,12 @@ test('a completed plan purchase', async ({ page, server }) => {
   await page.getByRole('link', { name: /Renew or change/ }).click()
   await page.getByRole('button', { name: 'Get Business' }).click()
   await page.getByRole('button', { name: /^Pay/ }).click()
+  await page.getByText('Check your phone').waitFor()
+  await capturePage(page, 'account-waiting')
+  await page.getByRole('link', { name: 'All plans' }).click()
+  await page.getByText("isn't confirmed yet").waitFor()
+  await capturePage(page, 'account-pending')
+  await page.getByRole('link', { name: 'See the payment' }).click()
   await answerMpesaPrompt(server, identifier)
   await page.getByText('Your Business plan is paid').waitFor()
   await captureBothLanguages(page, 'account-paid')

@@ -33,6 +33,7 @@
 }
 
 .plan-price {
+  margin-right: 4px;
   color: var(--text);
   font-size: 1.75rem;
   font-weight: 700;
@@ -53,6 +54,12 @@
 .plan-benefits .icon {
   margin-top: 2px;
   color: var(--success);
+}
+
+.paused-features {
+  margin-top: 4px;
+  padding-left: 18px;
+  list-style: disc;
 }
 
 .payment-history li + li {

@@ -43,7 +43,7 @@ async function setUpAccount(
   }
 }
 
-describe('access', () => {
+describe('the list of businesses', () => {
   it("lists each business's plan and expiry", async () => {
     const { readPage } = await setUpAccount({
       plan: 'starter',
@@ -63,7 +63,9 @@ describe('access', () => {
       'Ended on 9 Mar 2027. Moves to Free on 12 Mar 2027.',
     )
   })
+})
 
+describe('access', () => {
   it('sends a signed-out visitor to sign in', async () => {
     const { server, plansPath } = await setUpAccount()
     expect((await server.http.get(plansPath)).headers.location).toBe(
@@ -150,7 +152,7 @@ describe('buying a plan', () => {
   it('names the features that a lower plan pauses', async () => {
     const { choosePlan, readPage } = await setUpAccount({ plan: 'business' })
     expect(await readPage(await choosePlan('starter'))).toMatch(
-      /will pause: .*Staff/,
+      /will pause:.*Staff/,
     )
   })
 
@@ -177,7 +179,7 @@ describe('buying a plan', () => {
     await startPayment('business')
     const receipt = await server.mpesa.pay()
     expect(await readPage(plansPath)).toContain(
-      `BusinessPaid10 Mar 2027, 12:00 · M-Pesa · ${receipt}KES 1,500`,
+      `BusinessPaid10 Mar 2027, 12:00M-Pesa · ${receipt}KES 1,500`,
     )
   })
 })

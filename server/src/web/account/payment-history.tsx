@@ -1,6 +1,7 @@
 import type { VNode } from 'preact'
 import { formatDateTime } from '../../lib/dates.js'
 import { formatMoney } from '../../lib/money.js'
+import { getMpesaReceipt } from '../../modules/payments/payments.js'
 import type { PlanPayment } from '../../modules/plan-subscriptions/plan-purchases.js'
 import { ItemList, ItemRow } from '../shared/components/item-list.js'
 import { Badge } from '../shared/components/status.js'
@@ -34,10 +35,9 @@ function PaymentRow({
   const { language } = usePage()
   const { purchase, payment } = entry
   const status = getPaymentStatus(entry)
-  const details = [
-    formatDateTime(payment.settledAt ?? payment.createdAt, timeZone, language),
+  const methodLabels = [
     tWeb(`payment.methods.${payment.provider}`),
-    payment.provider === 'mpesa' && payment.receipt,
+    getMpesaReceipt(payment),
   ]
   return (
     <ItemRow
@@ -54,7 +54,16 @@ function PaymentRow({
         payment.currency,
       )}
     >
-      <span class="muted small">{details.filter(Boolean).join(' · ')}</span>
+      <span class="muted small">
+        {formatDateTime(
+          payment.settledAt ?? payment.createdAt,
+          timeZone,
+          language,
+        )}
+      </span>
+      <span class="muted small">
+        {methodLabels.filter(Boolean).join(' · ')}
+      </span>
     </ItemRow>
   )
 }

@@ -120,12 +120,12 @@ export function UnpaidPurchasePage(props: UnpaidPurchasePageProps): VNode {
         <TermSummary {...props} />
         {pausedFeatures.length > 0 && (
           <Notice tone="warning">
-            {t('purchase.pauses', {
-              ...values,
-              features: pausedFeatures
-                .map((feature) => t(`benefits.${feature}`))
-                .join(', '),
-            })}
+            {t('purchase.pauses', values)}
+            <ul class="paused-features">
+              {pausedFeatures.map((feature) => (
+                <li>{t(`benefits.${feature}`)}</li>
+              ))}
+            </ul>
           </Notice>
         )}
       </PaymentPanel>
