@@ -15,7 +15,7 @@ import {
   getSecondsUntil,
   type RateLimit,
 } from '../rate-limits/rate-limits.js'
-import { listOnlineMethods } from './payment-methods.js'
+import { listOnlineMethods, MAX_MPESA_AMOUNT } from './payment-methods.js'
 import { isUnconfirmed, listPayments } from './payments.js'
 
 /** How long an attempt holds the items and the discount use. */
@@ -26,8 +26,6 @@ export const RESERVATION_TIMEOUTS_MS: Record<OnlineMethod, number> = {
 
 /** After this long without a result, another attempt may start and the provider is queried. */
 const CALLBACK_TIMEOUT_MS = 90 * SECOND_MS
-
-const MAX_MPESA_AMOUNT = 250_000_00
 
 const PROMPT_LIMIT: RateLimit = {
   name: 'mpesa_prompts',
@@ -129,6 +127,11 @@ export function copyPaymentAttempt(
     })
     .returning()
     .get()
+}
+
+/** The account that the M-Pesa prompt and statement show. At most 12 alphanumerics, unique per attempt. */
+export function getAccountReference(payment: Payment): string {
+  return `RAFU${payment.rowId.toString(36).toUpperCase()}`
 }
 
 export function getRetryTime(payment: Payment): number {

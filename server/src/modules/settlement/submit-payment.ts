@@ -6,7 +6,10 @@ import {
   isDefiniteFailure,
   ProviderError,
 } from '../../providers/provider-error.js'
-import { RESERVATION_TIMEOUTS_MS } from '../payments/attempts.js'
+import {
+  getAccountReference,
+  RESERVATION_TIMEOUTS_MS,
+} from '../payments/attempts.js'
 import { getPaymentProvider } from '../payments/payment-methods.js'
 import { getPayment, updatePayment } from '../payments/payments.js'
 import { settlePayment } from './settle-payment.js'
@@ -61,7 +64,7 @@ async function sendPrompt(
   ).sendPrompt({
     phone: payment.phone ?? '',
     amount: payment.amount,
-    reference: `RAFU${payment.rowId.toString(36).toUpperCase()}`,
+    reference: getAccountReference(payment),
     description,
     callbackUrl: getMpesaCallbackUrl(
       context.config,
