@@ -125,6 +125,11 @@ mark {
 .list > li:last-child {
   padding-bottom: 0;
 }
+/* On a phone the payment sections come after the messages. */
+#messages .list {
+  max-height: 75vh;
+  overflow-y: auto;
+}
 .message {
   white-space: pre-line;
   max-height: 12lh;
