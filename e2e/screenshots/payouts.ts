@@ -16,6 +16,9 @@ test('payouts', async ({ page, openApp, server }) => {
   await page.getByText('Failed').click()
   await captureScreen(page, 'payouts-failed')
   await page.getByRole('button', { name: 'Done' }).click()
+  await page.getByText('Sent', { exact: true }).first().click()
+  await captureScreen(page, 'payouts-sent')
+  await page.getByRole('button', { name: 'Done' }).click()
   await page.getByText('Schedule').click()
   await captureScreen(page, 'payouts-schedule')
   await page.getByRole('radio', { name: 'Weekly' }).click()
@@ -149,6 +152,7 @@ test('ID verification', async ({ page, openApp, server, seller, context }) => {
 // These states take days or millions in sales to reach, so the demo's responses are edited.
 for (const [block, balance] of [
   ['shop_suspended', 1_234_567_50],
+  ['payouts_paused', 47_124_00],
   ['balance_negative', -1_950_00],
   ['balance_too_low', 72_00],
 ] as const) {
@@ -166,14 +170,14 @@ for (const [block, balance] of [
       }),
     )
     await page.route(`${server.url}/**/payouts/summary`, (route) =>
-      route.fulfill({ json: { ...summary, block, balance } }),
+      route.fulfill({ json: { ...summary, block, balance, nextPayout: null } }),
     )
     await page.route(`${server.url}/**/payouts`, (route) =>
       route.fulfill({ json: { items, nextCursor: null } }),
     )
 
     await openApp('/payouts', { seller })
-    await page.getByText('Checking').waitFor()
+    await page.getByText('Checking', { exact: true }).waitFor()
     if (block === 'balance_too_low')
       await page.getByRole('button', { name: 'Pay out now' }).click()
     await captureScreen(page, `payouts-${block.replaceAll('_', '-')}`)
