@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { getApiFailure } from '@/api/api-failure'
 import type { Tone } from '@/constants/theme.constant'
 import { getErrorMessage } from '@/lib/error-message'
 import { cn } from '@/utils/cn'
@@ -81,6 +82,15 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation('common')
+  if (getApiFailure(error).code === 'not_found') {
+    return (
+      <EmptyState
+        icon="compass"
+        title={t('notFound.title')}
+        message={t('notFound.removed')}
+      />
+    )
+  }
   return (
     <EmptyState
       icon="alert-circle"
