@@ -9,6 +9,7 @@ import {
   Text,
   type IconName,
 } from '@/components/ui'
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen'
 
 interface TabButtonProps {
   label: string
@@ -26,6 +27,7 @@ export function TabButton({
   onPress,
 }: TabButtonProps): ReactElement {
   const { t } = useTranslation('common')
+  const isNarrow = useIsNarrowScreen()
   const color = isSelected ? 'on-primary' : 'muted'
   return (
     <Pressable
@@ -51,7 +53,7 @@ export function TabButton({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
-        className="text-2xs"
+        className={isNarrow ? 'text-[10px] leading-[14px]' : 'text-2xs'}
       >
         {label}
       </Text>

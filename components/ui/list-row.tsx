@@ -10,6 +10,9 @@ import { IconTile } from './icon-tile'
 import { Pressable } from './pressable'
 import { Text } from './text'
 
+/** A count stays beside the title at every text size. */
+const MAX_COUNT_LENGTH = 3
+
 interface ListRowProps {
   title: string
   subtitle?: string
@@ -45,8 +48,8 @@ export function ListRow({
   className,
 }: ListRowProps): ReactElement {
   const hasLargeText = useHasLargeText()
-  // A count is short enough to stay beside the title.
-  const isValueBelow = hasLargeText && typeof value === 'string'
+  const isValueBelow =
+    hasLargeText && String(value ?? '').length > MAX_COUNT_LENGTH
   const rowClasses = cn(
     'min-h-14 flex-row items-center gap-3 px-4 py-2.5',
     isDisabled && 'opacity-50',

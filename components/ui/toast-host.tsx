@@ -37,7 +37,7 @@ export function ToastHost(): ReactElement | null {
       <Animated.View key={toast.id} entering={FadeInUp.duration(180)}>
         <View
           role="status"
-          className="flex-row items-center gap-3 self-center rounded-2xl border border-border bg-card py-2 pl-2 pr-4"
+          className="flex-row items-center gap-3 rounded-2xl border border-border bg-card py-2 pl-2 pr-4"
           style={SHADOWS.floating}
         >
           <IconTile icon={icon} tone={tone} />
