@@ -22,6 +22,12 @@
         overflow: hidden;
         box-shadow: 0 0 0 1px #8884;
       }
+      /* On a phone, text in a row overflows unless it may shrink, and then has no minimum width. */
+      :where(#root [dir]) {
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
+      }
       /* Focusing an input must not scroll a sheet that is still sliding in. */
       [role='dialog'] > div {
         overflow: clip !important;
