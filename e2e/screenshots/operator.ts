@@ -1,6 +1,10 @@
 import { addCashOrder } from '../../__tests__/support/test-deliveries'
+import { startMpesaPayment } from '../../__tests__/support/test-payments'
+import type { TestSeller } from '../../__tests__/support/test-seller'
+import type { TestServer } from '../../__tests__/support/test-server'
 import {
   answerMpesaPrompt,
+  captureScreen,
   createSeller,
   readOneTimeCode,
   test,
@@ -11,6 +15,25 @@ import {
   signInOperator,
 } from '../support/operator-console'
 import { captureBothLanguages, capturePage } from '../support/web-pages'
+
+async function createPayableSeller(server: TestServer) {
+  const seller = await createSeller(server, { verified: 'approved' })
+  const destination = { type: 'mpesa', phone: seller.identifier }
+  await seller.api.post('/payouts/destination/code', destination)
+  const code = await readOneTimeCode(server, seller.identifier)
+  await seller.api.put('/payouts/destination', { destination, code })
+  return seller
+}
+
+async function addPaidOrder(server: TestServer, seller: TestSeller) {
+  const { id, buyerPhone } = await addCashOrder(seller, { method: 'mpesa' })
+  await startMpesaPayment(
+    server,
+    (await seller.api.get(`/orders/${id}`)).statusUrl,
+  )
+  await answerMpesaPrompt(server, buyerPhone)
+  return id
+}
 
 test('operator sign-in', async ({ page, server }) => {
   await page.goto(`${server.url}/operator`)
@@ -41,6 +64,13 @@ test('operator console', async ({ page, server }) => {
   await page.getByText('The payout is marked as sent').waitFor()
   await capturePage(page, 'operator-payouts-done')
 
+  await page.goto(`${server.url}/operator/payments`)
+  await page.locator('a.console-row').first().click()
+  await page.getByLabel('M-Pesa code').fill('123')
+  await page.getByRole('button', { name: 'Check the code' }).click()
+  await page.getByText('10 letters and numbers').waitFor()
+  await capturePage(page, 'operator-payments-invalid-code')
+
   await page.goto(`${server.url}/operator/shops?search=nothing`)
   await capturePage(page, 'operator-shops-no-results')
   await page.goto(`${server.url}/operator/audit`)
@@ -51,21 +81,10 @@ test('transfers that wait for the operator', async ({
   page,
   isolatedServer: server,
 }) => {
-  const seller = await createSeller(server, { verified: 'approved' })
-  async function addPaidOrder() {
-    const { id, buyerPhone } = await addCashOrder(seller, { method: 'mpesa' })
-    await page.goto((await seller.api.get(`/orders/${id}`)).statusUrl)
-    await page.getByRole('button', { name: /^Pay/ }).click()
-    await answerMpesaPrompt(server, buyerPhone)
-    return id
-  }
   await server.api.post('/dev/answers', { mode: 'manual' })
-  const destination = { type: 'mpesa', phone: seller.identifier }
-  await seller.api.post('/payouts/destination/code', destination)
-  const code = await readOneTimeCode(server, seller.identifier)
-  await seller.api.put('/payouts/destination', { destination, code })
-  await seller.api.post(`/orders/${await addPaidOrder()}/cancel`)
-  const paidOutOrderId = await addPaidOrder()
+  const seller = await createPayableSeller(server)
+  await seller.api.post(`/orders/${await addPaidOrder(server, seller)}/cancel`)
+  const paidOutOrderId = await addPaidOrder(server, seller)
   await seller.api.post('/payouts')
   await waitUntil(async () => {
     await server.api.post('/dev/jobs')
@@ -86,4 +105,40 @@ test('transfers that wait for the operator', async ({
     await page.waitForURL(`**/${section}/*`)
     await captureBothLanguages(page, `operator-${name}`)
   }
+})
+
+test("a refund that needs the operator's approval, in the app", async ({
+  page,
+  openApp,
+  server,
+}) => {
+  const seller = await createPayableSeller(server)
+  const orderId = await addPaidOrder(server, seller)
+  await seller.api.post('/payouts')
+  await openApp(`/order/${orderId}`, { seller })
+  await page.getByRole('button', { name: 'More actions' }).click()
+  await page.getByRole('button', { name: 'Cancel order' }).click()
+  await page.getByText('Rafu has to approve it first').waitFor()
+  await captureScreen(page, 'order-cancel-needs-approval')
+})
+
+test('a restored backup', async ({ page, isolatedServer: server }) => {
+  const seller = await createPayableSeller(server)
+  await addPaidOrder(server, seller)
+  await server.api.post('/dev/transfer-pause')
+
+  await signInOperator(page, server)
+  await page.goto(`${server.url}/operator/shops/${seller.business.id}`)
+  await page.getByLabel('Amount').fill('9,000')
+  await page.getByLabel('Transaction reference').fill('UA12345678')
+  await page.getByRole('button', { name: 'Record payout' }).click()
+  await page.getByText("more than the shop's balance").waitFor()
+  await capturePage(page, 'operator-restore-payout')
+  await page.getByRole('link', { name: 'Check and resume' }).click()
+  await page.waitForURL('**/restore')
+  await captureBothLanguages(page, 'operator-restore')
+  await page.getByLabel('Statements you checked').fill('M-Pesa and card')
+  await page.getByRole('button', { name: 'Resume payouts and refunds' }).click()
+  await page.getByText('are going out again').waitFor()
+  await capturePage(page, 'operator-restore-done')
 })

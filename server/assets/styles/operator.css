@@ -75,9 +75,16 @@ a.console-row:hover {
   outline-offset: -3px;
 }
 
-.console-shop {
-  max-width: 40%;
-  text-align: right;
+.console-entry {
+  flex-direction: column;
+  align-items: start;
+  gap: 6px;
+}
+
+.console-details {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 12px;
 }
 
 .console-row > .icon {
@@ -117,11 +124,23 @@ a.console-row:hover {
   gap: 16px;
 }
 
+/* A long value moves under its label, so that neither breaks inside a word. */
+.console .amount-list div {
+  flex-wrap: wrap;
+  gap: 0 16px;
+}
+
+.console .amount-list dd {
+  max-width: 100%;
+  margin-left: auto;
+}
+
 .console-steps {
   display: grid;
   gap: 16px;
   margin: 0;
   padding-left: 20px;
+  list-style: decimal;
 }
 
 .console-steps li::marker {
@@ -167,6 +186,11 @@ a.console-row:hover {
   }
   .console-row {
     padding: 16px 24px;
+  }
+  .console-entry {
+    flex-direction: row;
+    align-items: center;
+    gap: 12px;
   }
   .console-record {
     grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);

@@ -108,14 +108,19 @@ describe('an ID image', () => {
 })
 
 describe('approving an ID', () => {
-  it('raises the cash limit and unlocks payouts', async () => {
+  it('raises the cash limit', async () => {
     const { api, browser, path } = await setUpPendingId()
     await browser.post(path).send({ action: 'id_approved' }).expect(303)
     expect((await api.get('')).body).toMatchObject({
       verified: 'approved',
       codLimit: 50_000_00,
     })
-    await api.post('/payouts').expect(200)
+  })
+
+  it('unlocks payouts', async () => {
+    const { api, browser, path } = await setUpPendingId()
+    await browser.post(path).send({ action: 'id_approved' }).expect(303)
+    expect((await api.post('/payouts')).status).toBe(200)
   })
 
   it('texts the owner once for a repeated form', async () => {

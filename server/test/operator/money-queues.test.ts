@@ -38,6 +38,14 @@ describe('an unconfirmed payment', () => {
     expect(reloadOrder(server, order).status).toBe('paid')
   })
 
+  it('shows the account reference that the M-Pesa statement has', async () => {
+    const { server, browser, listRecordPaths } = await setUpLostCallback()
+    const [path = ''] = await listRecordPaths('payments')
+    expect((await browser.get(path)).text).toContain(
+      `<dd>${server.mpesa.prompts[0].reference}</dd>`,
+    )
+  })
+
   it('stays listed after a code that does not match', async () => {
     const { browser, enterCode } = await setUpLostCallback()
     await enterCode('AAAAAAAAAA')

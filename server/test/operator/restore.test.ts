@@ -35,7 +35,7 @@ async function setUpRestore(beforeBackup = (_setup) => {}) {
     resume: () =>
       browser
         .post(RESTORE_PATH)
-        .send({ action: 'transfers_resumed' })
+        .send({ action: 'transfers_resumed', checkedStatements: 'M-Pesa' })
         .expect(303),
     recordPayout: (amount, reference = 'UA12345678') =>
       browser
@@ -86,7 +86,7 @@ describe('a transfer pause', () => {
     const { server } = await setUpRestore()
     await server.runJobs(7 * DAY_MS)
     expect(server.mpesa.transfers).toEqual([])
-    resumeTransfers(server.context, OPERATOR_EMAIL)
+    resumeTransfers(server.context, OPERATOR_EMAIL, 'M-Pesa')
     await server.runJobs()
     expect(server.mpesa.transfers).toMatchObject([{ amount: 6_930 }])
   })

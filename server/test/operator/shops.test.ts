@@ -64,10 +64,15 @@ describe('shop search', () => {
 })
 
 describe('suspension', () => {
-  it('stops orders and payouts', async () => {
-    const { server, seller, api, browser, path } = await setUpShop()
+  it('stops payouts', async () => {
+    const { api, browser, path } = await setUpShop()
     await browser.post(path).send(SUSPENSION).expect(303)
     expect((await api.post('/payouts')).body.code).toBe('shop_suspended')
+  })
+
+  it('stops orders', async () => {
+    const { server, seller, browser, path } = await setUpShop()
+    await browser.post(path).send(SUSPENSION).expect(303)
     await expect(
       placeOrder(server, getBusiness(server.context, seller.business.id)),
     ).rejects.toMatchObject({ code: 'shop_suspended' })

@@ -112,6 +112,16 @@ describe('a lost dispute', () => {
     ])
   })
 
+  it('replaces a refund that is still queued', async () => {
+    const { server, context, business, order, actor } = await setUpCardOrder()
+    await server.card.pay()
+    cancelOrder(context, order.id, actor)
+    await server.card.loseDispute()
+    await server.drainOutbox()
+    expect(server.card.refunds).toEqual([])
+    expect(getBalance(context, business.id)).toBe(0)
+  })
+
   it('leaves nothing to refund when the order is then cancelled', async () => {
     const { server, context, business, order, actor } = await setUpCardOrder()
     await server.card.pay()

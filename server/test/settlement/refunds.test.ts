@@ -113,6 +113,24 @@ describe('a refund', () => {
     expect(reloadOrder(server, order).actionReason).toBeNull()
   })
 
+  it('is not sent again when a late success precedes the retry', async () => {
+    const { server, context, cancelAndSend, getRefund } = await setUpPaidOrder()
+    await cancelAndSend()
+    await server.mpesa.failTransfer()
+    releaseRefund(context, getRefund().id)
+    await server.mpesa.completeTransfer()
+    await server.drainOutbox()
+    expect(server.mpesa.transfers).toHaveLength(1)
+  })
+
+  it('is recovered from the card gateway when its webhook is lost', async () => {
+    const { server, cancelAndSend, getRefund } = await setUpPaidOrder('card')
+    await cancelAndSend()
+    server.card.refunds[0].status = 'succeeded'
+    await server.runJobs()
+    expect(getRefund().status).toBe('succeeded')
+  })
+
   it('cannot be sent again while its outcome is open', async () => {
     const { context, cancelAndSend, getRefund } = await setUpPaidOrder()
     await cancelAndSend()

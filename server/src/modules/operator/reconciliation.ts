@@ -119,7 +119,11 @@ function cancelRefundedOrder(
     cancelOrder(context, payableId, SYSTEM_ACTOR)
 }
 
-export function resumeTransfers(context: Context, operatorEmail: string): void {
+export function resumeTransfers(
+  context: Context,
+  operatorEmail: string,
+  note: string,
+): void {
   runTransaction(context, () => {
     context.db.delete(transferPauses).run()
     for (const { id } of listRefundsByStatus(context, ['queued']))
@@ -129,7 +133,7 @@ export function resumeTransfers(context: Context, operatorEmail: string): void {
       action: 'transfers_resumed',
       businessId: null,
       targetId: null,
-      note: '',
+      note,
     })
   })
 }

@@ -8,7 +8,12 @@ import type {
 export const MAX_NOTE_LENGTH = 200
 
 type ActionField =
-  'reason' | 'reference' | 'receipt' | 'paymentReference' | 'amount'
+  | 'reason'
+  | 'reference'
+  | 'receipt'
+  | 'paymentReference'
+  | 'amount'
+  | 'checkedStatements'
 
 /** What the operator must type for each action. An action that takes a reason is a refusal. */
 export const ACTION_FIELDS: Record<OperatorAction, ActionField[]> = {
@@ -28,7 +33,7 @@ export const ACTION_FIELDS: Record<OperatorAction, ActionField[]> = {
   shop_restored: [],
   payout_recorded: ['amount', 'reference'],
   refund_recorded: ['paymentReference'],
-  transfers_resumed: [],
+  transfers_resumed: ['checkedStatements'],
 }
 
 export const actionSchema = z.enum(

@@ -24,27 +24,26 @@ export function AuditList({
     <ol class="card console-list">
       {entries.map(
         ({ action, note, targetId, operatorEmail, createdAt, business }) => (
-          <li class="console-row">
+          <li class="console-row console-entry">
             <span class="item-text">
               <span class="item-title">{t(`actions.${action}.logged`)}</span>
               {note && <span class="small">{note}</span>}
-              <span class="muted small">
-                {operatorEmail} ·{' '}
-                <time>
-                  {formatDateTime(
-                    createdAt,
-                    business?.timeZone ?? PLATFORM_TIME_ZONE,
-                    language,
-                  )}
-                </time>
-                {targetId && ` · ${shortenId(targetId)}`}
+              <span class="muted small console-details">
+                <span>{operatorEmail}</span>
+                <span>
+                  <time>
+                    {formatDateTime(
+                      createdAt,
+                      business?.timeZone ?? PLATFORM_TIME_ZONE,
+                      language,
+                    )}
+                  </time>
+                  {targetId && ` · ${shortenId(targetId)}`}
+                </span>
               </span>
             </span>
             {showsShop && business && (
-              <a
-                class="link small console-shop"
-                href={`/operator/shops/${business.id}`}
-              >
+              <a class="link small" href={`/operator/shops/${business.id}`}>
                 {business.name}
               </a>
             )}

@@ -156,8 +156,10 @@ function RecordList({
             <span class="item-body">
               <span class="item-text">
                 <span class="item-title">{view.title}</span>
-                <span class="muted small">
-                  {section === 'shops' ? `/${business.slug}` : business.name} ·{' '}
+                <span class="muted small console-details">
+                  <span>
+                    {section === 'shops' ? `/${business.slug}` : business.name}
+                  </span>
                   <time>
                     {formatDateTime(
                       view.createdAt,

@@ -15,7 +15,7 @@ import { EMPTY_FORM, handleForm, type FormState } from '../shared/form-state.js'
 import { getLanguage } from '../shared/language.js'
 import { sendPage } from '../shared/send-page.js'
 import { getSessionUser } from '../web-session/session-router.js'
-import { parseActionForm } from './action-form.js'
+import { actionSchema, parseActionForm } from './action-form.js'
 import { loadNavigation, type Section } from './console-layout.js'
 import type { ListedRecord } from './list-pages.js'
 import { RecordPage } from './record-page.js'
@@ -41,11 +41,12 @@ export function toListedRecord<Row extends QueueRow>(
   describeRow: DescribeRow<Row>,
 ): ListedRecord {
   const business = getBusiness(context, row.businessId)
-  const t = getTranslator(getLanguage(request), 'operator')
+  const language = getLanguage(request)
+  const t = getTranslator(language, 'operator')
   return {
     id: row.id,
     business,
-    view: describeRow({ context, business, t }, row),
+    view: describeRow({ context, business, language, t }, row),
   }
 }
 
@@ -71,6 +72,7 @@ export function createRecordHandler<Row extends QueueRow>(
             targetId: id === businessId ? undefined : id,
           }).items
         }
+        outcome={actionSchema.safeParse(request.query.outcome).data}
         form={form}
       />
     )
@@ -91,9 +93,8 @@ export function createRecordHandler<Row extends QueueRow>(
         // An entered code settles its payment moments later, which would remove the page.
         const staysOnPage =
           source.findRow(row.id) && form.action !== 'payment_code_entered'
-        return staysOnPage
-          ? `${listPath}/${row.id}`
-          : `${listPath}?outcome=${form.action}`
+        const path = staysOnPage ? `${listPath}/${row.id}` : listPath
+        return `${path}?outcome=${form.action}`
       },
       renderRefusal: (form) => renderRecord(request, row, form),
     })

@@ -18,6 +18,8 @@ interface RecordPageProps extends ListedRecord {
   navigation: Navigation
   actions: OperatorAction[]
   history: AuditRow[]
+  /** The action that led here. */
+  outcome: OperatorAction | undefined
   form: FormState
 }
 
@@ -28,6 +30,7 @@ export function RecordPage({
   view,
   actions,
   history,
+  outcome,
   form,
 }: RecordPageProps): VNode {
   const t = useTranslator('operator')
@@ -52,7 +55,12 @@ export function RecordPage({
       {form.error && !hasSubmittedCard && (
         <Notice tone="danger">{getErrorMessage(tWeb, form.error)}</Notice>
       )}
-      <Notice tone="info">{view.guidance}</Notice>
+      {outcome && (
+        <Notice tone="success">{t(`actions.${outcome}.done`)}</Notice>
+      )}
+      <Notice tone={view.status.tone === 'danger' ? 'warning' : 'info'}>
+        {view.guidance}
+      </Notice>
       <div class="console-record">
         <div class="stack">
           {view.images?.map(({ label, url }) => (

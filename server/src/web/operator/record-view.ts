@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next'
 import type { Context } from '../../context.js'
 import type { Business } from '../../db/schema/businesses.js'
+import type { Language } from '../../lib/languages.js'
 import type { Tone } from '../shared/components/status.js'
 
 /** How the console shows one ID submission, payment, refund, payout or shop. */
@@ -19,5 +20,6 @@ export interface RecordView {
 export interface ViewScope {
   context: Context
   business: Business
+  language: Language
   t: TFunction<'operator'>
 }

@@ -1,23 +1,24 @@
 import type { IdSubmission } from '../../db/schema/id-verification.js'
 import type { Payment, Refund } from '../../db/schema/payments.js'
-import type { Payout, PayoutDestination } from '../../db/schema/payouts.js'
+import type { Payout } from '../../db/schema/payouts.js'
 import { formatMoney } from '../../lib/money.js'
-import { formatPhone } from '../../lib/phone.js'
 import { getSiteUrl } from '../../lib/urls.js'
-import { getUser } from '../../modules/auth/users.js'
-import { formatBillNumber, getBillById } from '../../modules/bills/bills.js'
-import { getBalance } from '../../modules/ledger/ledger.js'
-import { getOrderById } from '../../modules/orders/order-store.js'
+import { getAccountReference } from '../../modules/payments/attempts.js'
 import { getClaimState } from '../../modules/payments/payment-progress.js'
 import { getPayment, isUnconfirmed } from '../../modules/payments/payments.js'
-import { formatDestination } from '../../modules/payouts/payout-messages.js'
-import { getPayoutSettings } from '../../modules/payouts/payout-settings.js'
 import {
   findPayoutHold,
   getTransferId,
   isPayoutUncovered,
 } from '../../modules/payouts/submit-payout.js'
 import type { Tone } from '../shared/components/status.js'
+import {
+  getBalanceFact,
+  getCountryFact,
+  listDestinationFacts,
+  listOwnerFacts,
+  listPaymentFacts,
+} from './record-facts.js'
 import type { RecordView, ViewScope } from './record-view.js'
 
 const STATE_TONES = {
@@ -26,7 +27,7 @@ const STATE_TONES = {
   outcome_unknown: 'neutral',
   code_checking: 'info',
   code_rejected: 'danger',
-  refund_awaiting_approval: 'warning',
+  refund_awaiting_approval: 'danger',
   refund_failed: 'danger',
   unresolved: 'danger',
   transfer_ready: 'warning',
@@ -53,7 +54,7 @@ export function describeIdSubmission(
   scope: ViewScope,
   submission: IdSubmission,
 ): RecordView {
-  const { t, business } = scope
+  const { t } = scope
   const sides = submission.backImageId
     ? (['front', 'back'] as const)
     : (['front'] as const)
@@ -63,7 +64,7 @@ export function describeIdSubmission(
     createdAt: submission.submittedAt,
     facts: [
       [t('facts.document'), t(`documents.${submission.documentType}`)],
-      [t('facts.country'), business.country],
+      getCountryFact(scope),
       ...listOwnerFacts(scope),
     ],
     images: sides.map((side) => ({
@@ -90,6 +91,10 @@ export function describePayment(
     createdAt: payment.createdAt,
     facts: [
       ...listPaymentFacts(scope, payment),
+      [
+        scope.t('facts.accountReference'),
+        payment.provider === 'mpesa' ? getAccountReference(payment) : null,
+      ],
       [scope.t('facts.lastCode'), payment.claimedReceipt],
     ],
   }
@@ -122,7 +127,7 @@ export function describePayout(scope: ViewScope, payout: Payout): RecordView {
     title: formatMoney(payout.amount, business.currency),
     createdAt: payout.createdAt,
     facts: [
-      [t('facts.country'), business.country],
+      getCountryFact(scope),
       ...listDestinationFacts(
         scope,
         payout.destination,
@@ -145,7 +150,7 @@ export function describeShop(scope: ViewScope): RecordView {
     createdAt: business.createdAt,
     facts: [
       [t('facts.site'), getSiteUrl(context.config, business.slug)],
-      [t('facts.country'), business.country],
+      getCountryFact(scope),
       [t('facts.plan'), t(`plans.${business.plan}`)],
       [t('facts.verification'), t(`verification.${business.verified}`)],
       ...listOwnerFacts(scope),
@@ -159,72 +164,4 @@ function getPayoutState({ context }: ViewScope, payout: Payout): RecordState {
   if (payout.status === 'submitted') return 'transfer_started'
   if (isPayoutUncovered(context, payout)) return 'balance_negative'
   return findPayoutHold(context, payout) ?? 'transfer_ready'
-}
-
-/** The account number appears only once the payout is committed as submitted, so nobody can pay it before that. */
-function listDestinationFacts(
-  { t }: ViewScope,
-  destination: PayoutDestination,
-  isSubmitted: boolean,
-): RecordView['facts'] {
-  if (destination.type === 'mpesa' || !isSubmitted)
-    return [[t('facts.destination'), formatDestination(destination)]]
-  return [
-    [t('facts.bank'), destination.bankName],
-    [t('facts.accountName'), destination.accountName],
-    [t('facts.accountNumber'), destination.accountNumber],
-  ]
-}
-
-function describePayable(
-  { context, t }: ViewScope,
-  { payableType, payableId }: Payment,
-): string {
-  if (payableType === 'order')
-    return t('payables.order', {
-      number: getOrderById(context, payableId).number,
-    })
-  if (payableType === 'bill')
-    return t('payables.bill', {
-      number: formatBillNumber(getBillById(context, payableId).number),
-    })
-  return t('payables.plan')
-}
-
-function listPaymentFacts(
-  scope: ViewScope,
-  payment: Payment,
-): RecordView['facts'] {
-  const { t } = scope
-  return [
-    [t('facts.paidFor'), describePayable(scope, payment)],
-    [t('facts.method'), t(`methods.${payment.provider}`)],
-    [t('facts.payerPhone'), payment.phone && formatPhone(payment.phone)],
-    [t('facts.paymentReference'), payment.receipt ?? payment.providerRef],
-  ]
-}
-
-function listOwnerFacts({
-  context,
-  business,
-  t,
-}: ViewScope): RecordView['facts'] {
-  const { phone, email } = getUser(context, business.ownerId)
-  const { destination } = getPayoutSettings(context, business)
-  return [
-    [t('facts.ownerPhone'), phone && formatPhone(phone)],
-    [t('facts.ownerEmail'), email],
-    [t('facts.destination'), destination && formatDestination(destination)],
-    [
-      t('facts.accountName'),
-      destination?.type === 'bank' ? destination.accountName : null,
-    ],
-  ]
-}
-
-function getBalanceFact({ context, business, t }: ViewScope): [string, string] {
-  return [
-    t('facts.balance'),
-    formatMoney(getBalance(context, business.id), business.currency),
-  ]
 }

@@ -70,7 +70,7 @@ function applyForm(
       recordRefund(context, operatorEmail, note)
       return `${RESTORE_PATH}?outcome=${action}`
     case 'transfers_resumed':
-      resumeTransfers(context, operatorEmail)
+      resumeTransfers(context, operatorEmail, note)
       return `/operator/payouts?outcome=${action}`
     default:
       throw new AppError(

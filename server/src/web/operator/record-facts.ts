@@ -1,0 +1,92 @@
+import type { Payment } from '../../db/schema/payments.js'
+import type { PayoutDestination } from '../../db/schema/payouts.js'
+import { formatMoney } from '../../lib/money.js'
+import { formatPhone } from '../../lib/phone.js'
+import { getUser } from '../../modules/auth/users.js'
+import { formatBillNumber, getBillById } from '../../modules/bills/bills.js'
+import { getBalance } from '../../modules/ledger/ledger.js'
+import { getOrderById } from '../../modules/orders/order-store.js'
+import { formatDestination } from '../../modules/payouts/payout-messages.js'
+import { getPayoutSettings } from '../../modules/payouts/payout-settings.js'
+import type { RecordView, ViewScope } from './record-view.js'
+
+/** The account number appears only once the payout is committed as submitted, so nobody can pay it before that. */
+export function listDestinationFacts(
+  { t }: ViewScope,
+  destination: PayoutDestination,
+  isSubmitted: boolean,
+): RecordView['facts'] {
+  if (destination.type === 'mpesa' || !isSubmitted)
+    return [[t('facts.destination'), formatDestination(destination)]]
+  return [
+    [t('facts.bank'), destination.bankName],
+    [t('facts.accountName'), destination.accountName],
+    [t('facts.accountNumber'), destination.accountNumber],
+  ]
+}
+
+function describePayable(
+  { context, t }: ViewScope,
+  { payableType, payableId }: Payment,
+): string {
+  if (payableType === 'order')
+    return t('payables.order', {
+      number: getOrderById(context, payableId).number,
+    })
+  if (payableType === 'bill')
+    return t('payables.bill', {
+      number: formatBillNumber(getBillById(context, payableId).number),
+    })
+  return t('payables.plan')
+}
+
+export function listPaymentFacts(
+  scope: ViewScope,
+  payment: Payment,
+): RecordView['facts'] {
+  const { t } = scope
+  return [
+    [t('facts.paidFor'), describePayable(scope, payment)],
+    [t('facts.method'), t(`methods.${payment.provider}`)],
+    [t('facts.payerPhone'), payment.phone && formatPhone(payment.phone)],
+    [t('facts.paymentReference'), payment.receipt ?? payment.providerRef],
+  ]
+}
+
+export function listOwnerFacts({
+  context,
+  business,
+  t,
+}: ViewScope): RecordView['facts'] {
+  const { phone, email } = getUser(context, business.ownerId)
+  const { destination } = getPayoutSettings(context, business)
+  return [
+    [t('facts.ownerPhone'), phone && formatPhone(phone)],
+    [t('facts.ownerEmail'), email],
+    [t('facts.destination'), destination && formatDestination(destination)],
+    [
+      t('facts.accountName'),
+      destination?.type === 'bank' ? destination.accountName : null,
+    ],
+  ]
+}
+
+export function getBalanceFact({
+  context,
+  business,
+  t,
+}: ViewScope): [string, string] {
+  return [
+    t('facts.balance'),
+    formatMoney(getBalance(context, business.id), business.currency),
+  ]
+}
+
+export function getCountryFact({
+  business,
+  language,
+  t,
+}: ViewScope): [string, string | undefined] {
+  const names = new Intl.DisplayNames(language, { type: 'region' })
+  return [t('facts.country'), names.of(business.country)]
+}
