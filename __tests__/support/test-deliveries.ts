@@ -41,7 +41,8 @@ export async function postRiderForm(
   fields: Record<string, string>,
 ) {
   await axios.post(riderUrl, new URLSearchParams(fields).toString(), {
-    validateStatus: (status) => status === 410,
+    // The redirect ends on 410 if the form closed the link.
+    validateStatus: (status) => status === 200 || status === 410,
   })
 }
 

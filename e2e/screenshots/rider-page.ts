@@ -1,6 +1,7 @@
 import {
   addCashOrder,
   dispatchOrder,
+  postRiderForm,
 } from '../../__tests__/support/test-deliveries'
 import {
   answerMpesaPrompt,
@@ -63,6 +64,24 @@ test('M-Pesa at the door', async ({ page, context, server }) => {
     .click()
   await stalePage.getByText('Do you have cash').waitFor()
   await capturePage(stalePage, 'rider-extra-cash')
+})
+
+test('M-Pesa at the door without a confirmation', async ({ page, server }) => {
+  const { order, url } = await dispatchDemoOrder(server)
+  const sendPrompt = () =>
+    postRiderForm(url, { intent: 'mpesa', phone: order.buyerPhone })
+  await sendPrompt()
+  await answerMpesaPrompt(server, order.buyerPhone, 'cancel')
+  await page.goto(url)
+  await page.getByText('The buyer cancelled').waitFor()
+  await capturePage(page, 'rider-mpesa-cancelled')
+
+  await sendPrompt()
+  await answerMpesaPrompt(server, order.buyerPhone, 'lose-callback')
+  await server.api.post('/dev/clock', { advanceMs: 120_000 })
+  await page.reload()
+  await page.getByText("Don't take cash").waitFor()
+  await captureBothLanguages(page, 'rider-mpesa-unconfirmed')
 })
 
 test('a failed delivery, in Swahili at 320 px', async ({ page, server }) => {

@@ -5,8 +5,13 @@
   color: #fff;
 }
 
-.rider-due-paid {
+.rider-due-paid,
+.rider-due-free {
   background: var(--success);
+}
+
+.rider-due-unconfirmed {
+  background: var(--warning);
 }
 
 .rider-due h1 {

@@ -114,8 +114,22 @@ describe('M-Pesa at the door', () => {
     await server.runJobs(2 * MINUTE_MS)
 
     const page = await rider.openPage(path)
+    expect(page.heading).toBe('Collect no cash Being confirmed')
     expect(page.text).toContain("Don't take cash")
     expect(page.getValue('cash')).toBe('0')
+  })
+
+  it('reports no short cash to the seller while a reported payment lacks its callback', async () => {
+    const { server, seller, order, rider, path } = await setUpPrompt()
+    server.mpesa.payWithoutCallback()
+    await server.runJobs(2 * MINUTE_MS)
+
+    await rider.submitForm(await rider.openPage(path), DELIVERED_FORM)
+
+    expect((await seller.api.get(`/orders/${order.id}`)).body).toMatchObject({
+      status: 'delivered',
+      notices: [{ reason: 'missing_confirmation' }],
+    })
   })
 
   it('refunds a payment that confirms after cash was recorded', async () => {

@@ -121,7 +121,10 @@ function listNotices(context: Context, order: Order): OrderNotice[] {
   // A buyer whose payment awaits confirmation must not be asked to pay again.
   const isReportedPaid = order.problems.includes('missing_confirmation')
   return listActionReasons(order, context.clock.now())
-    .filter((reason) => reason !== 'unpaid' || !isReportedPaid)
+    .filter(
+      (reason) =>
+        !isReportedPaid || (reason !== 'unpaid' && reason !== 'short_cash'),
+    )
     .map((reason) => ({
       reason,
       amount: getReasonAmount(context, order, reason),

@@ -11,6 +11,8 @@ import { Notice } from '../shared/components/status.js'
 import type { FormState } from '../shared/form-state.js'
 import { useTranslator } from '../shared/use-translator.js'
 
+const NO_BREAK_SPACE = '\u00a0'
+
 interface AmountDueProps {
   order: Order
   progress: PaymentProgress
@@ -24,19 +26,17 @@ export function AmountDue(props: AmountDueProps): VNode {
   const t = useTranslator('rider')
   const { order, progress, offersMpesa, form } = props
   const dueState = getDueState(order)
-  if (dueState !== 'cash') {
+  if (dueState !== 'cash') return <NoCashDue state={dueState} />
+  if (progress.status === 'unconfirmed') {
     return (
-      <section class="rider-due rider-due-paid">
-        <h1>
-          <span>{t('due.noCash')}</span> {t(`due.${dueState}`)}
-        </h1>
-      </section>
+      <>
+        <NoCashDue state="unconfirmed" />
+        <PaymentNotice {...props} />
+      </>
     )
   }
 
-  const isAwaitingMpesa =
-    progress.status === 'unconfirmed' ||
-    (progress.status === 'waiting' && !progress.canRetry)
+  const isAwaitingMpesa = progress.status === 'waiting' && !progress.canRetry
   return (
     <>
       <section class="rider-due">
@@ -50,6 +50,21 @@ export function AmountDue(props: AmountDueProps): VNode {
       </section>
       <PaymentNotice {...props} />
     </>
+  )
+}
+
+function NoCashDue({
+  state,
+}: {
+  state: 'paid' | 'free' | 'unconfirmed'
+}): VNode {
+  const t = useTranslator('rider')
+  return (
+    <section class={`rider-due rider-due-${state}`}>
+      <h1>
+        <span>{t('due.noCash')}</span> {t(`due.${state}`)}
+      </h1>
+    </section>
   )
 }
 
@@ -90,7 +105,12 @@ function PaymentNotice({ progress, url }: AmountDueProps): VNode | null {
   return (
     <Notice tone={progress.status === 'waiting' ? 'info' : 'warning'}>
       {progress.status === 'waiting'
-        ? t('mpesa.waiting', { phone: formatPhone(progress.phone ?? '') })
+        ? t('mpesa.waiting', {
+            phone: formatPhone(progress.phone ?? '').replaceAll(
+              ' ',
+              NO_BREAK_SPACE,
+            ),
+          })
         : t('mpesa.unconfirmed')}{' '}
       <a href={url}>{t('mpesa.refresh')}</a>
     </Notice>
