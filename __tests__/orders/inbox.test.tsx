@@ -5,6 +5,7 @@ import {
   waitFor,
 } from '@testing-library/react-native'
 
+import { client } from '@/api/generated/client.gen'
 import * as orderLabels from '@/lib/order-labels'
 
 import {
@@ -108,6 +109,22 @@ describe('Add order', () => {
       await screen.findByText('Choose at least one product.'),
     ).toBeOnTheScreen()
     expect(screen.getAllByText('Fill this in.')).toHaveLength(2)
+  })
+
+  it('cannot be submitted after its prices failed to load', async () => {
+    const seller = await createSeller(server)
+    await addVariant(seller)
+    await renderApp('/order/new', { seller })
+    client.instance.interceptors.request.use((request) => {
+      request.url = request.url?.replace('/order-quote', '/missing')
+      return request
+    })
+
+    await pressButton('Choose a product')
+    await pressButton(/100 in stock/)
+
+    await screen.findByText("Prices didn't load")
+    expect(screen.getByRole('button', { name: 'Add order' })).toBeDisabled()
   })
 
   it("adds an earlier buyer's order and ends on Send pay link", async () => {
