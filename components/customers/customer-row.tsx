@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { Customer } from '@/api/generated'
+import { RowHeading } from '@/components/orders/row-heading'
 import { Avatar, Badge, Card, Text } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
-import { useMoney } from '@/hooks/use-money'
 import { joinLabels } from '@/lib/order-labels'
 import { formatPhone } from '@/utils/phone'
 
@@ -17,7 +17,6 @@ export const CustomerRow = memo(function CustomerRow({
 }): ReactElement {
   const { t } = useTranslation('customers')
   const { country } = useActiveBusiness()
-  const { formatMoney } = useMoney()
   const { name, phone, isBlocked, failedDeliveryCount } = customer
 
   return (
@@ -27,12 +26,7 @@ export const CustomerRow = memo(function CustomerRow({
     >
       <Avatar name={name} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="subheading" numberOfLines={1} className="flex-1">
-            {name}
-          </Text>
-          <Text weight="semibold">{formatMoney(customer.amountSpent)}</Text>
-        </View>
+        <RowHeading name={name} total={customer.amountSpent} />
         <Text variant="caption">
           {joinLabels([
             formatPhone(phone, country),
