@@ -12,7 +12,7 @@ import {
   deliverCashOrder,
   dispatchOrder,
 } from '../support/test-deliveries'
-import { addVariant } from '../support/test-orders'
+import { createDiscount } from '../support/test-marketing'
 
 const server = setUpApp()
 
@@ -98,9 +98,10 @@ describe('an order that is out for delivery', () => {
   })
 
   it('is not labelled Cash when its total is zero', async () => {
-    const seller = await createSeller(server)
-    const variantId = await addVariant(seller, { price: 0 })
-    await dispatchOrder(seller, (await addCashOrder(seller, { variantId })).id)
+    const seller = await createSeller(server, { plan: 'starter' })
+    await createDiscount(seller, { code: 'GIFT', value: 100 })
+    const order = await addCashOrder(seller, { discountCode: 'GIFT' })
+    await dispatchOrder(seller, order.id)
 
     await renderApp('/orders?tab=out', { seller })
 
