@@ -32,7 +32,6 @@ for (const theme of SITE_THEMES) {
     })
     await page.goto(bill.url)
     await captureBothLanguages(page, `${theme}-bill`)
-    await page.getByRole('radio', { name: /^Card/ }).check()
     await page.getByRole('button', { name: /^Pay/ }).click()
     await page.getByRole('button', { name: 'Decline this card' }).waitFor()
     await page.getByRole('button', { name: /^Pay/ }).click()

@@ -42,6 +42,16 @@ describe('the bill page', () => {
     expect((await startPayment({ paymentMethod: 'mpesa' })).status).toBe(409)
   })
 
+  it.each([
+    [250_000_00, true],
+    [250_001_00, false],
+  ])('offers M-Pesa for a total of %i: %s', async (unitPrice, isOffered) => {
+    const { openPage } = await setUpBill({
+      lines: [{ description: 'Uniforms', quantity: 1, unitPrice }],
+    })
+    expect((await openPage()).text.includes('M-Pesa')).toBe(isOffered)
+  })
+
   it('takes no payment for a suspended shop', async () => {
     const { server, seller, startPayment } = await setUpBill()
     updateBusiness(server.context, seller.business.id, {

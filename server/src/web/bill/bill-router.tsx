@@ -4,7 +4,7 @@ import type { Context } from '../../context.js'
 import { getBillOverview } from '../../modules/bills/bill-overview.js'
 import { getBillByToken, getBillPath } from '../../modules/bills/bills.js'
 import { startBillPayment } from '../../modules/checkout/bill-payment.js'
-import { listOnlineMethods } from '../../modules/payments/payment-methods.js'
+import { listMethodsForAmount } from '../../modules/payments/payment-methods.js'
 import { getPaymentProgress } from '../../modules/payments/payment-progress.js'
 import { EMPTY_FORM, handleForm, type FormState } from '../shared/form-state.js'
 import { getLanguage } from '../shared/language.js'
@@ -29,7 +29,7 @@ function renderBillPage(
       overview={overview}
       state={state}
       progress={getPaymentProgress(context, bill.id)}
-      methods={listOnlineMethods(context, bill.currency)}
+      methods={listMethodsForAmount(context, bill.total, bill.currency)}
       form={form}
     />
   )
