@@ -40,7 +40,7 @@ const salesSummarySchema = z
         .int()
         .nullable()
         .describe(
-          'Against the same days of last month; null when those had no sales',
+          'Against the same days of last month; null when either period has no sales',
         ),
     }),
     days: z.array(daySalesSchema).describe('The last 30 days, oldest first'),

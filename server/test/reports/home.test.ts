@@ -74,6 +74,13 @@ describe('sales', () => {
     })
   })
 
+  it("make no comparison before the month's first sale", async () => {
+    const { server, seller } = await setUpSeller()
+    addSales(server, seller, { '2027-02-01': 400 })
+
+    expect((await getHome(seller)).sales.month.changePercent).toBeNull()
+  })
+
   it('chart 30 days, with zero for a day without sales', async () => {
     const { server, seller } = await setUpSeller()
     addSales(server, seller, { '2027-02-08': 900, '2027-02-09': 500 })

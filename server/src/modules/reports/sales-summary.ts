@@ -62,8 +62,9 @@ export function getSalesSummary(
     },
     month: {
       netAmount,
+      // Every shop would otherwise start each month at -100%.
       changePercent:
-        previousAmount > 0
+        previousAmount > 0 && netAmount !== 0
           ? Math.round((100 * (netAmount - previousAmount)) / previousAmount)
           : null,
     },
