@@ -43,9 +43,7 @@ test('plan', async ({ page, openApp, server, seller }) => {
   await openApp('/plan', { seller: await signInDemoOwner(server) })
   await page.getByText('Your plan').waitFor()
   await captureScreen(page, 'plan')
-  await page
-    .getByText(/managed in your Rafu web account/)
-    .scrollIntoViewIfNeeded()
+  await page.getByText(/^On every plan/).scrollIntoViewIfNeeded()
   await captureScreen(page, 'plan-end')
 })
 
