@@ -58,6 +58,13 @@ export default defineConfig(
         'error',
         { paths: [ICON_BARREL, ...RAW_PRIMITIVES] },
       ],
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'setFocus',
+          message: 'It is deferred. Use focusField from components/form.',
+        },
+      ],
     },
   },
   {
