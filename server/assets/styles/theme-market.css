@@ -184,6 +184,9 @@
   .shop-details .container {
     gap: 12px;
   }
+  .product-card:only-child {
+    grid-column: 1 / -1;
+  }
   .related-products .product-grid {
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }

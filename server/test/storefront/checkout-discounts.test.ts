@@ -32,6 +32,18 @@ describe('discount', () => {
     expect(cart.text).toContain('Code SAVE10 gives you 10% off at checkout.')
   })
 
+  it("does not attribute a cart's discount to one of its lines", async () => {
+    const { server, shop, buyer } = await setUpCheckout()
+    insertDiscount(server, shop)
+    await buyer.addToCart(shop, { itemNumber: 1 })
+    await buyer.addToCart(shop, insertProduct(server, shop))
+
+    const checkout = await buyer.openPage(`/${shop.slug}/checkout?code=SAVE10`)
+
+    expect(checkout.$('.checkout-items .badge')).toHaveLength(0)
+    expect(checkout.text).toContain('Discount · SAVE10')
+  })
+
   it('charges 900 for a subtotal of 999 with 10% off', async () => {
     const { server, shop, buyer } = await setUpCheckout()
     const { variantId } = insertProduct(server, shop, { price: 999_00 })

@@ -65,6 +65,19 @@ describe('awaiting payment', () => {
     expect(server.mpesa.prompts.at(-1)?.phone).toBe('+254722000111')
   })
 
+  it("offers only a card above M-Pesa's limit", async () => {
+    const { server, shop, buyer } = await setUpShop()
+    const { variantId } = insertProduct(server, shop, { price: 250_001_00 })
+    const order = await placeOrder(server, shop, { variantId, method: 'card' })
+    server.clock.advance(16 * MINUTE_MS)
+
+    const page = await buyer.openPage(`/o/${order.token}`)
+
+    expect(page.getTexts('.radio-card')).toEqual([
+      expect.stringMatching(/^Card/),
+    ])
+  })
+
   it('retries by card', async () => {
     const { server, buyer, openOrder } = await setUpOrder()
     await server.mpesa.fail()

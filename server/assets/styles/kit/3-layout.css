@@ -74,12 +74,12 @@ main {
   font-size: 1.0625rem;
   font-weight: 700;
   text-decoration: none;
+  white-space: nowrap;
 }
 
 .brand-name {
   overflow: hidden;
   text-overflow: ellipsis;
-  white-space: nowrap;
 }
 
 .logo {

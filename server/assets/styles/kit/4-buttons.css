@@ -55,6 +55,7 @@
 
 .button-text {
   min-height: 44px;
+  padding-inline: 8px;
   color: var(--primary-text);
   font-weight: 600;
   text-decoration: underline;

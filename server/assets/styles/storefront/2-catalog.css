@@ -200,4 +200,30 @@
   .card-price {
     font-size: 1rem;
   }
+  .featured .product-card {
+    grid-column: 1 / -1;
+  }
+  .featured .product-link {
+    display: grid;
+    grid-template-columns: 386px minmax(0, 620px);
+    align-items: center;
+    gap: 64px;
+  }
+  .featured .card-text {
+    grid-template-columns: none;
+    justify-items: start;
+    gap: 12px;
+  }
+  .featured .card-name {
+    font-size: 2.25rem;
+    font-weight: 700;
+    line-height: 1.2;
+  }
+  .featured .card-price {
+    position: static;
+    font-size: 1.5rem;
+  }
+  .featured .card-number {
+    grid-area: 1 / 1;
+  }
 }

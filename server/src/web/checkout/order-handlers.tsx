@@ -4,7 +4,7 @@ import type { Context } from '../../context.js'
 import { startOrderPayment } from '../../modules/checkout/order-payment.js'
 import { isReplaceable } from '../../modules/checkout/replace-order.js'
 import { getOrderByToken } from '../../modules/orders/order-store.js'
-import { listOnlineMethods } from '../../modules/payments/payment-methods.js'
+import { listMethodsForAmount } from '../../modules/payments/payment-methods.js'
 import { getPaymentProgress } from '../../modules/payments/payment-progress.js'
 import { getOrderTracking } from '../../modules/storefront/order-tracking.js'
 import { EMPTY_FORM, handleForm, type FormState } from '../shared/form-state.js'
@@ -29,7 +29,7 @@ function renderOrderPage(
     <OrderPaymentPage
       tracking={tracking}
       progress={getPaymentProgress(context, order.id)}
-      methods={listOnlineMethods(context, order.currency)}
+      methods={listMethodsForAmount(context, order.total, order.currency)}
       canChangeOrder={
         readRecentOrderToken(request) === order.token &&
         isReplaceable(context, order)

@@ -82,11 +82,7 @@ function OrderActions({
           {t('receipt')}
         </ButtonLink>
       )}
-      <ButtonLink
-        variant={hasReceipt ? 'text' : 'secondary'}
-        icon="shopping-bag"
-        href={`/${shop.slug}`}
-      >
+      <ButtonLink variant="text" icon="shopping-bag" href={`/${shop.slug}`}>
         {shopLinkLabel}
       </ButtonLink>
     </>

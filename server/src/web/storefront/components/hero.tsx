@@ -53,10 +53,17 @@ function Tagline({ text }: { text: string | undefined }): VNode | null {
 
 function Highlights({ profile }: { profile: ShopProfile }): VNode | null {
   const t = useTranslator('storefront')
-  const { shop, methods } = profile
+  const { shop, methods, areas } = profile
+  // Without a delivery price, the row has room for the other payment methods.
+  const showsAllMethods = areas.length === 0
   const candidates: [IconName, string | false | undefined][] = [
     ['check-circle', shop.verified === 'approved' && t('highlights.verified')],
     ['smartphone', methods.includes('mpesa') && t('methods.mpesa')],
+    [
+      'credit-card',
+      showsAllMethods && methods.includes('card') && t('highlights.card'),
+    ],
+    ['package', showsAllMethods && isInKenya(shop) && t('highlights.cash')],
     ['message-circle', !isInKenya(shop) && t('methods.whatsapp')],
     ['truck', describeDelivery(t, profile)],
   ]

@@ -128,6 +128,19 @@ function getGridLayout({
   return listings.length === 1 ? 'bold' : shop.theme
 }
 
+/** A catalogue's only product fills its row on a wide screen. Boutique and Market style it themselves. */
+function isFeatured({
+  shop,
+  listings,
+  isBelowFirstScreen,
+}: ProductGridProps): boolean {
+  return (
+    listings.length === 1 &&
+    !isBelowFirstScreen &&
+    (shop.theme === 'classic' || shop.theme === 'bold')
+  )
+}
+
 export function ProductGrid(props: ProductGridProps): VNode {
   const { shop, listings, isBelowFirstScreen } = props
   const { photoSizes, visibleCount } = GRID_LAYOUTS[getGridLayout(props)]
@@ -136,7 +149,7 @@ export function ProductGrid(props: ProductGridProps): VNode {
     return index === 0 ? 'high' : 'eager'
   }
   return (
-    <ul class="product-grid">
+    <ul class={isFeatured(props) ? 'product-grid featured' : 'product-grid'}>
       {listings.map((listing, index) => (
         <ProductCard
           shop={shop}
