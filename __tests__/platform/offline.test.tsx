@@ -5,6 +5,7 @@ import { getEdits } from '@/lib/edit-queue/queue-storage'
 
 import {
   addProduct,
+  addStaffMember,
   createSeller,
   fillField,
   listProducts,
@@ -107,12 +108,31 @@ describe('a stock edit made offline while the last unit is sold', () => {
     ).toBeOnTheScreen()
   })
 
+  it('offers no retry, which would be refused again', async () => {
+    await renderRejectedStockEdit()
+    await pressButton('1 change was not saved')
+    await screen.findByRole('button', { name: 'Fix' })
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull()
+  })
+
   it('opens in the editor on Fix', async () => {
     await renderRejectedStockEdit()
     await pressButton('1 change was not saved')
     await pressButton('Fix')
     expect(await screen.findByText('Edit product')).toBeOnTheScreen()
   })
+})
+
+it('offers no Fix for a form that the role cannot open', async () => {
+  const owner = await createSeller(server, { plan: 'business' })
+  const member = await addStaffMember(owner, 'orders')
+  await renderApp('/pending-edits', { seller: member })
+  await screen.findByText('Everything is synced')
+
+  await submitNewProduct(member, { isBackground: true })
+
+  await screen.findByRole('button', { name: 'Try again' })
+  expect(screen.queryByRole('button', { name: 'Fix' })).toBeNull()
 })
 
 it('keeps a synced product through a restart that precedes the refetch', async () => {

@@ -3,7 +3,9 @@ import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { canOpenRoute } from '@/components/navigation/route-permissions'
 import { Badge, Button, Card, IconButton, Notice, Text } from '@/components/ui'
+import { useActiveBusiness } from '@/hooks/use-active-business'
 import { retryEdit } from '@/lib/edit-queue/edit-actions'
 import { getEditPhotos } from '@/lib/edit-queue/queue-storage'
 import { getFailureMessage } from '@/lib/error-message'
@@ -27,7 +29,12 @@ export const EditCard = memo(function EditCard({
 }: EditCardProps): ReactElement {
   const { t } = useTranslation('sync')
   const { title, failure } = edit
-  const fixPath = otherBusinessName ? undefined : edit.fixPath
+  const { permissions } = useActiveBusiness()
+  const canFix =
+    !otherBusinessName && canOpenRoute(permissions, edit.fixPath ?? '')
+  const fixPath = canFix ? edit.fixPath : undefined
+  // A stale `expectedStock` would be refused again.
+  const canRetry = !fixPath || failure?.code !== 'stock_changed'
   const photos = getEditPhotos(edit)
 
   return (
@@ -72,13 +79,15 @@ export const EditCard = memo(function EditCard({
         <>
           <Notice tone="danger" message={getFailureMessage(failure)} />
           <View className="flex-row gap-2">
-            <Button
-              label={t('retry')}
-              variant="secondary"
-              size="small"
-              className="flex-1"
-              onPress={() => retryEdit(edit)}
-            />
+            {canRetry && (
+              <Button
+                label={t('retry')}
+                variant="secondary"
+                size="small"
+                className="flex-1"
+                onPress={() => retryEdit(edit)}
+              />
+            )}
             {fixPath && (
               <Button
                 label={t('fix')}

@@ -47,4 +47,12 @@ test('pending edits', async ({ page, openApp, seller, server }) => {
   await page.reload()
   await page.getByText("You're offline").filter({ visible: true }).waitFor()
   await captureScreen(page, 'pending-edits')
+  await page.getByRole('button', { name: 'Discard Kitenge wrap dress' }).click()
+  await captureScreen(page, 'pending-edits-discard')
+  await page.goto('/settings')
+  await page
+    .getByText('1 change was not saved')
+    .filter({ visible: true })
+    .waitFor()
+  await captureScreen(page, 'sync-banners')
 })
