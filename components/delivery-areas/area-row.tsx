@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { WaitingBadge } from '@/components/sync/waiting-badge'
 import { Card, Icon, IconTile, Text } from '@/components/ui'
 import type { LocalArea } from '@/hooks/use-delivery-areas'
+import { useHasLargeText } from '@/hooks/use-has-large-text'
 import { useMoney } from '@/hooks/use-money'
 
 interface AreaRowProps {
@@ -18,7 +19,13 @@ export const AreaRow = memo(function AreaRow({
 }: AreaRowProps): ReactElement {
   const { t } = useTranslation('delivery-areas')
   const { formatMoney } = useMoney()
+  const hasLargeText = useHasLargeText()
   const isFree = area.fee === 0
+  const feeText = (
+    <Text weight="semibold" color={isFree ? 'success' : 'foreground'}>
+      {isFree ? t('free') : formatMoney(area.fee)}
+    </Text>
+  )
   return (
     <Card
       onPress={() => onPress(area)}
@@ -29,11 +36,10 @@ export const AreaRow = memo(function AreaRow({
         <Text variant="bodyLarge" weight="medium" numberOfLines={2}>
           {area.name}
         </Text>
+        {hasLargeText && feeText}
         {area.isWaiting && <WaitingBadge />}
       </View>
-      <Text weight="semibold" color={isFree ? 'success' : 'foreground'}>
-        {isFree ? t('free') : formatMoney(area.fee)}
-      </Text>
+      {!hasLargeText && feeText}
       <Icon name="chevron-right" color="muted" />
     </Card>
   )

@@ -36,6 +36,7 @@ export function ColorField({ control, name }: ColorFieldProps): ReactElement {
         <Input
           aria-label={label}
           className="w-40"
+          maxFontSizeMultiplier={1.2}
           value={value}
           hasError={Boolean(error)}
           autoCapitalize="characters"
@@ -75,7 +76,7 @@ export function ColorField({ control, name }: ColorFieldProps): ReactElement {
               onPress={() => onChange(presetColor)}
             >
               <View
-                className="flex-1 rounded-full border border-border"
+                className="flex-1 rounded-full border border-border-strong"
                 style={{ backgroundColor: presetColor }}
               />
             </Pressable>

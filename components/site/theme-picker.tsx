@@ -52,6 +52,9 @@ export function ThemePicker({
                 variant="caption"
                 weight={isSelected ? 'bold' : 'medium'}
                 color={isSelected ? 'foreground' : 'muted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.15}
                 className="text-center"
               >
                 {t(`themes.${theme}.name`)}
