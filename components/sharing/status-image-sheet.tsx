@@ -1,24 +1,14 @@
 import { setStringAsync } from 'expo-clipboard'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
-import {
-  Button,
-  IconButton,
-  Image,
-  Notice,
-  Sheet,
-  Skeleton,
-  SkeletonGroup,
-} from '@/components/ui'
+import { Button, IconButton, Sheet } from '@/components/ui'
 import { useDeviceServices } from '@/hooks/use-device-services'
 import { useStatusImage } from '@/hooks/use-status-image'
-import { getErrorMessage } from '@/lib/error-message'
 import { showToast } from '@/lib/toast'
 
-const PREVIEW_HEIGHT_RATIO = 0.48
-const IMAGE_ASPECT_RATIO = 1080 / 1920
+import { StatusImagePreview } from './status-image-preview'
 
 interface StatusImageSheetProps {
   isOpen: boolean
@@ -71,11 +61,10 @@ function StatusImageStep({
   onPrevious,
   onNext,
 }: StatusImageStepProps): ReactElement {
-  const { t } = useTranslation(['sharing', 'common'])
+  const { t } = useTranslation('sharing')
   const { shareSheet } = useDeviceServices()
-  const { data, error, isFetching, refetch } = useStatusImage(productId)
-  const height = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO
-  const previewSize = { height, width: height * IMAGE_ASPECT_RATIO }
+  const query = useStatusImage(productId)
+  const { data } = query
 
   async function shareImage(): Promise<void> {
     if (!data) return
@@ -97,33 +86,7 @@ function StatusImageStep({
             />
           )}
         </View>
-        {data ? (
-          <Image
-            source={data.file.uri}
-            label={t('status.preview')}
-            className="rounded-2xl border border-border"
-            style={previewSize}
-          />
-        ) : (
-          <View className="justify-center" style={previewSize}>
-            {error && !isFetching ? (
-              <Notice
-                tone="danger"
-                message={getErrorMessage(error)}
-                action={{
-                  label: t('common:actions.tryAgain'),
-                  onPress: () => void refetch(),
-                }}
-              />
-            ) : (
-              <SkeletonGroup>
-                <View style={previewSize}>
-                  <Skeleton className="flex-1 rounded-2xl" />
-                </View>
-              </SkeletonGroup>
-            )}
-          </View>
-        )}
+        <StatusImagePreview query={query} />
         <View className="w-11">
           {onNext && (
             <IconButton
