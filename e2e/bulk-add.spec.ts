@@ -78,7 +78,7 @@ test('40 camera photos reach the live site through a lost connection and a resta
   await expect(page.getByText('4 of 40 uploaded')).toBeVisible()
 
   await page.unrouteAll()
-  await expect(page.getByText('Your new items are on your site')).toBeVisible({
+  await expect(page.getByText('Your new items are live')).toBeVisible({
     timeout: UPLOAD_TIMEOUT_MS,
   })
   expect((await seller.api.get('/products')).counts.all).toBe(PHOTO_COUNT)

@@ -35,7 +35,7 @@ async function choosePhotos(photoCount: number, existingProductCount = 0) {
 }
 
 describe('bulk add', () => {
-  it('takes only as many photos as the Free plan has room for', async () => {
+  it('takes only as many photos as the Free plan allows', async () => {
     await choosePhotos(5, 8)
     expect(
       screen.getByRole('button', { name: 'Add 2 products' }),
@@ -57,7 +57,7 @@ describe('bulk add', () => {
     await fillField('Size of item 3', 'XL')
     await pressButton('Remove item 2')
     await pressButton('Add 2 products')
-    await screen.findByText('Your new items are on your site')
+    await screen.findByText('Your new items are live')
     expect(await listProducts(seller)).toMatchObject([
       { name: 'Item 2', price: 300_00, variants: [{ size: 'XL', stock: 1 }] },
       { name: 'Item 1', price: 100_00 },
@@ -107,7 +107,7 @@ describe('a bulk draft', () => {
     await fillField('Price of item 2', '450')
     await pressButton('Add 2 products')
 
-    await screen.findByText('Your new items are on your site')
+    await screen.findByText('Your new items are live')
     expect(await listProducts(seller)).toMatchObject([
       { price: 450_00, photos: [expect.anything()] },
       { price: 1_200_00, photos: [expect.anything()] },
@@ -120,7 +120,7 @@ describe('a bulk draft', () => {
 
     await pressButton('Add 1 product')
 
-    await screen.findByText('Your new items are on your site')
+    await screen.findByText('Your new items are live')
     await waitFor(() =>
       expect(readdirSync(device.durableDirectory)).toEqual([]),
     )

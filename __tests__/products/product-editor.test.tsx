@@ -80,30 +80,46 @@ describe('product editor', () => {
     ])
   })
 
-  it('makes another photo the cover and removes one', async () => {
-    const { seller } = await openEditor()
-    mockPickedPhotos(3)
-    await pressButton('Add photo')
-    await pressButton('Choose from library')
-    await screen.findByText('Cover')
-    await pressButton('Save changes')
-    const { photos } = await waitUntil(async () =>
-      (await listProducts(seller)).find(
-        (product) => product.photos.length === 3,
-      ),
-    )
+  it.each([
+    ['Make it the cover', [1, 0, 2]],
+    ['Move right', [0, 2, 1]],
+    ['Remove photo', [0, 2]],
+  ])(
+    'saves "%s" on the second of three photos',
+    async (action, expectedIndexes) => {
+      const { seller } = await openEditor()
+      mockPickedPhotos(3)
+      await pressButton('Add photo')
+      await pressButton('Choose from library')
+      await screen.findByText('Cover')
+      await pressButton('Save changes')
+      const { photos } = await waitUntil(async () =>
+        (await listProducts(seller)).find(
+          (product) => product.photos.length === 3,
+        ),
+      )
 
-    await pressButton('Kiondo')
-    await pressButton('Photo 3')
-    await pressButton('Make it the cover')
-    await pressButton('Photo 2')
-    await pressButton('Remove photo')
-    await pressButton('Save changes')
-    await waitFor(async () =>
-      expect(await listProducts(seller)).toMatchObject([
-        { photos: [photos[2], photos[1]] },
-      ]),
-    )
+      await pressButton('Kiondo')
+      await pressButton('Photo 2')
+      await pressButton(action)
+      await pressButton('Save changes')
+      await waitFor(async () =>
+        expect(await listProducts(seller)).toMatchObject([
+          { photos: expectedIndexes.map((index) => photos[index]) },
+        ]),
+      )
+    },
+  )
+
+  it.each([
+    ['a size that is too long', 'x'.repeat(31), /^Keep each one to 30/],
+    ['101 sizes', [...Array(101).keys()].join(), /^That makes 101/],
+  ])('refuses %s', async (_description, sizes, expectedMessage) => {
+    await openEditor()
+    await pressButton('Add sizes or colours')
+    await fillField('Other sizes', sizes)
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled()
   })
 
   it('cannot be saved while picked photos are still being prepared', async () => {

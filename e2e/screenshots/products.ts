@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { addProduct } from '../../__tests__/support/test-products'
 import { captureScreen, choosePhotos, signInDemoOwner, test } from '../support'
 import { getButton, getDemoPhotoPath } from '../support/product-pages'
 
@@ -35,7 +36,14 @@ test('products list', async ({ page, openApp, server }) => {
   await page.getByRole('checkbox', { name: 'Sisal kiondo bag' }).click()
   await page.getByRole('checkbox', { name: 'Beaded sandals' }).click()
   await captureScreen(page, 'products-selection')
+  await getButton(page, 'Mark sold out').click()
+  await captureScreen(page, 'products-selection-sold-out')
+  await getButton(page, 'Cancel').click()
   await getButton(page, 'Stop selecting').click()
+  await page.getByRole('tab', { name: 'Hidden' }).click()
+  await page.getByText('Nothing is hidden').waitFor()
+  await captureScreen(page, 'products-empty-filter')
+  await getButton(page, 'See all products').click()
 
   await getButton(page, 'Search').click()
   await page.getByLabel('Name or item number').fill('kanzu')
@@ -50,6 +58,11 @@ test('product editor', async ({ page, openApp, server }) => {
   await captureScreen(page, 'product-editor')
   await getButton(page, 'Edit sizes and colours').click()
   await captureScreen(page, 'product-editor-options')
+  await page
+    .getByLabel('Other sizes')
+    .fill('One size that fits every adult and child')
+  await captureScreen(page, 'product-editor-options-error')
+  await page.getByLabel('Other sizes').clear()
   await getButton(page, 'Done').click()
   await getButton(page, 'Delete product').scrollIntoViewIfNeeded()
   await captureScreen(page, 'product-editor-end')
@@ -67,7 +80,9 @@ test('first product', async ({ page, openApp, seller, context }) => {
     getButton(page, 'Choose from library'),
     BULK_PHOTO_PATHS.slice(0, 2),
   )
-  await page.getByText('Cover').waitFor()
+  await getButton(page, 'Photo 2').click()
+  await captureScreen(page, 'product-photo-actions')
+  await getButton(page, 'Make it the cover').click()
   await page.getByLabel('Price', { exact: true }).fill('1.500')
   await getButton(page, 'Save product').click()
   await captureScreen(page, 'product-new-error')
@@ -97,6 +112,19 @@ test('first product', async ({ page, openApp, seller, context }) => {
   await captureScreen(page, 'products-offline')
 })
 
+test('a product that another phone deletes', async ({
+  page,
+  openApp,
+  seller,
+}) => {
+  const { id } = await addProduct(seller)
+  await openApp(`/product/${id}`, { seller })
+  await page.getByText(/^You receive/).waitFor()
+  await seller.api.delete(`/products/${id}`)
+  await page.getByText('This product was deleted').waitFor()
+  await captureScreen(page, 'product-deleted')
+})
+
 test('bulk add', async ({ page, openApp, seller, context }) => {
   await openApp('/product/bulk', { seller })
   await page.getByText(/^10 more products fit/).waitFor()
@@ -106,6 +134,8 @@ test('bulk add', async ({ page, openApp, seller, context }) => {
   await page.getByLabel('Price of item 1').fill('1200')
   await page.getByLabel('Price of item 2').fill('450')
   await captureScreen(page, 'bulk-add-prices')
+  await getButton(page, 'Add 5 products').click()
+  await captureScreen(page, 'bulk-add-errors')
   await getButton(page, 'Discard all').click()
   await captureScreen(page, 'bulk-add-discard')
   await page.goto('/products')
@@ -160,6 +190,10 @@ test('a full Free plan, in Swahili at 320 dp', async ({
   await page.getByText(/^Unapokea/).waitFor()
   await page.getByRole('switch').first().scrollIntoViewIfNeeded()
   await captureScreen(page, 'product-editor-swahili')
+  await page.goto('/product/new')
+  await choosePhotos(getButton(page, 'Chagua kwenye simu'))
+  await page.getByText('Picha kuu').waitFor()
+  await captureScreen(page, 'product-new-full-swahili')
   await page.goto('/product/bulk')
   await page.getByText('Kifurushi chako cha Free kimejaa').waitFor()
   await captureScreen(page, 'bulk-add-full-swahili')

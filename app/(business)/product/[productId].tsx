@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { getApiFailure } from '@/api/api-failure'
 import { QueryState, StackScreen } from '@/components/layout'
+import { EditorSkeleton } from '@/components/products/editor/editor-skeleton'
 import { ProductEditor } from '@/components/products/editor/product-editor'
 import { ConfirmSheet, EmptyState } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
@@ -45,8 +46,8 @@ export default function EditProductScreen(): ReactElement {
     const deletedState = (
       <EmptyState
         icon="trash-2"
-        tone="neutral"
         title={t('editor.goneTitle')}
+        message={t('editor.goneMessage')}
         action={{
           label: t('common:actions.back'),
           variant: 'secondary',
@@ -59,7 +60,9 @@ export default function EditProductScreen(): ReactElement {
         {isDeleted ? (
           deletedState
         ) : (
-          <QueryState query={query}>{() => deletedState}</QueryState>
+          <QueryState query={query} skeleton={<EditorSkeleton />}>
+            {() => deletedState}
+          </QueryState>
         )}
       </StackScreen>
     )

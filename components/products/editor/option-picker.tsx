@@ -25,6 +25,7 @@ interface OptionPickerProps {
   placeholder: string
   /** Offered as chips, selected or not. */
   suggestions: string[]
+  error: string | undefined
   value: OptionSelection
   onChange: (value: OptionSelection) => void
 }
@@ -35,6 +36,7 @@ export function OptionPicker({
   addLabel,
   placeholder,
   suggestions,
+  error,
   value,
   onChange,
 }: OptionPickerProps): ReactElement {
@@ -58,7 +60,7 @@ export function OptionPicker({
   }
 
   return (
-    <Field label={label}>
+    <Field label={label} error={error}>
       <View className="flex-row flex-wrap gap-2 pb-1">
         {chips.map((chip) => (
           <Chip
@@ -75,6 +77,7 @@ export function OptionPicker({
           aria-label={inputLabel}
           placeholder={placeholder}
           value={typedText}
+          hasError={Boolean(error)}
           onChangeText={(text) => onChange({ options, typedText: text })}
           autoCapitalize="words"
           returnKeyType="done"

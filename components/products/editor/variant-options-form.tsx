@@ -41,18 +41,18 @@ export function VariantOptionsForm({
   const sizes = listSelectedOptions(sizeSelection)
   const colors = listSelectedOptions(colorSelection)
 
-  function getError(): string | undefined {
-    if (
-      [...sizes, ...colors].some((option) => option.length > MAX_OPTION_LENGTH)
-    )
-      return t('variants.tooLong', { limit: MAX_OPTION_LENGTH })
-    const combinationCount =
-      Math.max(sizes.length, 1) * Math.max(colors.length, 1)
-    return combinationCount > MAX_VARIANT_COUNT
+  const getLengthError = (options: string[]): string | undefined =>
+    options.some((option) => option.length > MAX_OPTION_LENGTH)
+      ? t('variants.tooLong', { limit: MAX_OPTION_LENGTH })
+      : undefined
+  const sizeError = getLengthError(sizes)
+  const colorError = getLengthError(colors)
+  const combinationCount =
+    Math.max(sizes.length, 1) * Math.max(colors.length, 1)
+  const countError =
+    combinationCount > MAX_VARIANT_COUNT
       ? t('variants.tooMany', { combinationCount, limit: MAX_VARIANT_COUNT })
       : undefined
-  }
-  const error = getError()
 
   return (
     <>
@@ -62,6 +62,7 @@ export function VariantOptionsForm({
         addLabel={t('variants.addSizes')}
         placeholder={t('variants.sizePlaceholder')}
         suggestions={[...COMMON_SIZES, ...currentSizes]}
+        error={sizeError}
         value={sizeSelection}
         onChange={setSizeSelection}
       />
@@ -74,13 +75,14 @@ export function VariantOptionsForm({
           ...currentColors,
           ...splitOptions(t('variants.colorPresets')),
         ]}
+        error={colorError}
         value={colorSelection}
         onChange={setColorSelection}
       />
-      <FieldError message={error} />
+      <FieldError message={countError} />
       <Button
         label={t('common:actions.done')}
-        isDisabled={Boolean(error)}
+        isDisabled={Boolean(sizeError ?? colorError ?? countError)}
         onPress={() => onSubmit(combineVariants(variants, sizes, colors))}
       />
     </>
