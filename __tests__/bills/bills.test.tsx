@@ -10,6 +10,7 @@ import {
   setNetworkConnected,
   setUpApp,
 } from '../support'
+import { addCashOrder } from '../support/test-deliveries'
 import { loseCardDispute } from '../support/test-disputes'
 import { addBill, startMpesaPayment } from '../support/test-payments'
 
@@ -34,6 +35,20 @@ it('sends a bill with the total of its lines', async () => {
   expect((await seller.api.get('/bills')).items).toMatchObject([
     { total: 4_500_00 },
   ])
+})
+
+it('fills the name and phone of an earlier buyer', async () => {
+  const seller = await createSeller(server)
+  await addCashOrder(seller, {
+    buyerName: 'Grace Kamau',
+    buyerPhone: '+254722000111',
+  })
+  await renderApp('/bills/new', { seller })
+  await pressButton('Earlier buyer')
+  await userEvent.press(await screen.findByText('Grace Kamau'))
+
+  expect(await screen.findByDisplayValue('Grace Kamau')).toBeOnTheScreen()
+  expect(screen.getByDisplayValue('0722 000 111')).toBeOnTheScreen()
 })
 
 it('adds a second line', async () => {
