@@ -132,6 +132,20 @@ describe('M-Pesa at the door', () => {
     })
   })
 
+  it('notifies the seller of the missing confirmation, not of short cash', async () => {
+    const { server, seller, rider, path } = await setUpPrompt()
+    server.mpesa.payWithoutCallback()
+    await server.runJobs(2 * MINUTE_MS)
+
+    await rider.submitForm(await rider.openPage(path), DELIVERED_FORM)
+
+    const [latest] = (await seller.api.get('/notifications')).body.items
+    expect(latest).toMatchObject({
+      title: expect.stringContaining('was delivered'),
+      body: expect.stringContaining("M-Pesa hasn't confirmed"),
+    })
+  })
+
   it('refunds a payment that confirms after cash was recorded', async () => {
     const { server, rider, page, getFigures } = await setUpPrompt()
     await rider.submitForm(page, DELIVERED_FORM)

@@ -55,7 +55,16 @@ export function markDelivered(
       })
     if (outcome === 'short_cash' || outcome === 'extra_cash')
       addOrderProblem(context, orderId, outcome)
-    notifyAboutDelivery(context, order, outcome, cashCollected)
+    // The rider is told to take no cash while M-Pesa's confirmation is missing.
+    const isAwaitingMpesa =
+      outcome === 'short_cash' &&
+      order.problems.includes('missing_confirmation')
+    notifyAboutDelivery(
+      context,
+      order,
+      isAwaitingMpesa ? 'unconfirmed' : outcome,
+      cashCollected,
+    )
     return discardFailedTexts(context, orderId)
   })
 }
@@ -87,7 +96,7 @@ function getOutcome(amountDue: number, cashCollected: number): DeliveryOutcome {
 function notifyAboutDelivery(
   context: Context,
   order: Order,
-  type: DeliveryOutcome | 'failed',
+  type: DeliveryOutcome | 'unconfirmed' | 'failed',
   cashCollected = 0,
 ): void {
   const values = {
