@@ -2,8 +2,10 @@ const { getSentryExpoConfig } = require('@sentry/react-native/metro')
 
 const { applySharedConfig } = require('./metro.shared')
 
-// Without a URL the app crashes at launch, and a release build refuses cleartext HTTP.
+// Gradle and Xcode bundle with `export:embed`. Without a URL their release build
+// crashes at launch, and it refuses cleartext HTTP.
 if (
+  process.argv.includes('export:embed') &&
   process.env.NODE_ENV === 'production' &&
   !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')
 ) {
