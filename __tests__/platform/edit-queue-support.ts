@@ -37,6 +37,7 @@ export function submitNewProduct(
     body: { id, price, imageIds: photos.map((photo) => photo.id) },
     resourceId: id,
     title: 'New kiondo',
+    fixPath: '/product/new',
     photos,
     isBackground,
   })
