@@ -18,7 +18,7 @@ import { createTextSchema } from '../../lib/validation.js'
 import { assertOpenForSales, getBusiness } from '../businesses/businesses.js'
 import { addSubscriber } from '../email-subscribers/subscribers.js'
 import { createOrder, type NewOrderItem } from '../orders/create-order.js'
-import { getOrder } from '../orders/order-store.js'
+import { findOrderByIdempotencyKey, getOrder } from '../orders/order-store.js'
 import { listPayments } from '../payments/payments.js'
 import {
   listCheckoutMethods,
@@ -37,7 +37,6 @@ import {
   type QuoteLine,
   type QuoteRequest,
 } from './quote.js'
-import { resolveRepeatedOrder, type Idempotency } from './repeated-order.js'
 import { cancelReplacedOrder, isReplaceable } from './replace-order.js'
 
 /** The text fields that checkout and Add order share. */
@@ -59,7 +58,8 @@ export interface OrderRequest
   expectedTotal?: number
 }
 
-export interface SiteOrderRequest extends OrderRequest, Idempotency {
+export interface SiteOrderRequest extends OrderRequest {
+  idempotencyKey: string | null
   emailOptIn?: boolean
   /** Already checked to belong to the business. */
   trackingLinkId?: string | null
@@ -81,7 +81,9 @@ export async function placeSiteOrder(
   request: SiteOrderRequest,
 ): Promise<PlacedOrder> {
   const { order, payment, isNew } = await runGroupedTransaction(context, () => {
-    const order = resolveRepeatedOrder(context, business.id, request)
+    const order =
+      request.idempotencyKey &&
+      findOrderByIdempotencyKey(context, business.id, request.idempotencyKey)
     if (order)
       return { order, payment: findOpenAttempt(context, order), isNew: false }
     if (request.replacedOrderId) {

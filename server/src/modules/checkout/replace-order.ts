@@ -1,8 +1,8 @@
 import type { Context } from '../../context.js'
 import type { Order } from '../../db/schema/orders.js'
 import { cancelOrder } from '../orders/cancel-order.js'
+import { updateOrder } from '../orders/order-store.js'
 import { hasUnconfirmedPayment } from '../payments/payments.js'
-import { releaseIdempotencyKey } from './repeated-order.js'
 
 /** An order that M-Pesa reported paid keeps its items until that payment is settled. */
 export function isReplaceable(context: Context, order: Order): boolean {
@@ -19,5 +19,5 @@ export function isReplaceable(context: Context, order: Order): boolean {
 export function cancelReplacedOrder(context: Context, order: Order): void {
   cancelOrder(context, order.id, { type: 'buyer' })
   // Its form must place a new order if the buyer returns to that first choice.
-  releaseIdempotencyKey(context, order)
+  updateOrder(context, order.id, { idempotencyKey: null })
 }

@@ -87,7 +87,8 @@ export function parseCheckoutForm(
     buyerPhone,
     emailOptIn: isOptedIn(values),
     // With the content in the key, a buyer who goes back and changes the form places a new order.
-    idempotencyKey: hashText(JSON.stringify([values, lines])),
-    isContentKey: !values.idempotencyKey,
+    idempotencyKey: values.idempotencyKey
+      ? hashText(JSON.stringify([values, lines]))
+      : null,
   }
 }
