@@ -11,3 +11,10 @@ export const useBulkAddStore = create<Record<string, string[]>>()(
     skipHydration: false,
   }),
 )
+
+/** For a product that was deleted, or discarded before it synced. */
+export function removeBulkProduct(businessId: string, productId: string): void {
+  useBulkAddStore.setState((state) => ({
+    [businessId]: (state[businessId] ?? []).filter((id) => id !== productId),
+  }))
+}

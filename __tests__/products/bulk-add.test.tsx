@@ -82,6 +82,22 @@ describe('bulk add', () => {
     )
   })
 
+  it('leaves a deleted item out of the status images', async () => {
+    await choosePhotos(3)
+    for (const number of [1, 2, 3])
+      await fillField(`Price of item ${number}`, '500')
+    await pressButton('Add 3 products')
+    await screen.findByText('Your new items are live')
+
+    fireEvent.press(await screen.findByText('Item 2'))
+    await pressButton('Delete product')
+    await screen.findByText('Delete Item 2?')
+    await pressButton('Delete product')
+    await pressButton('Share them to your status')
+
+    expect(await screen.findByText('Status image 1 of 2')).toBeOnTheScreen()
+  })
+
   it('moves Next to the following price and keeps the keyboard open', async () => {
     await choosePhotos(2)
     const focusInput = jest.mocked(TextInput.prototype.focus).mockClear()

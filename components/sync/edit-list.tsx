@@ -7,6 +7,9 @@ import { ConfirmSheet, EmptyState, SectionTitle } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useUnsyncedEdits } from '@/hooks/use-edit-queue'
 import { discardEdit } from '@/lib/edit-queue/edit-actions'
+import { isEditOfType } from '@/lib/edit-queue/edit-type'
+import { createProductEdit } from '@/lib/edits/product.edit'
+import { removeBulkProduct } from '@/stores/bulk-add.store'
 import { navigateBack } from '@/lib/navigation'
 import type { QueuedEdit } from '@/stores/edit-queue.store'
 
@@ -46,7 +49,10 @@ export function EditList(): ReactElement {
   }
 
   async function discardSelectedEdit(): Promise<void> {
-    if (selectedEdit) await discardEdit(selectedEdit.id)
+    if (!selectedEdit) return
+    await discardEdit(selectedEdit.id)
+    if (isEditOfType(selectedEdit, createProductEdit))
+      removeBulkProduct(selectedEdit.businessId, selectedEdit.resourceId)
     setSelectedEdit(null)
   }
 

@@ -15,6 +15,7 @@ import { useProduct } from '@/hooks/use-products'
 import { showOutcomeToast } from '@/lib/edit-queue/outcome-toast'
 import { archiveProductEdit } from '@/lib/edits/product.edit'
 import { navigateBack } from '@/lib/navigation'
+import { removeBulkProduct } from '@/stores/bulk-add.store'
 
 export default function EditProductScreen(): ReactElement {
   const { t } = useTranslation(['products', 'common'])
@@ -29,6 +30,7 @@ export default function EditProductScreen(): ReactElement {
   const leaveScreen = useLeaveScreen()
   const archiveProduct = useEditMutation(archiveProductEdit, {
     onSuccess: (outcome) => {
+      removeBulkProduct(businessId, productId)
       archiveSheet.close()
       showOutcomeToast(outcome, t('archive.done'))
       leaveScreen()
