@@ -5,6 +5,8 @@ import type { LocalProduct } from './local-product'
 
 // These repeat the server's filters for queued edits, and for searching the cache while offline.
 
+const ITEM_NUMBER_PREFIX = /^(?:#|no\.?|na\.?|item)\s*/i
+
 function getProductStatus({ active, soldOut }: LocalProduct): ProductFilter {
   if (!active) return 'hidden'
   return soldOut ? 'sold_out' : 'in_stock'
@@ -21,7 +23,8 @@ export function matchesSearch(
   { name, itemNumber }: LocalProduct,
   search: string,
 ): boolean {
-  return search === String(itemNumber) || containsWords(name, search)
+  const typedNumber = search.replace(ITEM_NUMBER_PREFIX, '')
+  return typedNumber === String(itemNumber) || containsWords(name, search)
 }
 
 /** Moves the server's `counts` by the difference between the loaded products and their edited versions. */
