@@ -30,12 +30,14 @@ export function DatePicker({
   )
 }
 
-export function PdfViewer({ uri }: PdfViewerProps): ReactElement {
+export function PdfViewer({ uri, onError }: PdfViewerProps): ReactElement {
   return (
-    <iframe
+    <embed
       title="PDF"
+      type="application/pdf"
       src={`${uri}#toolbar=0&view=FitH`}
       style={FRAME_STYLE}
+      onError={onError}
     />
   )
 }

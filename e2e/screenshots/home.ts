@@ -99,9 +99,13 @@ test('a receipt', async ({ page, openApp, server }) => {
   await page.getByRole('button', { name: 'Share', disabled: false }).waitFor()
   await captureScreen(page, 'document')
 
+  await page.getByTitle('PDF').dispatchEvent('error')
+  await page.getByTitle('PDF').waitFor({ state: 'detached' })
+  await captureScreen(page, 'document-viewer-failed')
+
   await openApp(`/document?url=${url}-missing`, { seller })
-  await page.getByText('Try again').waitFor()
-  await captureScreen(page, 'document-error')
+  await page.getByText('It may have been removed').waitFor()
+  await captureScreen(page, 'document-not-found')
 })
 
 test('Home of a suspended shop', async ({ page, openApp, server }) => {

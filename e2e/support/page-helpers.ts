@@ -9,6 +9,8 @@ export const PHOTO_PATH = path.join(
 )
 export const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots')
 const ANIMATION_DURATION_MS = 500
+/** Chromium's PDF viewer fires no event when it has painted. */
+const PDF_PAINT_DURATION_MS = 2_000
 
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
@@ -48,6 +50,8 @@ export async function captureScreen(
   name: string,
   { fullPage = false } = {},
 ) {
+  if (await page.getByTitle('PDF', { exact: true }).isVisible())
+    await page.waitForTimeout(PDF_PAINT_DURATION_MS)
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme })
     await page.waitForTimeout(ANIMATION_DURATION_MS)
