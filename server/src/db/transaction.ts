@@ -41,35 +41,6 @@ export function runSavepoint<Result>(
   }
 }
 
-/**
- * One commit with a savepoint per row, so that a row that throws blocks no
- * other. The errors are thrown after the commit.
- */
-export function runBatchTransaction<Row>(
-  context: Context,
-  rows: Row[],
-  callback: (row: Row) => void,
-): void {
-  if (rows.length === 0) return
-  throwRejections(
-    runTransaction(context, () =>
-      rows.map((row) => runSavepoint(context, () => callback(row))),
-    ),
-  )
-}
-
-/** Throws the errors of the rows that failed, together. */
-export function throwRejections(outcomes: PromiseSettledResult<void>[]): void {
-  const errors = outcomes.flatMap((outcome) =>
-    outcome.status === 'rejected' ? [outcome.reason] : [],
-  )
-  if (errors.length > 0)
-    throw new AggregateError(
-      errors,
-      `${errors.length} of ${outcomes.length} rows failed`,
-    )
-}
-
 /** Emits the event after the enclosing transaction commits, and never after a rollback. */
 export function publishEvent<Name extends keyof ServerEvents>(
   context: Context,

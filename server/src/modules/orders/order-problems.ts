@@ -1,11 +1,11 @@
 import { and, lte, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { runBatchTransaction } from '../../db/batches.js'
 import {
   orders,
   type Order,
   type OrderProblem,
 } from '../../db/schema/orders.js'
-import { runBatchTransaction } from '../../db/transaction.js'
 import { UNPAID_TIMEOUT_MS } from './order-state.js'
 import { getOrderById, updateOrder } from './order-store.js'
 

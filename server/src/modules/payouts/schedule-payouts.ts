@@ -1,12 +1,13 @@
 import { lte } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { runBatchTransaction } from '../../db/batches.js'
 import type { Business } from '../../db/schema/businesses.js'
 import {
   payoutSettings,
   type Payout,
   type PayoutSchedule,
 } from '../../db/schema/payouts.js'
-import { runBatchTransaction, runTransaction } from '../../db/transaction.js'
+import { runTransaction } from '../../db/transaction.js'
 import { AppError, requireFound } from '../../lib/errors.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
