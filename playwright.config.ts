@@ -6,7 +6,7 @@ const PREVIEW_PORT = 8095
 // PREVIEW_URL names a running preview, which saves the export.
 const PREVIEW_URL = process.env.PREVIEW_URL
 
-function findChromium() {
+function getChromiumPath(): string {
   return execSync(
     'command -v chromium || command -v chromium-browser || command -v google-chrome',
   )
@@ -28,7 +28,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      executablePath: process.env.CHROMIUM_PATH ?? getChromiumPath(),
     },
   },
   projects: [

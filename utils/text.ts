@@ -18,10 +18,10 @@ export function normalizeSearchText(text: string): string {
 
 /** True when every word of `search` occurs in `text`, ignoring case, accents and apostrophes. */
 export function containsWords(text: string, search: string): boolean {
-  const normalize = (value: string): string =>
+  const normalizeWords = (value: string): string =>
     normalizeSearchText(value).replace(/['’]/g, '')
-  const normalizedText = normalize(text)
-  return normalize(search)
+  const normalizedText = normalizeWords(text)
+  return normalizeWords(search)
     .split(' ')
     .every((word) => normalizedText.includes(word))
 }

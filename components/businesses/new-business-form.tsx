@@ -43,7 +43,7 @@ export function NewBusinessForm({
   const staffBusiness = businesses?.find(({ role }) => role !== 'owner')
   const [isSlugEdited, setIsSlugEdited] = useState(false)
   const [country, setCountry] = useState(() =>
-    findCountry(phone && getPhoneCountry(phone)),
+    getCountry(phone && getPhoneCountry(phone)),
   )
 
   const form = useZodForm(createNewBusinessSchema(country.code), {
@@ -61,12 +61,12 @@ export function NewBusinessForm({
     onError: (error) => setFieldErrors(form, error),
   })
 
-  function findCountry(countryCode: string | null | undefined): Country {
+  function getCountry(countryCode: string | null | undefined): Country {
     return countries.find(({ code }) => code === countryCode) ?? KENYA
   }
 
   function changeCountry(countryCode: string): void {
-    const nextCountry = findCountry(countryCode)
+    const nextCountry = getCountry(countryCode)
     setCountry(nextCountry)
     form.setValue('currency', nextCountry.currencies[0] ?? '')
   }

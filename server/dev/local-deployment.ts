@@ -34,7 +34,7 @@ export async function createLocalDeployment(
 ): Promise<LocalDeployment> {
   const directory = mkdtempSync(path.join(tmpdir(), 'rafu-deployment-'))
   const logPath = path.join(directory, 'server.log')
-  const url = await findFreeUrl()
+  const url = await getUnusedUrl()
   const standIns = await startStandIns({
     cardWebhookUrl: `${url}/webhooks/card`,
     filesDirectory: path.join(directory, 'files'),
@@ -98,7 +98,7 @@ export async function createLocalDeployment(
 }
 
 // Callback URLs must stay valid across restarts, so the server cannot choose its own port.
-async function findFreeUrl(): Promise<string> {
+async function getUnusedUrl(): Promise<string> {
   const server = await startLoopbackServer(() => {})
   await server.close()
   return server.url

@@ -36,7 +36,7 @@ export default function HomeScreen(): ReactElement {
 
   function closeShareSheet(): void {
     shareSheet.close()
-    // Orders can arrive once the link is out.
+    // Orders can arrive once the link is shared.
     void requestNotificationPermissionOnce()
   }
 

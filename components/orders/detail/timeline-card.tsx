@@ -27,7 +27,7 @@ const DOT_CLASSES: Partial<Record<OrderTimelineEntry['type'], string>> = {
 }
 
 /** Selects the wording among the translations of one event type. */
-function getContext(
+function getTranslationContext(
   entry: OrderTimelineEntry,
   source: OrderDetail['source'],
 ): string | undefined {
@@ -54,7 +54,7 @@ export function TimelineCard({ order }: { order: OrderDetail }): ReactElement {
   function renderEntry(entry: OrderTimelineEntry, index: number): ReactElement {
     const body = entry.type === 'delivery_failed' ? entry.reason : entry.text
     const title = t(`timeline.event.${entry.type}`, {
-      context: getContext(entry, order.source),
+      context: getTranslationContext(entry, order.source),
       amount: formatMoney(entry.amount ?? 0),
       rider: entry.riderName,
       phone: entry.phone && formatPhone(entry.phone, country),

@@ -84,12 +84,16 @@ export const refundQueue: WorkQueue<Refund> = {
     inArray(refunds.status, ['awaiting_approval', 'failed', 'unresolved']),
   sortColumns: [refunds.createdAt],
   getActions: (context, { id, status }): ActionHandlers => {
-    const release = (): void => releaseRefund(context, id)
+    const releaseListedRefund = (): void => releaseRefund(context, id)
     const markSent = (receipt: string): void =>
       settleRefund(context, id, { status: 'succeeded', receipt })
-    if (status === 'awaiting_approval') return { refund_approved: release }
+    if (status === 'awaiting_approval')
+      return { refund_approved: releaseListedRefund }
     if (status === 'failed')
-      return { refund_retried: release, refund_marked_sent: markSent }
+      return {
+        refund_retried: releaseListedRefund,
+        refund_marked_sent: markSent,
+      }
     // The money may have left, so an unresolved refund cannot be sent again until it is marked failed.
     return {
       refund_marked_sent: markSent,

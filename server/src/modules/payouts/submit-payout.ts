@@ -24,7 +24,7 @@ import { cancelPayout, settlePayout } from './settle-payout.js'
 /** Daraja rate-limits requests, so each run sends few, one at a time. */
 const MAX_SUBMISSIONS_PER_RUN = 20
 
-/** One table says that Daraja's OriginatorConversationID must be under 20 characters. */
+/** Part of Daraja's documentation limits OriginatorConversationID to 19 characters. */
 const TRANSFER_ID_LENGTH = 18
 
 /** The id by which the M-Pesa statement names the payout. */

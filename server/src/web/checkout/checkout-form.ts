@@ -37,7 +37,7 @@ function isOptedIn(values: FormState['values']): boolean {
 }
 
 /** The rules that depend on the shop or on another field. */
-function findFieldErrors(
+function checkDependentFields(
   values: FormState['values'],
   areas: DeliveryArea[],
   buyerPhone: string | null,
@@ -73,7 +73,7 @@ export function parseCheckoutForm(
   )
   const buyerPhone = parsePhone(values.buyerPhone ?? '', shop.country)
   const errors = {
-    ...findFieldErrors(values, areas, buyerPhone),
+    ...checkDependentFields(values, areas, buyerPhone),
     ...(result.error && getFieldErrors(result.error)),
   }
   if (!result.success || !buyerPhone || Object.keys(errors).length > 0)

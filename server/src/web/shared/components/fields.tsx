@@ -131,6 +131,7 @@ export function TextField({
           <input
             {...attributes}
             {...inputAttributes}
+            // Preact types each input `type` separately, and rejects a union.
             type={type as 'text'}
             value={value}
           />
