@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { setUpInbox } from '../inbox/support.js'
+import { setUpInbox } from '../support/inbox.js'
 import { placeOrder } from '../support/orders.js'
 
 it('marks a KES 2,000 order paid on its callback, and shows the net after fees', async () => {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { setUpInbox } from '../inbox/support.js'
+import { setUpInbox } from '../support/inbox.js'
 import { placeOrder } from '../support/orders.js'
 
 it('keeps a KES 2,000 order unpaid, under Needs action, when the callback reports 1,500', async () => {

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
-import { listOrders, setUpShop } from '../storefront/support.js'
 import { createBuyer } from '../support/buyer.js'
 import { insertProduct } from '../support/shop-data.js'
+import { listStoredOrders, setUpShop } from '../support/storefront.js'
 
 it('shows Sold out after the last unit is paid for, and rejects a second checkout', async () => {
   const { server, shop, buyer } = await setUpShop()
@@ -26,5 +26,5 @@ it('shows Sold out after the last unit is paid for, and rejects a second checkou
   })
   expect(refusal.status).toBe(409)
   expect(refusal.text).toContain('Kitenge wrap dress is sold out')
-  expect(listOrders(server)).toHaveLength(1)
+  expect(listStoredOrders(server)).toHaveLength(1)
 })

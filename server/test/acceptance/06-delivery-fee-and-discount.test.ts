@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest'
-import { listOrders, setUpShop } from '../storefront/support.js'
 import {
   insertDeliveryArea,
   insertDiscount,
   insertProduct,
 } from '../support/shop-data.js'
+import { listStoredOrders, setUpShop } from '../support/storefront.js'
 
 it('totals KES 1,200 for a KES 1,000 subtotal with SAVE10 and delivery to Westlands', async () => {
   const { server, shop, buyer } = await setUpShop({ plan: 'starter' })
@@ -21,7 +21,7 @@ it('totals KES 1,200 for a KES 1,000 subtotal with SAVE10 and delivery to Westla
   expect(checkout.getTexts('.amount-total dd')).toEqual(['KES 1,200'])
   await buyer.submitCheckout(checkout)
 
-  expect(listOrders(server)).toMatchObject([
+  expect(listStoredOrders(server)).toMatchObject([
     {
       subtotal: 1_000_00,
       discountAmount: 100_00,

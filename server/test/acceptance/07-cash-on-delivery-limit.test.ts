@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest'
-import { listOrders, setUpShop } from '../storefront/support.js'
 import { insertProduct } from '../support/shop-data.js'
+import { listStoredOrders, setUpShop } from '../support/storefront.js'
 
 it('refuses a KES 6,000 cash checkout at an unverified shop, stating the limit', async () => {
   const { server, shop, buyer } = await setUpShop({ verified: 'none' })
@@ -12,5 +12,5 @@ it('refuses a KES 6,000 cash checkout at an unverified shop, stating the limit',
   expect(page.getTexts('[role=alert]')).toEqual([
     'This order is over the cash on delivery limit of KES 5,000. Please pay with M-Pesa instead.',
   ])
-  expect(listOrders(server)).toEqual([])
+  expect(listStoredOrders(server)).toEqual([])
 })

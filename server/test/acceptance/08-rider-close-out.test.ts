@@ -1,7 +1,7 @@
 import sharp from 'sharp'
 import { expect, it } from 'vitest'
-import { setUpDelivery } from '../delivery/support.js'
 import { createPhoto } from '../support/catalog.js'
+import { setUpDelivery } from '../support/deliveries.js'
 
 it('delivers a dispatched cash order from the rider link, stores the photo and closes the link', async () => {
   const { server, seller, order, path, getOrder } = await setUpDelivery()

@@ -8,7 +8,7 @@ import { MALFORMED_TEXTS, MALFORMED_VALUES } from './malformed-values.js'
 import {
   buildPath,
   createSample,
-  findResourceIds,
+  getResourceIds,
   listMutations,
   listPathParameters,
 } from './route-samples.js'
@@ -36,7 +36,7 @@ beforeAll(async () => {
     { plan: 'pro' },
   )
   ownerId = business.ownerId
-  ids = findResourceIds(server, business.id)
+  ids = getResourceIds(server, business.id)
 })
 
 afterAll(() => server.close())

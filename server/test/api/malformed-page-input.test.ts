@@ -11,7 +11,7 @@ import {
   signInToArea,
 } from '../support/web-session.js'
 import { MALFORMED_TEXTS } from './malformed-values.js'
-import { findResourceIds } from './route-samples.js'
+import { getResourceIds } from './route-samples.js'
 
 const PAGE_PATHS = [
   '/',
@@ -99,7 +99,7 @@ beforeAll(async () => {
     server.context.db.$client.prepare(query).pluck().get(),
   ])
   values = {
-    ...findResourceIds(server, id),
+    ...getResourceIds(server, id),
     ...Object.fromEntries(entries),
     slug,
     itemNumber: '1',

@@ -4,6 +4,13 @@ import { createSeller } from '../support/sellers.js'
 import { insertProduct } from '../support/shop-data.js'
 import { createTestServer } from '../support/test-server.js'
 
+function requestForwardedCode(server, addressIndex) {
+  return server.http
+    .post('/auth/code')
+    .set('X-Forwarded-For', `192.0.2.${addressIndex}`)
+    .send({})
+}
+
 describe('request limits', () => {
   it('refuses a JSON body over 256 KB', async () => {
     const { api } = createSeller(await createTestServer())
@@ -43,23 +50,15 @@ describe('request limits', () => {
 
   it('ignores X-Forwarded-For unless a proxy is configured', async () => {
     const server = await createTestServer()
-    const requestCode = (index) =>
-      server.http
-        .post('/auth/code')
-        .set('X-Forwarded-For', `192.0.2.${index}`)
-        .send({})
-    for (let index = 0; index < 60; index++) await requestCode(index)
-    expect((await requestCode(60)).status).toBe(429)
+    for (let index = 0; index < 60; index++)
+      await requestForwardedCode(server, index)
+    expect((await requestForwardedCode(server, 60)).status).toBe(429)
   })
 
   it('counts each forwarded address separately behind a configured proxy', async () => {
     const server = await createTestServer({ trustProxy: 1 })
-    const requestCode = (index) =>
-      server.http
-        .post('/auth/code')
-        .set('X-Forwarded-For', `192.0.2.${index}`)
-        .send({})
-    for (let index = 0; index < 60; index++) await requestCode(index)
-    expect((await requestCode(60)).status).toBe(400)
+    for (let index = 0; index < 60; index++)
+      await requestForwardedCode(server, index)
+    expect((await requestForwardedCode(server, 60)).status).toBe(400)
   })
 })

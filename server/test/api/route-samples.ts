@@ -24,7 +24,7 @@ const PARAMETER_QUERIES = {
 }
 
 /** Real ids of `businessId` by parameter name, where it has such a row. */
-export function findResourceIds(
+export function getResourceIds(
   server: TestServer,
   businessId: string,
 ): Record<string, string> {

@@ -6,7 +6,7 @@ import { startTestServer, type TestServer } from '../support/test-server.js'
 import {
   buildPath,
   createSample,
-  findResourceIds,
+  getResourceIds,
   listPathParameters,
 } from './route-samples.js'
 
@@ -20,9 +20,12 @@ let otherBusinessIds: Record<string, string>
 beforeAll(async () => {
   server = await startTestServer()
   await server.seedDemoData()
-  const findIds = (slug) =>
-    findResourceIds(server, getDemoShop(server.context, slug).id)
-  otherBusinessIds = { ...findIds('savanna-home'), ...findIds('zuri-threads') }
+  const getShopIds = (slug) =>
+    getResourceIds(server, getDemoShop(server.context, slug).id)
+  otherBusinessIds = {
+    ...getShopIds('savanna-home'),
+    ...getShopIds('zuri-threads'),
+  }
 })
 
 afterAll(() => server.close())

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest'
-import { DAY_MS, HOUR_MS } from '../../src/lib/dates.js'
+import { DAY_MS } from '../../src/lib/dates.js'
 import { CUSTOMER_PHONE, postBill, setUpBill } from '../support/bills.js'
+import { failQueuedTexts } from '../support/messages.js'
 import { createMember, createPhone, createSeller } from '../support/sellers.js'
 
 const LINE = { description: 'Scarf', quantity: 1, unitPrice: 100_00 }
@@ -157,11 +158,8 @@ describe('voiding', () => {
 describe('a text that fails all retries', () => {
   async function setUpFailedText() {
     const setup = await setUpBill()
-    setup.server.sms.setMode('down')
     await setup.postAction('resend')
-    for (let attemptCount = 0; attemptCount < 5; attemptCount++)
-      await setup.server.runJobs(HOUR_MS)
-    setup.server.sms.setMode('up')
+    await failQueuedTexts(setup.server)
     return setup
   }
 

@@ -3,7 +3,7 @@ import path from 'node:path'
 import { describe, expect, it } from 'vitest'
 import { connectDatabase } from '../../src/db/connection.js'
 import { MIGRATIONS_DIRECTORY, runMigrations } from '../../src/db/migrations.js'
-import { createTemporaryDirectory } from '../providers/support.js'
+import { createTemporaryDirectory } from '../support/temporary-directory.js'
 import { createTestServer } from '../support/test-server.js'
 
 /** A database at the first migration, holding the demo data. */

@@ -2,13 +2,13 @@ import { describe, expect, it } from 'vitest'
 import { HOUR_MS } from '../../src/lib/dates.js'
 import {
   getRiderPath,
-  listTexts,
   MUSA,
   placeConfirmedOrder,
   postRiderForm,
   setUpDelivery,
-  setUpSeller,
-} from './support.js'
+} from '../support/deliveries.js'
+import { listTexts } from '../support/messages.js'
+import { setUpSeller } from '../support/sellers.js'
 
 describe('Change rider', () => {
   it('revokes the old link', async () => {

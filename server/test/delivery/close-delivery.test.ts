@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest'
 import { createPhoto } from '../support/catalog.js'
-import { insertProduct } from '../support/shop-data.js'
 import {
+  DELIVERED_FORM,
   dispatchOrder,
   placeConfirmedOrder,
   postRiderForm,
   setUpDelivery,
-  setUpSeller,
-} from './support.js'
+} from '../support/deliveries.js'
+import { setUpSeller } from '../support/sellers.js'
+import { insertProduct } from '../support/shop-data.js'
 
-const DELIVERED_FORM = '#delivered-form'
 const FAILURE_FORM = '.rider-failure form'
 
 describe('Delivered', () => {

@@ -4,18 +4,17 @@ import { LANGUAGES } from '../../src/lib/languages.js'
 import { en } from '../../src/i18n/en/index.js'
 import { sw } from '../../src/i18n/sw/index.js'
 import { encodeSms } from '../../src/providers/sms/sms-encoding.js'
-import { placeOrder, reloadOrder } from '../support/orders.js'
-import { createMember, createSeller } from '../support/sellers.js'
-import { getStock, insertProduct } from '../support/shop-data.js'
 import {
   dispatchOrder,
-  listTexts,
   MUSA,
   OTIENO,
   placeConfirmedOrder,
   setUpDelivery,
-  setUpSeller,
-} from './support.js'
+} from '../support/deliveries.js'
+import { listTexts } from '../support/messages.js'
+import { placeOrder, reloadOrder } from '../support/orders.js'
+import { createMember, createSeller, setUpSeller } from '../support/sellers.js'
+import { getStock, insertProduct } from '../support/shop-data.js'
 
 describe('Dispatch', () => {
   it('tells the buyer the exact cash to pay', async () => {

@@ -2,13 +2,13 @@ import { describe, expect, it } from 'vitest'
 import { MINUTE_MS } from '../../src/lib/dates.js'
 import { getBalance } from '../../src/modules/ledger/ledger.js'
 import {
+  DELIVERED_FORM,
   dispatchOrder,
   placeConfirmedOrder,
   setUpDelivery,
-  setUpSeller,
-} from './support.js'
+} from '../support/deliveries.js'
+import { setUpSeller } from '../support/sellers.js'
 
-const DELIVERED_FORM = '#delivered-form'
 const PROMPT_FORM = '.rider-due form'
 
 /** `page` was opened before the prompt, and `waitingPage` after it. */

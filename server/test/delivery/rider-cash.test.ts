@@ -1,7 +1,12 @@
 import { expect, it } from 'vitest'
 import { MINUTE_MS } from '../../src/lib/dates.js'
-import { createMember, createPhone, createSeller } from '../support/sellers.js'
-import { deliverForCash, MUSA, setUpSeller } from './support.js'
+import { deliverForCash, MUSA } from '../support/deliveries.js'
+import {
+  createMember,
+  createPhone,
+  createSeller,
+  setUpSeller,
+} from '../support/sellers.js'
 
 it("lists each rider's cash order by order, the largest total first", async () => {
   const { server, seller } = await setUpSeller()

@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib'
 import { describe, expect, it } from 'vitest'
-import { postRiderForm, setUpDelivery, setUpSeller } from './support.js'
+import { postRiderForm, setUpDelivery } from '../support/deliveries.js'
+import { setUpSeller } from '../support/sellers.js'
 
 describe('the rider page', () => {
   it('shows the cash, buyer, phone, address, note and items', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { createPhoto } from '../support/catalog.js'
-import { setUpDelivery } from './support.js'
+import { setUpDelivery } from '../support/deliveries.js'
 
 describe('the delivery photo', () => {
   it.each([

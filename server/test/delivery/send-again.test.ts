@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest'
-import { dispatchOrder, MUSA, postRiderForm, setUpDelivery } from './support.js'
+import {
+  dispatchOrder,
+  MUSA,
+  postRiderForm,
+  setUpDelivery,
+} from '../support/deliveries.js'
 
 async function setUpFailedDelivery() {
   const delivery = await setUpDelivery()

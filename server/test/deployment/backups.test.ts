@@ -6,7 +6,7 @@ import { createBackup, restoreBackup } from '../../src/backup/backups.js'
 import { openDatabase } from '../../src/db/connection.js'
 import { users } from '../../src/db/schema/users.js'
 import { createDiskStorage } from '../../src/providers/file-storage/disk-storage.js'
-import { createTemporaryDirectory } from '../providers/support.js'
+import { createTemporaryDirectory } from '../support/temporary-directory.js'
 
 const now = Date.parse('2027-01-10T09:00:00Z')
 

@@ -81,7 +81,7 @@ describe('SIGKILL during checkouts, callbacks and payouts', () => {
       const setup = await setUpDeployment()
       const { deployment, seller, variantId, acknowledged } = setup
       const { context, standIns } = deployment
-      const readAll = (table) => context.db.select().from(table).all()
+      const readTableRows = (table) => context.db.select().from(table).all()
 
       for (let killIndex = 1; killIndex <= KILL_COUNT; killIndex++) {
         await deployment.start()
@@ -100,7 +100,7 @@ describe('SIGKILL during checkouts, callbacks and payouts', () => {
         await deployment.stop('SIGKILL')
         await buyers
       }
-      const receiptsBeforeRestart = readAll(payments).map(
+      const receiptsBeforeRestart = readTableRows(payments).map(
         ({ receipt }) => receipt,
       )
 
@@ -112,7 +112,7 @@ describe('SIGKILL during checkouts, callbacks and payouts', () => {
       )
       for (const prompt of paidPrompts)
         await standIns.mpesa.sendCallback(prompt)
-      await vi.waitUntil(() => readAll(outbox).length === 0, TIMEOUT_MS)
+      await vi.waitUntil(() => readTableRows(outbox).length === 0, TIMEOUT_MS)
       await deployment.stop('SIGTERM')
 
       const resultUrls = standIns.mpesa.transfers.map(
@@ -121,16 +121,16 @@ describe('SIGKILL during checkouts, callbacks and payouts', () => {
       const sumAmounts = (rows) =>
         rows.reduce((sum, { amount }) => sum + amount, 0)
       const paidOutAmount = sumAmounts(
-        readAll(payouts).filter(({ status }) => status !== 'failed'),
+        readTableRows(payouts).filter(({ status }) => status !== 'failed'),
       )
-      expect(readAll(orders).map(({ token }) => token)).toEqual(
+      expect(readTableRows(orders).map(({ token }) => token)).toEqual(
         expect.arrayContaining(acknowledged.orderTokens),
       )
       expect(receiptsBeforeRestart).toEqual(
         expect.arrayContaining(acknowledged.receipts),
       )
       expect(
-        readAll(ledgerEntries).filter(({ type }) => type === 'sale'),
+        readTableRows(ledgerEntries).filter(({ type }) => type === 'sale'),
       ).toHaveLength(paidPrompts.length)
       expect(getStock(deployment, variantId)).toBe(
         INITIAL_STOCK - paidPrompts.length,

@@ -4,10 +4,8 @@ import { beforeEach, describe, expect, it, onTestFinished } from 'vitest'
 import { startDevServer } from '../../dev/dev-server.js'
 import { parseDevVariables } from '../../dev/environment.js'
 import { DAY_MS } from '../../src/lib/dates.js'
-import {
-  createTemporaryDirectory,
-  startRecordingServer,
-} from '../providers/support.js'
+import { startRecordingServer } from '../support/providers.js'
+import { createTemporaryDirectory } from '../support/temporary-directory.js'
 
 const phone = '+254712345678'
 

@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline'
 import { text } from 'node:stream/consumers'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { startLoopbackServer } from '../../dev/stand-ins/http.js'
-import { createTemporaryDirectory } from '../providers/support.js'
+import { createTemporaryDirectory } from '../support/temporary-directory.js'
 import { requiredVariables } from './required-variables.js'
 
 const TIMEOUT_MS = 60_000

@@ -1,12 +1,9 @@
 import { expect, it } from 'vitest'
 import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
-import {
-  deliverForCash,
-  placeConfirmedOrder,
-  setUpSeller,
-} from '../delivery/support.js'
+import { deliverForCash, placeConfirmedOrder } from '../support/deliveries.js'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
 import { readPdfPages } from '../support/pdf.js'
+import { setUpSeller } from '../support/sellers.js'
 import {
   insertDeliveryArea,
   insertDiscount,
@@ -122,14 +119,14 @@ it('prints styled letters as plain ones', async () => {
 
 it('keeps a letter that an earlier document used only under an accent', async () => {
   const { server, seller } = await setUpSeller()
-  const readReceiptOf = async (buyerName: string) =>
+  const readBuyerReceipt = async (buyerName: string) =>
     readReceipt(
       server,
       await placePaidOrder(server, seller.business, { buyerName }),
     )
-  await readReceiptOf('Ẍena')
+  await readBuyerReceipt('Ẍena')
 
-  expect(await readReceiptOf('Xena')).toContain('Xena')
+  expect(await readBuyerReceipt('Xena')).toContain('Xena')
 })
 
 it('continues 50 long lines over pages that repeat the headings', async () => {

@@ -2,8 +2,9 @@ import { describe, expect, it } from 'vitest'
 import { raiseActionItem } from '../../src/modules/notifications/action-items.js'
 import { queueSms } from '../../src/modules/outbox/messages.js'
 import { setUpBill } from '../support/bills.js'
+import { setUpInbox } from '../support/inbox.js'
+import { failQueuedTexts } from '../support/messages.js'
 import { createMember, createSeller } from '../support/sellers.js'
-import { failQueuedTexts, setUpInbox } from './support.js'
 
 async function setUpFailedText() {
   const inbox = await setUpInbox()

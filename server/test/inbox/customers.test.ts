@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
+import { setUpInbox } from '../support/inbox.js'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
 import { createSeller } from '../support/sellers.js'
-import { setUpInbox } from './support.js'
 
 const buyerPhone = '+254722345678'
 

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest'
+import { setUpInbox } from '../support/inbox.js'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
 import { addToBalance } from '../support/payouts.js'
 import { createMember, createSeller } from '../support/sellers.js'
 import { insertProduct } from '../support/shop-data.js'
-import { setUpInbox } from './support.js'
 
 describe('order detail', () => {
   it('states what cancelling a paid order would do', async () => {

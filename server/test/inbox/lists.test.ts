@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
+import { setUpInbox } from '../support/inbox.js'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
 import { createSeller } from '../support/sellers.js'
-import { setUpInbox } from './support.js'
 
 async function setUpEveryTab() {
   const inbox = await setUpInbox()

@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest'
+import { setUpInbox } from '../support/inbox.js'
 import {
   getStock,
   insertDeliveryArea,
   insertDiscount,
   insertProduct,
 } from '../support/shop-data.js'
-import { setUpInbox } from './support.js'
 
 async function setUpForm() {
   const inbox = await setUpInbox({ plan: 'starter' })

@@ -2,9 +2,10 @@ import { describe, expect, it } from 'vitest'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/lib/dates.js'
 import { startOrderPayment } from '../../src/modules/checkout/order-payment.js'
 import type { PlanId } from '../../src/db/schema/businesses.js'
+import { loseCallback, setUpInbox } from '../support/inbox.js'
+import { failQueuedTexts } from '../support/messages.js'
 import { placeOrder } from '../support/orders.js'
 import { insertProduct } from '../support/shop-data.js'
-import { failQueuedTexts, loseCallback, setUpInbox } from './support.js'
 
 async function setUpUnpaidOrder(plan: PlanId = 'business') {
   const inbox = await setUpInbox({ plan })

@@ -1,10 +1,10 @@
 import { io } from 'socket.io-client'
 import { expect, it, onTestFinished } from 'vitest'
 import { HOUR_MS } from '../../src/lib/dates.js'
+import { setUpInbox } from '../support/inbox.js'
 import { placeOrder } from '../support/orders.js'
 import { createSeller } from '../support/sellers.js'
 import type { TestServer } from '../support/test-server.js'
-import { setUpInbox } from './support.js'
 
 function openSocket(server: TestServer, token: string, businessId: string) {
   const socket = io(server.url, {

@@ -4,10 +4,11 @@ import {
   markDelivered,
   markDeliveryFailed,
 } from '../../src/modules/delivery/close-delivery.js'
-import { placeConfirmedOrder } from '../delivery/support.js'
+import { placeConfirmedOrder } from '../support/deliveries.js'
+import { loseCallback, setUpInbox } from '../support/inbox.js'
+import { failQueuedTexts } from '../support/messages.js'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
 import { getStock, insertProduct } from '../support/shop-data.js'
-import { failQueuedTexts, loseCallback, setUpInbox } from './support.js'
 
 const NEEDS_ACTION = { tab: 'needs_action' }
 

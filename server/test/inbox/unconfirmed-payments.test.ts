@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 import { HOUR_MS } from '../../src/lib/dates.js'
+import { loseCallback, setUpInbox } from '../support/inbox.js'
 import { placeOrder } from '../support/orders.js'
-import { loseCallback, setUpInbox } from './support.js'
 
 describe('an unconfirmed payment', () => {
   it('stays unpaid when M-Pesa does not know the typed code', async () => {

@@ -8,11 +8,11 @@ import { claimDueRows } from '../../src/modules/outbox/outbox.js'
 import { queueEmail } from '../../src/modules/outbox/messages.js'
 import { startOutboxWorker } from '../../src/jobs/outbox-worker.js'
 import {
-  exhaustRetries,
   insertSubscribers,
   listRecipients,
   startCampaign,
 } from '../support/marketing.js'
+import { exhaustRetries } from '../support/messages.js'
 import { createSeller } from '../support/sellers.js'
 import { createTestServer, type TestServer } from '../support/test-server.js'
 

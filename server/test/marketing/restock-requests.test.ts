@@ -9,10 +9,10 @@ import {
 } from '../../src/modules/restock-requests/restock-requests.js'
 import {
   changeStock,
-  exhaustRetries,
   listRecipients,
   requestRestock,
 } from '../support/marketing.js'
+import { exhaustRetries } from '../support/messages.js'
 import { placeOrder } from '../support/orders.js'
 import { createSeller } from '../support/sellers.js'
 import { insertProduct } from '../support/shop-data.js'

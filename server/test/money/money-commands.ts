@@ -1,5 +1,4 @@
 import fc from 'fast-check'
-import { orders } from '../../src/db/schema/orders.js'
 import {
   addToDate,
   getLocalDate,
@@ -22,13 +21,13 @@ import { releaseRefund } from '../../src/modules/settlement/settle-refund.js'
 import { submitPaymentAttempt } from '../../src/modules/settlement/submit-payment.js'
 import { placeOrder } from '../support/orders.js'
 import { createPhone } from '../support/sellers.js'
+import { listStoredOrders } from '../support/storefront.js'
 
 /** Applies `action` to the item that `index` selects, if there is any. */
-function applyToOne(items, index, action) {
+function applyToSelectedItem(items, index, action) {
   return items.length > 0 ? action(items[index % items.length]) : undefined
 }
 
-const listOrders = ({ server }) => server.context.db.select().from(orders).all()
 const listUnpaidPrompts = ({ server }) =>
   server.mpesa.prompts.filter(({ receipt }) => !receipt)
 const listOpenTransfers = ({ server }) =>
@@ -63,45 +62,48 @@ const COMMANDS = {
   retryPayment: [
     2,
     (shop, _business, index) =>
-      applyToOne(listOrders(shop), index, ({ id, buyerPhone }) =>
-        startOrderPayment(shop.server.context, id, {
-          method: 'mpesa',
-          phone: buyerPhone,
-        }),
+      applyToSelectedItem(
+        listStoredOrders(shop.server),
+        index,
+        ({ id, buyerPhone }) =>
+          startOrderPayment(shop.server.context, id, {
+            method: 'mpesa',
+            phone: buyerPhone,
+          }),
       ),
   ],
   payPrompt: [
     7,
     (shop, _business, index) =>
-      applyToOne(listUnpaidPrompts(shop), index, (prompt) =>
+      applyToSelectedItem(listUnpaidPrompts(shop), index, (prompt) =>
         shop.server.mpesa.pay(prompt),
       ),
   ],
   payWrongAmount: [
     1,
     (shop, _business, index) =>
-      applyToOne(listUnpaidPrompts(shop), index, (prompt) =>
+      applyToSelectedItem(listUnpaidPrompts(shop), index, (prompt) =>
         shop.server.mpesa.pay(prompt, { amount: prompt.amount + 7 }),
       ),
   ],
   loseCallback: [
     1,
     (shop, _business, index) =>
-      applyToOne(listUnpaidPrompts(shop), index, (prompt) =>
+      applyToSelectedItem(listUnpaidPrompts(shop), index, (prompt) =>
         shop.server.mpesa.payWithoutCallback(prompt),
       ),
   ],
   failPrompt: [
     1,
     (shop, _business, index) =>
-      applyToOne(listUnpaidPrompts(shop), index, (prompt) =>
+      applyToSelectedItem(listUnpaidPrompts(shop), index, (prompt) =>
         shop.server.mpesa.fail(prompt),
       ),
   ],
   repeatCallback: [
     2,
     ({ server }, _business, index) =>
-      applyToOne(
+      applyToSelectedItem(
         server.mpesa.prompts.filter(({ resultCode }) => resultCode),
         index,
         (prompt) => server.mpesa.sendCallback(prompt),
@@ -110,7 +112,7 @@ const COMMANDS = {
   typeReceipt: [
     1,
     ({ server }, _business, index) =>
-      applyToOne(
+      applyToSelectedItem(
         listQueueRows(server.context, paymentQueue).items,
         index,
         async (payment) => {
@@ -126,14 +128,14 @@ const COMMANDS = {
   payByCard: [
     2,
     ({ server }, _business, index) =>
-      applyToOne(server.card.payments, index, (payment) =>
+      applyToSelectedItem(server.card.payments, index, (payment) =>
         server.card.pay(payment),
       ),
   ],
   loseDispute: [
     1,
     ({ server }, _business, index) =>
-      applyToOne(
+      applyToSelectedItem(
         server.card.payments.filter(({ status }) => status === 'succeeded'),
         index,
         (payment) => server.card.loseDispute(payment),
@@ -142,7 +144,7 @@ const COMMANDS = {
   cancelOrder: [
     4,
     (shop, _business, index) =>
-      applyToOne(listOrders(shop), index, ({ id }) =>
+      applyToSelectedItem(listStoredOrders(shop.server), index, ({ id }) =>
         cancelOrder(shop.server.context, id, shop.actor),
       ),
   ],
@@ -178,7 +180,7 @@ const COMMANDS = {
   voidBill: [
     1,
     ({ server, billIds }, _business, index) =>
-      applyToOne(billIds, index, (id) =>
+      applyToSelectedItem(billIds, index, (id) =>
         voidBill(server.context, getBillById(server.context, id)),
       ),
   ],
@@ -200,28 +202,28 @@ const COMMANDS = {
   completeTransfer: [
     2,
     (shop, _business, index) =>
-      applyToOne(listOpenTransfers(shop), index, (transfer) =>
+      applyToSelectedItem(listOpenTransfers(shop), index, (transfer) =>
         shop.server.mpesa.completeTransfer(transfer),
       ),
   ],
   failTransfer: [
     2,
     (shop, _business, index) =>
-      applyToOne(listOpenTransfers(shop), index, (transfer) =>
+      applyToSelectedItem(listOpenTransfers(shop), index, (transfer) =>
         shop.server.mpesa.failTransfer(transfer),
       ),
   ],
   timeOutTransfer: [
     1,
     (shop, _business, index) =>
-      applyToOne(listOpenTransfers(shop), index, (transfer) =>
+      applyToSelectedItem(listOpenTransfers(shop), index, (transfer) =>
         shop.server.mpesa.timeOutTransfer(transfer),
       ),
   ],
   releaseRefund: [
     2,
     ({ server }, _business, index) =>
-      applyToOne(
+      applyToSelectedItem(
         listRefundsByStatus(server.context, ['failed', 'awaiting_approval']),
         index,
         ({ id }) => releaseRefund(server.context, id),

@@ -9,9 +9,9 @@ import {
   areTransfersPaused,
   pauseTransfers,
 } from '../../src/modules/payments/transfer-pause.js'
-import { createTemporaryDirectory } from '../providers/support.js'
 import { placePaidOrder, reloadOrder } from '../support/orders.js'
 import { setUpPayouts, signInOperator } from '../support/payouts.js'
+import { createTemporaryDirectory } from '../support/temporary-directory.js'
 import { OPERATOR_EMAIL } from '../support/test-server.js'
 
 const RESTORE_PATH = '/operator/restore'

@@ -4,14 +4,13 @@ import { requestDoorPayment } from '../../src/modules/delivery/rider-visit.js'
 import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
 import {
   dispatchOrder,
-  listTexts,
   MUSA,
   placeConfirmedOrder,
   postRiderForm,
-  setUpSeller,
-} from '../delivery/support.js'
-import { failQueuedTexts } from '../inbox/support.js'
+} from '../support/deliveries.js'
+import { failQueuedTexts, listTexts } from '../support/messages.js'
 import { placeOrder, placePaidOrder, reloadOrder } from '../support/orders.js'
+import { setUpSeller } from '../support/sellers.js'
 import { insertDiscount, insertProduct } from '../support/shop-data.js'
 
 /** The dispatch texts have failed once and await a retry. */

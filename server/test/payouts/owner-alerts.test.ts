@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { failQueuedTexts } from '../inbox/support.js'
+import { failQueuedTexts } from '../support/messages.js'
 import { setUpPayouts } from '../support/payouts.js'
 import { createMember } from '../support/sellers.js'
 

@@ -1,10 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest'
-import { startProviderFixture } from './support.js'
+import { setUpProviders } from '../support/providers.js'
 
 let fixture, mpesa, provider
 
 beforeEach(async () => {
-  fixture = await startProviderFixture()
+  fixture = await setUpProviders()
   mpesa = fixture.mpesa
   provider = fixture.providers.mpesa
 })

@@ -1,12 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest'
 import { DARAJA_ACCOUNT } from '../../dev/stand-ins/mpesa/state.js'
 import { createDarajaProvider } from '../../src/providers/mpesa/daraja-provider.js'
-import { startProviderFixture, startRecordingServer } from './support.js'
+import { setUpProviders, startRecordingServer } from '../support/providers.js'
 
 let fixture, mpesa, provider
 
 beforeEach(async () => {
-  fixture = await startProviderFixture()
+  fixture = await setUpProviders()
   mpesa = fixture.mpesa
   provider = fixture.providers.mpesa
 })

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises'
 import path from 'node:path'
 import { beforeEach, describe, expect, it } from 'vitest'
 import { createDiskStorage } from '../../src/providers/file-storage/disk-storage.js'
-import { createTemporaryDirectory } from './support.js'
+import { createTemporaryDirectory } from '../support/temporary-directory.js'
 
 let directory, storage
 

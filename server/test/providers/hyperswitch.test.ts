@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest'
 import { createHyperswitchProvider } from '../../src/providers/card/hyperswitch-provider.js'
-import { startProviderFixture, startRecordingServer } from './support.js'
+import { setUpProviders, startRecordingServer } from '../support/providers.js'
 
 const paymentRef = 'pay_0123456789abcdef0123456789'
 const paidResult = {
@@ -30,7 +30,7 @@ function parseLatestWebhook() {
 }
 
 beforeEach(async () => {
-  fixture = await startProviderFixture()
+  fixture = await setUpProviders()
   card = fixture.card
   provider = fixture.providers.card
   checkoutUrl = (await createPayment()).checkoutUrl

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 import { createKannelSender } from '../../src/providers/sms/kannel-sender.js'
 import { encodeSms } from '../../src/providers/sms/sms-encoding.js'
-import { startRecordingServer } from './support.js'
+import { startRecordingServer } from '../support/providers.js'
 
 const message = {
   to: '+254712345678',

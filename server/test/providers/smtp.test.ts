@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest'
 import { createSmtpSender } from '../../src/providers/email/smtp-sender.js'
-import { startProviderFixture } from './support.js'
+import { setUpProviders } from '../support/providers.js'
 
 const message = {
   to: 'buyer@example.test',
@@ -11,7 +11,7 @@ const message = {
 let email, sender
 
 beforeEach(async () => {
-  const fixture = await startProviderFixture()
+  const fixture = await setUpProviders()
   email = fixture.email
   sender = fixture.providers.email
 })

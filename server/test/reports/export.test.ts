@@ -3,13 +3,14 @@ import { describe, expect, it } from 'vitest'
 import { HOUR_MS } from '../../src/lib/dates.js'
 import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
 import { createCsvStream } from '../../src/modules/reports/csv-export.js'
-import {
-  deliverForCash,
-  placeConfirmedOrder,
-  setUpSeller,
-} from '../delivery/support.js'
+import { deliverForCash, placeConfirmedOrder } from '../support/deliveries.js'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
-import { createMember, createSeller, type Seller } from '../support/sellers.js'
+import {
+  createMember,
+  createSeller,
+  setUpSeller,
+  type Seller,
+} from '../support/sellers.js'
 
 const TODAY = { from: '2027-03-10', to: '2027-03-10' }
 

@@ -7,8 +7,8 @@ import {
   alertOwner,
   notifyMembers,
 } from '../../src/modules/notifications/notify.js'
-import { placeConfirmedOrder, setUpSeller } from '../delivery/support.js'
-import { createMember, type Seller } from '../support/sellers.js'
+import { placeConfirmedOrder } from '../support/deliveries.js'
+import { createMember, setUpSeller, type Seller } from '../support/sellers.js'
 
 /** Each order notifies the owner and the manager. */
 async function setUpNotifications(orderCount: number) {

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 import { createSeller } from '../support/sellers.js'
 import { insertProduct } from '../support/shop-data.js'
-import { listOrders, setUpShop } from './support.js'
+import { listStoredOrders, setUpShop } from '../support/storefront.js'
 
 it('adds up repeated additions of one item', async () => {
   const { server, shop, buyer } = await setUpShop()
@@ -96,7 +96,7 @@ it('orders every line, then is empty', async () => {
     paymentMethod: 'cod',
   })
 
-  expect(listOrders(server)).toMatchObject([{ total: 1_700_00 }])
+  expect(listStoredOrders(server)).toMatchObject([{ total: 1_700_00 }])
   expect((await buyer.openPage(`/${shop.slug}/cart`)).heading).toBe(
     'Your cart is empty',
   )
@@ -113,7 +113,7 @@ it('is left alone by Buy now for another item', async () => {
     paymentMethod: 'cod',
   })
 
-  expect(listOrders(server)).toMatchObject([{ total: 2_000_00 }])
+  expect(listStoredOrders(server)).toMatchObject([{ total: 2_000_00 }])
   expect(
     (await buyer.openPage(`/${shop.slug}/cart`)).getTexts('.item-title'),
   ).toEqual(['Scarf'])

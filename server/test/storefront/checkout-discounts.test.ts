@@ -4,7 +4,7 @@ import {
   insertDiscount,
   insertProduct,
 } from '../support/shop-data.js'
-import { listOrders, setUpCheckout } from './support.js'
+import { listStoredOrders, setUpCheckout } from '../support/storefront.js'
 
 describe('discount', () => {
   it('applies a code from a link at checkout', async () => {
@@ -17,7 +17,7 @@ describe('discount', () => {
     expect(storefront.text).toContain(
       'Code SAVE10 gives you 10% off at checkout.',
     )
-    expect(listOrders(server)).toMatchObject([
+    expect(listStoredOrders(server)).toMatchObject([
       { discountCode: 'SAVE10', total: 1_800_00 },
     ])
   })
@@ -92,7 +92,7 @@ describe('discount', () => {
       })
 
       expect(page.getFieldError('discountCode')).toContain(expectedReason)
-      expect(listOrders(server)).toEqual([])
+      expect(listStoredOrders(server)).toEqual([])
     },
   )
 })
@@ -112,7 +112,7 @@ describe('repeated submission', () => {
     })
 
     expect(secondPage.url).toBe(firstPage.url)
-    expect(listOrders(server)).toMatchObject([{ discountAmount: 200_00 }])
+    expect(listStoredOrders(server)).toMatchObject([{ discountAmount: 200_00 }])
     expect(getDiscountUses(server, discount.id)).toBe(1)
   })
 

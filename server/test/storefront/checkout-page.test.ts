@@ -5,7 +5,11 @@ import { subscribers } from '../../src/db/schema/email-marketing.js'
 import { BUYER_DETAILS, createBuyer } from '../support/buyer.js'
 import { createSeller } from '../support/sellers.js'
 import { insertDeliveryArea, insertProduct } from '../support/shop-data.js'
-import { listOrders, setUpCheckout, setUpShop } from './support.js'
+import {
+  listStoredOrders,
+  setUpCheckout,
+  setUpShop,
+} from '../support/storefront.js'
 
 describe('fields', () => {
   it('shows every error beside its field and keeps the input', async () => {
@@ -33,7 +37,7 @@ describe('fields', () => {
       'Call first',
     ])
     expect(page.$('[name=paymentMethod]:checked').val()).toBe('cod')
-    expect(listOrders(server)).toEqual([])
+    expect(listStoredOrders(server)).toEqual([])
   })
 
   it.each([
@@ -65,7 +69,7 @@ describe('fields', () => {
 
     await buyer.buyNow(shop, variantId, { address: '' })
 
-    expect(listOrders(server)).toMatchObject([
+    expect(listStoredOrders(server)).toMatchObject([
       { areaName: 'Pickup', address: '' },
     ])
   })
@@ -111,10 +115,10 @@ describe('total', () => {
 
     const confirmation = await buyer.submitCheckout(checkout)
     expect(confirmation.text).toContain('Your total is now KES 2,500')
-    expect(listOrders(server)).toEqual([])
+    expect(listStoredOrders(server)).toEqual([])
 
     await buyer.submitCheckout(confirmation)
-    expect(listOrders(server)).toMatchObject([{ total: 2_500_00 }])
+    expect(listStoredOrders(server)).toMatchObject([{ total: 2_500_00 }])
   })
 
   it('offers the remaining units when stock fell below the quantity', async () => {
@@ -173,7 +177,7 @@ describe('outside Kenya', () => {
 
     const url = new URL((await buyer.buyNow(shop, variantId, ugandanBuyer)).url)
 
-    expect(listOrders(server)).toMatchObject([
+    expect(listStoredOrders(server)).toMatchObject([
       {
         source: 'whatsapp',
         status: 'cod_confirmed',
@@ -196,7 +200,9 @@ describe('outside Kenya', () => {
     })
     await buyer.buyNow(shop, variantId, ugandanBuyer)
 
-    const page = await buyer.openPage(`/o/${listOrders(server)[0]?.token}`)
+    const page = await buyer.openPage(
+      `/o/${listStoredOrders(server)[0]?.token}`,
+    )
 
     expect(page.text).toContain('Send on WhatsApp')
     expect(page.html).not.toContain('Mpaka')

@@ -4,7 +4,7 @@ import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
 import { transitionOrder } from '../../src/modules/orders/order-transitions.js'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
 import { insertDiscount, insertProduct } from '../support/shop-data.js'
-import { setUpShop } from './support.js'
+import { setUpShop } from '../support/storefront.js'
 
 async function setUpOrder(overrides: Parameters<typeof placeOrder>[2] = {}) {
   const setup = await setUpShop()

@@ -6,7 +6,7 @@ import { createSeller } from '../support/sellers.js'
 import { insertDiscount, insertProduct } from '../support/shop-data.js'
 import { createTestServer } from '../support/test-server.js'
 
-async function createFixture() {
+async function setUpShopPage() {
   const server = await createTestServer()
   const { business } = createSeller(server)
   const getPage = (headers = {}) =>
@@ -16,7 +16,7 @@ async function createFixture() {
 
 describe('the page cache', () => {
   it('sends the same page with and without gzip', async () => {
-    const { getPage } = await createFixture()
+    const { getPage } = await setUpShopPage()
     const compressed = await getPage({ 'Accept-Encoding': 'gzip, br' })
     const plain = await getPage({ 'Accept-Encoding': 'identity' })
     expect(compressed.headers['content-encoding']).toBe('gzip')
@@ -26,13 +26,13 @@ describe('the page cache', () => {
   })
 
   it('answers 304 while the page is unchanged', async () => {
-    const { getPage } = await createFixture()
+    const { getPage } = await setUpShopPage()
     const { etag } = (await getPage()).headers
     expect((await getPage({ 'If-None-Match': etag })).status).toBe(304)
   })
 
   it('sends the new page after the shop changes', async () => {
-    const { server, business, getPage } = await createFixture()
+    const { server, business, getPage } = await setUpShopPage()
     const { etag } = (await getPage()).headers
     updateBusiness(server.context, business.id, { name: 'Renamed Shop' })
     const response = await getPage({ 'If-None-Match': etag })

@@ -7,7 +7,7 @@ import {
   THEME_BACKGROUNDS,
 } from '../../src/web/shared/theme-colors.js'
 import { insertDeliveryArea, insertProduct } from '../support/shop-data.js'
-import { setUpShop } from './support.js'
+import { setUpShop } from '../support/storefront.js'
 
 const MARKUP = '"><x-injected onx="1"></title></textarea>{{a}}$t(b)'
 

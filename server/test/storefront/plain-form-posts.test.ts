@@ -2,7 +2,7 @@ import { expect, it } from 'vitest'
 import { BUYER_DETAILS } from '../support/buyer.js'
 import { createPhone } from '../support/sellers.js'
 import { insertDiscount, insertProduct } from '../support/shop-data.js'
-import { listOrders, setUpShop } from './support.js'
+import { listStoredOrders, setUpShop } from '../support/storefront.js'
 
 // A script sends only the documented fields: no cookies, expectedTotal or idempotencyKey.
 async function setUpPlainPosts(stock: number) {
@@ -32,7 +32,7 @@ it.each(['cod', 'mpesa', 'card'])(
       303,
       ...Array(49).fill(409),
     ])
-    expect(listOrders(server)).toHaveLength(1)
+    expect(listStoredOrders(server)).toHaveLength(1)
   },
 )
 
@@ -45,7 +45,7 @@ it.each(['cod', 'mpesa'])(
 
     await Promise.all([postCheckout(fields), postCheckout(fields)])
 
-    expect(listOrders(server)).toMatchObject([{ discountAmount: 200_00 }])
+    expect(listStoredOrders(server)).toMatchObject([{ discountAmount: 200_00 }])
   },
 )
 
@@ -57,7 +57,7 @@ it.each(['cod', 'mpesa'])(
     await postCheckout({ paymentMethod })
     await postCheckout({ paymentMethod })
 
-    expect(listOrders(server)).toHaveLength(2)
+    expect(listStoredOrders(server)).toHaveLength(2)
   },
 )
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { describe, expect, it } from 'vitest'
 import { variants } from '../../src/db/schema/catalog.js'
 import { insertProduct } from '../support/shop-data.js'
-import { setUpShop } from './support.js'
+import { setUpShop } from '../support/storefront.js'
 
 describe('product page', () => {
   it('has link-preview tags with a canonical URL and a JPEG', async () => {

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 import { createBuyer } from '../support/buyer.js'
 import { insertProduct } from '../support/shop-data.js'
-import { setUpCheckout } from './support.js'
+import { setUpCheckout } from '../support/storefront.js'
 
 it("links another item's checkout to the unpaid order", async () => {
   const { server, shop, buyer, variantId } = await setUpCheckout()

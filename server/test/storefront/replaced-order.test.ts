@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../src/lib/dates.js'
 import { listRefunds } from '../../src/modules/refunds/refunds.js'
 import { BUYER_DETAILS, createBuyer } from '../support/buyer.js'
 import { insertDiscount, insertProduct } from '../support/shop-data.js'
-import { listOrders, setUpShop } from './support.js'
+import { listStoredOrders, setUpShop } from '../support/storefront.js'
 
 const CASH = { paymentMethod: 'cod' }
 const CHANGE_LINK = 'a[href*=changedOrder]'
@@ -20,7 +20,7 @@ async function setUpUnpaidOrder({
   await buyer.openPage(`/${shop.slug}${linkQuery}`)
   const firstCheckout = await buyer.openCheckout(shop, variantId)
   await buyer.submitCheckout(firstCheckout, { paymentMethod })
-  const order = listOrders(server)[0]!
+  const order = listStoredOrders(server)[0]!
   const orderUrl = `/o/${order.token}`
   return {
     ...setup,
@@ -28,7 +28,7 @@ async function setUpUnpaidOrder({
     firstCheckout,
     order,
     orderUrl,
-    listStatuses: () => listOrders(server).map(({ status }) => status),
+    listStatuses: () => listStoredOrders(server).map(({ status }) => status),
     openChangeForm: async () =>
       buyer.openPage(
         (await buyer.openPage(orderUrl)).$(CHANGE_LINK).attr('href')!,
@@ -83,7 +83,7 @@ describe('checking out again', () => {
       expectedTotal: '180000',
     })
 
-    expect(listOrders(server)).toMatchObject([
+    expect(listStoredOrders(server)).toMatchObject([
       { status: 'cancelled' },
       { status: 'pending_payment', discountCode: 'SAVE10' },
     ])
@@ -181,7 +181,7 @@ describe("the order page's change link", () => {
       buyerPhone: '0722 000 111',
     })
 
-    expect(listOrders(server)).toMatchObject([
+    expect(listStoredOrders(server)).toMatchObject([
       { status: 'cancelled' },
       { status: 'pending_payment', buyerPhone: '+254722000111' },
     ])

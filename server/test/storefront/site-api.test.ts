@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { describe, expect, it } from 'vitest'
 import { uploadPhoto } from '../support/catalog.js'
 import { createMember, createSeller } from '../support/sellers.js'
-import { setUpShop } from './support.js'
+import { setUpShop } from '../support/storefront.js'
 
 const DESIGN = {
   theme: 'bold',

@@ -3,7 +3,7 @@ import { subscribers } from '../../src/db/schema/email-marketing.js'
 import { updateBusiness } from '../../src/modules/businesses/businesses.js'
 import { createSeller } from '../support/sellers.js'
 import { insertDeliveryArea, insertProduct } from '../support/shop-data.js'
-import { setUpShop } from './support.js'
+import { setUpShop } from '../support/storefront.js'
 
 describe('product list', () => {
   it('lists the newest product first and sold-out products last', async () => {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto'
 import type { Business } from '../../src/db/schema/businesses.js'
-import { MINUTE_MS } from '../../src/lib/dates.js'
 import { addSubscriber } from '../../src/modules/email-subscribers/subscribers.js'
 import { createBuyer } from './buyer.js'
 import type { Seller } from './sellers.js'
@@ -57,11 +56,6 @@ export async function startCampaign(seller: Seller, overrides = {}) {
 
 export function listRecipients(server: TestServer) {
   return server.email.messages.map((message) => message.to).sort()
-}
-
-export async function exhaustRetries(server: TestServer) {
-  for (let attempt = 0; attempt < 5; attempt++)
-    await server.runJobs(15 * MINUTE_MS)
 }
 
 export async function requestRestock(

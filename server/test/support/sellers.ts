@@ -9,7 +9,7 @@ import {
   type BusinessChanges,
 } from '../../src/modules/businesses/businesses.js'
 import { addMember } from '../../src/modules/members/members.js'
-import type { TestServer } from './test-server.js'
+import { createTestServer, type TestServer } from './test-server.js'
 
 export type Seller = ReturnType<typeof createMember>
 
@@ -80,4 +80,11 @@ function toSeller(
 
 function createClient(baseUrl: string, token: string) {
   return supertest.agent(baseUrl).set('Authorization', `Bearer ${token}`)
+}
+
+export async function setUpSeller(
+  overrides?: Parameters<typeof createSeller>[1],
+) {
+  const server = await createTestServer()
+  return { server, seller: createSeller(server, overrides) }
 }

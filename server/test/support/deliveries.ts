@@ -1,19 +1,13 @@
-import { createBuyer } from '../support/buyer.js'
-import { placeOrder, placePaidOrder, reloadOrder } from '../support/orders.js'
-import { createSeller, type Seller } from '../support/sellers.js'
-import { createTestServer, type TestServer } from '../support/test-server.js'
+import { createBuyer } from './buyer.js'
+import { placeOrder, placePaidOrder, reloadOrder } from './orders.js'
+import { setUpSeller, type Seller } from './sellers.js'
+import type { TestServer } from './test-server.js'
 
 export const OTIENO = { riderName: 'Otieno', riderPhone: '0700 000 012' }
 export const MUSA = { riderName: 'Musa', riderPhone: '0700 000 013' }
+export const DELIVERED_FORM = '#delivered-form'
 
 type OrderOverrides = Parameters<typeof placeOrder>[2]
-
-export async function setUpSeller(
-  overrides?: Parameters<typeof createSeller>[1],
-) {
-  const server = await createTestServer()
-  return { server, seller: createSeller(server, overrides) }
-}
 
 /** A KES 2,000 order that can be dispatched: cash on delivery, unless `overrides` has an online method. */
 export function placeConfirmedOrder(
@@ -82,11 +76,4 @@ export async function setUpDelivery(overrides?: OrderOverrides) {
     page: await rider.openPage(path),
     getOrder: () => reloadOrder(server, order),
   }
-}
-
-export async function listTexts(server: TestServer, phone: string) {
-  await server.drainOutbox()
-  return server.sms.messages
-    .filter(({ to }) => to === phone)
-    .map(({ text }) => text)
 }

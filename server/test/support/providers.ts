@@ -1,16 +1,8 @@
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import path from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import { onTestFinished } from 'vitest'
 import { startLoopbackServer } from '../../dev/stand-ins/http.js'
 import { startStandIns } from '../../dev/stand-ins/index.js'
-
-export async function createTemporaryDirectory() {
-  const directory = await mkdtemp(path.join(tmpdir(), 'rafu-test-'))
-  onTestFinished(() => rm(directory, { recursive: true, force: true }))
-  return directory
-}
+import { createTemporaryDirectory } from './temporary-directory.js'
 
 /** Records each request. `respond` returns `{ status, body, headers }`, or null to never answer. */
 export async function startRecordingServer(respond = () => ({ status: 200 })) {
@@ -36,7 +28,7 @@ export async function startRecordingServer(respond = () => ({ status: 200 })) {
 }
 
 /** The stand-ins, with a recording server in place of Rafu to receive their callbacks. */
-export async function startProviderFixture() {
+export async function setUpProviders() {
   const clock = { time: Date.parse('2027-01-10T09:00:00Z') }
   const receiver = await startRecordingServer()
   const standIns = await startStandIns({

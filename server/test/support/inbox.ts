@@ -2,8 +2,8 @@ import type { Order } from '../../src/db/schema/orders.js'
 import { MINUTE_MS } from '../../src/lib/dates.js'
 import type { BusinessChanges } from '../../src/modules/businesses/businesses.js'
 import { dispatchOrder } from '../../src/modules/delivery/dispatch.js'
-import { createSeller } from '../support/sellers.js'
-import { createTestServer, type TestServer } from '../support/test-server.js'
+import { createSeller } from './sellers.js'
+import { createTestServer, type TestServer } from './test-server.js'
 
 export async function setUpInbox(overrides: BusinessChanges = {}) {
   const server = await createTestServer()
@@ -27,14 +27,6 @@ export async function setUpInbox(overrides: BusinessChanges = {}) {
         seller.actor,
       ),
   }
-}
-
-/** Fails every queued text through all its retries. */
-export async function failQueuedTexts(server: TestServer) {
-  server.sms.setMode('down')
-  for (const delayMinutes of [0, 1, 1, 5, 15])
-    await server.runJobs(delayMinutes * MINUTE_MS)
-  server.sms.setMode('up')
 }
 
 /** Pays the latest prompt without a callback, and lets the query job notice. Returns the receipt. */

@@ -1,8 +1,8 @@
 import { orders } from '../../src/db/schema/orders.js'
-import { createBuyer } from '../support/buyer.js'
-import { createSeller } from '../support/sellers.js'
-import { insertProduct } from '../support/shop-data.js'
-import { createTestServer, type TestServer } from '../support/test-server.js'
+import { createBuyer } from './buyer.js'
+import { createSeller } from './sellers.js'
+import { insertProduct } from './shop-data.js'
+import { createTestServer, type TestServer } from './test-server.js'
 
 export async function setUpShop(
   overrides: Parameters<typeof createSeller>[1] = {},
@@ -12,7 +12,7 @@ export async function setUpShop(
   return { server, seller, shop: seller.business, buyer: createBuyer(server) }
 }
 
-export function listOrders({ context }: TestServer) {
+export function listStoredOrders({ context }: TestServer) {
   return context.db.select().from(orders).all()
 }
 
