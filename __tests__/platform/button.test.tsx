@@ -1,5 +1,11 @@
 import { NavigationContext } from '@react-navigation/native'
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native'
 
 import { Button } from '@/components/ui'
 
@@ -12,6 +18,22 @@ it('ignores a second tap in the same frame while onPress is pending', () => {
     fireEvent.press(button)
   })
   expect(onPress).toHaveBeenCalledTimes(1)
+})
+
+it('ignores a second tap that arrives before isLoading is set', () => {
+  const onPress = jest.fn()
+  render(<Button label="Copy" onPress={onPress} />)
+  fireEvent.press(screen.getByRole('button'))
+  fireEvent.press(screen.getByRole('button'))
+  expect(onPress).toHaveBeenCalledTimes(1)
+})
+
+it('accepts a later tap', async () => {
+  const onPress = jest.fn()
+  render(<Button label="Copy" onPress={onPress} />)
+  await userEvent.press(screen.getByRole('button'))
+  await userEvent.press(screen.getByRole('button'))
+  expect(onPress).toHaveBeenCalledTimes(2)
 })
 
 it('ignores a tap on a screen that has lost focus', () => {

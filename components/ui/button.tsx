@@ -55,7 +55,7 @@ export function Button({
   const isOnline = useIsOnline()
   const { scaleStyle, pressHandlers } = usePressScale()
   // State lags one render behind, so two taps in one frame need the ref.
-  const isRunningRef = useRef(false)
+  const isLockedRef = useRef(false)
   const [isRunning, setIsRunning] = useState(false)
 
   const reason =
@@ -67,15 +67,20 @@ export function Button({
   const isLarge = size === 'large'
   const { color, className: variantClass } = VARIANT_STYLES[variant]
 
-  function handlePress(): void {
-    if (isRunningRef.current) return
-    const result = onPress()
-    if (!(result instanceof Promise)) return
+  // A mutation reports `isPending` from a zero-delay timer, which runs before this one.
+  function scheduleUnlock(): void {
+    setTimeout(() => (isLockedRef.current = false))
+  }
 
-    isRunningRef.current = true
+  function handlePress(): void {
+    if (isLockedRef.current) return
+    const result = onPress()
+    isLockedRef.current = true
+    if (!(result instanceof Promise)) return scheduleUnlock()
+
     setIsRunning(true)
     void result.finally(() => {
-      isRunningRef.current = false
+      scheduleUnlock()
       setIsRunning(false)
     })
   }
