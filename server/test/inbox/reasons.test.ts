@@ -156,12 +156,18 @@ describe('each Needs action reason, and the action that clears it', () => {
     })
   })
 
-  it('refund_failed: retry, once', async () => {
-    const { server, business, api, listOrders } = await setUpInbox()
+  async function setUpFailedRefund() {
+    const inbox = await setUpInbox()
+    const { server, business, api } = inbox
     const order = await placePaidOrder(server, business)
     await api.post(`/orders/${order.id}/cancel`)
     await server.drainOutbox()
     await server.mpesa.failTransfer()
+    return { ...inbox, retryPath: `/orders/${order.id}/retry-refund` }
+  }
+
+  it('refund_failed: retry', async () => {
+    const { server, api, listOrders, retryPath } = await setUpFailedRefund()
     expect(await listOrders(NEEDS_ACTION)).toMatchObject([
       {
         reason: 'refund_failed',
@@ -170,11 +176,17 @@ describe('each Needs action reason, and the action that clears it', () => {
       },
     ])
 
-    await api.post(`/orders/${order.id}/retry-refund`).expect(204)
-    await api.post(`/orders/${order.id}/retry-refund`).expect(409)
+    await api.post(retryPath).expect(204)
+    await server.drainOutbox()
+    expect(await listOrders(NEEDS_ACTION)).toEqual([])
+  })
+
+  it('refund_failed: a repeated retry sends one refund', async () => {
+    const { server, api, retryPath } = await setUpFailedRefund()
+    await api.post(retryPath).expect(204)
+    await api.post(retryPath).expect(409)
     await server.drainOutbox()
     expect(server.mpesa.transfers).toHaveLength(2)
-    expect(await listOrders(NEEDS_ACTION)).toEqual([])
   })
 
   it.each([

@@ -39,38 +39,53 @@ async function savePrivateImage() {
   return saveImage(server.context, seller.business.id, processed).id
 }
 
-describe('image upload', () => {
-  it('shows a photo with EXIF orientation 6 upright on the site, without metadata', async () => {
-    // Orientation 6 turns the stored left edge, which is white, to the top.
-    const file = await sharp({
-      create: { width: 200, height: 200, channels: 3, background: '#000' },
-    })
-      .extend({ left: 200, background: '#fff' })
-      .withExif({ IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '1/1 17/1 0/1' } })
-      .withMetadata({ orientation: 6 })
-      .jpeg()
-      .toBuffer()
-    expect(await sharp(file).metadata()).toMatchObject({
-      orientation: 6,
-      exif: expect.any(Buffer),
-    })
-    const { body: image } = await uploadImage(seller, file)
-    const product = await addProduct(seller, { imageIds: [image.id] })
-
-    const page = await server.http.get(new URL(product.url).pathname)
-    expect(page.text).toContain(`/media/${image.id}/800.webp`)
-    for (const content of [
+/** Uploads a photo whose EXIF has a location and orientation 6, and returns the server's copies of it. */
+async function uploadRotatedPhoto() {
+  const file = await sharp({
+    create: { width: 200, height: 200, channels: 3, background: '#000' },
+  })
+    .extend({ left: 200, background: '#fff' })
+    .withExif({ IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '1/1 17/1 0/1' } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer()
+  expect(await sharp(file).metadata()).toMatchObject({
+    orientation: 6,
+    exif: expect.any(Buffer),
+  })
+  const { body: image } = await uploadImage(seller, file)
+  return {
+    imageId: image.id,
+    copies: [
       await downloadImage(image.id, '800.webp'),
       await downloadImage(image.id, 'preview.jpg'),
       await readImage(server.context, image.id),
-    ]) {
-      const { width, height, exif, orientation } =
-        await sharp(content).metadata()
-      expect({ width, height, exif, orientation }).toEqual({
+    ],
+  }
+}
+
+describe('image upload', () => {
+  it('shows a photo with EXIF orientation 6 upright on the site', async () => {
+    const { imageId, copies } = await uploadRotatedPhoto()
+    const product = await addProduct(seller, { imageIds: [imageId] })
+
+    const page = await server.http.get(new URL(product.url).pathname)
+    expect(page.text).toContain(`/media/${imageId}/800.webp`)
+    for (const content of copies) {
+      expect(await sharp(content).metadata()).toMatchObject({
         width: 200,
         height: 400,
       })
+      // Orientation 6 turns the stored left edge, which is white, to the top.
       expect((await sharp(content).raw().toBuffer())[0]).toBeGreaterThan(240)
+    }
+  })
+
+  it('removes the metadata from every copy of a photo', async () => {
+    const { copies } = await uploadRotatedPhoto()
+    for (const content of copies) {
+      const { exif, orientation } = await sharp(content).metadata()
+      expect({ exif, orientation }).toEqual({})
     }
   })
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { SECOND_MS } from '../../src/lib/dates.js'
+import { startOrderPayment } from '../../src/modules/checkout/order-payment.js'
 import { getBalance } from '../../src/modules/ledger/ledger.js'
 import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
 import { getPaymentProgress } from '../../src/modules/payments/payment-progress.js'
@@ -109,6 +110,17 @@ describe('a lost dispute', () => {
     cancelOrder(context, order.id, actor)
     expect((await api.get('/customers')).body.items).toMatchObject([
       { amountSpent: 0 },
+    ])
+  })
+
+  it("over a wrong amount leaves the customer's amount spent unchanged", async () => {
+    const { server, context, api, order } = await setUpCardOrder()
+    await server.card.pay(undefined, { amount: 1_500_00 })
+    await startOrderPayment(context, order.id, { method: 'card' })
+    await server.card.pay()
+    await server.card.loseDispute(server.card.payments[0])
+    expect((await api.get('/customers')).body.items).toMatchObject([
+      { amountSpent: 2_000_00 },
     ])
   })
 
