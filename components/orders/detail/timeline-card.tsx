@@ -33,6 +33,7 @@ function getTranslationContext(
 ): string | undefined {
   if (entry.type === 'created') return source
   if (entry.type === 'delivered') return entry.amount ? 'cash' : undefined
+  if (entry.type === 'cancelled') return entry.actor
   return entry.reason ?? entry.method
 }
 
