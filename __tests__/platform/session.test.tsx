@@ -13,9 +13,9 @@ import {
   setUpApp,
   waitUntil,
 } from '../support'
+import { PENDING_EDITS_ROUTE } from '../support/edit-queue'
 
 const server = setUpApp()
-const ROUTE = '/pending-edits'
 const LOADED_TEXT = 'Everything is synced'
 
 async function readStoredCache() {
@@ -24,7 +24,7 @@ async function readStoredCache() {
 
 async function renderCachedApp() {
   const seller = await createSeller(server)
-  const app = await renderApp(ROUTE, { seller })
+  const app = await renderApp(PENDING_EDITS_ROUTE, { seller })
   await waitUntil(async () =>
     (await readStoredCache()).includes(seller.business.slug),
   )
@@ -34,7 +34,7 @@ async function renderCachedApp() {
 it('opens from the cache under a banner after a cold start with no network', async () => {
   await renderCachedApp()
   setNetworkConnected(false)
-  await restartApp(ROUTE)
+  await restartApp(PENDING_EDITS_ROUTE)
 
   expect(await screen.findByText(LOADED_TEXT)).toBeOnTheScreen()
   expect(screen.getByText(/You're offline/i)).toBeOnTheScreen()
@@ -79,7 +79,7 @@ it("does not restore another user's cache", async () => {
   const { token, user } = await createSeller(server)
   device.secureItems.set('rafu.session', JSON.stringify({ token, user }))
   setNetworkConnected(false)
-  await restartApp(ROUTE)
+  await restartApp(PENDING_EDITS_ROUTE)
 
   expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain(
     seller.business.slug,
@@ -88,16 +88,18 @@ it("does not restore another user's cache", async () => {
 
 it('deselects a business that the user is not a member of', async () => {
   const { business } = await createSeller(server)
-  await renderApp(ROUTE, {
+  await renderApp(PENDING_EDITS_ROUTE, {
     seller: { ...(await createSeller(server)), business },
   })
 
-  await waitFor(() =>
-    expect(useActiveBusinessStore.getState().businessId).not.toBe(business.id),
-  )
+  expect(await screen.findByText('Your businesses')).toBeOnTheScreen()
+  expect(useActiveBusinessStore.getState().businessId).not.toBe(business.id)
 })
 
 it('shows the app in the preferred language', async () => {
-  await renderApp(ROUTE, { seller: await createSeller(server), language: 'sw' })
+  await renderApp(PENDING_EDITS_ROUTE, {
+    seller: await createSeller(server),
+    language: 'sw',
+  })
   expect(await screen.findByText('Kila kitu kimetumwa')).toBeOnTheScreen()
 })
