@@ -4,7 +4,7 @@ import { BackHandler, Linking } from 'react-native'
 import { saveBulkDraft } from '@/lib/products/bulk-draft'
 import { getDateFromToday } from '@/utils/dates'
 
-import { submitNewProduct } from '../platform/edit-queue-support'
+import { submitNewProduct } from '../support/edit-queue'
 import {
   createSeller,
   pressButton,

@@ -19,11 +19,11 @@ import {
 import {
   failNextResponse,
   renderQueue,
-  ROUTE,
+  PENDING_EDITS_ROUTE,
   submitNewProduct,
   submitProductChange,
   waitForEmptyQueue,
-} from './edit-queue-support'
+} from '../support/edit-queue'
 
 const server = setUpApp()
 
@@ -120,7 +120,7 @@ describe('offline', () => {
 
   it('keeps the edit and its photos through a restart', async () => {
     const { seller } = await renderOfflineEdit({ photoCount: 2 })
-    await restartApp(ROUTE)
+    await restartApp(PENDING_EDITS_ROUTE)
     setNetworkConnected(true)
     await waitForEmptyQueue()
 
@@ -163,7 +163,7 @@ describe('offline', () => {
     const otherSeller = await createSeller(server)
     await signIn(otherSeller)
     await submitNewProduct(otherSeller)
-    await restartApp(ROUTE, { seller: otherSeller })
+    await restartApp(PENDING_EDITS_ROUTE, { seller: otherSeller })
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen()
     expect(getEdits()).toMatchObject([{ status: 'waiting' }])

@@ -10,7 +10,7 @@ import {
   setUpApp,
   waitUntil,
 } from '../support'
-import { failNextResponse } from './edit-queue-support'
+import { failNextResponse } from '../support/edit-queue'
 
 const server = setUpApp()
 

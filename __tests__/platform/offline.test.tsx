@@ -10,6 +10,7 @@ import {
   fillField,
   listProducts,
   pressButton,
+  pressTab,
   renderApp,
   restartApp,
   setNetworkConnected,
@@ -17,13 +18,9 @@ import {
   waitUntil,
 } from '../support'
 import { addOrder } from '../support/test-orders'
-import { submitNewProduct } from './edit-queue-support'
+import { submitNewProduct } from '../support/edit-queue'
 
 const server = setUpApp()
-
-async function pressTab(name: RegExp) {
-  await userEvent.press(await screen.findByRole('tab', { name }))
-}
 
 describe('a cold start with no network', () => {
   async function visitTabsAndRestart() {

@@ -11,8 +11,8 @@ import {
   setUpApp,
 } from '../support'
 import { addOrder, addVariant } from '../support/test-orders'
-import { submitNewProduct, waitForEmptyQueue } from './edit-queue-support'
-import { recordReads, waitForFreshQueries } from './request-log'
+import { submitNewProduct, waitForEmptyQueue } from '../support/edit-queue'
+import { recordReads, waitForFreshQueries } from '../support/request-log'
 
 const server = setUpApp()
 

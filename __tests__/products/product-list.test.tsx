@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
 
-import { waitForFreshQueries } from '../platform/request-log'
+import { waitForFreshQueries } from '../support/request-log'
 import {
   addProduct,
   createSeller,

@@ -5,6 +5,7 @@ import {
   createSeller,
   mockPickedPhotos,
   pressButton,
+  pressTab,
   renderApp,
   restartApp,
   setNetworkConnected,
@@ -18,10 +19,6 @@ async function openDesigner() {
   await renderApp('/site-designer', { seller })
   await screen.findByRole('radio', { name: 'Classic' })
   return seller
-}
-
-function pressTab(name: string) {
-  return userEvent.press(screen.getByRole('tab', { name }))
 }
 
 async function replaceText(label: string | RegExp, text: string) {

@@ -2,12 +2,13 @@ import { spawn } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import path from 'node:path'
-import { setTimeout as sleep } from 'node:timers/promises'
+import { setTimeout as delay } from 'node:timers/promises'
 
 import axios from 'axios'
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server')
 const START_TIMEOUT_MS = 120_000
+export const DAY_MS = 86_400_000
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>
 
@@ -49,7 +50,7 @@ export async function waitUntil<Value>(
   while (Date.now() < deadline) {
     const value = await getValue()
     if (value) return value
-    await sleep(100)
+    await delay(100)
   }
   throw new Error(`No value within ${timeoutMs} ms from ${getValue}`)
 }

@@ -12,3 +12,7 @@ export async function fillField(label: string | RegExp, text: string) {
   await userEvent.clear(input)
   await userEvent.paste(input, text)
 }
+
+export async function pressTab(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('tab', { name }))
+}

@@ -1,6 +1,7 @@
 import {
   answerMpesaPrompt,
   createSeller,
+  DAY_MS,
   signInDemoOwner,
   signInUser,
   test,
@@ -8,8 +9,6 @@ import {
 import { signInToAccount } from '../support/billing'
 import { LONG_SHOP_NAME } from '../support/shop-pages'
 import { captureBothLanguages, capturePage } from '../support/web-pages'
-
-const DAY_MS = 86_400_000
 
 test('sign-in', async ({ page, server }) => {
   await page.goto(`${server.url}/account`)

@@ -1,4 +1,10 @@
-import { captureScreen, createSeller, signInDemoOwner, test } from '../support'
+import {
+  captureScreen,
+  createSeller,
+  DAY_MS,
+  signInDemoOwner,
+  test,
+} from '../support'
 
 test('more', async ({ page, openApp, server, context }) => {
   await openApp('/more', { seller: await signInDemoOwner(server) })
@@ -106,7 +112,7 @@ test('unknown route', async ({ page, openApp, seller }) => {
 
 test('expired plan', async ({ page, openApp, server }) => {
   const seller = await createSeller(server, { plan: 'starter' })
-  await page.clock.setSystemTime(seller.business.planExpiresAt + 86_400_000)
+  await page.clock.setSystemTime(seller.business.planExpiresAt + DAY_MS)
   await openApp('/plan', { seller })
   await page.getByText('Your plan').waitFor()
   await captureScreen(page, 'plan-expired')

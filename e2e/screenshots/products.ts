@@ -15,7 +15,9 @@ const BULK_PHOTO_PATHS = [
 test('products list', async ({ page, openApp, server }) => {
   await openApp('/products', { seller: await signInDemoOwner(server) })
   await page.getByText('Kitenge wrap dress').waitFor()
-  await page.waitForTimeout(1000)
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete),
+  )
   await captureScreen(page, 'products-list')
 
   await getButton(page, /^Change the price of Kitenge/).click()

@@ -4,10 +4,8 @@ import {
   createPhoneNumber,
   type TestSeller,
 } from '../../__tests__/support/test-seller'
-import type { TestServer } from '../../__tests__/support/test-server'
+import { DAY_MS, type TestServer } from '../../__tests__/support/test-server'
 import { signInToArea } from './web-pages'
-
-const DAY_MS = 86_400_000
 
 /** Sends a KES 2,000 bill to a new customer. */
 export function sendBill(seller: TestSeller, overrides: object = {}) {
