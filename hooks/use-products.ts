@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import {
   useInfiniteQuery,
   useQuery,
@@ -46,6 +47,9 @@ export interface ProductResults {
   products: LocalProduct[]
 }
 
+// Socket events invalidate a list sooner. Its refetch costs about 25 KB a page.
+const LIST_STALE_TIME_MS = 5 * 60_000
+
 function getPageItems(data: ProductPages | undefined): Product[] {
   return listUniqueItems(data, ({ id }) => id)
 }
@@ -55,6 +59,8 @@ function useProductPages(
   search = '',
 ): ProductPagesQuery {
   const { id: businessId } = useActiveBusiness()
+  const isFocused = useIsFocused()
+  const hasPendingEdits = usePendingEdits().length > 0
   return useInfiniteQuery({
     ...listProductsInfiniteOptions({
       path: { businessId },
@@ -62,6 +68,10 @@ function useProductPages(
     }),
     initialPageParam: { path: { businessId } },
     getNextPageParam: getNextCursor,
+    // A hidden list defers its refetch until it is shown, unless the edit queue
+    // needs that refetch to replace its overlay.
+    enabled: isFocused || hasPendingEdits,
+    staleTime: LIST_STALE_TIME_MS,
     ...(search ? { gcTime: SEARCH_QUERY_OPTIONS.gcTime } : {}),
   })
 }
