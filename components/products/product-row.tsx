@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -20,6 +21,14 @@ interface ProductRowProps {
   onToggle: (productId: string) => void
   onEditPrice: (product: LocalProduct) => void
   onShare: (product: LocalProduct) => void
+}
+
+/** Compares by value, because each change to the edit queue rebuilds every product that has a pending edit. */
+function arePropsEqual(
+  previous: ProductRowProps,
+  next: ProductRowProps,
+): boolean {
+  return replaceEqualDeep(previous, next) === previous
 }
 
 export const ProductRow = memo(function ProductRow({
@@ -103,7 +112,7 @@ export const ProductRow = memo(function ProductRow({
       />
     </Pressable>
   )
-})
+}, arePropsEqual)
 
 interface RowLayoutProps {
   product: LocalProduct

@@ -1,14 +1,11 @@
-import type { ReactElement } from 'react'
+import { useCallback, type ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { OrderQuote } from '@/api/generated'
 import { FieldError } from '@/components/form'
-import { Button, Card, Image, Sheet, Stepper, Text } from '@/components/ui'
+import { Button, Card, Sheet } from '@/components/ui'
 import { useDisclosure } from '@/hooks/use-disclosure'
-import { useMoney } from '@/hooks/use-money'
-import { joinLabels } from '@/lib/order-labels'
 import {
   MAX_LINE_QUANTITY,
   MAX_ORDER_LINES,
@@ -16,33 +13,34 @@ import {
   type OrderForm,
 } from '@/schemas/order.schema'
 
+import { LineRow } from './line-row'
 import { ProductPicker } from './product-picker'
 
 export function LinesCard({
-  form,
+  form: { control, getValues },
   quote,
 }: {
   form: OrderForm
   quote: OrderQuote | undefined
 }): ReactElement {
   const { t } = useTranslation('orders')
-  const { formatMoney } = useMoney()
   const picker = useDisclosure()
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: 'lines',
-  })
-  const lines = field.value
+  const {
+    field: { value: lines, onChange },
+    fieldState,
+  } = useController({ control, name: 'lines' })
 
-  function setQuantity(variantId: string, quantity: number): void {
-    field.onChange(
-      lines
-        .map((line) =>
-          line.variantId === variantId ? { ...line, quantity } : line,
-        )
-        .filter((line) => line.quantity > 0),
-    )
-  }
+  const setQuantity = useCallback(
+    (variantId: string, quantity: number): void =>
+      onChange(
+        getValues('lines')
+          .map((line) =>
+            line.variantId === variantId ? { ...line, quantity } : line,
+          )
+          .filter((line) => line.quantity > 0),
+      ),
+    [getValues, onChange],
+  )
 
   function addLine(newLine: DraftLine): void {
     picker.close()
@@ -54,43 +52,26 @@ export function LinesCard({
         newLine.variantId,
         Math.min(existingLine.quantity + 1, MAX_LINE_QUANTITY),
       )
-    else field.onChange([...lines, newLine])
+    else onChange([...lines, newLine])
   }
 
   function renderLine(line: DraftLine): ReactElement {
     const quotedLine = quote?.lines.find(
       ({ variantId }) => variantId === line.variantId,
     )
+    const error = quotedLine?.shortage
+      ? t(`new.shortage.${quotedLine.shortage}`, {
+          available: quotedLine.available,
+        })
+      : undefined
     return (
-      <View key={line.variantId} className="gap-1.5">
-        <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1.5">
-          <Image source={line.thumbnailUrl} className="h-12 w-12" />
-          <View className="min-w-[120px] flex-1 gap-0.5">
-            <Text weight="medium" numberOfLines={2}>
-              {line.name}
-            </Text>
-            <Text variant="caption">
-              {joinLabels([
-                line.variantLabel,
-                formatMoney(quotedLine?.unitPrice ?? line.unitPrice),
-              ])}
-            </Text>
-          </View>
-          <Stepper
-            label={joinLabels([line.name, line.variantLabel])}
-            value={line.quantity}
-            max={MAX_LINE_QUANTITY}
-            onChange={(quantity) => setQuantity(line.variantId, quantity)}
-          />
-        </View>
-        {quotedLine?.shortage && (
-          <FieldError
-            message={t(`new.shortage.${quotedLine.shortage}`, {
-              available: quotedLine.available,
-            })}
-          />
-        )}
-      </View>
+      <LineRow
+        key={line.variantId}
+        {...line}
+        unitPrice={quotedLine?.unitPrice ?? line.unitPrice}
+        error={error}
+        onQuantityChange={setQuantity}
+      />
     )
   }
 

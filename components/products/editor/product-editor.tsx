@@ -97,7 +97,7 @@ export function ProductEditor({
           returnKeyType="done"
         />
       </Card>
-      <StockCard control={control} savedVariants={product.variants} />
+      <StockCard form={form} savedVariants={product.variants} />
       <Card className="py-2">
         <SwitchField
           control={control}

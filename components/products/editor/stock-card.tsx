@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react'
+import { useCallback, type ReactElement } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { ProductVariant } from '@/api/generated'
 import { FieldError, SwitchField } from '@/components/form'
-import { Button, Card, Sheet, Stepper, Text } from '@/components/ui'
+import { Button, Card, Sheet } from '@/components/ui'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import type { ProductForm } from '@/hooks/use-product-form'
 import {
@@ -13,15 +13,16 @@ import {
   type VariantDraft,
 } from '@/lib/products/variant-options'
 
+import { StockRow } from './stock-row'
 import { VariantOptionsForm } from './variant-options-form'
 
 interface StockCardProps {
-  control: ProductForm['control']
+  form: ProductForm
   savedVariants: ProductVariant[]
 }
 
 export function StockCard({
-  control,
+  form: { control, getValues },
   savedVariants,
 }: StockCardProps): ReactElement {
   const { t } = useTranslation(['products', 'common'])
@@ -33,33 +34,27 @@ export function StockCard({
   const optionsSheet = useDisclosure()
   const hasOptions = variants.some((variant) => getVariantLabel(variant) !== '')
 
-  function renderVariant(variant: VariantDraft): ReactElement {
-    const label = getVariantLabel(variant) || t('variants.single')
-    const waitingCount =
-      savedVariants.find(({ id }) => id === variant.id)?.waitingBuyerCount ?? 0
-    const setStock = (stock: number): void =>
+  const setStock = useCallback(
+    (variantId: string, stock: number): void =>
       onChange(
-        variants.map((other) =>
-          other === variant ? { ...variant, stock } : other,
+        getValues('variants').map((variant) =>
+          variant.id === variantId ? { ...variant, stock } : variant,
         ),
-      )
+      ),
+    [getValues, onChange],
+  )
+
+  function renderVariant(variant: VariantDraft): ReactElement {
+    const savedVariant = savedVariants.find(({ id }) => id === variant.id)
     return (
-      <View
+      <StockRow
         key={variant.id}
-        className="min-h-14 flex-row items-center gap-3 border-b border-border py-1.5"
-      >
-        <View className="flex-1">
-          <Text weight="medium">{label}</Text>
-          {waitingCount > 0 && (
-            <Text variant="caption" color="info">
-              {t('waitingBuyers', { count: waitingCount })}
-            </Text>
-          )}
-        </View>
-        {!isUnlimited && (
-          <Stepper label={label} value={variant.stock} onChange={setStock} />
-        )}
-      </View>
+        variantId={variant.id}
+        label={getVariantLabel(variant) || t('variants.single')}
+        stock={isUnlimited ? null : variant.stock}
+        waitingBuyerCount={savedVariant?.waitingBuyerCount ?? 0}
+        onStockChange={setStock}
+      />
     )
   }
 
