@@ -69,6 +69,25 @@ async function compressPhoto({
   return { id: randomUUID(), uri: result.uri }
 }
 
+function reportFailure(): void {
+  showToast(t('errors:photoUnreadable'), 'error')
+}
+
+async function compressPhotos(
+  assets: ImagePicker.ImagePickerAsset[],
+  onPhoto?: (photo: LocalPhoto) => Promise<void>,
+): Promise<LocalPhoto[]> {
+  const photos: LocalPhoto[] = []
+  // Sequential, because several decoded photos exhaust a small phone's memory.
+  for (const asset of assets) {
+    const photo = await compressPhoto(asset).catch(reportFailure)
+    if (!photo) continue
+    photos.push(photo)
+    await onPhoto?.(photo).catch(reportFailure)
+  }
+  return photos
+}
+
 /**
  * Returns resized photos, or none when the user cancels. A denied camera falls
  * back to the library, and a photo that cannot be read is reported in a toast.
@@ -79,17 +98,16 @@ export async function pickPhotos(
   maxCount = 1,
   onPhoto?: (photo: LocalPhoto) => Promise<void>,
 ): Promise<LocalPhoto[]> {
-  const reportFailure = (): void =>
-    showToast(t('errors:photoUnreadable'), 'error')
   const result = await launchPicker(source, maxCount).catch(reportFailure)
+  return compressPhotos(result?.assets?.slice(0, maxCount) ?? [], onPhoto)
+}
 
-  const photos: LocalPhoto[] = []
-  // Sequential, because several decoded photos exhaust a small phone's memory.
-  for (const asset of result?.assets?.slice(0, maxCount) ?? []) {
-    const photo = await compressPhoto(asset).catch(reportFailure)
-    if (!photo) continue
-    photos.push(photo)
-    await onPhoto?.(photo).catch(reportFailure)
-  }
-  return photos
+/**
+ * Returns the resized photos of a picker that outlived the app's activity. Expo
+ * saves its request in `onDestroy`, so a process killed without it has none.
+ */
+export async function recoverPhotos(): Promise<LocalPhoto[]> {
+  const result = await ImagePicker.getPendingResultAsync().catch(() => null)
+  const assets = result && 'assets' in result ? result.assets : null
+  return compressPhotos(assets ?? [])
 }

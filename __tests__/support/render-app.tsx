@@ -14,6 +14,7 @@ import { deleteCache } from '@/lib/query-persistence'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 import { useBulkDraftStore } from '@/stores/bulk-draft.store'
 import { useEditQueueStore } from '@/stores/edit-queue.store'
+import { useCameraRequestStore } from '@/stores/photo-recovery.store'
 import { usePreferencesStore } from '@/stores/preferences.store'
 import { useSessionStore } from '@/stores/session.store'
 import { useToastStore } from '@/stores/toast.store'
@@ -29,6 +30,7 @@ const STORES = [
   useSessionStore,
   useActiveBusinessStore,
   useBulkDraftStore,
+  useCameraRequestStore,
   useEditQueueStore,
   usePreferencesStore,
   useToastStore,

@@ -8,6 +8,7 @@ import { PermissionGuard } from '@/components/navigation/permission-guard'
 import { IconButton } from '@/components/ui'
 import { useActiveBusinessQuery } from '@/hooks/use-active-business'
 import { useLocalNotifications } from '@/hooks/use-local-notifications'
+import { usePhotoRecovery } from '@/hooks/use-photo-recovery'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 
 export const unstable_settings = { anchor: '(tabs)' }
@@ -39,6 +40,7 @@ export default function BusinessLayout(): ReactElement {
 
 function BusinessStack(): ReactElement {
   useLocalNotifications()
+  usePhotoRecovery()
   return (
     <Stack
       screenOptions={{ headerShown: false }}

@@ -83,6 +83,7 @@ export function ProductEditor({
       {product.isWaiting && !isPending && <WaitingBadge />}
       <PhotoStrip
         form={form}
+        editorPath={isNew ? '/product/new' : `/product/${product.id}`}
         startsWithPicker={isNew && !rejectedEdit}
         isPicking={isPickingPhotos}
         onPickingChange={setIsPickingPhotos}
