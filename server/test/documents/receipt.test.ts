@@ -83,6 +83,13 @@ it('keeps accents and drops emoji', async () => {
   expect(text).toContain("Wanjirũ Ng'ang'a Kĩmani 07")
 })
 
+it('leaves no space before punctuation that follows a dropped emoji', async () => {
+  const { server, seller } = await setUpSeller({ name: 'Zuri Closet 👗 ❤️' })
+  const order = await placePaidOrder(server, seller.business)
+
+  expect(await readReceipt(server, order)).toContain('with Zuri Closet.')
+})
+
 it.each([
   ['Amharic', 'አበበ ቢቂላ'],
   ['Arabic', 'محمد'],
