@@ -16,6 +16,11 @@ function applySharedConfig(config) {
     IGNORED_DIRECTORIES.map(createDirectoryPattern),
   ].flat()
 
+  // Evaluates a module at its first use, so start-up skips the unused ones.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  })
+
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config.ts'),
