@@ -52,6 +52,17 @@ describe('order detail', () => {
     ]).toEqual([1, 2])
   })
 
+  it("leaves a cancelled order out of a buyer's numbering", async () => {
+    const { server, business, api, getDetail } = await setUpInbox()
+    const first = await placeOrder(server, business, { method: 'cod' })
+    await api.post(`/orders/${first.id}/cancel`)
+    const second = await placeOrder(server, business, {
+      method: 'cod',
+      buyerPhone: first.buyerPhone,
+    })
+    expect((await getDetail(second)).buyerOrderOrdinal).toBe(1)
+  })
+
   it('lists who did what and the texts sent, newest first', async () => {
     const { server, business, getDetail } = await setUpInbox({
       plan: 'business',

@@ -1,4 +1,4 @@
-import { and, eq, lte } from 'drizzle-orm'
+import { and, eq, lt, ne } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { countRows } from '../../db/row-count.js'
 import type { Business } from '../../db/schema/businesses.js'
@@ -153,19 +153,22 @@ function listDetailItems(context: Context, order: Order): DetailItem[] {
   })
 }
 
+/** Earlier cancelled orders do not count, so a buyer who replaced their first order is still new. */
 function getBuyerOrderOrdinal(
   context: Context,
   { businessId, buyerPhone, number }: Order,
 ): number {
-  return countRows(
+  const earlierOrderCount = countRows(
     context,
     orders,
     and(
       eq(orders.businessId, businessId),
       eq(orders.buyerPhone, buyerPhone),
-      lte(orders.number, number),
+      lt(orders.number, number),
+      ne(orders.status, 'cancelled'),
     ),
   )
+  return earlierOrderCount + 1
 }
 
 function findTrackingLinkLabel(
