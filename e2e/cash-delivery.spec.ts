@@ -56,7 +56,7 @@ test("a cash order goes from checkout through Dispatch to the rider's photo", as
   await page.getByLabel("Rider's phone").fill(riderPhone)
   await expect(
     page.getByText(
-      /with Baraka, 07\d{8}\. Please have KES [\d,]+ ready in cash/,
+      /with Baraka, 07\d{8}\. Please have KES\s[\d,]+ ready in cash/,
     ),
   ).toBeVisible()
   await expectAccessible(page)

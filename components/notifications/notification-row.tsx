@@ -22,9 +22,6 @@ const SUBJECT_ICONS: Record<string, IconName> = {
   staff: 'users',
 }
 
-/** The server writes `KES 3,500` with a plain space, for SMS. A line must not break there. */
-const CURRENCY_SPACE = /\b([A-Z]{3}) (?=\d)/g
-
 export const NotificationRow = memo(function NotificationRow({
   notification,
   isNew,
@@ -42,7 +39,7 @@ export const NotificationRow = memo(function NotificationRow({
       />
       <View className="flex-1 gap-0.5">
         <Text weight={isNew ? 'bold' : 'medium'}>{title}</Text>
-        <Text color="muted">{body.replace(CURRENCY_SPACE, '$1\u00A0')}</Text>
+        <Text color="muted">{body}</Text>
         <Text variant="caption">{formatRelativeTime(createdAt)}</Text>
       </View>
       {isNew && (

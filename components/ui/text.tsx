@@ -8,6 +8,9 @@ export const MAX_FONT_SCALE = 1.6
 /** Text that is already large grows less, so that an amount still fits on its line. */
 const MAX_HEADLINE_FONT_SCALE = 1.25
 
+/** The space of `KES 3,500` inside a sentence. An amount that stands alone may still wrap in a narrow column. */
+const CURRENCY_SPACE = /( [A-Z]{3}) (?=\d)/g
+
 const getTextClasses = cva('', {
   variants: {
     variant: {
@@ -49,6 +52,7 @@ export function Text({
   weight,
   color,
   className,
+  children,
   ...props
 }: TextProps & TextVariants): ReactElement {
   const isHeadline = variant === 'display' || variant === 'title'
@@ -63,6 +67,10 @@ export function Text({
         className,
       )}
       {...props}
-    />
+    >
+      {typeof children === 'string'
+        ? children.replace(CURRENCY_SPACE, '$1\u00A0')
+        : children}
+    </NativeText>
   )
 }
