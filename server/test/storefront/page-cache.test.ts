@@ -68,6 +68,11 @@ describe.each([
     )
   })
 
+  it('keeps the code in the link to the other language', async () => {
+    const { getPage } = await openDiscountLink()
+    expect((await getPage()).text).toContain('?code=SAVE10&amp;lang=sw')
+  })
+
   it('does not reveal the code to a visitor without the link', async () => {
     const { getPage } = await openDiscountLink()
     expect((await getPage('')).text).not.toContain('SAVE10')

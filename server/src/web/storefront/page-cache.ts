@@ -3,9 +3,12 @@ import { LRUCache } from 'lru-cache'
 import type { VNode } from 'preact'
 import type { Context } from '../../context.js'
 import { hashText } from '../../lib/tokens.js'
+import type { DiscountCheck } from '../../modules/discounts/redemption.js'
 import { getLanguage } from '../shared/language.js'
+import { setQueryParameters } from '../shared/query-string.js'
 import { renderPage, sendHtml } from '../shared/send-page.js'
 import { countItems, readCart } from './cart-cookie.js'
+import { getNoticeKey } from './discount-link.js'
 import type { ShopRequest } from './shop-handler.js'
 
 const MAX_CACHE_BYTES = 16 * 1024 * 1024
@@ -25,22 +28,27 @@ const pagesByKey = new LRUCache<string, CachedPage>({
 /**
  * For a page that depends only on the shop's data, the language and the number of items in the cart.
  * `url` is its path with only the parameters that it depends on. `render` may set the response's status.
- * `noticeKey` identifies the text of the page's notice, if it has one.
+ * `discountCheck` is the result for the link's `?code=`, which the page shows as a notice.
  */
 export function sendCachedPage(
   { config }: Context,
   { request, response, shop }: ShopRequest,
   url: string,
   render: () => VNode,
-  noticeKey: string = '',
+  discountCheck: DiscountCheck | undefined,
 ): void {
   const { storefrontVersion } = shop
   const language = getLanguage(request)
   const acceptsGzip = request.acceptsEncodings('gzip') !== false
+  const noticeKey = discountCheck ? getNoticeKey(discountCheck) : ''
   const key = `${shop.id} ${language} ${acceptsGzip} ${countItems(readCart(request))} ${url} ${noticeKey}`
   let page = pagesByKey.get(key)
   if (page?.storefrontVersion !== storefrontVersion) {
-    const html = renderPage(render(), { config, language, url })
+    const html = renderPage(render(), {
+      config,
+      language,
+      url: setQueryParameters(url, { code: discountCheck?.discount?.code }),
+    })
     page = {
       storefrontVersion,
       status: response.statusCode,

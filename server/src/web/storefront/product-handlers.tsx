@@ -16,11 +16,7 @@ import { getLanguage } from '../shared/language.js'
 import { sendPage } from '../shared/send-page.js'
 import { countItems, readCart } from './cart-cookie.js'
 import type { EmailFormState } from './components/shop-details.js'
-import {
-  attachLinkDiscount,
-  DiscountLinkNotice,
-  getNoticeKey,
-} from './discount-link.js'
+import { attachLinkDiscount, DiscountLinkNotice } from './discount-link.js'
 import { sendCachedPage } from './page-cache.js'
 import { ProductGonePage, ProductPage } from './product-page.js'
 import type { ShopRequest } from './shop-handler.js'
@@ -80,13 +76,7 @@ export function showProduct(context: Context, shopRequest: ShopRequest): void {
   }
   if (hasRequestedRestock) return sendPage(context, response, render())
   const url = `/${shop.slug}/p/${Number(request.params.itemNumber)}`
-  sendCachedPage(
-    context,
-    shopRequest,
-    url,
-    render,
-    discountCheck && getNoticeKey(discountCheck),
-  )
+  sendCachedPage(context, shopRequest, url, render, discountCheck)
 }
 
 export function submitRestockRequest(

@@ -13,11 +13,7 @@ import {
   getCatalogPath,
   parseCatalogQuery,
 } from './catalog-query.js'
-import {
-  attachLinkDiscount,
-  DiscountLinkNotice,
-  getNoticeKey,
-} from './discount-link.js'
+import { attachLinkDiscount, DiscountLinkNotice } from './discount-link.js'
 import { sendCachedPage } from './page-cache.js'
 import type { ShopRequest } from './shop-handler.js'
 import { getStorefrontView, StorefrontPage } from './storefront-page.js'
@@ -50,13 +46,7 @@ export function showStorefront(
   const url = setQueryParameters(getCatalogPath(shop.slug, query), {
     q: query.searchQuery,
   })
-  sendCachedPage(
-    context,
-    shopRequest,
-    url,
-    render,
-    discountCheck && getNoticeKey(discountCheck),
-  )
+  sendCachedPage(context, shopRequest, url, render, discountCheck)
 }
 
 export function submitSubscription(
