@@ -148,6 +148,19 @@
   padding-bottom: 20px;
 }
 
+/* Leaves room for a price on one line. */
+@media (max-width: 349px) {
+  .card-photo {
+    width: 64px;
+  }
+  .product-link {
+    gap: 8px;
+  }
+  .product-card .button {
+    padding-inline: 12px;
+  }
+}
+
 @media (min-width: 900px) {
   .hero > .hero-media {
     height: 240px;
