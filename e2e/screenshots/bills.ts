@@ -2,6 +2,7 @@ import { loseCardDispute } from '../../__tests__/support/test-disputes'
 import {
   answerMpesaPrompt,
   captureScreen,
+  expect,
   signInDemoOwner,
   test,
 } from '../support'
@@ -149,6 +150,7 @@ test('a bill with a lost callback', async ({
   await page.getByText('Confirmation missing').waitFor()
   await captureScreen(page, 'bill-unconfirmed')
   await page.getByRole('button', { name: 'Enter the M-Pesa code' }).click()
+  await expect(page.getByLabel('M-Pesa code', { exact: true })).toBeInViewport()
   await captureScreen(page, 'bill-code-sheet')
 })
 
