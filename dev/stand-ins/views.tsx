@@ -37,6 +37,7 @@ export function PdfViewer({ uri, onError }: PdfViewerProps): ReactElement {
       type="application/pdf"
       src={`${uri}#toolbar=0&view=FitH`}
       style={FRAME_STYLE}
+      // eslint-disable-next-line react/no-unknown-property -- React listens for error on embed.
       onError={onError}
     />
   )
