@@ -3,58 +3,25 @@ import path from 'node:path'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
-import { onlineManager } from '@tanstack/react-query'
 import { act, configure, waitFor } from '@testing-library/react-native'
 import * as ImagePicker from 'expo-image-picker'
 import { renderRouter } from 'expo-router/testing-library'
 
 import { setApiUrl } from '@/api/http-client'
 import { DeviceServicesContext } from '@/hooks/use-device-services'
-import { deleteCache } from '@/lib/query-persistence'
-import { useActiveBusinessStore } from '@/stores/active-business.store'
-import { useBulkDraftStore } from '@/stores/bulk-draft.store'
-import { useEditQueueStore } from '@/stores/edit-queue.store'
-import { useCameraRequestStore } from '@/stores/photo-recovery.store'
-import { usePreferencesStore } from '@/stores/preferences.store'
-import { useSessionStore } from '@/stores/session.store'
-import { useToastStore } from '@/stores/toast.store'
 
 import { createTestDevice, type TestDevice } from './device-stand-ins'
+import { terminateApp } from './terminate-app'
 import { createStoredState, type StartOptions } from './test-seller'
 import { startTestServer, type TestServer } from './test-server'
-import { unmountScreen } from './unmount-screen'
 
 export const PHOTO_PATH = path.join(__dirname, 'photo.jpg')
-
-const STORES = [
-  useSessionStore,
-  useActiveBusinessStore,
-  useBulkDraftStore,
-  useCameraRequestStore,
-  useEditQueueStore,
-  usePreferencesStore,
-  useToastStore,
-]
 
 let device: TestDevice
 let isNetworkConnected = true
 const networkListeners = new Set<(state: never) => void>()
 
 configure({ asyncUtilTimeout: 20_000 })
-
-/** Drops everything in memory, as when the operating system ends the process. */
-async function terminateApp() {
-  await unmountScreen()
-  const storedItems = await AsyncStorage.multiGet(
-    await AsyncStorage.getAllKeys(),
-  )
-  await deleteCache()
-  STORES.forEach((store) =>
-    store.setState(store.getInitialState() as never, true),
-  )
-  onlineManager.setOnline(true)
-  await AsyncStorage.multiSet(storedItems as [string, string][])
-}
 
 /** Call once per file. It starts a server and gives each test a new phone. */
 export function setUpApp(options?: { isSeeded: boolean }) {
