@@ -8,15 +8,28 @@ const bidi = (require('bidi-js') as () => Bidi)()
 
 export interface TextRun {
   family: FontFamily
-  /** In the order that fontkit takes: it shapes an Arabic run, then reverses it. */
+  /** In the order that fontkit takes: it shapes a right-to-left run, then reverses it. */
   text: string
 }
 
-const ARABIC_CHARACTER = /\p{scx=Arabic}/u
+const RIGHT_TO_LEFT_CHARACTER = /[\p{scx=Arabic}\p{sc=Hebrew}]/u
+/** ZWNJ and ZWJ select the form of the letters around them, so they stay in their run. */
+const JOINER = /\p{Join_Control}/u
 
-/** The characters that the Latin family lacks. Han includes kana, CJK punctuation and full-width forms. */
+/** Every other character is Latin. Han includes kana, CJK punctuation and full-width forms. */
 const SCRIPT_PATTERNS: [FontFamily, RegExp][] = [
-  ['arabic', ARABIC_CHARACTER],
+  ['arabic', /\p{scx=Arabic}/u],
+  ['hebrew', /\p{sc=Hebrew}/u],
+  ['bengali', /\p{sc=Bengali}/u],
+  ['devanagari', /\p{sc=Devanagari}/u],
+  ['gujarati', /\p{sc=Gujarati}/u],
+  ['gurmukhi', /\p{sc=Gurmukhi}/u],
+  ['kannada', /\p{sc=Kannada}/u],
+  ['malayalam', /\p{sc=Malayalam}/u],
+  ['sinhala', /\p{sc=Sinhala}/u],
+  ['tamil', /\p{sc=Tamil}/u],
+  ['telugu', /\p{sc=Telugu}/u],
+  ['thai', /\p{sc=Thai}/u],
   ['ethiopic', /\p{sc=Ethiopic}/u],
   ['hangul', /\p{sc=Hangul}/u],
   ['han', /[\p{sc=Han}\u3000-\u30ff\uff00-\uffef]/u],
@@ -33,15 +46,17 @@ function getFontFamily(character: string): FontFamily {
 
 /** Splits one line into runs of a single font family, in display order from the left. */
 export function splitTextRuns(line: string): TextRun[] {
-  const displayedLine = ARABIC_CHARACTER.test(line)
+  const displayedLine = RIGHT_TO_LEFT_CHARACTER.test(line)
     ? bidi.getReorderedString(line, bidi.getEmbeddingLevels(line))
     : line
   const runs: TextRun[] = []
   for (const character of displayedLine) {
-    const family = getFontFamily(character)
     const run = runs.at(-1)
+    const family =
+      run && JOINER.test(character) ? run.family : getFontFamily(character)
     if (run?.family !== family) runs.push({ family, text: character })
-    else if (family === 'arabic') run.text = character + run.text
+    else if (RIGHT_TO_LEFT_CHARACTER.test(run.text))
+      run.text = character + run.text
     else run.text += character
   }
   return runs

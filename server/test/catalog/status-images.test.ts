@@ -98,8 +98,21 @@ describe('wrapText', () => {
     ).toBeLessThanOrEqual(400)
   })
 
-  it.each(['የሐበሻ ቀሚስ', 'عباية Dubai 2'])('keeps the letters of %s', (text) => {
-    expect(wrapText(text, style, 900, 2)).toEqual([text])
+  it.each(['የሐበሻ ቀሚስ', 'عباية Dubai 2', 'ශ්\u200Dරී ලංකා'])(
+    'keeps the letters of %s',
+    (text) => {
+      expect(wrapText(text, style, 900, 2)).toEqual([text])
+    },
+  )
+
+  it('keeps a vowel sign with its letter before the ellipsis', () => {
+    expect(wrapText('કી'.repeat(40), style, 400, 1)).toEqual([
+      expect.stringMatching(/^(?:કી)+…$/),
+    ])
+  })
+
+  it('replaces styled letters with plain ones', () => {
+    expect(wrapText('𝓩𝓾𝓻𝓲', style, 900, 2)).toEqual(['Zuri'])
   })
 
   it('keeps accents and drops emoji', () => {

@@ -94,6 +94,7 @@ it.each([
   ['Amharic', 'አበበ ቢቂላ'],
   ['Arabic', 'محمد'],
   ['Chinese', '王小明'],
+  ['Gujarati', 'પટેલ'],
   ['Japanese', '田中さくら'],
   ['Korean', '김민수'],
   ['Amharic beside Latin', 'Wanjirũ አበበ'],

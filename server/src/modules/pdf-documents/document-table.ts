@@ -1,5 +1,6 @@
 import { getTranslator } from '../../i18n/index.js'
 import { formatAmount, formatMoney } from '../../lib/money.js'
+import { toPrintableText } from '../../lib/printable-text.js'
 import type { DocumentContent, DocumentLine } from './document-content.js'
 import {
   COLORS,
@@ -14,7 +15,6 @@ import {
   drawText,
   measureHeight,
   measureWidth,
-  toPrintableText,
   type TextStyle,
 } from './text.js'
 

@@ -3,6 +3,7 @@ import { create as createQrCode } from 'qrcode'
 import type { Context } from '../../context.js'
 import type { Business } from '../../db/schema/businesses.js'
 import { getTranslator } from '../../i18n/index.js'
+import { toPrintableText } from '../../lib/printable-text.js'
 import { getSiteUrl } from '../../lib/urls.js'
 import { readImage } from '../media/images.js'
 import type { DocumentContent } from './document-content.js'
@@ -19,7 +20,7 @@ import {
   reserveHeight,
   type Pdf,
 } from './page.js'
-import { drawText, measureHeight, toPrintableText } from './text.js'
+import { drawText, measureHeight } from './text.js'
 
 const COLOR_BAR_HEIGHT = 10
 const QR_CODE_SIZE = 76

@@ -1,4 +1,5 @@
 import { loadFont } from '../../lib/fonts.js'
+import { splitGraphemes, toPrintableText } from '../../lib/printable-text.js'
 import { splitTextRuns, type TextRun } from '../../lib/text-runs.js'
 import { COLORS, type Pdf } from './page.js'
 
@@ -9,19 +10,6 @@ const DEFAULT_SIZE = 10.5
 const ASCENT = 1.069
 const LINE_HEIGHT = 1.362
 const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 }
-
-/** ©, ® and ™ are pictographic, but the font has them. */
-const EMOJI_PATTERN =
-  /(?![©®™])[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}]|[\u{E0020}-\u{E007F}]|\u200D|\uFE0F|\u20E3/gu
-
-/** Includes the leading spaces, which would otherwise separate a word from its punctuation. */
-const EMOJI_BEFORE_PUNCTUATION_PATTERN = new RegExp(
-  `(?: ?(?:${EMOJI_PATTERN.source}))+(?=[.,:;!?)])`,
-  'gu',
-)
-
-/** Styled letters such as 𝓩, common in Instagram names. Each has a plain equivalent. */
-const STYLED_LETTER_PATTERN = /(?=\p{L})[\u2100-\u214F]|[\u{1D400}-\u{1D7FF}]/gu
 
 export interface TextStyle {
   size?: number
@@ -36,19 +24,6 @@ export interface TextBox {
   y: number
   width: number
 }
-
-/** One paragraph, without the emoji that the font cannot draw. */
-export function toPrintableText(text: string): string {
-  return text
-    .normalize()
-    .replace(EMOJI_BEFORE_PUNCTUATION_PATTERN, '')
-    .replace(EMOJI_PATTERN, '')
-    .replace(STYLED_LETTER_PATTERN, (letter) => letter.normalize('NFKC'))
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-}
-
-const graphemeSegmenter = new Intl.Segmenter()
 
 function selectFont(
   pdf: Pdf,
@@ -80,11 +55,7 @@ function wrapLines(
   if (!isTooWide(paragraph)) return paragraph ? [paragraph] : []
   const segments = paragraph
     .split(/(?<= )/)
-    .flatMap((word) =>
-      isTooWide(word)
-        ? Array.from(graphemeSegmenter.segment(word), ({ segment }) => segment)
-        : word,
-    )
+    .flatMap((word) => (isTooWide(word) ? splitGraphemes(word) : word))
   const lines: string[] = []
   let line = ''
   let lineWidth = 0

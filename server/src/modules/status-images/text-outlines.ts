@@ -1,5 +1,6 @@
 import type { Font, GlyphRun } from 'fontkit'
 import { loadFont, type FontWeight } from '../../lib/fonts.js'
+import { splitGraphemes, toPrintableText } from '../../lib/printable-text.js'
 import { splitTextRuns, type TextRun } from '../../lib/text-runs.js'
 
 // Text becomes SVG paths, so rendering needs neither system fonts nor fontconfig.
@@ -34,13 +35,13 @@ function selectFont({ family, text }: TextRun, { weight }: TextStyle): Font {
   return isCovered ? brandFont : loadFont(family, weight)
 }
 
-/** Drops what no bundled font can draw, such as emoji. */
+/** Drops what no bundled font can draw. */
 function toDrawableText(text: string, style: TextStyle): string {
   const isDrawable = (character: string): boolean =>
     splitTextRuns(character).every((run) =>
       hasGlyph(selectFont(run, style), character),
     )
-  return [...text.replace(/\s/g, ' ')]
+  return [...toPrintableText(text)]
     .filter(isDrawable)
     .join('')
     .replace(/ +/g, ' ')
@@ -84,7 +85,8 @@ export function wrapText(
   return lines.map((line) => {
     if (!isTooWide(line)) return line
     let start = line
-    while (isTooWide(`${start}…`)) start = start.slice(0, -1).trimEnd()
+    while (isTooWide(`${start}…`))
+      start = splitGraphemes(start).slice(0, -1).join('').trimEnd()
     return `${start}…`
   })
 }
