@@ -14,6 +14,7 @@ export const ERROR_STATUSES = {
   link_expired: 410,
   payload_too_large: 413,
   image_too_large: 413,
+  image_too_large_for_format: 413,
   image_format_unsupported: 415,
   image_heic_unsupported: 415,
   idempotency_key_reused: 409,
@@ -47,6 +48,7 @@ export const ERROR_STATUSES = {
   action_unavailable: 409,
   rate_limited: 429,
   code_locked: 429,
+  sms_limit_reached: 429,
   internal_error: 500,
   provider_unavailable: 503,
 } as const

@@ -1,9 +1,12 @@
 import pLimit from 'p-limit'
-import sharp from 'sharp'
+import sharp, { type Metadata } from 'sharp'
 import { AppError } from '../../lib/errors.js'
+import { estimateDecodeBytes } from './decode-memory.js'
 import type { ImageSize } from './image-urls.js'
 
 const MAX_PIXEL_COUNT = 64_000_000
+/** Admits a progressive JPEG of 22 megapixels. */
+const MAX_DECODE_BYTES = 64 * 1024 * 1024
 /** The app and the rider page resize a photo to less than this before they upload it. */
 const LARGE_PIXEL_COUNT = 4_000_000
 const MAX_QUEUED_LARGE_BYTES = 64 * 1024 * 1024
@@ -30,7 +33,7 @@ sharp.cache(false)
 export const runSellerImageJob = pLimit(1)
 /** For work that a page or a document waits on. */
 export const runRenditionJob = pLimit(1)
-/** For large uploads. A progressive one is decoded whole, which takes seconds and hundreds of MiB. */
+/** For large uploads, which take up to seconds each and must not delay resized ones. */
 export const runLargeImageJob = pLimit(1)
 
 let queuedLargeBytes = 0
@@ -44,18 +47,30 @@ export interface EncodedImage {
 /** Returns an upright sRGB JPEG without metadata, or throws the reason why `file` is refused. */
 export async function encodeSource(file: Buffer): Promise<EncodedImage> {
   assertSupportedFormat(file)
-  const { width, height } = await sharp(file, { limitInputPixels: false })
+  const metadata = await sharp(file, { limitInputPixels: false })
     .metadata()
     .catch(throwUnreadableError)
+  assertDecodableSize(file, metadata)
+  return metadata.width * metadata.height > LARGE_PIXEL_COUNT
+    ? queueLargeImage(file)
+    : runSellerImageJob(convertToSource, file)
+}
+
+function assertDecodableSize(file: Buffer, metadata: Metadata): void {
+  const { format, width, height, isProgressive } = metadata
   if (width * height > MAX_PIXEL_COUNT) {
     throw new AppError(
       'image_too_large',
       `The image has ${width} x ${height} pixels; the limit is ${MAX_PIXEL_COUNT}`,
     )
   }
-  return width * height > LARGE_PIXEL_COUNT
-    ? queueLargeImage(file)
-    : runSellerImageJob(convertToSource, file)
+  const decodeBytes = estimateDecodeBytes(file, metadata)
+  if (decodeBytes > MAX_DECODE_BYTES) {
+    throw new AppError(
+      'image_too_large_for_format',
+      `Decoding this ${isProgressive ? 'progressive ' : ''}${format} of ${width} x ${height} pixels takes ${decodeBytes} bytes; the limit is ${MAX_DECODE_BYTES}. Resize it, or send a baseline JPEG`,
+    )
+  }
 }
 
 /** A queued file stays in memory after its client disconnects, so the queue has its own limit. */
