@@ -1,4 +1,5 @@
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js'
+import { parsePhoneNumberWithError as parsePhoneWithType } from 'libphonenumber-js/max'
 import { createFieldError } from './errors.js'
 
 // Kenya opens new ranges faster than phone metadata follows, so only the shape is checked.
@@ -17,7 +18,13 @@ export function parsePhone(text: string, country: string): string | null {
     defaultCountry: country as CountryCode,
     extract: false,
   })
-  return phone?.isValid() ? phone.number : null
+  return phone?.isValid() && !isPremiumRate(phone.number) ? phone.number : null
+}
+
+/** Texts to these cost many times more. Only the type comes from the full metadata, whose validity check refuses new ranges. */
+function isPremiumRate(number: string): boolean {
+  const phone = parsePhoneWithType(number)
+  return phone.isNonGeographic() || phone.getType() === 'PREMIUM_RATE'
 }
 
 /** Returns E.164, or throws a field error for `field`. */

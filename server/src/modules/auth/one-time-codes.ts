@@ -16,6 +16,7 @@ import {
   saveCounter,
   type RateLimit,
 } from '../rate-limits/rate-limits.js'
+import { consumeForeignSmsLimit } from './foreign-sms-limit.js'
 import type { Identifier } from './identifiers.js'
 
 export const CODE_RESEND_DELAY_SECONDS = 45
@@ -116,6 +117,7 @@ function storeCode(
     assertNotLocked(context, identifier)
     consumeRateLimit(context, CODE_BURST_LIMIT, identifier.value)
     consumeRateLimit(context, CODE_HOURLY_LIMIT, identifier.value)
+    consumeForeignSmsLimit(context, identifier)
     const now = context.clock.now()
     const values = {
       codeHash: hashCode(context, identifier, code),
