@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto'
 import { useTranslation } from 'react-i18next'
 
+import { getDraftPhoto } from '@/lib/drafts/draft-photos'
 import { isEditOfType } from '@/lib/edit-queue/edit-type'
 import { createProductEdit } from '@/lib/edits/product.edit'
-import { deleteBulkDraft, getDraftPhoto } from '@/lib/products/bulk-draft'
+import { deleteBulkDraft } from '@/lib/products/bulk-draft'
 import type { BulkValues } from '@/schemas/product.schema'
 import { useBulkAddStore } from '@/stores/bulk-add.store'
 import { useBulkDraftStore } from '@/stores/bulk-draft.store'

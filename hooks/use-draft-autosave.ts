@@ -1,15 +1,16 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
-import { randomUUID } from 'expo-crypto'
 import { useNavigation } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 
 import { getApiFailure, isConnectionError } from '@/api/api-failure'
+import type { Campaign } from '@/api/generated'
 import {
   getCampaignQueryKey,
   listCampaignsInfiniteQueryKey,
   saveCampaignDraftMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { saveDraftContent } from '@/lib/drafts/draft-storage'
 import {
   hasText,
   isSameHtml,
@@ -17,6 +18,7 @@ import {
 } from '@/schemas/campaign.schema'
 
 import { useActiveBusiness } from './use-active-business'
+import type { Draft } from './use-draft'
 import { useIsOnline } from './use-is-online'
 
 const AUTOSAVE_DELAY_MS = 3_000
@@ -25,10 +27,16 @@ const CONFLICT_CODES = ['draft_changed', 'campaign_already_sent'] as const
 
 export type DraftConflict = (typeof CONFLICT_CODES)[number]
 
+export interface CampaignDraftContent {
+  values: CampaignValues
+  baseline: Campaign | undefined
+}
+
 interface DraftAutosaveOptions {
   campaignId: string
   /** The revision that the composer opened. Absent for a new campaign. */
-  expectedRevision?: number
+  baseline: Campaign | undefined
+  localDraft: Draft<CampaignDraftContent>
   values: CampaignValues
   /** False while the draft is deleted or copied. */
   isEnabled: boolean
@@ -53,10 +61,11 @@ function isSameDraft(
   )
 }
 
-/** Saves `values` after a pause in typing, and before the screen closes. */
+/** Saves `values` after a pause in typing, and before the screen closes. `localDraft` keeps them until the server has them. */
 export function useDraftAutosave({
   campaignId,
-  expectedRevision,
+  baseline,
+  localDraft,
   values,
   isEnabled,
 }: DraftAutosaveOptions): DraftAutosave {
@@ -65,8 +74,13 @@ export function useDraftAutosave({
   const queryClient = useQueryClient()
   const navigation = useNavigation()
   const isOnline = useIsOnline()
-  const [savedValues, setSavedValues] = useState(values)
-  const [editorId] = useState(() => randomUUID())
+  // Undefined after a restart, when the server's text is unknown.
+  const [savedValues, setSavedValues] = useState(
+    localDraft.restoredContent ? undefined : values,
+  )
+  const expectedRevision = baseline?.revision
+  // Survives a restart, so this composer's earlier saves are not taken for another phone's.
+  const editorId = localDraft.id
   const save = useMutation({
     ...saveCampaignDraftMutation(),
     // Saves of one draft run in order, so an earlier one cannot overwrite a later one.
@@ -83,14 +97,15 @@ export function useDraftAutosave({
   })
 
   const isEmpty = [values, savedValues].every(
-    ({ subject, bodyHtml }) => subject.trim() === '' && !hasText(bodyHtml),
+    (text) => text?.subject.trim() === '' && !hasText(text.bodyHtml),
   )
   // A save without a response may have changed the server's text, even when `values` equals `savedValues` again.
   const isSynced =
     isSameDraft(values, savedValues) &&
     !save.isPending &&
     !isConnectionError(save.error)
-  const hasChanges = isEnabled && !isEmpty && !isSynced
+  const isServerBehind = !isEmpty && !isSynced
+  const hasChanges = isEnabled && isServerBehind
   const conflict = CONFLICT_CODES.find(
     (code) => code === getApiFailure(save.error).code,
   )
@@ -110,6 +125,11 @@ export function useDraftAutosave({
         () => false,
       )
   }
+
+  useEffect(() => {
+    const content: CampaignDraftContent = { values, baseline }
+    saveDraftContent(localDraft.id, isServerBehind ? content : null)
+  }, [baseline, isServerBehind, localDraft, values])
 
   const handlePause = useEffectEvent(() => void saveDraft())
   useEffect(() => {

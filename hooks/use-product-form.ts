@@ -17,6 +17,8 @@ import {
 import type { QueuedEdit } from '@/stores/edit-queue.store'
 
 import { useActiveBusiness } from './use-active-business'
+import type { Draft } from './use-draft'
+import type { FormContent } from './use-form-draft'
 import { useZodForm } from './use-zod-form'
 
 export type ProductForm = UseFormReturn<
@@ -24,6 +26,8 @@ export type ProductForm = UseFormReturn<
   unknown,
   ParsedProductValues
 >
+
+export type ProductDraftContent = FormContent<ProductValues, LocalProduct>
 
 /** Keeps the rejected edit's `expectedStock`, so that saving it unchanged still asks about a conflict. */
 function getRejectedValues(
@@ -57,28 +61,30 @@ function getRejectedValues(
 export function useProductForm(
   product: LocalProduct,
   rejectedEdit: QueuedEdit | undefined,
+  { restoredContent }: Draft<ProductDraftContent>,
 ): { form: ProductForm; baseline: LocalProduct } {
   const business = useActiveBusiness()
-  const [isFixing] = useState(rejectedEdit !== undefined)
-  const [initialValues] = useState(() =>
-    rejectedEdit
-      ? getRejectedValues(product, rejectedEdit, business)
-      : toProductValues(product, business),
-  )
+  const [isPrefilled] = useState(Boolean(rejectedEdit ?? restoredContent))
+  const [baseline, setBaseline] = useState(restoredContent?.baseline ?? product)
+  const [initialBaseline] = useState(baseline)
+  const [initialValues] = useState(() => ({
+    ...(rejectedEdit
+      ? getRejectedValues(baseline, rejectedEdit, business)
+      : toProductValues(baseline, business)),
+    ...restoredContent?.changes,
+  }))
   const form = useZodForm(createProductSchema(business), initialValues)
   const { isDirty, isSubmitted } = form.formState
 
-  const [baseline, setBaseline] = useState(product)
-  if (product !== baseline && !isDirty && !isSubmitted && !isFixing)
+  if (product !== baseline && !isDirty && !isSubmitted && !isPrefilled)
     setBaseline(product)
 
-  const [initialProduct] = useState(product)
   const resetForm = useEffectEvent((latest: LocalProduct) =>
     form.reset(toProductValues(latest, business)),
   )
   useEffect(() => {
-    if (baseline !== initialProduct) resetForm(baseline)
-  }, [baseline, initialProduct])
+    if (baseline !== initialBaseline) resetForm(baseline)
+  }, [baseline, initialBaseline])
 
   return { form, baseline }
 }

@@ -102,12 +102,41 @@ export async function pickPhotos(
   return compressPhotos(result?.assets?.slice(0, maxCount) ?? [], onPhoto)
 }
 
+async function readAsset(uri: string): Promise<ImagePicker.ImagePickerAsset> {
+  const context = ImageManipulator.manipulate(uri)
+  const image = await context.renderAsync()
+  const asset = { uri, width: image.width, height: image.height }
+  image.release()
+  context.release()
+  return asset
+}
+
 /**
- * Returns the resized photos of a picker that outlived the app's activity. Expo
- * saves its request in `onDestroy`, so a process killed without it has none.
+ * Expo has a pending result only if Android destroyed the activity. If it killed
+ * the process, the camera has still written its photo to the picker's directory.
  */
-export async function recoverPhotos(): Promise<LocalPhoto[]> {
+async function findInterruptedAssets(
+  startedAt: number,
+): Promise<ImagePicker.ImagePickerAsset[]> {
   const result = await ImagePicker.getPendingResultAsync().catch(() => null)
-  const assets = result && 'assets' in result ? result.assets : null
-  return compressPhotos(assets ?? [])
+  if (result && 'assets' in result && result.assets) return result.assets
+
+  const assets: ImagePicker.ImagePickerAsset[] = []
+  for (const uri of getDeviceServices().fileStorage.listPickedFiles(
+    startedAt,
+  )) {
+    const asset = await readAsset(uri).catch(reportFailure)
+    if (asset) assets.push(asset)
+  }
+  return assets
+}
+
+/** Like `pickPhotos`, for a picker that opened at `startedAt` and outlived the app. */
+export async function recoverPhotos(
+  startedAt: number,
+  onPhoto: (photo: LocalPhoto) => Promise<void>,
+): Promise<void> {
+  const assets = await findInterruptedAssets(startedAt)
+  if (assets.length === 0) showToast(t('errors:photoInterrupted'), 'info')
+  await compressPhotos(assets, onPhoto)
 }

@@ -5,6 +5,7 @@ import { useActiveBusinessStore } from '@/stores/active-business.store'
 import { useSessionStore, type Session } from '@/stores/session.store'
 
 import { getDeviceServices } from './device-services'
+import { deleteDrafts } from './drafts/draft-storage'
 import { removeEdits } from './edit-queue/queue-storage'
 import { deleteAllBulkDrafts, deleteBulkDraft } from './products/bulk-draft'
 import { createBusinessFilter, queryClient } from './query-client'
@@ -41,17 +42,18 @@ async function endSession(): Promise<void> {
   fileStorage.deleteTemporaryFiles()
 }
 
-/** Handles a 401. The user's queued edits replay after their next sign-in. */
+/** Handles a 401. The user's drafts and queued edits return after their next sign-in. */
 export async function expireSession(): Promise<void> {
   showToast(t('errors:codes.unauthenticated'), 'info')
   await endSession()
 }
 
-/** Deletes the user's cache and queued edits, with or without a connection. */
+/** Deletes the user's cache, drafts and queued edits, with or without a connection. */
 export async function signOut(): Promise<void> {
   const { token, user } = useSessionStore.getState()
   await endSession()
   await removeEdits((edit) => edit.userId === user?.id)
+  deleteDrafts((draft) => draft.userId === user?.id)
   deleteAllBulkDrafts()
   // Offline, the token is still gone from the phone and expires on the server.
   await revokeSession({
@@ -70,6 +72,9 @@ export async function deleteBusinessData(businessId: string): Promise<void> {
     showToast(t('errors:codes.access_revoked'), 'info')
   }
   queryClient.removeQueries(createBusinessFilter(businessId))
+  deleteDrafts(
+    (draft) => draft.userId === user?.id && draft.businessId === businessId,
+  )
   deleteBulkDraft(businessId)
   getDeviceServices().fileStorage.deleteTemporaryFiles()
   await removeEdits(

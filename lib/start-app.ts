@@ -2,8 +2,8 @@ import { configureHttpClient } from '@/api/http-client'
 import { applyLanguage } from '@/i18n'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 import { useBulkDraftStore } from '@/stores/bulk-draft.store'
+import { useDraftStore } from '@/stores/draft.store'
 import { useEditQueueStore } from '@/stores/edit-queue.store'
-import { useCameraRequestStore } from '@/stores/photo-recovery.store'
 import { usePreferencesStore } from '@/stores/preferences.store'
 import { useSessionStore } from '@/stores/session.store'
 
@@ -27,7 +27,7 @@ export async function restoreApp(
     useActiveBusinessStore.persist.rehydrate(),
     useEditQueueStore.persist.rehydrate(),
     useBulkDraftStore.persist.rehydrate(),
-    useCameraRequestStore.persist.rehydrate(),
+    useDraftStore.persist.rehydrate(),
     // An unreadable keychain leads to Sign in instead of blocking the start.
     restoreSession().catch(deviceServices.crashReporter.reportError),
   ])

@@ -5,21 +5,22 @@ import { createTextSchema } from './fields.schema'
 
 const photoRequired = { error: () => t('id-verification:photos.required') }
 
-/** The photos are local URIs, or `''`. */
+const photoSchema = z.object({ id: z.string(), uri: z.string() }).nullable()
+
 export const idDocumentSchema = z
   .object({
     documentType: z.enum(['national_id', 'passport']),
     fullName: createTextSchema(100),
-    frontUri: z.string().min(1, photoRequired),
-    backUri: z.string(),
+    front: photoSchema.refine(Boolean, photoRequired),
+    back: photoSchema,
   })
   .refine(
-    ({ documentType, backUri }) =>
-      documentType === 'passport' || backUri !== '',
+    ({ documentType, back }) => documentType === 'passport' || back !== null,
     {
       ...photoRequired,
-      path: ['backUri'],
+      path: ['back'],
     },
   )
 
+export type IdSide = 'front' | 'back'
 export type IdDocumentValues = z.output<typeof idDocumentSchema>

@@ -34,6 +34,7 @@ export const siteSchema = z.object({
 })
 
 export type SiteImage = z.infer<typeof siteImageSchema>
+export type SiteImageName = 'logo' | 'banner'
 export type SiteValues = z.infer<typeof siteSchema>
 
 export function listLocalImages({

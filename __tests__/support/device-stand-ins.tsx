@@ -41,6 +41,7 @@ export function createTestDevice() {
         return path.join(directory, fileName)
       },
       deleteTemporaryFiles: jest.fn(),
+      listPickedFiles: jest.fn().mockReturnValue([]),
       deletePickedFile: jest.fn(),
       createUploadPart: async (uri) =>
         new Blob([readFileSync(uri)], { type: 'image/jpeg' }),

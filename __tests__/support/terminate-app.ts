@@ -8,8 +8,8 @@ import { client } from '@/api/generated/client.gen'
 import { deleteCache } from '@/lib/query-persistence'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 import { useBulkDraftStore } from '@/stores/bulk-draft.store'
+import { useDraftStore } from '@/stores/draft.store'
 import { useEditQueueStore } from '@/stores/edit-queue.store'
-import { useCameraRequestStore } from '@/stores/photo-recovery.store'
 import { usePreferencesStore } from '@/stores/preferences.store'
 import { usePressedNotificationStore } from '@/stores/pressed-notification.store'
 import { useSessionStore } from '@/stores/session.store'
@@ -21,7 +21,7 @@ const STORES = [
   useSessionStore,
   useActiveBusinessStore,
   useBulkDraftStore,
-  useCameraRequestStore,
+  useDraftStore,
   useEditQueueStore,
   usePreferencesStore,
   usePressedNotificationStore,

@@ -7,8 +7,8 @@ import { QueryState, TabScreen } from '@/components/layout'
 import { PermissionGuard } from '@/components/navigation/permission-guard'
 import { IconButton } from '@/components/ui'
 import { useActiveBusinessQuery } from '@/hooks/use-active-business'
+import { useDraftRecovery } from '@/hooks/use-draft'
 import { useLocalNotifications } from '@/hooks/use-local-notifications'
-import { usePhotoRecovery } from '@/hooks/use-photo-recovery'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 
 export const unstable_settings = { anchor: '(tabs)' }
@@ -39,8 +39,9 @@ export default function BusinessLayout(): ReactElement {
 }
 
 function BusinessStack(): ReactElement {
+  // In this order, a pressed notification opens above a restored form.
+  useDraftRecovery()
   useLocalNotifications()
-  usePhotoRecovery()
   return (
     <Stack
       screenOptions={{ headerShown: false }}

@@ -17,23 +17,44 @@ import { WaitingBadge } from '@/components/sync/waiting-badge'
 import { Button, FilterChips, IconButton } from '@/components/ui'
 import { useBackHandler } from '@/hooks/use-back-handler'
 import { useDisclosure } from '@/hooks/use-disclosure'
+import { useDraft } from '@/hooks/use-draft'
+import { useDraftPhotos } from '@/hooks/use-draft-photos'
+import { useFormDraft, type FormContent } from '@/hooks/use-form-draft'
 import { usePublishSite } from '@/hooks/use-publish-site'
 import { useSiteDraft } from '@/hooks/use-site-draft'
 import { useSitePreview } from '@/hooks/use-site-preview'
 import { useSiteValues } from '@/hooks/use-site-values'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { siteSchema } from '@/schemas/site.schema'
+import {
+  siteSchema,
+  type SiteImageName,
+  type SiteValues,
+} from '@/schemas/site.schema'
 
 export default function SiteDesignerScreen(): ReactElement {
   const { t } = useTranslation('site')
   const { editId } = useLocalSearchParams<{ editId?: string }>()
   const { values, isWaitingToSync } = useSiteValues(editId)
-  const form = useZodForm(siteSchema, values)
-  const draft = useSiteDraft(form.control, values)
-  const preview = useSitePreview(draft)
+  const draft = useDraft<FormContent<SiteValues>>(
+    editId ? `/site-designer?editId=${editId}` : '/site-designer',
+  )
+  const form = useZodForm(siteSchema, {
+    ...values,
+    ...draft.restoredContent?.changes,
+  })
+  const previewValues = useSiteDraft(form.control, values)
+  const preview = useSitePreview(previewValues)
   const fullPreview = useDisclosure()
-  const [tab, setTab] = useState<DesignerTab>('theme')
+  const [tab, setTab] = useState<DesignerTab>(
+    draft.interruptedPhotoRequest ? 'images' : 'theme',
+  )
   const { publishSite, isPublishing } = usePublishSite(editId)
+  const { hasUnsavedChanges } = useFormDraft(draft, form, {
+    isSubmitted: isPublishing,
+  })
+  const photoPicker = useDraftPhotos<SiteImageName>(draft, (photo, name) =>
+    form.setValue(name, { ...photo, isLocal: true }, { shouldDirty: true }),
+  )
   useBackHandler(fullPreview.isOpen, fullPreview.close)
 
   const submitForm = form.handleSubmit(publishSite, (errors) => {
@@ -68,7 +89,7 @@ export default function SiteDesignerScreen(): ReactElement {
       footer={
         <Button
           label={t('designer.publish')}
-          isLoading={isPublishing}
+          isLoading={isPublishing || photoPicker.isPicking}
           onPress={submitForm}
         />
       }
@@ -83,12 +104,13 @@ export default function SiteDesignerScreen(): ReactElement {
             key={tab}
             tab={tab}
             control={form.control}
-            colors={draft.colors}
+            colors={previewValues.colors}
+            photoPicker={photoPicker}
           />
         </>
       )}
       <UnsavedChangesGuard
-        hasUnsavedChanges={form.formState.isDirty}
+        hasUnsavedChanges={hasUnsavedChanges}
         isSaving={isPublishing}
       />
     </StackScreen>

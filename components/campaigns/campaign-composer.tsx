@@ -16,7 +16,11 @@ import { StackScreen } from '@/components/layout'
 import { Button, Card, Text } from '@/components/ui'
 import { useActiveBusiness, useHasFeature } from '@/hooks/use-active-business'
 import { useCopyCampaign } from '@/hooks/use-campaigns'
-import { useDraftAutosave } from '@/hooks/use-draft-autosave'
+import type { Draft } from '@/hooks/use-draft'
+import {
+  useDraftAutosave,
+  type CampaignDraftContent,
+} from '@/hooks/use-draft-autosave'
 import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { showToast } from '@/lib/toast'
@@ -35,6 +39,7 @@ interface CampaignComposerProps {
   campaignId: string
   /** Absent for a new campaign. */
   draft?: Campaign
+  localDraft: Draft<CampaignDraftContent>
   /** Called with `draft` once the form differs from it. */
   onEdit?: (draft: Campaign) => void
 }
@@ -42,6 +47,7 @@ interface CampaignComposerProps {
 export function CampaignComposer({
   campaignId,
   draft,
+  localDraft,
   onEdit,
 }: CampaignComposerProps): ReactElement {
   const { t } = useTranslation('campaigns')
@@ -50,6 +56,7 @@ export function CampaignComposer({
   const form = useZodForm(campaignSchema, {
     subject: draft?.subject ?? '',
     bodyHtml: toEditorHtml(draft?.bodyHtml ?? ''),
+    ...localDraft.restoredContent?.values,
   })
   const [subject, bodyHtml] = useWatch({
     control: form.control,
@@ -78,7 +85,8 @@ export function CampaignComposer({
   )
   const autosave = useDraftAutosave({
     campaignId,
-    expectedRevision: draft?.revision,
+    baseline: draft,
+    localDraft,
     values: { subject, bodyHtml },
     isEnabled: !isLeaving,
   })

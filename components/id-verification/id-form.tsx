@@ -13,12 +13,16 @@ import { ChipField, TextField, UnsavedChangesGuard } from '@/components/form'
 import { StackScreen } from '@/components/layout'
 import { Button, Card, Icon, Notice, Text } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
+import { useDraft } from '@/hooks/use-draft'
+import { useDraftPhotos } from '@/hooks/use-draft-photos'
+import { useFormDraft, type FormContent } from '@/hooks/use-form-draft'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { uploadPhotos } from '@/lib/file-transfer'
 import { showToast } from '@/lib/toast'
 import {
   idDocumentSchema,
   type IdDocumentValues,
+  type IdSide,
 } from '@/schemas/id-document.schema'
 
 import { IdBenefits } from './id-benefits'
@@ -36,13 +40,14 @@ async function uploadIdImage(businessId: string, uri: string): Promise<string> {
 
 async function sendIdDocument(
   businessId: string,
-  { frontUri, backUri, ...document }: IdDocumentValues,
+  { front, back, ...document }: IdDocumentValues,
 ): Promise<void> {
-  const frontImageId = await uploadIdImage(businessId, frontUri)
+  if (!front) throw new Error('sendIdDocument requires the front photo')
+  const frontImageId = await uploadIdImage(businessId, front.uri)
   const backImageId =
-    document.documentType === 'passport'
+    document.documentType === 'passport' || !back
       ? null
-      : await uploadIdImage(businessId, backUri)
+      : await uploadIdImage(businessId, back.uri)
   await submitId({
     path: { businessId },
     body: { ...document, frontImageId, backImageId },
@@ -59,11 +64,13 @@ export function IdForm({
   const { t } = useTranslation('id-verification')
   const { id: businessId } = useActiveBusiness()
   const { submission } = verification
+  const draft = useDraft<FormContent<IdDocumentValues>>('/id-verification')
   const form = useZodForm(idDocumentSchema, {
     documentType: submission?.documentType ?? 'national_id',
     fullName: submission?.fullName ?? '',
-    frontUri: '',
-    backUri: '',
+    front: null,
+    back: null,
+    ...draft.restoredContent?.changes,
   })
   const { control } = form
   const isPassport = useWatch({ control, name: 'documentType' }) === 'passport'
@@ -73,6 +80,12 @@ export function IdForm({
     onSuccess: () => showToast(t('form.sent')),
   })
   const isSaving = submit.isPending || submit.isSuccess
+  const { hasUnsavedChanges } = useFormDraft(draft, form, {
+    isSubmitted: submit.isSuccess,
+  })
+  const photoPicker = useDraftPhotos<IdSide>(draft, (photo, side) =>
+    form.setValue(side, photo, { shouldDirty: true, shouldValidate: true }),
+  )
 
   return (
     <StackScreen
@@ -81,7 +94,7 @@ export function IdForm({
         <Button
           label={t('form.submit')}
           requiresConnection
-          isLoading={isSaving}
+          isLoading={isSaving || photoPicker.isPicking}
           onPress={form.handleSubmit((values) => submit.mutate(values))}
         />
       }
@@ -115,13 +128,15 @@ export function IdForm({
         <View className="flex-row gap-3">
           <IdPhotoField
             control={control}
-            name="frontUri"
+            name="front"
+            picker={photoPicker}
             label={t(isPassport ? 'photos.page' : 'photos.front')}
           />
           {!isPassport && (
             <IdPhotoField
               control={control}
-              name="backUri"
+              name="back"
+              picker={photoPicker}
               label={t('photos.back')}
             />
           )}
@@ -134,7 +149,7 @@ export function IdForm({
         </Text>
       </View>
       <UnsavedChangesGuard
-        hasUnsavedChanges={form.formState.isDirty}
+        hasUnsavedChanges={hasUnsavedChanges}
         isSaving={isSaving}
       />
     </StackScreen>

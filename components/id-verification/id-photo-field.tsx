@@ -6,29 +6,26 @@ import { View } from 'react-native'
 import { Field, PhotoSourceSheet } from '@/components/form'
 import { Icon, Image, Pressable, Text } from '@/components/ui'
 import { useDisclosure } from '@/hooks/use-disclosure'
-import { pickPhotos, type PhotoSource } from '@/lib/photo-picker'
-import type { IdDocumentValues } from '@/schemas/id-document.schema'
+import type { DraftPhotoPicker } from '@/hooks/use-draft-photos'
+import type { IdDocumentValues, IdSide } from '@/schemas/id-document.schema'
 import { cn } from '@/utils/cn'
 
 interface IdPhotoFieldProps {
   control: Control<IdDocumentValues>
-  name: 'frontUri' | 'backUri'
+  name: IdSide
   label: string
+  picker: DraftPhotoPicker<IdSide>
 }
 
 export function IdPhotoField({
   control,
   name,
   label,
+  picker,
 }: IdPhotoFieldProps): ReactElement {
   const { t } = useTranslation('id-verification')
   const { field, fieldState } = useController({ control, name })
   const sourceSheet = useDisclosure()
-
-  async function pickPhoto(source: PhotoSource): Promise<void> {
-    const [photo] = await pickPhotos(source)
-    if (photo) field.onChange(photo.uri)
-  }
 
   return (
     <Field label={label} error={fieldState.error?.message} className="flex-1">
@@ -40,7 +37,11 @@ export function IdPhotoField({
       >
         {field.value ? (
           <>
-            <Image source={field.value} contentFit="contain" className="h-28" />
+            <Image
+              source={field.value.uri}
+              contentFit="contain"
+              className="h-28"
+            />
             <View className="absolute bottom-1.5 right-1.5 rounded-full bg-primary p-2">
               <Icon name="edit-2" size={14} color="on-primary" />
             </View>
@@ -64,7 +65,7 @@ export function IdPhotoField({
         onClose={sourceSheet.close}
         title={label}
         description={t('photos.tip')}
-        onPick={pickPhoto}
+        onPick={(source) => picker.addPhotos(name, source)}
       />
     </Field>
   )

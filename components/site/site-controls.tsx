@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next'
 
 import { TextField } from '@/components/form'
 import { Card, Divider, ListGroup, Text } from '@/components/ui'
-import type { SiteValues } from '@/schemas/site.schema'
+import type { DraftPhotoPicker } from '@/hooks/use-draft-photos'
+import type { SiteImageName, SiteValues } from '@/schemas/site.schema'
 
 import { ColorField } from './color-field'
 import { SiteImageRow } from './site-image-row'
@@ -18,12 +19,14 @@ interface SiteControlsProps {
   tab: DesignerTab
   control: Control<SiteValues>
   colors: SiteValues['colors']
+  photoPicker: DraftPhotoPicker<SiteImageName>
 }
 
 export function SiteControls({
   tab,
   control,
   colors,
+  photoPicker,
 }: SiteControlsProps): ReactElement {
   const { t } = useTranslation('site')
   switch (tab) {
@@ -32,8 +35,8 @@ export function SiteControls({
     case 'images':
       return (
         <ListGroup>
-          <SiteImageRow control={control} name="logo" />
-          <SiteImageRow control={control} name="banner" />
+          <SiteImageRow control={control} name="logo" picker={photoPicker} />
+          <SiteImageRow control={control} name="banner" picker={photoPicker} />
         </ListGroup>
       )
     case 'colors':

@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next'
 import { PhotoSourceSheet } from '@/components/form'
 import { Image, ListRow } from '@/components/ui'
 import { useDisclosure } from '@/hooks/use-disclosure'
-import { pickPhotos, type PhotoSource } from '@/lib/photo-picker'
-import type { SiteValues } from '@/schemas/site.schema'
+import type { DraftPhotoPicker } from '@/hooks/use-draft-photos'
+import type { SiteImageName, SiteValues } from '@/schemas/site.schema'
 
 interface SiteImageRowProps {
   control: Control<SiteValues>
-  name: 'logo' | 'banner'
+  name: SiteImageName
+  picker: DraftPhotoPicker<SiteImageName>
 }
 
 export function SiteImageRow({
   control,
   name,
+  picker,
 }: SiteImageRowProps): ReactElement {
   const { t } = useTranslation('site')
   const {
@@ -23,11 +25,6 @@ export function SiteImageRow({
   } = useController({ control, name })
   const sheet = useDisclosure()
   const label = t(`images.${name}.label`)
-
-  async function pickImage(source: PhotoSource): Promise<void> {
-    const [photo] = await pickPhotos(source)
-    if (photo) onChange({ ...photo, isLocal: true })
-  }
 
   return (
     <>
@@ -48,7 +45,7 @@ export function SiteImageRow({
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={label}
-        onPick={pickImage}
+        onPick={(source) => picker.addPhotos(name, source)}
         onRemove={image ? () => onChange(null) : undefined}
       />
     </>

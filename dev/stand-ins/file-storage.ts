@@ -27,6 +27,7 @@ export async function createBrowserFileStorage(): Promise<FileStorage> {
       URL.createObjectURL(new Blob([bytes], { type })),
     // The browser releases object URLs with the page.
     deleteTemporaryFiles: () => undefined,
+    listPickedFiles: () => [],
     deletePickedFile: () => undefined,
     createUploadPart: readBlob,
   }

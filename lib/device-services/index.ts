@@ -20,6 +20,8 @@ export interface FileStorage {
     mimeType: string,
   ) => string
   deleteTemporaryFiles: () => void
+  /** The URIs of the photos that the picker has written since `startedAt`. */
+  listPickedFiles: (startedAt: number) => string[]
   /** Deletes the full-size copy that the photo picker made. */
   deletePickedFile: (uri: string) => void
   /** The multipart value for the JPEG at `uri`. Rejects if it is missing. */

@@ -1,37 +1,20 @@
 import { randomUUID } from 'expo-crypto'
 
-import { getDeviceServices } from '@/lib/device-services'
+import { deleteDraftPhoto, saveDraftPhoto } from '@/lib/drafts/draft-photos'
 import type { LocalPhoto } from '@/lib/photo-picker'
 import {
   useBulkDraftStore,
   type BulkDraftItem,
 } from '@/stores/bulk-draft.store'
 
-function getFileName(photoId: string): string {
-  return `bulk-${photoId}.jpg`
-}
-
 export function getBulkDraft(businessId: string): BulkDraftItem[] {
   return useBulkDraftStore.getState()[businessId] ?? []
 }
 
-/** The URI is never stored, because iOS moves an app's directory at each update. */
-export function getDraftPhoto(photoId: string): LocalPhoto {
-  const { fileStorage } = getDeviceServices()
-  return {
-    id: photoId,
-    uri: fileStorage.getDurableFileUri(getFileName(photoId)),
-  }
-}
-
-/** Copies `photo` out of the cache directory, which the system may empty. */
 export async function createDraftItem(
   photo: LocalPhoto,
 ): Promise<BulkDraftItem> {
-  await getDeviceServices().fileStorage.saveDurableFile(
-    photo.uri,
-    getFileName(photo.id),
-  )
+  await saveDraftPhoto(photo)
   return { productId: randomUUID(), photoId: photo.id, price: '', size: '' }
 }
 
@@ -48,8 +31,7 @@ export function saveBulkDraft(
   useBulkDraftStore.setState({
     [businessId]: items.map((item) => ({ ...item })),
   })
-  for (const { photoId } of removedItems)
-    void getDeviceServices().fileStorage.deleteDurableFile(getFileName(photoId))
+  for (const { photoId } of removedItems) deleteDraftPhoto(photoId)
 }
 
 export function deleteBulkDraft(businessId: string): void {

@@ -1,9 +1,10 @@
-import { randomUUID } from 'expo-crypto'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 
 import { CampaignComposer } from '@/components/campaigns/campaign-composer'
+import { useDraft } from '@/hooks/use-draft'
+import type { CampaignDraftContent } from '@/hooks/use-draft-autosave'
 
 export default function NewCampaignScreen(): ReactElement {
-  const [campaignId] = useState(() => randomUUID())
-  return <CampaignComposer campaignId={campaignId} />
+  const localDraft = useDraft<CampaignDraftContent>('/campaigns/new')
+  return <CampaignComposer campaignId={localDraft.id} localDraft={localDraft} />
 }

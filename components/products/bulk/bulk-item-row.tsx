@@ -8,7 +8,7 @@ import { Card, IconButton, Image, Input } from '@/components/ui'
 import { MAX_OPTION_LENGTH } from '@/constants/product.constant'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import type { BulkForm } from '@/hooks/use-bulk-form'
-import { getDraftPhoto } from '@/lib/products/bulk-draft'
+import { getDraftPhoto } from '@/lib/drafts/draft-photos'
 
 interface BulkItemRowProps {
   control: BulkForm['control']

@@ -1,12 +1,24 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { SwitchField, TextField, UnsavedChangesGuard } from '@/components/form'
+import {
+  focusField,
+  SwitchField,
+  TextField,
+  UnsavedChangesGuard,
+} from '@/components/form'
 import { StackScreen } from '@/components/layout'
 import { ProductShareSheet } from '@/components/sharing/product-share-sheet'
 import { WaitingBadge } from '@/components/sync/waiting-badge'
 import { Button, Card, IconButton } from '@/components/ui'
-import { useProductForm } from '@/hooks/use-product-form'
+import { MAX_PHOTO_COUNT } from '@/constants/product.constant'
+import { useDraft } from '@/hooks/use-draft'
+import { useDraftPhotos } from '@/hooks/use-draft-photos'
+import { useFormDraft } from '@/hooks/use-form-draft'
+import {
+  useProductForm,
+  type ProductDraftContent,
+} from '@/hooks/use-product-form'
 import { useRemainingProductCount } from '@/hooks/use-products'
 import { useSaveProduct, type StockConflict } from '@/hooks/use-save-product'
 import { navigateBack } from '@/lib/navigation'
@@ -36,12 +48,14 @@ export function ProductEditor({
 }: ProductEditorProps): ReactElement {
   const { t } = useTranslation(['products', 'common'])
   const isNew = onArchive === undefined
-  const { form, baseline } = useProductForm(product, rejectedEdit)
-  const { control, formState } = form
+  const draft = useDraft<ProductDraftContent>(
+    `/product/${isNew ? 'new' : product.id}${rejectedEdit ? `?editId=${rejectedEdit.id}` : ''}`,
+  )
+  const { form, baseline } = useProductForm(product, rejectedEdit, draft)
+  const { control } = form
   const remainingCount = useRemainingProductCount()
   const [sharedProduct, setSharedProduct] = useState<LocalProduct | null>(null)
   const [conflicts, setConflicts] = useState<StockConflict[]>([])
-  const [isPickingPhotos, setIsPickingPhotos] = useState(false)
   const { saveProduct, isPending, isSaved } = useSaveProduct({
     form,
     baseline,
@@ -49,6 +63,18 @@ export function ProductEditor({
     replacesEditId: rejectedEdit?.id,
     onPublished: setSharedProduct,
     onStockConflict: setConflicts,
+  })
+  const { hasUnsavedChanges } = useFormDraft(draft, form, {
+    isSubmitted: isPending || isSaved,
+    baseline,
+  })
+  const photoPicker = useDraftPhotos<'photos'>(draft, (photo) => {
+    const photos = [...form.getValues('photos'), { ...photo, isLocal: true }]
+    form.setValue('photos', photos.slice(0, MAX_PHOTO_COUNT), {
+      shouldDirty: true,
+      shouldValidate: form.formState.isSubmitted,
+    })
+    if (!form.getValues('price')) focusField(control, 'price')
   })
   const submitForm = form.handleSubmit(saveProduct)
   const isOverLimit = isNew && remainingCount === 0 && !isPending && !isSaved
@@ -73,7 +99,7 @@ export function ProductEditor({
       footer={
         <Button
           label={isNew ? t('editor.create') : t('common:actions.saveChanges')}
-          isLoading={isPending || isPickingPhotos}
+          isLoading={isPending || photoPicker.isPicking}
           isDisabled={isSaved}
           onPress={submitForm}
         />
@@ -83,10 +109,8 @@ export function ProductEditor({
       {product.isWaiting && !isPending && <WaitingBadge />}
       <PhotoStrip
         form={form}
-        editorPath={isNew ? '/product/new' : `/product/${product.id}`}
-        startsWithPicker={isNew && !rejectedEdit}
-        isPicking={isPickingPhotos}
-        onPickingChange={setIsPickingPhotos}
+        picker={photoPicker}
+        startsWithPicker={isNew && !rejectedEdit && !draft.restoredContent}
       />
       <Card>
         <PriceField control={control} name="price" nextFieldName="name" />
@@ -140,7 +164,7 @@ export function ProductEditor({
         onClose={closeShareSheet}
       />
       <UnsavedChangesGuard
-        hasUnsavedChanges={formState.isDirty}
+        hasUnsavedChanges={hasUnsavedChanges}
         isSaving={isPending || isSaved || isArchiving}
       />
     </StackScreen>

@@ -37,6 +37,16 @@ export const fileStorage: FileStorage = {
   deleteTemporaryFiles: () =>
     ensureDirectory(Paths.cache, 'downloads').delete(),
 
+  listPickedFiles: (startedAt) =>
+    // expo-image-picker creates the camera's output file here, empty until a photo is taken.
+    ensureDirectory(Paths.cache, 'ImagePicker')
+      .list()
+      .filter((entry) => entry instanceof File)
+      .filter(
+        (file) => file.size > 0 && (file.modificationTime ?? 0) >= startedAt,
+      )
+      .map(({ uri }) => uri),
+
   deletePickedFile(uri) {
     // Only a file in the app's cache is certain to be a copy.
     if (uri.startsWith(Paths.cache.uri)) deleteFile(new File(uri))
