@@ -13,7 +13,10 @@ import {
   SLUG_STATUSES,
 } from '../modules/businesses/slugs.js'
 import { getMonthNetSales } from '../modules/ledger/daily-sales.js'
-import { listActiveMemberships } from '../modules/members/members.js'
+import {
+  listActiveMemberships,
+  listPausedMemberships,
+} from '../modules/members/members.js'
 import { hasPermission } from '../modules/members/permissions.js'
 import { businessSchema, toBusinessResponse } from './business-response.js'
 import {
@@ -81,7 +84,14 @@ export const businessRoutes = [
     summary: "List the user's businesses with this month's net sales",
     method: 'get',
     path: '/businesses',
-    response: z.object({ items: z.array(businessSummarySchema) }),
+    response: z.object({
+      items: z.array(businessSummarySchema),
+      pausedItems: z
+        .array(z.object({ id: z.string(), name: z.string() }))
+        .describe(
+          'Businesses where the user is staff, on a plan without staff',
+        ),
+    }),
     // An invitee who is already signed in would otherwise have to sign in again.
     prepare: ({ context, user }) => acceptInvitations(context, user),
     handle: ({ context, user }) => ({
@@ -91,6 +101,9 @@ export const businessRoutes = [
           ? getMonthNetSales(context, membership.business)
           : null,
       })),
+      pausedItems: listPausedMemberships(context, user.id).map(
+        ({ business: { id, name } }) => ({ id, name }),
+      ),
     }),
   }),
 

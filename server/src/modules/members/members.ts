@@ -58,10 +58,7 @@ export function findActiveMembership(
     : undefined
 }
 
-export function listActiveMemberships(
-  context: Context,
-  userId: string,
-): Membership[] {
+function listMemberships(context: Context, userId: string): Membership[] {
   return context.db
     .select({ business: businesses, role: members.role })
     .from(members)
@@ -69,7 +66,24 @@ export function listActiveMemberships(
     .where(and(eq(members.userId, userId), isNull(businesses.deletedAt)))
     .orderBy(members.createdAt, sql`${members}.rowid`)
     .all()
-    .filter(({ business, role }) => isActiveRole(business, role))
+}
+
+export function listActiveMemberships(
+  context: Context,
+  userId: string,
+): Membership[] {
+  return listMemberships(context, userId).filter(({ business, role }) =>
+    isActiveRole(business, role),
+  )
+}
+
+export function listPausedMemberships(
+  context: Context,
+  userId: string,
+): Membership[] {
+  return listMemberships(context, userId).filter(
+    ({ business, role }) => !isActiveRole(business, role),
+  )
 }
 
 const getMembersQuery = definePreparedQuery((db) =>
