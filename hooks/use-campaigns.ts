@@ -26,6 +26,7 @@ import { getNextCursor, SEARCH_QUERY_OPTIONS } from '@/lib/paged-query'
 import type { CampaignValues } from '@/schemas/campaign.schema'
 
 import { useActiveBusiness } from './use-active-business'
+import { useLeaveScreen } from './use-leave-screen'
 
 /** Progress is polled, since a socket event for each email would refetch every open screen. */
 const PROGRESS_INTERVAL_MS = 2_000
@@ -61,12 +62,14 @@ export function useCopyCampaign(): UseMutationResult<
   CampaignValues
 > {
   const { id: businessId } = useActiveBusiness()
+  const leaveScreen = useLeaveScreen()
   return useMutation({
     mutationFn: async (body) => {
       const path = { businessId, campaignId: randomUUID() }
       return (await saveCampaignDraft({ path, body, throwOnError: true })).data
     },
-    onSuccess: (draft) => router.replace(`/campaigns/${draft.id}`),
+    onSuccess: (draft) =>
+      leaveScreen(() => router.replace(`/campaigns/${draft.id}`)),
   })
 }
 

@@ -2,10 +2,13 @@ import { useNavigation } from 'expo-router'
 
 import { navigateBack } from '@/lib/navigation'
 
-/** For a save's success handler. If the user left during the request, going back would close another screen. */
-export function useLeaveScreen(): () => void {
+/**
+ * For a save's success handler; it goes back unless given another navigation.
+ * If the user left during the request, navigating would close another screen.
+ */
+export function useLeaveScreen(): (navigate?: () => void) => void {
   const navigation = useNavigation()
-  return () => {
-    if (navigation.isFocused()) navigateBack()
+  return (navigate = navigateBack) => {
+    if (navigation.isFocused()) navigate()
   }
 }

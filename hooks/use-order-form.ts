@@ -19,6 +19,7 @@ import { createOrderSchema, type OrderForm } from '@/schemas/order.schema'
 
 import { useActiveBusiness } from './use-active-business'
 import { useDebouncedValue } from './use-debounced-value'
+import { useLeaveScreen } from './use-leave-screen'
 import { useOrderQuote } from './use-orders'
 import { useZodForm } from './use-zod-form'
 
@@ -58,6 +59,7 @@ export function useOrderForm(): OrderFormState {
   const isQuoteCurrent =
     !quoteQuery.isPlaceholderData && discountCode === typedCode
 
+  const leaveScreen = useLeaveScreen()
   const createOrder = useMutation({
     ...createOrderMutation(),
     onSuccess: (order) => {
@@ -66,10 +68,12 @@ export function useOrderForm(): OrderFormState {
         order,
       )
       showToast(t('new.added', { number: order.number }))
-      router.replace({
-        pathname: `/order/${order.id}`,
-        params: { action: order.nextAction },
-      })
+      leaveScreen(() =>
+        router.replace({
+          pathname: `/order/${order.id}`,
+          params: { action: order.nextAction },
+        }),
+      )
     },
     onError: (error) => {
       setFieldErrors(form, error)

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import {
   addStaffMember,
@@ -10,6 +10,8 @@ import {
   setNetworkConnected,
   setUpApp,
 } from '../support'
+import { holdNextResponse } from '../support/held-response'
+import { waitForFreshQueries } from '../support/request-log'
 import { addCashOrder } from '../support/test-deliveries'
 import { loseCardDispute } from '../support/test-disputes'
 import { addBill, startMpesaPayment } from '../support/test-payments'
@@ -35,6 +37,24 @@ it('sends a bill with the total of its lines', async () => {
   expect((await seller.api.get('/bills')).items).toMatchObject([
     { total: 4_500_00 },
   ])
+})
+
+it('stays on the previous screen if the user left while the bill was being sent', async () => {
+  const { seller, bill } = await setUpBill()
+  const { getPathname } = await renderApp(
+    `/bills/new?sourceBillId=${bill.id}`,
+    { seller },
+  )
+  const { waitForServer, releaseResponse } = holdNextResponse()
+  await pressButton('Send bill · KES 2,000')
+  await waitForServer()
+  await pressButton('Back')
+  await waitFor(() => expect(getPathname()).toBe('/'))
+  releaseResponse()
+  await screen.findByText(/INV-0002/)
+  await waitForFreshQueries()
+
+  expect(getPathname()).toBe('/')
 })
 
 it('fills the name and phone of an earlier buyer', async () => {

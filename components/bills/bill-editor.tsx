@@ -11,6 +11,7 @@ import {
 import { UnsavedChangesGuard } from '@/components/form'
 import { StackScreen } from '@/components/layout'
 import { useActiveBusiness } from '@/hooks/use-active-business'
+import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { setFieldErrors } from '@/lib/error-message'
 import { showToast } from '@/lib/toast'
@@ -37,6 +38,7 @@ export function BillEditor({ sourceBill }: BillEditorProps): ReactElement {
   const { isDirty } = form.formState
   const path = { businessId: business.id }
 
+  const leaveScreen = useLeaveScreen()
   const sendBill = useMutation({
     ...sendBillMutation(),
     onSuccess: (bill) => {
@@ -45,7 +47,7 @@ export function BillEditor({ sourceBill }: BillEditorProps): ReactElement {
         bill,
       )
       showToast(t('toast.sent', { number: bill.number }))
-      router.replace(`/bills/${bill.id}`)
+      leaveScreen(() => router.replace(`/bills/${bill.id}`))
     },
     onError: (error) => setFieldErrors(form, error),
   })

@@ -13,6 +13,7 @@ import { Button, ConfirmSheet, Sheet } from '@/components/ui'
 import { useActiveBusiness } from '@/hooks/use-active-business'
 import { useSubscriberCount } from '@/hooks/use-campaigns'
 import { useDisclosure } from '@/hooks/use-disclosure'
+import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { invalidateBusinessQueries } from '@/lib/query-client'
 import { formatNumber } from '@/utils/money'
 
@@ -30,13 +31,16 @@ export function SendActions({ draft }: { draft: Campaign }): ReactElement {
   }
   const testSheet = useDisclosure()
   const confirmation = useDisclosure()
+  const leaveScreen = useLeaveScreen()
   const sendCampaign = useMutation({
     ...sendCampaignMutation(),
     onSuccess: (campaign) => {
       confirmation.close()
       queryClient.setQueryData(getCampaignQueryKey({ path }), campaign)
-      router.dismissTo('/email-marketing')
-      router.push(`/campaigns/${campaign.id}`)
+      leaveScreen(() => {
+        router.dismissTo('/email-marketing')
+        router.push(`/campaigns/${campaign.id}`)
+      })
     },
     // Another phone may have changed or sent the draft, so the preview is refetched.
     onError: () => {
