@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios'
+import { isAxiosError, type AxiosError } from 'axios'
 
 import type { ErrorCode, FieldErrorCode } from './generated'
 
@@ -37,6 +37,10 @@ export function isRejection(error: unknown): boolean {
   return (
     status !== undefined && status < 500 && status !== 408 && status !== 429
   )
+}
+
+export function isUnauthorized(error: unknown): error is AxiosError {
+  return isAxiosError(error) && error.response?.status === 401
 }
 
 /** The error code and details of anything that a request throws. */

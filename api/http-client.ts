@@ -1,6 +1,4 @@
-import { isAxiosError } from 'axios'
-
-import { isConnectionError } from './api-failure'
+import { isConnectionError, isUnauthorized } from './api-failure'
 import { client } from './generated/client.gen'
 import { addIdempotencyInterceptors } from './idempotency'
 
@@ -45,8 +43,7 @@ export function configureHttpClient(handlers: HttpHandlers): void {
     if (isConnectionError(error)) handlers.onConnectionError()
     // A late 401 for a previous session must not end the current one.
     if (
-      isAxiosError(error) &&
-      error.response?.status === 401 &&
+      isUnauthorized(error) &&
       error.config?.headers.Authorization === `Bearer ${handlers.getToken()}`
     ) {
       handlers.onUnauthorized()

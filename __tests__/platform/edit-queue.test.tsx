@@ -11,6 +11,7 @@ import {
   createSeller,
   listProducts,
   restartApp,
+  selectBusiness,
   setNetworkConnected,
   setUpApp,
   signInUser,
@@ -24,6 +25,7 @@ import {
   submitProductChange,
   waitForEmptyQueue,
 } from '../support/edit-queue'
+import { holdNextResponse } from '../support/held-response'
 
 const server = setUpApp()
 
@@ -155,6 +157,24 @@ describe('offline', () => {
     expect(
       (await user.userApi.get(`/businesses/${seller.business.id}/products`))
         .items,
+    ).toHaveLength(1)
+  })
+
+  it('sends the edit again if its 401 arrives after the next sign-in', async () => {
+    const { seller } = await renderOfflineEdit()
+    await seller.userApi.post('/auth/sign-out')
+    const { waitForServer, releaseResponse } = holdNextResponse()
+    setNetworkConnected(true)
+    await waitForServer()
+    await screen.findByRole('button', { name: 'Send code' })
+    await server.api.post('/dev/clock', { advanceMs: 60_000 })
+    const user = await signInUser(server, seller.identifier)
+    await signIn(user)
+    releaseResponse()
+    await waitForEmptyQueue()
+
+    expect(
+      await listProducts(await selectBusiness(user, seller.business.id)),
     ).toHaveLength(1)
   })
 

@@ -6,6 +6,7 @@ import {
   getApiFailure,
   isConnectionError,
   isRejection,
+  isUnauthorized,
 } from '@/api/api-failure'
 import { useEditQueueStore, type QueuedEdit } from '@/stores/edit-queue.store'
 import { useSessionStore } from '@/stores/session.store'
@@ -97,7 +98,8 @@ export function startEditProcessor(): () => void {
 
     // After a 401 or a lost connection, the edit keeps its position and its key.
     const { error } = result
-    if (!isSendable(edit) || isConnectionError(error)) return 0
+    if (!isSendable(edit) || isUnauthorized(error) || isConnectionError(error))
+      return 0
 
     const attemptCount = (attemptCounts.get(edit.id) ?? 0) + 1
     if (
