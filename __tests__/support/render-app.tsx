@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
 import { act, configure, waitFor } from '@testing-library/react-native'
 import * as ImagePicker from 'expo-image-picker'
+import { routingQueue } from 'expo-router/build/global-state/routing'
 import { renderRouter } from 'expo-router/testing-library'
 
 import { setApiUrl } from '@/api/http-client'
@@ -60,6 +61,8 @@ export async function renderApp(route: string, options: StartOptions = {}) {
   )
   await AsyncStorage.multiSet(Object.entries(storeItems))
 
+  // The previous app's last navigation can still be queued, and no public API drops it.
+  routingQueue.queue = []
   const { getPathname, getSearchParams } = renderRouter('./app', {
     initialUrl: route,
     wrapper: ({ children }) => (

@@ -1,8 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { onlineManager } from '@tanstack/react-query'
 import axios, { getAdapter } from 'axios'
-// expo-router keeps this queue in module state, and has no public way to empty it.
-import { routingQueue } from 'expo-router/build/global-state/routing'
 
 import { client } from '@/api/generated/client.gen'
 import { deleteCache } from '@/lib/query-persistence'
@@ -55,5 +53,4 @@ export async function terminateApp() {
   )
   onlineManager.setOnline(true)
   await AsyncStorage.multiSet(storedItems as [string, string][])
-  routingQueue.queue = []
 }
