@@ -3,19 +3,20 @@ import { z } from 'zod'
 
 import { formatNumber, parseMoney, type CurrencyRules } from '@/utils/money'
 import { parsePhone } from '@/utils/phone'
+import { normalizeTypedValue } from '@/utils/text'
 
 // Every schema takes the typed text. Messages are translated when parsing, so they follow the current language.
 type TextSchema<Output> = z.ZodType<Output, string>
 type ParseResult<Output> = { value: Output } | { message: string }
 
-/** Builds a required field from a parser that receives trimmed, non-empty text. */
+/** Builds a required field from a parser that receives normalized, non-empty text. */
 export function createParsedSchema<Output>(
   parseText: (text: string) => ParseResult<Output>,
 ): TextSchema<Output> {
   return z.string().transform((text, context) => {
-    const trimmedText = text.trim()
-    const result = trimmedText
-      ? parseText(trimmedText)
+    const normalizedText = normalizeTypedValue(text)
+    const result = normalizedText
+      ? parseText(normalizedText)
       : { message: t('common:validation.required') }
     if ('value' in result) return result.value
     context.addIssue({ code: 'custom', message: result.message })

@@ -1,3 +1,5 @@
+import { normalizeTypedValue } from './text'
+
 export interface CurrencyFormat {
   currency: string
   currencyExponent: number
@@ -58,8 +60,6 @@ export function formatMoney(amount: number, format: CurrencyFormat): string {
 function stripCurrency(text: string, currency: string): string {
   const names = [currency, ...(CURRENCY_ALIASES[currency] ?? [])].join('|')
   return text
-    .replace(/\s+/g, ' ')
-    .trim()
     .replace(new RegExp(`^(${names})\\.? ?| ?(${names})\\.?$`, 'gi'), '')
     .replace(/ ?\/[=-]$/, '')
 }
@@ -69,7 +69,7 @@ export function parseMoney(
   text: string,
   rules: CurrencyRules,
 ): MoneyParseResult {
-  const numberText = stripCurrency(text, rules.currency)
+  const numberText = stripCurrency(normalizeTypedValue(text), rules.currency)
   if (numberText === '') return { error: 'empty' }
   if (/^[-\u2212]/.test(numberText)) return { error: 'negative' }
   if (!/^[\d,. ]+$/.test(numberText) || !/\d/.test(numberText)) {

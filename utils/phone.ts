@@ -3,14 +3,16 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min'
 
+import { normalizeTypedValue } from './text'
+
 // New Kenyan ranges appear before libphonenumber lists them, so only the shape is checked.
 const KENYAN_MOBILE_PATTERN = /^254[17]\d{8}$/
 
 /** Parses a typed number to E.164. `country` applies when it has no country code. */
 export function parsePhone(text: string, country: string): string | null {
-  // \p{Cf} matches the direction marks around a number copied from WhatsApp.
-  const compactText = text
-    .replace(/[\s().\p{Pd}\p{Cf}]/gu, '')
+  // A spreadsheet keeps a number as text by a leading apostrophe.
+  const compactText = normalizeTypedValue(text)
+    .replace(/^'|[ ().\p{Pd}]/gu, '')
     .replace(/^00/, '+')
   if (!/^\+?\d+$/.test(compactText)) return null
 

@@ -8,20 +8,34 @@ export function getInitials(name: string): string {
     .toUpperCase()
 }
 
-/** Removes case and accents, so that `wanjiru` matches `Wanjirũ`. */
-export function normalizeSearchText(text: string): string {
+/** Full-width forms, and the styled letters and digits of social media posts. */
+const STYLED_CHARACTER = /[\uff01-\uff5e\u{1d400}-\u{1d7ff}]/gu
+const ARABIC_INDIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g
+
+/** A phone, amount, code or email in plain characters, without the invisible ones that come with a paste. */
+export function normalizeTypedValue(text: string): string {
   return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(STYLED_CHARACTER, (character) => character.normalize('NFKC'))
+    .replace(ARABIC_INDIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\u066b/g, '.')
+    .replace(/\u066c/g, ',')
+    .replace(/\s+/g, ' ')
+    .trim()
+}
+
+/** Lowercase, without accents or apostrophes, so that `nganga` finds `Ng’ang’a`. Indic vowel signs stay, since they tell words apart. */
+export function normalizeSearchText(text: string): string {
+  return normalizeTypedValue(text)
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\u064b-\u065f'’‘ʼ`]/g, '')
     .toLowerCase()
 }
 
 /** True when every word of `search` occurs in `text`, ignoring case, accents and apostrophes. */
 export function containsWords(text: string, search: string): boolean {
-  const normalizeWords = (value: string): string =>
-    normalizeSearchText(value).replace(/['’]/g, '')
-  const normalizedText = normalizeWords(text)
-  return normalizeWords(search)
+  const normalizedText = normalizeSearchText(text)
+  return normalizeSearchText(search)
     .split(' ')
     .every((word) => normalizedText.includes(word))
 }

@@ -43,6 +43,10 @@ describe('combineVariants', () => {
 })
 
 describe('splitOptions', () => {
+  it('splits cells pasted from a spreadsheet', () => {
+    expect(splitOptions('S\tM\r\nL\r\n')).toEqual(['S', 'M', 'L'])
+  })
+
   it('trims, and drops blanks and repeats', () => {
     expect(splitOptions(' 38,, Free size ;free  SIZE,')).toEqual([
       '38',

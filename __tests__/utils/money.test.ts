@@ -20,6 +20,9 @@ describe('parseMoney', () => {
     '1,500/-',
     'Ksh 1,500/=',
     '1500 bob',
+    '\u200eKsh\u202f1,500/=\u200b',
+    '١٬٥٠٠',
+    '１，５００',
   ])('parses %j as KES 1,500', (text) => {
     expect(parseMoney(text, KES)).toEqual({ amount: 150_000 })
   })

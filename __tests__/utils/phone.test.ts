@@ -2,6 +2,8 @@ import { formatPhone, parsePhone } from '@/utils/phone'
 
 describe('parsePhone', () => {
   it.each([
+    '٠٧١٢٣٤٥٦٧٨',
+    "'+254712345678",
     '0712 345 678',
     '712345678',
     '+254 712-345-678',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Text, TextInput } from '@/components/ui'
 import { cn } from '@/utils/cn'
+import { normalizeTypedValue } from '@/utils/text'
 
 import { FieldError } from './field'
 
@@ -28,7 +29,9 @@ export function CodeInput({
   isDisabled = false,
 }: CodeInputProps): ReactElement {
   function handleChangeText(text: string): void {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH)
+    const code = normalizeTypedValue(text)
+      .replace(/\D/g, '')
+      .slice(0, CODE_LENGTH)
     if (code === value) return
     onChange(code)
     if (code.length === CODE_LENGTH) onComplete?.(code)

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { FONT_FAMILIES } from '@/constants/theme.constant'
+import { normalizeTypedValue } from '@/utils/text'
 
 import { IconButton } from './icon-button'
 import { TextInput } from './text-input'
@@ -32,7 +33,8 @@ export function Stepper({
   }
 
   function handleChangeText(text: string): void {
-    const digits = text.replace(/\D/g, '')
+    // A spreadsheet's `12.00` is 12, not 1200.
+    const digits = normalizeTypedValue(text).replace(/\.\d{1,2}$|\D/g, '')
     if (digits) changeValue(Number(digits))
     else setIsCleared(true)
   }

@@ -1,11 +1,11 @@
 import type { ProductCounts, ProductFilter } from '@/api/generated'
-import { containsWords } from '@/utils/text'
+import { containsWords, normalizeSearchText } from '@/utils/text'
 
 import type { LocalProduct } from './local-product'
 
 // These repeat the server's filters for queued edits, and for searching the cache while offline.
 
-const ITEM_NUMBER_PREFIX = /^(?:#|no\.?|na\.?|item)\s*/i
+const ITEM_NUMBER_QUERY = /^(?:#|no\.?|na\.?|item)?\s*(\d{1,9})$/
 
 function getProductStatus({ active, soldOut }: LocalProduct): ProductFilter {
   if (!active) return 'hidden'
@@ -23,8 +23,8 @@ export function matchesSearch(
   { name, itemNumber }: LocalProduct,
   search: string,
 ): boolean {
-  const typedNumber = search.replace(ITEM_NUMBER_PREFIX, '')
-  return typedNumber === String(itemNumber) || containsWords(name, search)
+  const typedNumber = ITEM_NUMBER_QUERY.exec(normalizeSearchText(search))?.[1]
+  return Number(typedNumber) === itemNumber || containsWords(name, search)
 }
 
 /** Moves the server's `counts` by the difference between the loaded products and their edited versions. */

@@ -36,10 +36,7 @@ export function listUniqueOptions(options: (string | null)[]): string[] {
 
 export function splitOptions(text: string): string[] {
   return listUniqueOptions(
-    text
-      .replace(/\s+/g, ' ')
-      .split(/[,;]/)
-      .map((option) => option.trim()),
+    text.split(/[,;\t\n]/).map((option) => option.replace(/\s+/g, ' ').trim()),
   )
 }
 

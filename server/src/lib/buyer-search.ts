@@ -1,13 +1,14 @@
 import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js'
 import { z } from 'zod'
 import { normalizeSearchText } from './search-text.js'
+import { normalizeTypedValue } from './typed-value.js'
 
 const MAX_WORD_COUNT = 8
 /** More terms than any row has. */
 const MAX_TERM_DISTANCE = 1_000
 const APOSTROPHES = /['’‘ʼ`]/g
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu
-const PHONE_PUNCTUATION = /[\s+().\p{Pd}\p{Cf}]/gu
+const PHONE_PUNCTUATION = /[ +().\p{Pd}]/gu
 
 export const searchSchema = z.string().trim().max(100).optional()
 
@@ -19,7 +20,7 @@ export function buildMatchQuery(
   business: { id: string; country: string },
   search: string,
 ): string | null {
-  const compact = search.replace(PHONE_PUNCTUATION, '')
+  const compact = normalizeTypedValue(search).replace(PHONE_PUNCTUATION, '')
   const condition = /^\d+$/.test(compact)
     ? buildDigitsCondition(compact, business.country)
     : buildWordsCondition(search)

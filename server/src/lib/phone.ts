@@ -1,14 +1,15 @@
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js'
 import { parsePhoneNumberWithError as parsePhoneWithType } from 'libphonenumber-js/max'
 import { createFieldError } from './errors.js'
+import { normalizeTypedValue } from './typed-value.js'
 
 // Kenya opens new ranges faster than phone metadata follows, so only the shape is checked.
 const KENYAN_NUMBER = /^(?:(?:\+|00)?254)?0?([17]\d{8})$/
 
 /** Returns E.164, or null. A number without a calling code is read as one of `country`. */
 export function parsePhone(text: string, country: string): string | null {
-  // \p{Cf} covers the direction marks around a number copied from WhatsApp.
-  const compact = text.replace(/[\s().\p{Pd}\p{Cf}]/gu, '')
+  // A spreadsheet keeps a number as text by a leading apostrophe.
+  const compact = normalizeTypedValue(text).replace(/^'|[ ().\p{Pd}]/gu, '')
   const isInternational = /^(?:\+|00)/.test(compact)
   if (/^(?:\+|00)254/.test(compact) || (country === 'KE' && !isInternational)) {
     const nationalNumber = KENYAN_NUMBER.exec(compact)?.[1]

@@ -1,19 +1,26 @@
 import { z } from 'zod'
 import { FIELD_ERROR_CODES, type FieldErrorCode } from './error-codes.js'
 import { createFieldError, type FieldErrors } from './errors.js'
+import { normalizeTypedValue } from './typed-value.js'
 
-/** Trimmed text of at most `maxLength` characters, without lone surrogates or NUL. */
+/** A direction control would also reorder the text that follows it. Joiners stay, because they form emoji and words. */
+const INVISIBLE_CHARACTER =
+  /[\0\p{Bidi_Control}\u00ad\u200b\u2060\u3164\ufeff]/gu
+
+/** Trimmed text of at most `maxLength` characters, without lone surrogates or invisible characters. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
-    .overwrite((text) => text.toWellFormed().replaceAll('\0', '').normalize())
+    .overwrite((text) =>
+      text.toWellFormed().replace(INVISIBLE_CHARACTER, '').normalize(),
+    )
     .trim()
     .max(maxLength)
 }
 
 export const emailSchema = z
   .string()
-  .trim()
+  .overwrite(normalizeTypedValue)
   .toLowerCase()
   .max(254)
   .regex(z.regexes.email, 'invalid_email')

@@ -7,6 +7,7 @@ import { getTranslator } from '../../i18n/index.js'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../lib/dates.js'
 import { AppError } from '../../lib/errors.js'
 import type { Language } from '../../lib/languages.js'
+import { normalizeTypedValue } from '../../lib/typed-value.js'
 import { createCodeEmail } from '../notifications/account-emails.js'
 import {
   consumeRateLimit,
@@ -85,7 +86,11 @@ export function verifyOneTimeCode(
   }
   if (
     stored.codeHash !==
-    hashCode(context, identifier, typedCode.replace(/[\s-]/g, ''))
+    hashCode(
+      context,
+      identifier,
+      normalizeTypedValue(typedCode).replace(/[ -]/g, ''),
+    )
   ) {
     const remainingAttempts =
       MAX_WRONG_CODES - countWrongCode(context, identifier)

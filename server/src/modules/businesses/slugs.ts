@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { businesses } from '../../db/schema/businesses.js'
+import { normalizeTypedValue } from '../../lib/typed-value.js'
 
 const SLUG_PATTERN = /^[a-z0-9-]{3,30}$/
 
@@ -14,7 +15,7 @@ const RESERVED_SLUGS = new Set(
 export const SLUG_STATUSES = ['available', 'taken', 'invalid'] as const
 
 export function normalizeSlug(text: string): string {
-  return text.trim().toLowerCase()
+  return normalizeTypedValue(text).toLowerCase()
 }
 
 /** False for the top-level name of each of Rafu's own pages. */

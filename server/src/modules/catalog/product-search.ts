@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm'
 import { normalizeSearchText } from '../../lib/search-text.js'
 
+// The app repeats this search offline. Its product-filters test runs the same queries through both.
 const ITEM_NUMBER_QUERY = /^(?:#|no\.?|na\.?|item)?\s*(\d{1,9})$/
 
 export const hasItemNumber = sql`item_number = ${sql.placeholder('itemNumber')}`

@@ -7,6 +7,7 @@ import { discounts, type Discount } from '../../db/schema/promotions.js'
 import { getLocalDate } from '../../lib/dates.js'
 import { AppError, requireFound } from '../../lib/errors.js'
 import { getAmountStep } from '../../lib/money.js'
+import { normalizeTypedValue } from '../../lib/typed-value.js'
 import { hasFeature } from '../plans/plans.js'
 
 /** `reserved`: buyers who are paying now hold the remaining uses. */
@@ -17,7 +18,7 @@ export type DiscountCheck =
   | { discount: null; refusal: DiscountRefusal }
 
 export function normalizeDiscountCode(text: string): string {
-  return text.replace(/\s/g, '').toUpperCase()
+  return normalizeTypedValue(text).replaceAll(' ', '').toUpperCase()
 }
 
 /** The use that `orderId` has reserved, if given, counts as available. */

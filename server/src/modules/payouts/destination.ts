@@ -11,6 +11,7 @@ import { isInKenya } from '../../lib/countries.js'
 import { DAY_MS } from '../../lib/dates.js'
 import { createFieldError } from '../../lib/errors.js'
 import { isKenyanPhone, maskPhone, requirePhone } from '../../lib/phone.js'
+import { normalizeTypedValue } from '../../lib/typed-value.js'
 import { alertOwner } from '../notifications/notify.js'
 import { KENYAN_BANK_PAYBILLS } from './kenyan-banks.js'
 import { getPayoutChannel } from './payout-channel.js'
@@ -39,8 +40,8 @@ export function parseDestination(
   const { bankName, accountName } = typed
   if (isKenyan && !KENYAN_BANK_PAYBILLS.has(bankName))
     throw createFieldError({ bankName: 'invalid' })
-  const accountNumber = typed.accountNumber
-    .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
+  const accountNumber = normalizeTypedValue(typed.accountNumber)
+    .replace(/[ \p{Pd}]/gu, '')
     .toUpperCase()
   const pattern = isKenyan ? KENYAN_ACCOUNT_NUMBER : OTHER_ACCOUNT_NUMBER
   if (!pattern.test(accountNumber))

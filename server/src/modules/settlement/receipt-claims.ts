@@ -3,6 +3,7 @@ import type { Payment } from '../../db/schema/payments.js'
 import { publishEvent, runTransaction } from '../../db/transaction.js'
 import { HOUR_MS, SECOND_MS } from '../../lib/dates.js'
 import { AppError, createFieldError } from '../../lib/errors.js'
+import { normalizeTypedValue } from '../../lib/typed-value.js'
 import { getMpesaResultUrls } from '../../lib/urls.js'
 import type { TransactionStatus } from '../../providers/mpesa/mpesa-provider.js'
 import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
@@ -42,7 +43,7 @@ export function claimReceipt(
   if (!payment || !isClaimable(payment))
     throw new AppError('nothing_due', 'No M-Pesa payment awaits confirmation')
   const receipt = RECEIPT_PATTERN.exec(
-    typedReceipt.trim().toUpperCase(),
+    normalizeTypedValue(typedReceipt).toUpperCase(),
   )?.[1]?.replace(/[ -]/g, '')
   if (!receipt) throw createFieldError({ receipt: 'invalid_receipt' })
 

@@ -6,6 +6,7 @@ import { isInKenya } from '../../lib/countries.js'
 import { createFieldError, type FieldErrors } from '../../lib/errors.js'
 import { parsePhone } from '../../lib/phone.js'
 import { hashText } from '../../lib/tokens.js'
+import { normalizeTypedValue } from '../../lib/typed-value.js'
 import { emailSchema, getFieldErrors } from '../../lib/validation.js'
 import {
   buyerTextSchema,
@@ -60,7 +61,9 @@ export function parseCheckoutForm(
 ): Omit<SiteOrderRequest, 'language'> {
   const { shop, areas, lines } = submission
   const values = Object.fromEntries(
-    Object.entries(submission.values).filter(([, value]) => value?.trim()),
+    Object.entries(submission.values).filter(([, value]) =>
+      normalizeTypedValue(value ?? ''),
+    ),
   )
   const defaults = {
     address: '',
