@@ -101,6 +101,20 @@ describe('a staff member', () => {
     expect(screen.queryByRole('switch')).not.toBeOnTheScreen()
   })
 
+  it("is told why once the owner's plan has lapsed", async () => {
+    const owner = await createSeller(server, { plan: 'business' })
+    const manager = await addStaffMember(owner, 'manager')
+    await server.api.post(`/dev/businesses/${owner.business.id}`, {
+      plan: 'free',
+    })
+    await renderApp('/', { seller: manager })
+    expect(
+      await screen.findByText(
+        `Your access to ${owner.business.name} is paused`,
+      ),
+    ).toBeOnTheScreen()
+  })
+
   it('opens the shop from Create business after an invitation', async () => {
     const owner = await createSeller(server, { plan: 'business' })
     const invitee = await signInUser(server)

@@ -61,6 +61,17 @@ test('staff paused by a lower plan', async ({ page, openApp, server }) => {
   await captureScreen(page, 'staff-paused')
 })
 
+test('a paused member', async ({ page, openApp, server }) => {
+  const owner = await createSeller(server, { plan: 'business' })
+  const manager = await addStaffMember(owner, 'manager')
+  await server.api.post(`/dev/businesses/${owner.business.id}`, {
+    plan: 'free',
+  })
+  await openApp('/', { seller: manager })
+  await page.getByText(/is paused/).waitFor()
+  await captureScreen(page, 'staff-paused-member')
+})
+
 for (const role of ['manager', 'orders']) {
   test(`more for the ${role} role`, async ({ page, openApp, server }) => {
     const owner = await createSeller(server, { plan: 'business' })

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { BusinessCard } from '@/components/businesses/business-card'
 import { QueryState, StackScreen } from '@/components/layout'
 import { SettingsButton } from '@/components/settings/settings-button'
-import { Button, ListSkeleton } from '@/components/ui'
+import { Button, ListSkeleton, Notice } from '@/components/ui'
 import { useBusinesses } from '@/hooks/use-businesses'
 import { useActiveBusinessStore } from '@/stores/active-business.store'
 
@@ -14,7 +14,9 @@ export default function BusinessPickerScreen(): ReactElement {
   const activeBusinessId = useActiveBusinessStore((state) => state.businessId)
   const query = useBusinesses()
 
-  if (query.data?.items.length === 0 && !query.isFetching) {
+  const hasNoMembership =
+    query.data?.items.length === 0 && query.data.pausedItems.length === 0
+  if (hasNoMembership && !query.isFetching) {
     return <Redirect href="/businesses/new" />
   }
 
@@ -34,15 +36,26 @@ export default function BusinessPickerScreen(): ReactElement {
       }
     >
       <QueryState query={query} skeleton={<ListSkeleton rowCount={3} />}>
-        {({ items }) =>
-          items.map((business) => (
-            <BusinessCard
-              key={business.id}
-              business={business}
-              isActive={business.id === activeBusinessId}
-            />
-          ))
-        }
+        {({ items, pausedItems }) => (
+          <>
+            {pausedItems.map(({ id, name }) => (
+              <Notice
+                key={id}
+                tone="warning"
+                icon="pause-circle"
+                title={t('staffAccess.pausedTitle', { name })}
+                message={t('staffAccess.pausedMessage')}
+              />
+            ))}
+            {items.map((business) => (
+              <BusinessCard
+                key={business.id}
+                business={business}
+                isActive={business.id === activeBusinessId}
+              />
+            ))}
+          </>
+        )}
       </QueryState>
     </StackScreen>
   )

@@ -84,3 +84,13 @@ it('ends staff access with the downgrade', async () => {
   await server.runJobs(13 * DAY_MS)
   expect((await api.get('/bills')).body.code).toBe('access_revoked')
 })
+
+it('gives paused staff only the id and name of the business', async () => {
+  const { server, seller } = await setUpPlan()
+  const { userApi } = createMember(server, seller.business, 'manager')
+  await server.runJobs(13 * DAY_MS)
+  expect((await userApi.get('/businesses')).body).toEqual({
+    items: [],
+    pausedItems: [{ id: seller.business.id, name: seller.business.name }],
+  })
+})
