@@ -18,6 +18,7 @@ const NEXT_ACTIONS = {
   paid: 'receipt',
   void: 'copy',
   disputed: 'copy',
+  part_disputed: 'receipt',
 } as const
 
 function getNextAction(bill: BillDetail): BillAction {
@@ -35,7 +36,7 @@ export function BillMenu(props: BillActionProps): ReactElement {
   const { t } = useTranslation('common')
   const menu = useDisclosure()
   const getActionProps = useBillActions(props)
-  const { actions, number } = props.bill
+  const { actions, number, disputedAmount } = props.bill
   const state = getBillState(props.bill)
   return (
     <>
@@ -50,8 +51,9 @@ export function BillMenu(props: BillActionProps): ReactElement {
         title={number}
         actions={[
           ...actions.filter((action) => action !== 'void').map(getActionProps),
-          state !== 'void' && state !== 'disputed' && getActionProps('share'),
-          state === 'paid' && getActionProps('receipt'),
+          state !== 'void' && !disputedAmount && getActionProps('share'),
+          (state === 'paid' || state === 'part_disputed') &&
+            getActionProps('receipt'),
           getActionProps('invoice'),
           getActionProps('copy'),
           actions.includes('void') && {

@@ -2,18 +2,21 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Notice } from '@/components/ui'
+import { useMoney } from '@/hooks/use-money'
 
 import { getBillState } from './bill-status'
 import { useBillActions, type BillActionProps } from './use-bill-actions'
 
 export function BillNotices(props: BillActionProps): ReactElement {
   const { t } = useTranslation('bills')
+  const { formatMoney } = useMoney()
   const getActionProps = useBillActions(props)
   const {
     hasUnconfirmedPayment,
     texts,
     actions,
     refunds,
+    disputedAmount,
     customerName: name,
   } = props.bill
   const state = getBillState(props.bill)
@@ -22,11 +25,14 @@ export function BillNotices(props: BillActionProps): ReactElement {
     (state === 'sent' || state === 'overdue') && refunds.length > 0
   return (
     <>
-      {state === 'disputed' && (
+      {disputedAmount > 0 && (
         <Notice
           tone="danger"
           title={t('notice.disputed.title')}
-          message={t('notice.disputed.message', { name })}
+          message={t('notice.disputed.message', {
+            name,
+            amount: formatMoney(disputedAmount),
+          })}
         />
       )}
       {hasWrongAmount && !hasUnconfirmedPayment && (

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui'
 import type { Tone } from '@/constants/theme.constant'
 import { formatDate } from '@/utils/dates'
 
-type BillState = BillStatus | 'disputed'
+type BillState = BillStatus | 'disputed' | 'part_disputed'
 
 const STATE_TONES: Record<BillState, Tone> = {
   sent: 'warning',
@@ -14,14 +14,17 @@ const STATE_TONES: Record<BillState, Tone> = {
   paid: 'success',
   void: 'neutral',
   disputed: 'danger',
+  part_disputed: 'warning',
 }
 
-/** The status, unless a lost dispute reversed the payment. */
+/** The status, unless lost disputes reversed some or all of the payment. */
 export function getBillState({
   status,
-  disputeLostAt,
+  total,
+  disputedAmount,
 }: BillSummary): BillState {
-  return disputeLostAt ? 'disputed' : status
+  if (!disputedAmount) return status
+  return disputedAmount < total ? 'part_disputed' : 'disputed'
 }
 
 export function BillStatusBadge({ bill }: { bill: BillSummary }): ReactElement {

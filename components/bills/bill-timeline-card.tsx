@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { BillDetail } from '@/api/generated'
 import { TimelineRow } from '@/components/orders/timeline-row'
 import { Card } from '@/components/ui'
+import { useMoney } from '@/hooks/use-money'
 import { joinLabels } from '@/lib/order-labels'
 import { formatDate, formatDateTime, formatWeekday } from '@/utils/dates'
 
@@ -15,6 +16,7 @@ const TEXT_DOT_CLASSES = {
 
 export function BillTimelineCard({ bill }: { bill: BillDetail }): ReactElement {
   const { t } = useTranslation('bills')
+  const { formatMoney } = useMoney()
   const { nextReminderDate, closedAt, disputeLostAt, earnings } = bill
 
   function getOffsetLabel(offsetDays: number | null): string | null {
@@ -31,7 +33,9 @@ export function BillTimelineCard({ bill }: { bill: BillDetail }): ReactElement {
       dotClassName: 'border-2 border-border-strong',
     },
     disputeLostAt !== null && {
-      title: t('timeline.disputed'),
+      title: t('timeline.disputed', {
+        amount: formatMoney(bill.disputedAmount),
+      }),
       caption: formatDateTime(disputeLostAt),
       dotClassName: 'bg-danger',
     },

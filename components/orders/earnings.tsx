@@ -11,10 +11,12 @@ const BASIS_POINTS_PER_PERCENT = 100
 
 const REFUND_TONES: Record<OrderRefund['status'], Tone> = {
   awaiting_approval: 'warning',
+  held: 'warning',
   queued: 'info',
   submitted: 'info',
   unresolved: 'warning',
   succeeded: 'neutral',
+  superseded: 'neutral',
   failed: 'danger',
 }
 
@@ -28,7 +30,7 @@ export function EarningsLines({
 }): ReactElement {
   const { t } = useTranslation('orders')
   const { formatAmount, formatMoney } = useMoney()
-  const { method, status, net } = earnings
+  const { method, status, net, debitedAmount } = earnings
   return (
     <>
       <Divider />
@@ -59,14 +61,17 @@ export function EarningsLines({
             amount={formatAmount(-uncollectedAmount)}
           />
         )}
-        {status === 'reversed' && (
-          <AmountRow label={t('money.takenBack')} amount={formatAmount(-net)} />
+        {debitedAmount > 0 && (
+          <AmountRow
+            label={t('money.takenBack')}
+            amount={formatAmount(-debitedAmount)}
+          />
         )}
       </View>
       <AmountRow
         variant={status === 'received' ? 'net' : 'total'}
         label={t(status === 'expected' ? 'money.willReceive' : 'money.receive')}
-        amount={formatMoney(status === 'reversed' ? 0 : net)}
+        amount={formatMoney(net - debitedAmount)}
       />
     </>
   )

@@ -30,6 +30,7 @@ const ENTRY_STYLES: Record<
   processor_fee: FEE_STYLE,
   platform_fee: FEE_STYLE,
   refund: { icon: 'corner-up-left', tone: 'danger' },
+  dispute: { icon: 'credit-card', tone: 'danger' },
   payout: { icon: 'arrow-up-right', tone: 'info' },
   payout_return: { icon: 'rotate-ccw', tone: 'warning' },
 }
@@ -41,7 +42,8 @@ function getTitle(
   { type, source }: StatementEntry,
 ): string {
   const { label } = source
-  if (type === 'refund') return t('statement.sources.refund', { label })
+  if (type === 'refund' || type === 'dispute')
+    return t(`statement.sources.${type}`, { label })
   if (source.type !== 'payout')
     return t(`statement.sources.${source.type}`, { label })
   return t(

@@ -11,6 +11,7 @@ const BLOCKER_ICONS: Record<DeletionBlocker, IconName> = {
   open_bills: 'file-text',
   open_payments: 'clock',
   open_refunds: 'corner-up-left',
+  open_disputes: 'credit-card',
   open_payouts: 'send',
   positive_balance: 'credit-card',
   negative_balance: 'credit-card',

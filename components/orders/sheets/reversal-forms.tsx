@@ -76,6 +76,9 @@ function ReversalForm({
           className="px-0"
         />
       </View>
+      {refund?.hasOpenDispute && (
+        <Notice tone="warning" message={t('reversal.openDispute')} />
+      )}
       {refund?.needsApproval && (
         <Notice tone="warning" message={t('reversal.needsApproval')} />
       )}

@@ -23,6 +23,8 @@ const isTransferOpen = ({ status }: MpesaTransfer): boolean =>
   status === 'pending' || status === 'timed_out'
 const isPaymentOpen = ({ status }: CardPayment): boolean =>
   status === 'requires_payment_method'
+const isPaymentPaid = ({ status }: CardPayment): boolean =>
+  status === 'succeeded'
 const isRefundOpen = ({ status }: CardRefund): boolean => status === 'pending'
 
 export const MPESA_PROMPTS: RecordCollection<MpesaPrompt> = {
@@ -97,10 +99,21 @@ export const CARD_PAYMENTS: RecordCollection<CardPayment> = {
       isOffered: isPaymentOpen,
       run: ({ card }, payment) => card.decline(payment),
     },
+    'open-dispute': {
+      label: 'Open dispute',
+      isOffered: isPaymentPaid,
+      run: ({ card }, payment) => card.openDispute(payment),
+    },
     'lose-dispute': {
       label: 'Lose dispute',
-      isOffered: ({ status }) => status === 'succeeded',
+      isOffered: isPaymentPaid,
       run: ({ card }, payment) => card.loseDispute(payment),
+    },
+    'lose-partial-dispute': {
+      label: 'Lose a quarter',
+      isOffered: isPaymentPaid,
+      run: ({ card }, payment) =>
+        card.loseDispute(payment, { amount: Math.ceil(payment.amount / 4) }),
     },
   },
 }

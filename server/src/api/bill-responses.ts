@@ -43,8 +43,11 @@ export const billSummarySchema = z
       .int()
       .nullable()
       .describe(
-        'When the bank took back the card payment. The status stays paid.',
+        'When the bank last took money back from the card payment. The status stays paid.',
       ),
+    disputedAmount: z
+      .int()
+      .describe('How much of the total the bank took back'),
   })
   .meta({ id: 'BillSummary' })
 
@@ -100,6 +103,7 @@ export function toBillSummary(
     description: bill.lines[0]?.description ?? '',
     lineCount: bill.lines.length,
     disputeLostAt: payment?.disputeLostAt ?? null,
+    disputedAmount: payment?.disputedAmount ?? 0,
   }
 }
 

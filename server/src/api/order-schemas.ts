@@ -107,6 +107,9 @@ export const earningsSchema = z
     platformFeeBasisPoints: z.int(),
     platformFee: z.int(),
     net: z.int(),
+    debitedAmount: z
+      .int()
+      .describe('The part of net that a refund or lost disputes took back'),
   })
   .meta({ id: 'OrderEarnings' })
 
@@ -172,6 +175,9 @@ export const orderDetailSchema = z
           .object({
             amount: z.int(),
             method: onlineMethodSchema,
+            hasOpenDispute: z
+              .boolean()
+              .describe("The refund would wait for a card dispute's result"),
             needsApproval: z
               .boolean()
               .describe(

@@ -37,7 +37,13 @@ export function assertAmountStep(
 
 /** Rounds half up to the minor unit. */
 export function applyBasisPoints(amount: number, basisPoints: number): number {
-  return Number((BigInt(amount) * BigInt(basisPoints) + 5_000n) / 10_000n)
+  return prorate(amount, basisPoints, 10_000)
+}
+
+/** `value` × `part` / `whole`, rounded half up. */
+export function prorate(value: number, part: number, whole: number): number {
+  const divisor = BigInt(whole)
+  return Number((BigInt(value) * BigInt(part) + divisor / 2n) / divisor)
 }
 
 const wholeFormat = new Intl.NumberFormat('en')

@@ -40,6 +40,11 @@ export type PaymentResult =
 
 /** The result of a refund or payout. */
 export type TransferResult =
-  | { status: 'succeeded'; receipt: string | null }
+  | {
+      status: 'succeeded'
+      receipt: string | null
+      /** What the card gateway sent. */
+      amount?: number
+    }
   | { status: 'failed'; reason: string }
   | Pending

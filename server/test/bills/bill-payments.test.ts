@@ -209,4 +209,9 @@ describe('a lost dispute', () => {
     const { openPage } = await setUpDisputedBill()
     expect((await openPage()).heading).toBe('This payment was reversed')
   })
+
+  it("over a part is shown as such on the customer's page", async () => {
+    const { openPage } = await setUpDisputedBill(100_00)
+    expect((await openPage()).heading).toBe('Part of this payment was reversed')
+  })
 })

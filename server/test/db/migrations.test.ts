@@ -74,6 +74,29 @@ describe('migrating from the first version', () => {
     )
   })
 
+  it("counts an earlier lost dispute as a whole one, also in its link's sales", async () => {
+    const { db } = await createFirstVersionDatabase()
+    const readRow = (query, ...values) =>
+      db.$client.prepare(query).get(...values)
+    const query = `select o.id, o.total, sales_amount from orders o join tracking_links l on l.id = tracking_link_id
+      where paid_at is not null and status = 'delivered' order by o.id`
+    const { id, total, sales_amount } = readRow(query)
+    db.$client
+      .prepare(
+        "update payments set dispute_lost_at = 1 where payable_id = ? and status = 'confirmed'",
+      )
+      .run(id)
+    runMigrations(db)
+    expect(readRow(query).sales_amount).toBe(sales_amount - total)
+    expect(
+      readRow(
+        `select p.disputed_amount as payment, o.disputed_amount as "order" from payments p join orders o on o.id = payable_id
+         where o.id = ? and p.status = 'confirmed'`,
+        id,
+      ),
+    ).toEqual({ payment: total, order: total })
+  })
+
   it('turns foreign keys back on', async () => {
     const { db } = await createFirstVersionDatabase()
     runMigrations(db)

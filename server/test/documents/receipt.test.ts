@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest'
 import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
 import { deliverForCash, placeConfirmedOrder } from '../support/deliveries.js'
+import { setUpCardOrder } from '../support/disputes.js'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
 import { readPdfPages } from '../support/pdf.js'
 import { setUpSeller } from '../support/sellers.js'
@@ -229,6 +230,16 @@ it('shows a lost card dispute', async () => {
   await server.card.loseDispute()
 
   expect(await readReceipt(server, order)).toContain('Payment reversed')
+})
+
+it('lists a partial dispute and the refund of the rest separately', async () => {
+  const { server, card, order, cancel } = await setUpCardOrder()
+  await card.loseDispute(undefined, { amount: 500_00 })
+  cancel()
+
+  expect(await readReceipt(server, order)).toMatch(
+    /Returned by the bank\D+500\D+Refund on its way\D+1,500/,
+  )
 })
 
 it("uses the visitor's language", async () => {

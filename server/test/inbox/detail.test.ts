@@ -13,7 +13,12 @@ describe('order detail', () => {
       method: 'card',
     })
     expect((await getDetail(order)).reversal).toEqual({
-      refund: { amount: 4_000_00, method: 'card', needsApproval: false },
+      refund: {
+        amount: 4_000_00,
+        method: 'card',
+        needsApproval: false,
+        hasOpenDispute: false,
+      },
       restockCount: 2,
       hasUnconfirmedPayment: false,
     })

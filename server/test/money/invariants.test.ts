@@ -68,22 +68,20 @@ function createShop(server) {
   }
 }
 
-/** Where the money is, by our own records. A refunded or disputed payment earns no fee. */
+/** Where the money is, by our own records. Only the part of a payment that is neither refunded nor disputed earns fees. */
 function sumAccountedMoney({ server, businessId, readNumber }) {
   const isKept =
-    "status = 'confirmed' and dispute_lost_at is null and id not in (select payment_id from refunds)"
+    "status = 'confirmed' and id not in (select payment_id from refunds)"
+  const undisputedNet = 'net - round(1.0 * net * disputed_amount / amount)'
   return (
     getBalance(server.context, businessId) +
     readNumber(
-      `select total(processor_fee + platform_fee) from payments where ${isKept}`,
-    ) +
-    readNumber(
-      `select total(amount) from payments where ${isKept} and payable_type = 'plan'`,
+      `select total(amount - disputed_amount - iif(payable_type = 'plan', 0, ${undisputedNet})) from payments where ${isKept}`,
     ) +
     readNumber("select total(amount) from payouts where status <> 'failed'") +
-    readNumber('select total(amount) from refunds') +
     readNumber(
-      'select total(amount) from payments where dispute_lost_at is not null and id not in (select payment_id from refunds)',
+      `select total(min(received_amount, disputed_amount + coalesce(
+        (select amount from refunds where payment_id = payments.id and status <> 'superseded'), 0))) from payments`,
     )
   )
 }
@@ -94,7 +92,7 @@ describe(
   'over random checkouts, callbacks, cancellations, refunds and payouts',
   { timeout: 300_000 },
   () => {
-    it('money received equals balances + fees + plan payments + payouts + refunds', () =>
+    it('money received equals balances + fees + plan payments + payouts + refunds + disputes', () =>
       checkHistories(1, {
         checkStep: (shop) =>
           expect(sumAccountedMoney(shop)).toBe(

@@ -138,7 +138,10 @@ const COMMANDS = {
       applyToSelectedItem(
         server.card.payments.filter(({ status }) => status === 'succeeded'),
         index,
-        (payment) => server.card.loseDispute(payment),
+        (payment) =>
+          server.card.loseDispute(payment, {
+            amount: Math.ceil(payment.amount / ((index % 3) + 1)),
+          }),
       ),
   ],
   cancelOrder: [

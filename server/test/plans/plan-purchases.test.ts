@@ -208,14 +208,20 @@ describe('payment problems', () => {
     expect(getPlanState().plan).toBe('starter')
   })
 
-  it('takes back the purchased days after a lost dispute', async () => {
-    const { server, startPayment, getPlanState } = await setUpAccount({
-      plan: 'starter',
-      planExpiresAt: TEST_START_TIME + 10 * DAY_MS,
-    })
-    await startPayment('starter', 'card')
-    await server.card.pay()
-    await server.card.loseDispute()
-    expect(getPlanState()).toEqual({ plan: 'starter', dayCount: 10 })
-  })
+  it.each([
+    [500_00, 10],
+    [250_00, 25],
+  ])(
+    'takes back the days that a lost dispute over %i paid for',
+    async (amount, dayCount) => {
+      const { server, startPayment, getPlanState } = await setUpAccount({
+        plan: 'starter',
+        planExpiresAt: TEST_START_TIME + 10 * DAY_MS,
+      })
+      await startPayment('starter', 'card')
+      await server.card.pay()
+      await server.card.loseDispute(undefined, { amount })
+      expect(getPlanState()).toEqual({ plan: 'starter', dayCount })
+    },
+  )
 })

@@ -4,6 +4,7 @@ import { HOUR_MS } from '../../src/lib/dates.js'
 import { cancelOrder } from '../../src/modules/orders/cancel-order.js'
 import { createCsvStream } from '../../src/modules/reports/csv-export.js'
 import { deliverForCash, placeConfirmedOrder } from '../support/deliveries.js'
+import { setUpCardOrder } from '../support/disputes.js'
 import { placeOrder, placePaidOrder } from '../support/orders.js'
 import {
   createMember,
@@ -51,6 +52,15 @@ describe('the orders export', () => {
     expect(await exportRows(seller)).toMatchObject([
       { 'Cash collected': '1500', Fees: '0', Net: '1500', Rider: 'Otieno' },
       { Status: 'Cancelled', Refunded: '2000', Fees: '0', Net: '0' },
+    ])
+  })
+
+  it('keeps the undisputed share of the fees and the net', async () => {
+    const { card, seller } = await setUpCardOrder()
+    await card.loseDispute(undefined, { amount: 500_00 })
+
+    expect(await exportRows(seller)).toMatchObject([
+      { Refunded: '500', Fees: '73.5', Net: '1426.5' },
     ])
   })
 

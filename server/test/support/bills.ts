@@ -77,10 +77,10 @@ export async function setUpPaidBill() {
   return { ...setup, receipt: await setup.server.mpesa.pay() }
 }
 
-export async function setUpDisputedBill() {
+export async function setUpDisputedBill(amount?: number) {
   const setup = await setUpBill()
   await setup.startPayment({ paymentMethod: 'card' })
   await setup.server.card.pay()
-  await setup.server.card.loseDispute()
+  await setup.server.card.loseDispute(undefined, { amount })
   return setup
 }

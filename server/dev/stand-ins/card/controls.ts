@@ -1,13 +1,17 @@
 import { createHmac, randomUUID } from 'node:crypto'
+import { DAY_MS } from '../../../src/lib/dates.js'
 import { assertCallbackAccepted, postCallback } from '../http.js'
 import { getLatest } from '../records.js'
-import { formatPayment, formatRefund } from './resources.js'
+import { formatDispute, formatPayment, formatRefund } from './resources.js'
 import {
   HYPERSWITCH_ACCOUNT,
+  type CardDispute,
   type CardPayment,
   type CardRefund,
   type CardState,
 } from './state.js'
+
+const EVIDENCE_PERIOD_MS = 14 * DAY_MS
 
 interface PaymentOptions {
   /** Minor units. Defaults to the payment's amount. */
@@ -16,7 +20,7 @@ interface PaymentOptions {
 }
 
 /**
- * `payment` and `refund` default to the latest one. Each promise resolves after the server has
+ * `payment`, `refund` and `dispute` default to the latest one. Each promise resolves after the server has
  * answered the webhook, and, except for `sendWebhook`, rejects unless that answer is 2xx.
  */
 export interface CardControls {
@@ -24,7 +28,13 @@ export interface CardControls {
   payWithoutWebhook(payment?: CardPayment, options?: PaymentOptions): void
   decline(payment?: CardPayment): Promise<void>
   expire(payment?: CardPayment): Promise<void>
-  loseDispute(payment?: CardPayment): Promise<void>
+  openDispute(payment?: CardPayment, options?: PaymentOptions): Promise<void>
+  /** Reports a new dispute as lost, without the event that opens it. */
+  loseDispute(payment?: CardPayment, options?: PaymentOptions): Promise<void>
+  updateDispute(
+    changes: Partial<CardDispute>,
+    dispute?: CardDispute,
+  ): Promise<void>
   completeRefund(refund?: CardRefund): Promise<void>
   failRefund(refund?: CardRefund): Promise<void>
   /** New refunds are `pending` unless this gives them a final status at creation. */
@@ -84,6 +94,25 @@ export function createCardControls(
     return sendEvent(`refund_${status}`, 'refund_details', formatRefund(refund))
   }
 
+  function createDispute(
+    payment: CardPayment,
+    status: CardDispute['status'],
+    {
+      amount = payment.amountReceived ?? payment.amount,
+      currency = payment.currency,
+    }: PaymentOptions = {},
+  ): Promise<void> {
+    state.disputes.push({
+      disputeId: `dp_${randomUUID().slice(0, 8)}`,
+      paymentRef: payment.paymentRef,
+      amount,
+      currency,
+      stage: 'dispute',
+      status,
+    })
+    return controls.updateDispute({})
+  }
+
   const controls: CardControls = {
     async pay(payment, options) {
       controls.payWithoutWebhook(payment, options)
@@ -101,14 +130,21 @@ export function createCardControls(
     },
     decline: (payment = getLatestPayment()) => failPayment(payment, 'failed'),
     expire: (payment = getLatestPayment()) => failPayment(payment, 'expired'),
-    loseDispute: (payment = getLatestPayment()) =>
-      sendEvent('dispute_lost', 'dispute_details', {
-        dispute_id: `dp_${payment.paymentRef}`,
-        payment_id: payment.paymentRef,
-        amount: String(payment.amount),
-        currency: payment.currency,
-        dispute_status: 'dispute_lost',
-      }),
+    openDispute: (payment = getLatestPayment(), options) =>
+      createDispute(payment, 'opened', options),
+    loseDispute: (payment = getLatestPayment(), options) =>
+      createDispute(payment, 'lost', options),
+    updateDispute(
+      changes,
+      dispute = getLatest(state.disputes, 'card dispute'),
+    ) {
+      Object.assign(dispute, changes)
+      return sendEvent(
+        `dispute_${dispute.status}`,
+        'dispute_details',
+        formatDispute(dispute, now() + EVIDENCE_PERIOD_MS),
+      )
+    },
     completeRefund: (refund = getLatestRefund()) =>
       finishRefund(refund, 'succeeded'),
     failRefund: (refund = getLatestRefund()) => finishRefund(refund, 'failed'),

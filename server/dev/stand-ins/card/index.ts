@@ -16,7 +16,7 @@ import {
 
 export type CardStandIn = CardControls &
   ModeControls &
-  Readonly<Pick<CardState, 'payments' | 'refunds'>> & {
+  Readonly<Pick<CardState, 'payments' | 'refunds' | 'disputes'>> & {
     readonly baseUrl: string
     readonly formRouter: Router
   }

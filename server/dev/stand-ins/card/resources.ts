@@ -1,4 +1,4 @@
-import type { CardPayment, CardRefund } from './state.js'
+import type { CardDispute, CardPayment, CardRefund } from './state.js'
 
 export function formatPayment(payment: CardPayment): object {
   return {
@@ -27,5 +27,23 @@ export function formatRefund(refund: CardRefund): object {
     connector: 'stand_in',
     error_message:
       refund.status === 'failed' ? 'The card issuer refused the refund' : null,
+  }
+}
+
+export function formatDispute(
+  dispute: CardDispute,
+  evidenceDueAt: number,
+): object {
+  return {
+    dispute_id: dispute.disputeId,
+    payment_id: dispute.paymentRef,
+    amount: String(dispute.amount),
+    currency: dispute.currency,
+    dispute_stage: dispute.stage,
+    dispute_status: `dispute_${dispute.status}`,
+    connector: 'stand_in',
+    connector_dispute_id: dispute.disputeId.replace('dp_', 'case_'),
+    connector_reason: 'Goods not received',
+    challenge_required_by: new Date(evidenceDueAt).toISOString(),
   }
 }

@@ -1,3 +1,5 @@
+import type { DisputeReport } from '../../../src/providers/card/card-provider.js'
+
 /** In this stand-in amounts are minor units, as in Hyperswitch's wire format. */
 export interface CardPayment {
   paymentRef: string
@@ -18,9 +20,26 @@ export interface CardRefund {
   status: 'pending' | 'succeeded' | 'failed'
 }
 
+export interface CardDispute {
+  disputeId: string
+  paymentRef: string
+  amount: number
+  currency: string
+  stage: DisputeReport['stage']
+  status:
+    | 'opened'
+    | 'challenged'
+    | 'expired'
+    | 'accepted'
+    | 'cancelled'
+    | 'won'
+    | 'lost'
+}
+
 export interface CardState {
   payments: CardPayment[]
   refunds: CardRefund[]
+  disputes: CardDispute[]
   /** The status with which new refunds are created. */
   initialRefundStatus: CardRefund['status']
   latestWebhook: object | null
@@ -35,6 +54,7 @@ export function createCardState(): CardState {
   return {
     payments: [],
     refunds: [],
+    disputes: [],
     initialRefundStatus: 'pending',
     latestWebhook: null,
   }

@@ -11,6 +11,10 @@ const AUDIT_ACTIONS = [
   'refund_retried',
   'refund_marked_sent',
   'refund_marked_failed',
+  'dispute_marked_won',
+  'dispute_marked_lost',
+  'dispute_amount_entered',
+  'dispute_reviewed',
   'payout_started',
   'payout_cancelled',
   'payout_marked_sent',
@@ -32,7 +36,7 @@ export const auditEntries = sqliteTable(
     action: text({ enum: AUDIT_ACTIONS }).notNull(),
     /** Null, as is `targetId`, for an action on the whole platform. */
     businessId: text().references(() => businesses.id),
-    /** The ID submission, payment, refund, payout or business acted on. */
+    /** The ID submission, payment, refund, dispute, payout or business acted on. */
     targetId: text(),
     /** The reason, reference or M-Pesa code that the operator typed. */
     note: text().notNull(),

@@ -12,6 +12,7 @@ export const LEDGER_ENTRY_TYPES = [
   'processor_fee',
   'platform_fee',
   'refund',
+  'dispute',
   'payout',
   'payout_return',
 ] as const
@@ -25,7 +26,7 @@ export const ledgerEntries = sqliteTable(
       .notNull()
       .references(() => businesses.id),
     type: text({ enum: LEDGER_ENTRY_TYPES }).notNull(),
-    /** The payment or payout that caused the entry. */
+    /** The payment, dispute or payout that caused the entry. */
     sourceId: text().notNull(),
     /** Negative for a debit. */
     amount: integer().notNull(),

@@ -104,8 +104,8 @@ export const orders = sqliteTable(
     confirmedAt: integer(),
     /** When an online payment was applied, which can also happen at the door. */
     paidAt: integer(),
-    /** When the card issuer took that payment back. */
-    disputeLostAt: integer(),
+    /** How much of that payment the card issuer took back. */
+    disputedAmount: integer().notNull().default(0),
     deliveredAt: integer(),
     itemsReturnedAt: integer(),
   },
@@ -181,6 +181,7 @@ export const ORDER_EVENT_TYPES = [
   'refund_requested',
   'refund_succeeded',
   'refund_failed',
+  'refund_superseded',
   'dispatched',
   'rider_changed',
   'delivered',

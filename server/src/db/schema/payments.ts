@@ -62,6 +62,9 @@ export const payments = sqliteTable(
     claimedReceipt: text(),
     claimStatus: text({ enum: ['checking', 'rejected'] }),
     claimedAt: integer(),
+    /** The sum of the lost disputes, at most `receivedAmount`. */
+    disputedAmount: integer().notNull().default(0),
+    /** When `disputedAmount` last rose. */
     disputeLostAt: integer(),
     createdAt: integer().notNull(),
     settledAt: integer(),
@@ -92,13 +95,18 @@ export const payments = sqliteTable(
 export type Payment = typeof payments.$inferSelect
 export type PayableType = Payment['payableType']
 
-/** `unresolved`: submitted, and without a result for so long that the operator must check. */
+/**
+ * `held`: waits for the result of a card dispute. `superseded`: never sent, because disputes returned the whole payment.
+ * `unresolved`: submitted, and without a result for so long that the operator must check.
+ */
 export const REFUND_STATUSES = [
   'awaiting_approval',
+  'held',
   'queued',
   'submitted',
   'unresolved',
   'succeeded',
+  'superseded',
   'failed',
 ] as const
 

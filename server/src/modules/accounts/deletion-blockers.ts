@@ -1,21 +1,24 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import type { Context } from '../../context.js'
 import { hasRows } from '../../db/row-count.js'
 import { bills } from '../../db/schema/bills.js'
 import type { Business } from '../../db/schema/businesses.js'
+import { disputes } from '../../db/schema/disputes.js'
 import { orders } from '../../db/schema/orders.js'
 import { payments, REFUND_STATUSES, refunds } from '../../db/schema/payments.js'
 import { OPEN_BILL_STATUSES } from '../bills/bills.js'
 import { getBalance } from '../ledger/ledger.js'
 import { hasOpenPayouts } from '../payouts/payouts.js'
 import { getPayableAmount } from '../payouts/transfer-amounts.js'
+import { isRefundFinished } from '../refunds/refunds.js'
 
 export const DELETION_BLOCKERS = [
   'open_orders',
   'open_bills',
   'open_payments',
   'open_refunds',
+  'open_disputes',
   'open_payouts',
   'positive_balance',
   'negative_balance',
@@ -24,7 +27,7 @@ export const DELETION_BLOCKERS = [
 export type DeletionBlocker = (typeof DELETION_BLOCKERS)[number]
 
 const UNFINISHED_REFUND_STATUSES = REFUND_STATUSES.filter(
-  (status) => status !== 'succeeded',
+  (status) => !isRefundFinished({ status }),
 )
 
 /** The orders and money that must be settled before `business` can close. */
@@ -57,6 +60,12 @@ export function listDeletionBlockers(
       payments,
       eq(payments.businessId, id),
       eq(payments.status, 'initiated'),
+    ),
+    open_disputes: hasRow(
+      disputes,
+      sql`needs_review = 1`,
+      eq(disputes.status, 'open'),
+      eq(disputes.businessId, id),
     ),
     open_refunds: hasRow(
       refunds,

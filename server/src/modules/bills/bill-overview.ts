@@ -5,8 +5,10 @@ import type { Payment, Refund } from '../../db/schema/payments.js'
 import { getTranslator } from '../../i18n/index.js'
 import { formatDate, formatDateTime, getLocalDate } from '../../lib/dates.js'
 import type { Language } from '../../lib/languages.js'
+import { formatMoney } from '../../lib/money.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { findConfirmedPayment, getMpesaReceipt } from '../payments/payments.js'
+import { getDisputeState } from '../refunds/disputes.js'
 import { listRefunds } from '../refunds/refunds.js'
 import { getBillTextValues } from './bill-texts.js'
 import { isBillOpen } from './bills.js'
@@ -15,11 +17,11 @@ import { isBillOpen } from './bills.js'
 export interface BillOverview {
   bill: Bill
   business: Business
-  state: BillStatus | 'disputed'
+  state: BillStatus | 'disputed' | 'part_disputed'
   payment: Payment | undefined
   refunds: Refund[]
   facts: { label: string; value: string }[]
-  textValues: ReturnType<typeof getBillTextValues>
+  textValues: ReturnType<typeof getBillTextValues> & { disputedAmount: string }
 }
 
 export const BILL_STATE_TONES = {
@@ -28,6 +30,7 @@ export const BILL_STATE_TONES = {
   paid: 'success',
   void: 'neutral',
   disputed: 'danger',
+  part_disputed: 'warning',
 } as const satisfies Record<BillOverview['state'], string>
 
 export function getBillOverview(
@@ -40,11 +43,14 @@ export function getBillOverview(
   return {
     bill,
     business,
-    state: payment?.disputeLostAt ? 'disputed' : bill.status,
+    state: (payment && getDisputeState(payment)) ?? bill.status,
     payment,
     refunds: listRefunds(context, bill.id),
     facts: listFacts(bill, payment, business.timeZone, language),
-    textValues: getBillTextValues(context, bill, language),
+    textValues: {
+      ...getBillTextValues(context, bill, language),
+      disputedAmount: formatMoney(payment?.disputedAmount ?? 0, bill.currency),
+    },
   }
 }
 

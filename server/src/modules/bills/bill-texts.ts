@@ -158,6 +158,7 @@ export function notifyAboutBill(
     | 'missing_confirmation'
     | 'refund_failed'
     | 'dispute_lost',
+  amount = bill.total,
 ): void {
   notifyMembers(
     context,
@@ -167,7 +168,10 @@ export function notifyAboutBill(
       path: `/bills/${bill.id}`,
       buildText: (language) => {
         const t = getTranslator(language, 'bills')
-        const values = getBillTextValues(context, bill, language)
+        const values = {
+          ...getBillTextValues(context, bill, language),
+          amount: formatMoney(amount, bill.currency),
+        }
         return {
           title: t(`notification.${type}.title`, values),
           body: t(`notification.${type}.body`, values),

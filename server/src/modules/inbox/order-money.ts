@@ -10,15 +10,22 @@ import {
   hasUnconfirmedPayment,
 } from '../payments/payments.js'
 import { calculateFees, type Fees } from '../plans/fees.js'
+import {
+  getUndisputedAmount,
+  getUndisputedNet,
+  hasOpenDispute,
+} from '../refunds/disputes.js'
 import { isPaymentReversed, needsRefundApproval } from '../refunds/refunds.js'
 
-/** `reversed`: a refund or a lost dispute took the net amount back. */
+/** `reversed`: a refund or lost disputes took the whole net amount back. */
 export const EARNINGS_STATUSES = ['expected', 'received', 'reversed'] as const
 
 export interface Earnings extends Fees {
   status: (typeof EARNINGS_STATUSES)[number]
   method: PaymentMethod
   receipt: string | null
+  /** The part of `net` that a refund or lost disputes took back. */
+  debitedAmount: number
 }
 
 const NO_FEES = {
@@ -32,9 +39,11 @@ export function getPaymentEarnings(
   context: Context,
   payment: Payment,
 ): Earnings {
+  const isReversed = isPaymentReversed(context, payment)
   return {
     ...payment,
-    status: isPaymentReversed(context, payment) ? 'reversed' : 'received',
+    status: isReversed ? 'reversed' : 'received',
+    debitedAmount: payment.net - (isReversed ? 0 : getUndisputedNet(payment)),
     method: payment.provider,
     receipt: getMpesaReceipt(payment),
   }
@@ -56,13 +65,20 @@ export function getEarnings(
       status: 'received',
       method,
       receipt: null,
+      debitedAmount: 0,
     }
   if (order.stage === 'done') return null
   const fees =
     method === 'cod'
       ? { ...NO_FEES, net: total }
       : calculateFees(total, method, business.plan)
-  return { ...fees, status: 'expected', method, receipt: null }
+  return {
+    ...fees,
+    status: 'expected',
+    method,
+    receipt: null,
+    debitedAmount: 0,
+  }
 }
 
 /** What cancelling the order, or marking its items returned, would do. */
@@ -71,6 +87,7 @@ export interface Reversal {
     amount: number
     method: OnlineMethod
     needsApproval: boolean
+    hasOpenDispute: boolean
   } | null
   restockCount: number
   hasUnconfirmedPayment: boolean
@@ -81,9 +98,10 @@ export function previewReversal(context: Context, orderId: string): Reversal {
   return {
     refund: payment
       ? {
-          amount: payment.amount,
+          amount: getUndisputedAmount(payment),
           method: payment.provider,
           needsApproval: needsRefundApproval(context, payment),
+          hasOpenDispute: hasOpenDispute(context, payment.id),
         }
       : null,
     restockCount: countDeductedUnits(context, orderId),

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm'
+import { and, eq, lt, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
 import type { ActionReason } from '../../db/schema/orders.js'
@@ -7,6 +7,7 @@ import type { Page } from '../../lib/pagination.js'
 import { getThumbnailUrl } from '../media/image-urls.js'
 import { listOrderEvents } from '../orders/order-timeline.js'
 import { listPayments } from '../payments/payments.js'
+import { getUndisputedNet } from '../refunds/disputes.js'
 import { listFailedRefunds } from '../refunds/refunds.js'
 import { getAllowedActions, type AllowedActions } from './allowed-actions.js'
 import type { OrderRow } from './order-rows.js'
@@ -37,17 +38,26 @@ export interface OrderSummary
 
 const getNetQuery = definePreparedQuery((db) =>
   db
-    .select({ net: payments.net })
+    .select({
+      net: payments.net,
+      amount: payments.amount,
+      disputedAmount: payments.disputedAmount,
+    })
     .from(payments)
     .where(
       and(
         eq(payments.payableId, sql.placeholder('orderId')),
         sql`status = 'confirmed'`,
-        isNull(payments.disputeLostAt),
+        lt(payments.disputedAmount, payments.amount),
       ),
     )
     .prepare(),
 )
+
+function findNetAmount(context: Context, orderId: string): number | null {
+  const payment = getNetQuery(context).get({ orderId })
+  return payment ? getUndisputedNet(payment) : null
+}
 
 export function summarizeOrderPage(
   context: Context,
@@ -74,9 +84,7 @@ export function summarizeOrder(
     createdAt: order.createdAt,
     thumbnailUrl: getThumbnailUrl(context.config, order.coverImageId),
     netAmount:
-      order.status === 'paid'
-        ? (getNetQuery(context).get({ orderId: order.id })?.net ?? null)
-        : null,
+      order.status === 'paid' ? findNetAmount(context, order.id) : null,
     isPaidOnline: order.paidAt !== null,
     isReturned: order.itemsReturnedAt !== null,
     reason: order.actionReason,

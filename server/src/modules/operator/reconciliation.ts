@@ -16,6 +16,7 @@ import { enqueueTask } from '../outbox/outbox.js'
 import { findPaymentByReceipt } from '../payments/payments.js'
 import { getPayoutSettings } from '../payouts/payout-settings.js'
 import { createPayout } from '../payouts/payouts.js'
+import { getUndisputedAmount } from '../refunds/disputes.js'
 import {
   createRefund,
   findRefundOfPayment,
@@ -91,7 +92,7 @@ export function recordRefund(
     if (!payment) throw createFieldError({ paymentReference: 'invalid' })
     const existingRefund = findRefundOfPayment(context, payment.id)
     if (
-      payment.disputeLostAt !== null ||
+      getUndisputedAmount(payment) === 0 ||
       existingRefund?.status === 'succeeded'
     )
       throw createFieldError({ paymentReference: 'duplicate' })

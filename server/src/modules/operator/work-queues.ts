@@ -1,5 +1,7 @@
 import { and, eq, gt, inArray, isNotNull, or, sql } from 'drizzle-orm'
+import type { Context } from '../../context.js'
 import { businesses } from '../../db/schema/businesses.js'
+import { disputes, type Dispute } from '../../db/schema/disputes.js'
 import {
   idSubmissions,
   type IdSubmission,
@@ -16,15 +18,23 @@ import {
   type Payout,
 } from '../../db/schema/payouts.js'
 import { DAY_MS } from '../../lib/dates.js'
+import { createFieldError } from '../../lib/errors.js'
+import { parseAmount } from '../../lib/money.js'
 import { approveId, rejectId } from '../id-verification/id-verification.js'
 import { isClaimable } from '../payments/payment-progress.js'
+import { getPayment, getReceivedAmount } from '../payments/payments.js'
 import { cancelPayout, settlePayout } from '../payouts/settle-payout.js'
 import {
   claimPayout,
   findPayoutHold,
   isPayoutUncovered,
 } from '../payouts/submit-payout.js'
+import { updateDispute } from '../refunds/disputes.js'
 import { claimReceipt } from '../settlement/receipt-claims.js'
+import {
+  settleLostDispute,
+  settleWonDispute,
+} from '../settlement/settle-dispute.js'
 import { closeAsUnpaid } from '../settlement/settle-payment.js'
 import { releaseRefund, settleRefund } from '../settlement/settle-refund.js'
 import type { ActionHandlers, WorkQueue } from './work-queue.js'
@@ -101,6 +111,50 @@ export const refundQueue: WorkQueue<Refund> = {
         settleRefund(context, id, { status: 'failed', reason }),
     }
   },
+}
+
+export const disputeQueue: WorkQueue<Dispute> = {
+  table: disputes,
+  // Literal, so that SQLite can match the partial index.
+  getCondition: () => sql`needs_review = 1`,
+  sortColumns: [disputes.createdAt],
+  getActions: (context, dispute): ActionHandlers => {
+    const { id, status, amount } = dispute
+    if (status !== 'open')
+      return {
+        dispute_reviewed: () =>
+          updateDispute(context, id, { needsReview: false }),
+      }
+    return {
+      dispute_marked_won: () => settleWonDispute(context, dispute),
+      ...(amount === null
+        ? {
+            dispute_amount_entered: (_reference, typedAmount) =>
+              settleLostDispute(
+                context,
+                dispute,
+                parseDisputedAmount(context, dispute, typedAmount),
+              ),
+          }
+        : {
+            dispute_marked_lost: () =>
+              settleLostDispute(context, dispute, amount),
+          }),
+    }
+  },
+}
+
+function parseDisputedAmount(
+  context: Context,
+  { paymentId }: Dispute,
+  typedAmount: string,
+): number {
+  const payment = getPayment(context, paymentId)
+  const amount = parseAmount(typedAmount, payment.currency, 'disputedAmount')
+  if (amount === 0) throw createFieldError({ disputedAmount: 'too_small' })
+  if (amount > getReceivedAmount(payment))
+    throw createFieldError({ disputedAmount: 'too_large' })
+  return amount
 }
 
 export const payoutQueue: WorkQueue<Payout> = {

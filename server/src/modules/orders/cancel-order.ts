@@ -76,7 +76,7 @@ export function returnItems(
   })
 }
 
-/** The payment that cancelling or returning would refund. A lost dispute or a recorded refund has already returned the money. */
+/** The payment that cancelling or returning would refund. Lost disputes or a recorded refund may already have returned all of it. */
 export function findRefundablePayment(
   context: Context,
   orderId: string,

@@ -55,7 +55,7 @@ const INITIAL_FIELDS = {
   deliveryFailureReason: null,
   remindersSent: 0,
   paidAt: null,
-  disputeLostAt: null,
+  disputedAmount: 0,
   deliveredAt: null,
   itemsReturnedAt: null,
 } satisfies Partial<Order>

@@ -29,12 +29,14 @@ export function notifyAboutOrder(
   context: Context,
   order: Order,
   type: OrderNotificationType,
+  amount = order.total,
 ): void {
   const business = getBusiness(context, order.businessId)
   const values = {
     number: order.number,
     buyer: order.buyerName,
     total: formatMoney(order.total, order.currency),
+    amount: formatMoney(amount, order.currency),
   }
   const content: NotificationContent = {
     path: `/order/${order.id}`,

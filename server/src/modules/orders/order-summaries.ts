@@ -99,26 +99,33 @@ export function updateOrderSummaries(
     )
   }
   const saleCount = getChange(isSale)
-  if (saleCount !== 0) countSale(context, after, saleCount)
+  if (saleCount !== 0) {
+    addToDailySales(
+      context,
+      getBusiness(context, after.businessId),
+      after.confirmedAt ?? after.createdAt,
+      { orderCount: saleCount },
+    )
+  }
+  const saleAmount = getChange(getSaleAmount)
+  if (after.trackingLinkId !== null && (saleCount !== 0 || saleAmount !== 0)) {
+    context.db
+      .update(trackingLinks)
+      .set({
+        orderCount: sql`${trackingLinks.orderCount} + ${saleCount}`,
+        salesAmount: sql`${trackingLinks.salesAmount} + ${saleAmount}`,
+      })
+      .where(eq(trackingLinks.id, after.trackingLinkId))
+      .run()
+  }
 }
 
-function countSale(context: Context, order: Order, saleCount: number): void {
-  const business = getBusiness(context, order.businessId)
-  addToDailySales(context, business, order.confirmedAt ?? order.createdAt, {
-    orderCount: saleCount,
-  })
-  if (order.trackingLinkId === null) return
-  context.db
-    .update(trackingLinks)
-    .set({
-      orderCount: sql`${trackingLinks.orderCount} + ${saleCount}`,
-      salesAmount: sql`${trackingLinks.salesAmount} + ${saleCount * order.total}`,
-    })
-    .where(eq(trackingLinks.id, order.trackingLinkId))
-    .run()
+function getSaleAmount(order: Order): number {
+  return isSale(order) ? order.total - order.disputedAmount : 0
 }
 
 function getAmountSpent(order: Order): number {
-  if (!isSale(order) || order.disputeLostAt !== null) return 0
-  return order.paidAt === null ? (order.cashCollected ?? 0) : order.total
+  return order.paidAt === null
+    ? (order.cashCollected ?? 0)
+    : getSaleAmount(order)
 }

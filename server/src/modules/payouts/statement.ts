@@ -1,6 +1,7 @@
 import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { bills } from '../../db/schema/bills.js'
+import { disputes } from '../../db/schema/disputes.js'
 import { ledgerEntries, type LedgerEntry } from '../../db/schema/ledger.js'
 import { orders } from '../../db/schema/orders.js'
 import { payments, type OnlineMethod } from '../../db/schema/payments.js'
@@ -91,7 +92,14 @@ function selectEntries(
       payout: { destination: payouts.destination, receipt: payouts.receipt },
     })
     .from(ledgerEntries)
-    .leftJoin(payments, eq(payments.id, ledgerEntries.sourceId))
+    .leftJoin(disputes, eq(disputes.id, ledgerEntries.sourceId))
+    .leftJoin(
+      payments,
+      eq(
+        payments.id,
+        sql`coalesce(${disputes.paymentId}, ${ledgerEntries.sourceId})`,
+      ),
+    )
     .leftJoin(orders, eq(orders.id, payments.payableId))
     .leftJoin(bills, eq(bills.id, payments.payableId))
     .leftJoin(payouts, eq(payouts.id, ledgerEntries.sourceId))

@@ -35,8 +35,13 @@ export async function renderBillDocument(
       isEmphasized: true,
     },
   ]
-  if (state === 'paid')
+  if (state === 'paid' || state === 'part_disputed')
     totals.push({ label: tDocuments('receipt.amountPaid'), amount: bill.total })
+  if (payment && state === 'part_disputed')
+    totals.push({
+      label: tDocuments('receipt.amountDisputed'),
+      amount: -payment.disputedAmount,
+    })
 
   const content = await renderDocument(context, business, {
     language,

@@ -10,6 +10,7 @@ import { getOrderUrl } from '../../lib/urls.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { listOrderItems } from '../orders/order-store.js'
 import { findConfirmedPayment, getMpesaReceipt } from '../payments/payments.js'
+import { getDisputeState } from '../refunds/disputes.js'
 import { findRefundOfPayment } from '../refunds/refunds.js'
 import type {
   DocumentContent,
@@ -29,6 +30,7 @@ const STATUS_TONES = {
   cancelled: 'neutral',
   refunded: 'neutral',
   disputed: 'danger',
+  part_disputed: 'warning',
 } satisfies Record<string, DocumentTone>
 
 type ReceiptStatus = keyof typeof STATUS_TONES
@@ -37,6 +39,7 @@ interface Receipt {
   business: Business
   order: Order
   payment: Payment | undefined
+  refund: Refund | undefined
   status: ReceiptStatus
   amountPaid: number
   language: Language
@@ -54,13 +57,18 @@ export async function renderOrderReceipt(
   const t = getTranslator(language, 'documents')
   const business = getBusiness(context, order.businessId)
   const payment = findConfirmedPayment(context, order.id)
-  const status = getReceiptStatus(
+  const refund = payment && findRefundOfPayment(context, payment.id)
+  const status = getReceiptStatus(order, payment, refund)
+  const amountPaid = payment?.amount ?? order.cashCollected ?? 0
+  const receipt = {
+    business,
     order,
     payment,
-    payment && findRefundOfPayment(context, payment.id),
-  )
-  const amountPaid = payment?.amount ?? order.cashCollected ?? 0
-  const receipt = { business, order, payment, status, amountPaid, language }
+    refund,
+    status,
+    amountPaid,
+    language,
+  }
 
   const content = await renderDocument(context, business, {
     language,
@@ -96,8 +104,9 @@ function getReceiptStatus(
   payment: Payment | undefined,
   refund: Refund | undefined,
 ): ReceiptStatus {
-  if (refund) return refund.status === 'succeeded' ? 'refunded' : 'refunding'
-  if (payment) return payment.disputeLostAt === null ? 'paid' : 'disputed'
+  if (refund && refund.status !== 'superseded')
+    return refund.status === 'succeeded' ? 'refunded' : 'refunding'
+  if (payment) return getDisputeState(payment) ?? 'paid'
   if (order.status === 'cancelled' || order.itemsReturnedAt !== null)
     return 'cancelled'
   if (order.total === 0) return 'free'
@@ -156,26 +165,39 @@ function listCharges({ order, language }: Receipt): DocumentTotal[] {
 
 function listSettlements({
   order,
+  refund,
   status,
   amountPaid,
   language,
 }: Receipt): DocumentTotal[] {
   const t = getTranslator(language, 'documents')
   const paid = { label: t('receipt.amountPaid'), amount: amountPaid }
+  const disputed =
+    order.disputedAmount > 0
+      ? [{ label: t('receipt.amountDisputed'), amount: -order.disputedAmount }]
+      : []
   switch (status) {
     case 'free':
     case 'cancelled':
       return []
     case 'paid':
-      return [paid]
+    case 'disputed':
+    case 'part_disputed':
+      return [paid, ...disputed]
     case 'refunding':
+    case 'refunded':
       return [
         paid,
-        { label: t('receipt.amountRefunding'), amount: -amountPaid },
+        ...disputed,
+        {
+          label: t(
+            status === 'refunded'
+              ? 'receipt.amountRefunded'
+              : 'receipt.amountRefunding',
+          ),
+          amount: -(refund?.amount ?? 0),
+        },
       ]
-    case 'refunded':
-    case 'disputed':
-      return [paid, { label: t('receipt.amountRefunded'), amount: -amountPaid }]
     case 'unpaid':
     case 'cash_due':
     case 'part_paid':

@@ -16,6 +16,7 @@ import {
 import { isInKenya } from '../../lib/countries.js'
 import { DAY_MS } from '../../lib/dates.js'
 import { requireFound } from '../../lib/errors.js'
+import { prorate } from '../../lib/money.js'
 import { getBusiness, updateBusiness } from '../businesses/businesses.js'
 import { listOnlineMethods } from '../payments/payment-methods.js'
 import { isBeingPaid } from '../payments/payment-progress.js'
@@ -141,15 +142,20 @@ export function completePlanPurchase(
   )
 }
 
-/** Takes back the days that a charged-back purchase paid for, at most all that remain. */
+/** Takes back the days that `disputedAmount` of the price paid for, at most all that remain. */
 export function revokePlanPurchase(
   context: Context,
   purchase: PlanPurchase,
+  disputedAmount: number,
 ): void {
   const { id, plan, planExpiresAt } = getBusiness(context, purchase.businessId)
   const now = context.clock.now()
   if (plan === 'free' || planExpiresAt === null || planExpiresAt <= now) return
-  const revokedMs = convertDays(PLAN_PERIOD_DAYS, purchase.plan, plan) * DAY_MS
+  const revokedMs = prorate(
+    convertDays(PLAN_PERIOD_DAYS, purchase.plan, plan) * DAY_MS,
+    disputedAmount,
+    purchase.price,
+  )
   sendPlanAlert(
     context,
     updateBusiness(context, id, {

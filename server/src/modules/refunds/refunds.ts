@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { eq, getTableColumns, inArray } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import type { LedgerEntry } from '../../db/schema/ledger.js'
 import {
   payments,
   refunds,
@@ -13,7 +14,11 @@ import { getBusiness } from '../businesses/businesses.js'
 import { addToDailySales } from '../ledger/daily-sales.js'
 import { appendLedgerEntry, getBalance } from '../ledger/ledger.js'
 import { enqueueTask, type OutboxTask } from '../outbox/outbox.js'
-import { getReceivedAmount } from '../payments/payments.js'
+import {
+  getUndisputedAmount,
+  getUndisputedNet,
+  hasOpenDispute,
+} from './disputes.js'
 
 export const refundTask: OutboxTask<{ refundId: string }> = {
   kind: 'refund',
@@ -21,12 +26,16 @@ export const refundTask: OutboxTask<{ refundId: string }> = {
 }
 
 /**
- * Refunds all that `payment` received. A confirmed sale is debited at once, so
- * that no payout can take the money while the refund waits.
+ * Refunds what disputes have left of `payment`. A confirmed sale is debited at
+ * once, so that no payout can take the money while the refund waits.
  */
 export function createRefund(context: Context, payment: Payment): Refund {
   const needsApproval = needsRefundApproval(context, payment)
-  debitSale(context, payment)
+  debitSale(context, payment, {
+    type: 'refund',
+    sourceId: payment.id,
+    amount: getUndisputedNet(payment),
+  })
 
   const refund = context.db
     .insert(refunds)
@@ -34,7 +43,7 @@ export function createRefund(context: Context, payment: Payment): Refund {
       id: randomUUID(),
       businessId: payment.businessId,
       paymentId: payment.id,
-      amount: getReceivedAmount(payment),
+      amount: getUndisputedAmount(payment),
       status: 'awaiting_approval',
       createdAt: context.clock.now(),
     })
@@ -50,7 +59,7 @@ export function needsRefundApproval(
 ): boolean {
   return (
     isCreditedToSeller(payment) &&
-    getBalance(context, payment.businessId) < payment.net
+    getBalance(context, payment.businessId) < getUndisputedNet(payment)
   )
 }
 
@@ -58,28 +67,34 @@ function isCreditedToSeller({ status, payableType }: Payment): boolean {
   return status === 'confirmed' && payableType !== 'plan'
 }
 
-/** The seller gives back the net amount; Rafu gives up its fee and bears the processor's. */
-export function debitSale(context: Context, payment: Payment): void {
+/** The seller gives back `amount` of the net; Rafu gives up its fee and bears the processor's. */
+export function debitSale(
+  context: Context,
+  payment: Payment,
+  { type, sourceId, amount }: Pick<LedgerEntry, 'type' | 'sourceId' | 'amount'>,
+): void {
   if (!isCreditedToSeller(payment)) return
   appendLedgerEntry(context, {
     businessId: payment.businessId,
-    type: 'refund',
-    sourceId: payment.id,
-    amount: -payment.net,
+    type,
+    sourceId,
+    amount: -amount,
   })
   addToDailySales(
     context,
     getBusiness(context, payment.businessId),
     context.clock.now(),
-    { netAmount: -payment.net },
+    { netAmount: -amount },
   )
 }
 
+/** An open dispute holds the refund, because the buyer could otherwise receive the money twice. */
 export function queueRefund(context: Context, refund: Refund): Refund {
-  assertRefundStatus(refund, ['awaiting_approval', 'failed'])
-  enqueueTask(context, refundTask, { refundId: refund.id })
+  assertRefundStatus(refund, ['awaiting_approval', 'failed', 'held'])
+  const isHeld = hasOpenDispute(context, refund.paymentId)
+  if (!isHeld) enqueueTask(context, refundTask, { refundId: refund.id })
   return updateRefund(context, refund.id, {
-    status: 'queued',
+    status: isHeld ? 'held' : 'queued',
     failureReason: null,
   })
 }
@@ -138,12 +153,17 @@ export function findRefundOfPayment(
     .get()
 }
 
-/** A refund or a lost dispute has taken the money back. */
+/** A refund or lost disputes have taken all of the money back. */
 export function isPaymentReversed(context: Context, payment: Payment): boolean {
   return (
-    payment.disputeLostAt !== null ||
+    getUndisputedAmount(payment) === 0 ||
     findRefundOfPayment(context, payment.id) !== undefined
   )
+}
+
+/** The payer has the money back, from the refund or from disputes. */
+export function isRefundFinished({ status }: Pick<Refund, 'status'>): boolean {
+  return status === 'succeeded' || status === 'superseded'
 }
 
 export interface RefundWithMethod extends Refund {

@@ -13,6 +13,7 @@ import { toMajorUnits } from '../../lib/money.js'
 import { formatPhone } from '../../lib/phone.js'
 import { listOrderItems } from '../orders/order-store.js'
 import { getMpesaReceipt } from '../payments/payments.js'
+import { getUndisputedNet } from '../refunds/disputes.js'
 import {
   createCsvStream,
   getTimeRange,
@@ -28,18 +29,18 @@ interface OrderRow {
   order: Order
   payment: Pick<
     Payment,
-    'provider' | 'receipt' | 'amount' | 'net' | 'disputeLostAt'
+    'provider' | 'receipt' | 'amount' | 'net' | 'disputedAmount'
   > | null
   refundId: string | null
 }
 
 const getBatchQuery = definePreparedQuery((db) => {
-  const { provider, receipt, amount, net, disputeLostAt } = payments
+  const { provider, receipt, amount, net, disputedAmount } = payments
   const createdAt = sql.placeholder('createdAt')
   return db
     .select({
       order: orders,
-      payment: { provider, receipt, amount, net, disputeLostAt },
+      payment: { provider, receipt, amount, net, disputedAmount },
       refundId: refunds.id,
     })
     .from(orders)
@@ -103,13 +104,16 @@ function formatPhoneCell(phone: string): string {
   return formatPhone(phone).replace(/^\+\d{1,3}/, '($&)')
 }
 
-function isReversed({ payment, refundId }: OrderRow): boolean {
-  return refundId !== null || Boolean(payment?.disputeLostAt)
-}
-
-/** The payment that the seller keeps. Fees are not charged on a reversed one. */
-function getKeptPayment(row: OrderRow): Pick<Payment, 'amount' | 'net'> {
-  return row.payment && !isReversed(row) ? row.payment : { amount: 0, net: 0 }
+/** What refunds and disputes have left of the payment. Fees are charged only on that part. */
+function getKeptPayment({
+  payment,
+  refundId,
+}: OrderRow): Pick<Payment, 'amount' | 'net'> {
+  if (!payment || refundId !== null) return { amount: 0, net: 0 }
+  return {
+    amount: payment.amount - payment.disputedAmount,
+    net: getUndisputedNet(payment),
+  }
 }
 
 function listColumns(
@@ -181,8 +185,9 @@ function listColumns(
       'cashCollected',
       ({ order }) => order.cashCollected ?? 0,
     ),
-    defineAmountColumn('refunded', (row) =>
-      isReversed(row) ? row.order.total : 0,
+    defineAmountColumn(
+      'refunded',
+      (row) => (row.payment?.amount ?? 0) - getKeptPayment(row).amount,
     ),
     defineAmountColumn(
       'net',

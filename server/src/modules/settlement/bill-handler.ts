@@ -30,7 +30,7 @@ export const billHandler: PayableHandler = {
     notifyAboutBill(context, bill, 'paid')
   },
 
-  handleEvent(context, payment, event) {
+  handleEvent(context, payment, event, amount) {
     const bill = getBillById(context, payment.payableId)
     clearSettledProblems(context, bill)
     switch (event) {
@@ -48,7 +48,7 @@ export const billHandler: PayableHandler = {
         reportProblem(context, bill, event)
         break
       case 'dispute_lost':
-        notifyAboutBill(context, bill, event)
+        notifyAboutBill(context, bill, event, amount)
         break
     }
     publishEvent(context, 'business:updated', { businessId: bill.businessId })

@@ -40,6 +40,7 @@ const TIMELINE_EVENT_TYPES: Record<PaymentEvent, OrderEventType> = {
   refund_queued: 'refund_requested',
   refund_succeeded: 'refund_succeeded',
   refund_failed: 'refund_failed',
+  refund_superseded: 'refund_superseded',
 }
 
 export const orderHandler: PayableHandler = {
@@ -55,16 +56,16 @@ export const orderHandler: PayableHandler = {
 
   applyPayment(context, payment) {
     const order = getOrderById(context, payment.payableId)
-    recordPaymentEvent(context, payment, 'payment_confirmed')
+    recordPaymentEvent(context, payment, 'payment_confirmed', payment.amount)
     if (order.status === 'pending_payment')
       markOrderPaid(context, order.id, payment)
     else markPaidAtDoor(context, order)
     clearSettledProblems(context, order.id)
   },
 
-  handleEvent(context, payment, event) {
+  handleEvent(context, payment, event, amount = getReceivedAmount(payment)) {
     const order = getOrderById(context, payment.payableId)
-    recordPaymentEvent(context, payment, TIMELINE_EVENT_TYPES[event])
+    recordPaymentEvent(context, payment, TIMELINE_EVENT_TYPES[event], amount)
     clearSettledProblems(context, order.id)
     switch (event) {
       case 'failed':
@@ -88,9 +89,9 @@ export const orderHandler: PayableHandler = {
       case 'dispute_lost':
         if (payment.status === 'confirmed')
           updateOrder(context, order.id, {
-            disputeLostAt: payment.disputeLostAt,
+            disputedAmount: payment.disputedAmount,
           })
-        notifyAboutOrder(context, order, 'dispute_lost')
+        notifyAboutOrder(context, order, 'dispute_lost', amount)
         break
     }
     publishOrderEvent(context, 'order:updated', order)
@@ -107,9 +108,10 @@ function recordPaymentEvent(
   context: Context,
   payment: Payment,
   type: OrderEventType,
+  amount: number,
 ): void {
   recordOrderEvent(context, payment.payableId, type, SYSTEM_ACTOR, {
-    amount: getReceivedAmount(payment),
+    amount,
     method: payment.provider,
     receipt: getMpesaReceipt(payment) ?? undefined,
     reason: payment.failureReason ?? undefined,

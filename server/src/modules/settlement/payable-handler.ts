@@ -3,7 +3,7 @@ import type { Payment } from '../../db/schema/payments.js'
 
 /**
  * `unconfirmed`: reported paid without a callback. `wrong_amount` and
- * `extra_payment`: the money is being refunded. `refund_queued`: sent again or approved.
+ * `extra_payment`: the money is being refunded. `refund_queued`: sent again, approved or no longer held.
  */
 export type PaymentEvent =
   | 'failed'
@@ -14,6 +14,7 @@ export type PaymentEvent =
   | 'refund_queued'
   | 'refund_succeeded'
   | 'refund_failed'
+  | 'refund_superseded'
 
 /** What settlement needs from an order, bill or plan purchase. All of it runs in settlement's transaction. */
 export interface PayableHandler {
@@ -21,6 +22,11 @@ export interface PayableHandler {
   getAmountDue: (context: Context, payableId: string) => number
   /** The payment is confirmed, and a sale is already in the ledger. */
   applyPayment: (context: Context, payment: Payment) => void
-  /** Called after the payment or its refund has been updated. */
-  handleEvent: (context: Context, payment: Payment, event: PaymentEvent) => void
+  /** Called after the payment or its refund has been updated. `amount` is the refund's or the dispute's, and defaults to the payment's. */
+  handleEvent: (
+    context: Context,
+    payment: Payment,
+    event: PaymentEvent,
+    amount?: number,
+  ) => void
 }

@@ -20,14 +20,18 @@ export const planHandler: PayableHandler = {
     completePlanPurchase(context, getPlanPurchase(context, payment.payableId))
   },
 
-  handleEvent(context, payment, event) {
+  handleEvent(context, payment, event, amount = getReceivedAmount(payment)) {
     const business = getBusiness(context, payment.businessId)
     if (business.deletedAt !== null) return
     if (event === 'wrong_amount' || event === 'extra_payment')
       sendPlanAlert(context, business, 'refunding', {
-        amount: formatMoney(getReceivedAmount(payment), payment.currency),
+        amount: formatMoney(amount, payment.currency),
       })
     if (event === 'dispute_lost' && payment.status === 'confirmed')
-      revokePlanPurchase(context, getPlanPurchase(context, payment.payableId))
+      revokePlanPurchase(
+        context,
+        getPlanPurchase(context, payment.payableId),
+        amount,
+      )
   },
 }

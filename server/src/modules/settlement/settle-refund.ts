@@ -3,17 +3,25 @@ import type { Refund } from '../../db/schema/payments.js'
 import { runTransaction } from '../../db/transaction.js'
 import { AppError } from '../../lib/errors.js'
 import type { TransferResult } from '../../providers/payment-result.js'
-import { getPayment, updatePayment } from '../payments/payments.js'
+import { getPayment } from '../payments/payments.js'
+import { getUndisputedAmount, hasOpenDispute } from '../refunds/disputes.js'
 import {
-  debitSale,
   findRefundOfPayment,
   getRefund,
   listFailedRefunds,
   queueRefund,
   updateRefund,
 } from '../refunds/refunds.js'
+import { reviewOverpaidRefund } from './dispute-reviews.js'
 import type { PaymentEvent } from './payable-handler.js'
 import { getPayableHandler } from './payable-handlers.js'
+
+const UNSENT_STATUSES: Refund['status'][] = [
+  'awaiting_approval',
+  'held',
+  'queued',
+  'failed',
+]
 
 /** Applies a provider's or the operator's result. A success is final and overrides a failure. */
 export function settleRefund(
@@ -24,12 +32,15 @@ export function settleRefund(
   runTransaction(context, () => {
     const refund = getRefund(context, refundId)
     if (result.status === 'succeeded' && refund.status !== 'succeeded') {
-      updateRefund(context, refundId, {
+      const succeeded = updateRefund(context, refundId, {
         status: 'succeeded',
+        // A dispute may have lowered the amount since the submission that this result is about.
+        amount: result.amount ?? refund.amount,
         failureReason: null,
         completedAt: context.clock.now(),
       })
-      reportRefundEvent(context, refund, 'refund_succeeded')
+      reportRefundEvent(context, succeeded, 'refund_succeeded')
+      reviewOverpaidRefund(context, refund.paymentId)
     }
     if (
       result.status === 'failed' &&
@@ -68,20 +79,28 @@ export function retryFailedRefunds(context: Context, payableId: string): void {
   for (const refund of failedRefunds) releaseRefund(context, refund.id)
 }
 
-/** The card issuer has returned the money, so the seller is debited and nothing is sent. */
-export function settleLostDispute(context: Context, paymentId: string): void {
-  runTransaction(context, () => {
-    const payment = getPayment(context, paymentId)
-    if (payment.disputeLostAt !== null || payment.receipt === null) return
-    const refund = findRefundOfPayment(context, paymentId)
-    if (refund)
-      settleRefund(context, refund.id, { status: 'succeeded', receipt: null })
-    else debitSale(context, payment)
-    const disputed = updatePayment(context, paymentId, {
-      disputeLostAt: context.clock.now(),
+/** An unsent refund covers only what disputes have left, and waits while one is open. A submitted one cannot be recalled. */
+export function adjustRefundToDisputes(
+  context: Context,
+  paymentId: string,
+): void {
+  const refund = findRefundOfPayment(context, paymentId)
+  if (!refund || !UNSENT_STATUSES.includes(refund.status)) return
+  const amount = getUndisputedAmount(getPayment(context, paymentId))
+  if (amount === 0) {
+    updateRefund(context, refund.id, {
+      status: 'superseded',
+      failureReason: null,
+      completedAt: context.clock.now(),
     })
-    getPayableHandler(payment).handleEvent(context, disputed, 'dispute_lost')
-  })
+    reportRefundEvent(context, refund, 'refund_superseded')
+    return
+  }
+  updateRefund(context, refund.id, { amount })
+  const isDisputed = hasOpenDispute(context, paymentId)
+  if (refund.status === 'queued' && isDisputed)
+    updateRefund(context, refund.id, { status: 'held' })
+  if (refund.status === 'held' && !isDisputed) releaseRefund(context, refund.id)
 }
 
 function failRefund(
@@ -90,7 +109,10 @@ function failRefund(
   failureReason: string,
 ): void {
   updateRefund(context, refund.id, { status: 'failed', failureReason })
-  reportRefundEvent(context, refund, 'refund_failed')
+  adjustRefundToDisputes(context, refund.paymentId)
+  const adjusted = getRefund(context, refund.id)
+  if (adjusted.status === 'failed')
+    reportRefundEvent(context, adjusted, 'refund_failed')
 }
 
 function reportRefundEvent(
@@ -99,5 +121,5 @@ function reportRefundEvent(
   event: PaymentEvent,
 ): void {
   const payment = getPayment(context, refund.paymentId)
-  getPayableHandler(payment).handleEvent(context, payment, event)
+  getPayableHandler(payment).handleEvent(context, payment, event, refund.amount)
 }

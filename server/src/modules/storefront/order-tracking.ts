@@ -30,6 +30,7 @@ export interface OrderTracking {
   items: OrderItem[]
   state: TrackingState | 'awaitingPayment'
   payment: Payment | undefined
+  saleRefund: Refund | undefined
   /** Of money that arrived in the wrong amount, or when nothing was due. */
   extraRefunds: Refund[]
 }
@@ -38,7 +39,8 @@ function getTrackingState(
   order: Order,
   refund: Refund | undefined,
 ): OrderTracking['state'] {
-  if (refund) return refund.status === 'succeeded' ? 'refunded' : 'refunding'
+  if (refund && refund.status !== 'superseded')
+    return refund.status === 'succeeded' ? 'refunded' : 'refunding'
   const hasCashDue = getAmountDue(order) > 0
   switch (order.status) {
     case 'pending_payment':
@@ -73,6 +75,7 @@ export function getOrderTracking(
     items: listOrderItems(context, order.id),
     state: getTrackingState(order, saleRefund),
     payment,
+    saleRefund,
     extraRefunds: refunds.filter((refund) => refund !== saleRefund),
   }
 }

@@ -10,10 +10,31 @@ export interface CardPaymentRequest {
   expiresInSeconds: number
 }
 
+/** A dispute moves through these in order, and each can have its own result. */
+export const DISPUTE_STAGES = [
+  'pre_dispute',
+  'dispute',
+  'pre_arbitration',
+  'arbitration',
+  'dispute_reversal',
+] as const
+
+export interface DisputeReport {
+  providerRef: string
+  acquirerRef: string | null
+  stage: (typeof DISPUTE_STAGES)[number]
+  status: 'open' | 'won' | 'lost'
+  /** Null when the gateway's value is not a positive number of minor units. */
+  amount: number | null
+  currency: string
+  reason: string | null
+  evidenceDueAt: number | null
+}
+
 export type CardEvent =
   | { type: 'payment'; paymentRef: string; result: PaymentResult }
   | { type: 'refund'; refundId: string; result: TransferResult }
-  | { type: 'dispute_lost'; paymentRef: string }
+  | { type: 'dispute'; paymentRef: string; report: DisputeReport }
   | { type: 'ignored' }
 
 /** Amounts are minor units. Requests throw ProviderError. */

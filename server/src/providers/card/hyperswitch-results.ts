@@ -6,7 +6,11 @@ import type {
   TransferResult,
 } from '../payment-result.js'
 import { parseJson } from '../provider-request.js'
-import type { CardEvent } from './card-provider.js'
+import {
+  DISPUTE_STAGES,
+  type CardEvent,
+  type DisputeReport,
+} from './card-provider.js'
 
 const PAYMENT_FAILURE_REASONS = new Map<string, PaymentFailureReason>([
   ['failed', 'declined'],
@@ -24,23 +28,47 @@ export const paymentSchema = z.object({
 export const refundSchema = z.object({
   refund_id: z.string(),
   status: z.string(),
+  amount: z.int().optional(),
   error_message: z.string().nullish(),
 })
 
+// A dispute is recorded even when its details are unreadable.
+const disputeSchema = z.object({
+  dispute_id: z.string(),
+  payment_id: z.string(),
+  dispute_stage: z.enum(DISPUTE_STAGES).catch('dispute'),
+  dispute_status: z.string(),
+  amount: z
+    .string()
+    .regex(/^[1-9]\d{0,14}$/)
+    .transform(Number)
+    .nullable()
+    .catch(null),
+  currency: z.string(),
+  connector_dispute_id: z.string().nullable().catch(null),
+  connector_reason: z.string().nullable().catch(null),
+  challenge_required_by: z.iso
+    .datetime({ offset: true })
+    .transform(Date.parse)
+    .nullable()
+    .catch(null),
+})
+
 const webhookSchema = z.object({
-  event_type: z.string(),
   content: z.discriminatedUnion('type', [
     z.object({ type: z.literal('payment_details'), object: paymentSchema }),
     z.object({ type: z.literal('refund_details'), object: refundSchema }),
-    z.object({
-      type: z.literal('dispute_details'),
-      object: z.object({ payment_id: z.string() }),
-    }),
+    z.object({ type: z.literal('dispute_details'), object: disputeSchema }),
   ]),
 })
 
-/** Accepting a dispute concedes it, so the money is gone in both cases. */
-const LOST_DISPUTE_EVENTS = new Set(['dispute_lost', 'dispute_accepted'])
+/** Accepting a dispute concedes it. `dispute_expired` does not say who has the money, so it stays open for the operator. */
+const DISPUTE_RESULTS = new Map<string, DisputeReport['status']>([
+  ['dispute_lost', 'lost'],
+  ['dispute_accepted', 'lost'],
+  ['dispute_won', 'won'],
+  ['dispute_cancelled', 'won'],
+])
 
 export function getPaymentResult(
   payment: z.infer<typeof paymentSchema>,
@@ -61,7 +89,11 @@ export function getRefundResult(
   refund: z.infer<typeof refundSchema>,
 ): TransferResult {
   if (refund.status === 'succeeded')
-    return { status: 'succeeded', receipt: refund.refund_id }
+    return {
+      status: 'succeeded',
+      receipt: refund.refund_id,
+      amount: refund.amount,
+    }
   if (refund.status === 'failed') {
     return {
       status: 'failed',
@@ -69,6 +101,21 @@ export function getRefundResult(
     }
   }
   return { status: 'pending' }
+}
+
+function getDisputeReport(
+  dispute: z.infer<typeof disputeSchema>,
+): DisputeReport {
+  return {
+    providerRef: dispute.dispute_id,
+    acquirerRef: dispute.connector_dispute_id,
+    stage: dispute.dispute_stage,
+    status: DISPUTE_RESULTS.get(dispute.dispute_status) ?? 'open',
+    amount: dispute.amount,
+    currency: dispute.currency,
+    reason: dispute.connector_reason?.slice(0, 200) ?? null,
+    evidenceDueAt: dispute.challenge_required_by,
+  }
 }
 
 export function isSignatureValid(
@@ -101,8 +148,10 @@ export function parseCardEvent(rawBody: Buffer): CardEvent {
         result: getRefundResult(object),
       }
     case 'dispute_details':
-      return LOST_DISPUTE_EVENTS.has(webhook.event_type)
-        ? { type: 'dispute_lost', paymentRef: object.payment_id }
-        : { type: 'ignored' }
+      return {
+        type: 'dispute',
+        paymentRef: object.payment_id,
+        report: getDisputeReport(object),
+      }
   }
 }

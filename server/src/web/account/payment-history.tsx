@@ -3,6 +3,8 @@ import { formatDateTime } from '../../lib/dates.js'
 import { formatMoney } from '../../lib/money.js'
 import { getMpesaReceipt } from '../../modules/payments/payments.js'
 import type { PlanPayment } from '../../modules/plan-subscriptions/plan-purchases.js'
+import { getDisputeState } from '../../modules/refunds/disputes.js'
+import { isRefundFinished } from '../../modules/refunds/refunds.js'
 import { ItemList, ItemRow } from '../shared/components/item-list.js'
 import { Badge } from '../shared/components/status.js'
 import { usePage } from '../shared/page-context.js'
@@ -13,14 +15,15 @@ const STATUS_TONES = {
   refunding: 'warning',
   refunded: 'neutral',
   disputed: 'danger',
+  part_disputed: 'warning',
 } as const
 
 function getPaymentStatus({
   payment,
   refund,
 }: PlanPayment): keyof typeof STATUS_TONES {
-  if (refund) return refund.status === 'succeeded' ? 'refunded' : 'refunding'
-  return payment.disputeLostAt === null ? 'paid' : 'disputed'
+  if (refund) return isRefundFinished(refund) ? 'refunded' : 'refunding'
+  return getDisputeState(payment) ?? 'paid'
 }
 
 function PaymentRow({

@@ -34,6 +34,7 @@ const CLOSED_STATE_ICONS = {
   paid: 'check',
   void: 'slash',
   disputed: 'rotate-ccw',
+  part_disputed: 'rotate-ccw',
 } as const
 
 function BillLayout({

@@ -8,7 +8,7 @@ import type {
 import { ButtonLink } from '../shared/components/button.js'
 import type { IconName } from '../shared/components/icon.js'
 import { RichText } from '../shared/components/rich-text.js'
-import { StatusHero, type Tone } from '../shared/components/status.js'
+import { Notice, StatusHero, type Tone } from '../shared/components/status.js'
 import { usePage } from '../shared/page-context.js'
 import { RefundNotices } from '../shared/payment/refund-notices.js'
 import { useTranslator } from '../shared/use-translator.js'
@@ -98,7 +98,7 @@ export function OrderStatusPage({
 }): VNode {
   const { config } = usePage()
   const t = useTranslator('order-status')
-  const { shop, order, items } = tracking
+  const { shop, order, items, saleRefund } = tracking
   const { tone, icon, step, isFinal } = STATE_STYLES[state]
   const url = `/o/${order.token}`
   return (
@@ -113,7 +113,10 @@ export function OrderStatusPage({
       <StatusHero tone={tone} icon={icon} title={t(`states.${state}.title`)}>
         <RichText
           text={t(`states.${state}.message`, {
-            amount: formatMoney(order.total, order.currency),
+            amount: formatMoney(
+              saleRefund?.amount ?? order.total,
+              order.currency,
+            ),
           })}
         />
       </StatusHero>
@@ -132,6 +135,13 @@ export function OrderStatusPage({
         >
           {t('sendOnWhatsApp')}
         </ButtonLink>
+      )}
+      {order.disputedAmount > 0 && (
+        <Notice tone="info">
+          {t('disputed', {
+            amount: formatMoney(order.disputedAmount, order.currency),
+          })}
+        </Notice>
       )}
       <RefundNotices
         refunds={tracking.extraRefunds}

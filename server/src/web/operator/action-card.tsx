@@ -48,7 +48,11 @@ export function ActionCard({ url, action, form }: ActionCardProps): VNode {
               name={field}
               label={t(`fields.${field}`)}
               errorMessage={getFieldMessage(field)}
-              inputMode={field === 'amount' ? 'decimal' : undefined}
+              inputMode={
+                field === 'amount' || field === 'disputedAmount'
+                  ? 'decimal'
+                  : undefined
+              }
               autocomplete="off"
               maxLength={MAX_NOTE_LENGTH}
             />

@@ -13,6 +13,8 @@ type ActionField =
   | 'receipt'
   | 'paymentReference'
   | 'amount'
+  | 'disputedAmount'
+  | 'outcome'
   | 'checkedStatements'
 
 /** What the operator must type for each action. An action that takes a reason is a refusal. */
@@ -25,6 +27,10 @@ export const ACTION_FIELDS: Record<OperatorAction, ActionField[]> = {
   refund_retried: [],
   refund_marked_sent: ['reference'],
   refund_marked_failed: ['reason'],
+  dispute_marked_won: ['reference'],
+  dispute_marked_lost: ['reference'],
+  dispute_amount_entered: ['disputedAmount', 'reference'],
+  dispute_reviewed: ['outcome'],
   payout_started: [],
   payout_cancelled: [],
   payout_marked_sent: ['reference'],
@@ -49,6 +55,10 @@ export function parseActionForm(body: unknown): ActionForm {
     z.object(Object.fromEntries(fields.map((field) => [field, noteSchema]))),
     body,
   )
-  const { amount = '', ...notes } = values
-  return { action, note: Object.values(notes)[0] ?? '', typedAmount: amount }
+  const { amount, disputedAmount, ...notes } = values
+  return {
+    action,
+    note: Object.values(notes)[0] ?? '',
+    typedAmount: amount ?? disputedAmount ?? '',
+  }
 }

@@ -2,6 +2,7 @@ import type { ComponentChildren, VNode } from 'preact'
 import type { Context } from '../../context.js'
 import { countQueueRows } from '../../modules/operator/work-queue.js'
 import {
+  disputeQueue,
   idQueue,
   paymentQueue,
   payoutQueue,
@@ -19,6 +20,7 @@ const SECTION_ICONS = {
   ids: 'user-check',
   payments: 'help-circle',
   refunds: 'corner-up-left',
+  disputes: 'credit-card',
   payouts: 'send',
   shops: 'shopping-bag',
   audit: 'list',
@@ -43,6 +45,7 @@ export function loadNavigation(context: Context, section: Section): Navigation {
       ids: countQueueRows(context, idQueue),
       payments: countQueueRows(context, paymentQueue),
       refunds: countQueueRows(context, refundQueue),
+      disputes: countQueueRows(context, disputeQueue),
       payouts: countQueueRows(context, payoutQueue),
     },
   }

@@ -12,6 +12,7 @@ import {
   type WorkQueue,
 } from '../../modules/operator/work-queue.js'
 import {
+  disputeQueue,
   idQueue,
   paymentQueue,
   payoutQueue,
@@ -31,6 +32,7 @@ import {
   type DescribeRow,
 } from './record-handlers.js'
 import {
+  describeDispute,
   describeIdSubmission,
   describePayment,
   describePayout,
@@ -82,6 +84,7 @@ export function createOperatorRouter(context: Context): Router {
   addQueue('ids', idQueue, describeIdSubmission)
   addQueue('payments', paymentQueue, describePayment)
   addQueue('refunds', refundQueue, describeRefund)
+  addQueue('disputes', disputeQueue, describeDispute)
   addQueue('payouts', payoutQueue, describePayout)
 
   for (const side of ['front', 'back'] as const) {

@@ -4,7 +4,7 @@ import type { Business } from '../../db/schema/businesses.js'
 import type { Language } from '../../lib/languages.js'
 import type { Tone } from '../shared/components/status.js'
 
-/** How the console shows one ID submission, payment, refund, payout or shop. */
+/** How the console shows one ID submission, payment, refund, dispute, payout or shop. */
 export interface RecordView {
   /** The amount or name that identifies it in a list. */
   title: string

@@ -1,3 +1,4 @@
+import type { Dispute } from '../../db/schema/disputes.js'
 import type { IdSubmission } from '../../db/schema/id-verification.js'
 import type { Payment, Refund } from '../../db/schema/payments.js'
 import type { Payout } from '../../db/schema/payouts.js'
@@ -11,11 +12,13 @@ import {
   getTransferId,
   isPayoutUncovered,
 } from '../../modules/payouts/submit-payout.js'
+import { getReviewState } from '../../modules/settlement/dispute-reviews.js'
 import type { Tone } from '../shared/components/status.js'
 import {
   getBalanceFact,
   getCountryFact,
   listDestinationFacts,
+  listDisputeFacts,
   listOwnerFacts,
   listPaymentFacts,
 } from './record-facts.js'
@@ -30,6 +33,9 @@ const STATE_TONES = {
   refund_awaiting_approval: 'danger',
   refund_failed: 'danger',
   unresolved: 'danger',
+  dispute_open: 'warning',
+  dispute_overpaid: 'danger',
+  dispute_overturned: 'info',
   transfer_ready: 'warning',
   transfer_started: 'info',
   payouts_on_hold: 'neutral',
@@ -115,6 +121,25 @@ export function describeRefund(scope: ViewScope, refund: Refund): RecordView {
     facts: [
       ...listPaymentFacts(scope, payment),
       [scope.t('facts.failureReason'), refund.failureReason],
+      getBalanceFact(scope),
+    ],
+  }
+}
+
+export function describeDispute(
+  scope: ViewScope,
+  dispute: Dispute,
+): RecordView {
+  const payment = getPayment(scope.context, dispute.paymentId)
+  return {
+    ...describeState(scope, getReviewState(dispute)),
+    title:
+      dispute.amount === null
+        ? scope.t('unknownAmount')
+        : formatMoney(dispute.amount, payment.currency),
+    createdAt: dispute.createdAt,
+    facts: [
+      ...listDisputeFacts(scope, dispute, payment),
       getBalanceFact(scope),
     ],
   }

@@ -1,6 +1,7 @@
 import type { VNode } from 'preact'
 import type { Refund } from '../../../db/schema/payments.js'
 import { formatMoney } from '../../../lib/money.js'
+import { isRefundFinished } from '../../../modules/refunds/refunds.js'
 import { Notice } from '../components/status.js'
 import { useTranslator } from '../use-translator.js'
 
@@ -17,11 +18,14 @@ export function RefundNotices({
   const t = useTranslator('web')
   return (
     <>
-      {refunds.map(({ status, amount }) => (
+      {refunds.map((refund) => (
         <Notice tone="info">
-          {t(`payment.refund.${status === 'succeeded' ? 'done' : 'pending'}`, {
-            amount: formatMoney(amount, currency),
-          })}
+          {t(
+            `payment.refund.${isRefundFinished(refund) ? 'done' : 'pending'}`,
+            {
+              amount: formatMoney(refund.amount, currency),
+            },
+          )}
         </Notice>
       ))}
     </>
