@@ -19,7 +19,7 @@ const customerSchema = z
   .object({
     phone: z.string(),
     name: z.string(),
-    orderCount: z.int(),
+    orderCount: z.int().describe('Without cancelled orders'),
     amountSpent: z.int(),
     failedDeliveryCount: z.int(),
     isBlocked: z.boolean(),

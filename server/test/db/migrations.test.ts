@@ -97,6 +97,19 @@ describe('migrating from the first version', () => {
     ).toEqual({ payment: total, order: total })
   })
 
+  it("removes cancelled orders from each customer's order count", async () => {
+    const { db, currentDb } = await createFirstVersionDatabase()
+    const query = 'select order_count from customers order by row_id'
+    const expectedRows = currentDb.$client.prepare(query).all()
+    db.$client.exec(
+      `update customers set order_count =
+        (select count(*) from orders where business_id = customers.business_id and buyer_phone = customers.phone)`,
+    )
+    expect(db.$client.prepare(query).all()).not.toEqual(expectedRows)
+    runMigrations(db)
+    expect(db.$client.prepare(query).all()).toEqual(expectedRows)
+  })
+
   it('turns foreign keys back on', async () => {
     const { db } = await createFirstVersionDatabase()
     runMigrations(db)

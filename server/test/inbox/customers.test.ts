@@ -31,6 +31,16 @@ it('lists customers by their latest order, with its name and address', async () 
   ])
 })
 
+it("leaves a cancelled order out of a customer's order count", async () => {
+  const { api } = await setUpCustomer()
+  const [order] = (await api.get(`/customers/${buyerPhone}/orders`)).body.items
+  await api.post(`/orders/${order.id}/cancel`).expect(204)
+  expect((await api.get(`/customers/${buyerPhone}`)).body).toMatchObject({
+    orderCount: 1,
+    amountSpent: 2_000_00,
+  })
+})
+
 it.each(['wanjiku', '0722 345'])('finds a customer by %j', async (search) => {
   const { api } = await setUpCustomer()
   expect(

@@ -50,6 +50,7 @@ export const customers = sqliteTable(
     name: text().notNull(),
     nameTerms: text().notNull(),
     lastOrderNumber: integer().notNull(),
+    /** Without cancelled orders. */
     orderCount: integer().notNull(),
     amountSpent: integer().notNull(),
     failedDeliveryCount: integer().notNull(),

@@ -69,7 +69,6 @@ export function updateOrderSummaries(
 ): void {
   const getChange = (measure: (order: Order) => number | boolean): number =>
     Number(measure(after)) - (before ? Number(measure(before)) : 0)
-  const newOrderCount = before ? 0 : 1
 
   getCountsUpsert(context).run({
     businessId: after.businessId,
@@ -77,11 +76,11 @@ export function updateOrderSummaries(
     paid: getChange((order) => order.stage === 'paid'),
     out: getChange((order) => order.stage === 'out'),
     done: getChange((order) => order.stage === 'done'),
-    total: newOrderCount,
+    total: before ? 0 : 1,
   })
   getCustomerUpsert(context).run({
     ...after,
-    orderCount: newOrderCount,
+    orderCount: getChange((order) => order.status !== 'cancelled'),
     amountSpent: getChange(getAmountSpent),
     failedDeliveryCount: Math.max(
       getChange((order) => order.status === 'failed'),
