@@ -13,12 +13,19 @@ import {
   createOrderMutation,
   getOrderQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { IDEMPOTENCY_HEADER } from '@/api/idempotency'
 import { setFieldErrors } from '@/lib/error-message'
 import { showToast } from '@/lib/toast'
-import { createOrderSchema, type OrderForm } from '@/schemas/order.schema'
+import {
+  createOrderSchema,
+  type OrderForm,
+  type OrderFormValues,
+} from '@/schemas/order.schema'
 
 import { useActiveBusiness } from './use-active-business'
 import { useDebouncedValue } from './use-debounced-value'
+import { useDraft } from './use-draft'
+import { useFormDraft, type FormContent } from './use-form-draft'
 import { useLeaveScreen } from './use-leave-screen'
 import { useOrderQuote } from './use-orders'
 import { useZodForm } from './use-zod-form'
@@ -28,6 +35,7 @@ const CODE_DEBOUNCE_MS = 500
 interface OrderFormState {
   form: OrderForm
   quoteQuery: UseQueryResult<OrderQuote>
+  hasUnsavedChanges: boolean
   isSaving: boolean
   submitForm: () => Promise<void>
 }
@@ -38,6 +46,7 @@ export function useOrderForm(): OrderFormState {
   const { id: businessId, country, onlineMethods } = useActiveBusiness()
   const queryClient = useQueryClient()
   const [hasAreas, setHasAreas] = useState(false)
+  const draft = useDraft<FormContent<OrderFormValues>>('/order/new')
   const form = useZodForm(createOrderSchema(country, hasAreas), {
     lines: [],
     buyerName: '',
@@ -47,6 +56,7 @@ export function useOrderForm(): OrderFormState {
     note: '',
     method: onlineMethods[0] ?? 'cod',
     discountCode: '',
+    ...draft.restoredContent?.changes,
   })
   const [lines, areaId, typedCode] = useWatch({
     control: form.control,
@@ -82,10 +92,16 @@ export function useOrderForm(): OrderFormState {
     },
   })
 
+  const { hasUnsavedChanges } = useFormDraft(draft, form, {
+    isSubmitted: createOrder.isSuccess,
+  })
+
   const submitForm = form.handleSubmit(
     (values) =>
       createOrder.mutate({
         path: { businessId },
+        // One key for the draft's lifetime, so a restored form cannot add its order twice.
+        headers: { [IDEMPOTENCY_HEADER]: draft.id },
         body: {
           ...values,
           lines: values.lines.map(({ variantId, quantity }) => ({
@@ -101,6 +117,7 @@ export function useOrderForm(): OrderFormState {
   return {
     form,
     quoteQuery,
+    hasUnsavedChanges,
     isSaving: createOrder.isPending || createOrder.isSuccess,
     submitForm,
   }

@@ -22,7 +22,7 @@ export const EMPTY_BILL_LINE = { description: '', quantity: '1', unitPrice: '' }
 
 type LineValues = typeof EMPTY_BILL_LINE
 
-interface BillValues {
+export interface BillValues {
   customerName: string
   customerPhone: string
   language: BillInput['language']

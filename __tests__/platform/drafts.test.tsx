@@ -22,7 +22,9 @@ import {
   setUpApp,
   waitUntil,
 } from '../support'
+import { holdNextResponse } from '../support/held-response'
 import { createDraft, editDraft } from '../support/test-marketing'
+import { addVariant } from '../support/test-orders'
 
 const server = setUpApp()
 
@@ -131,6 +133,21 @@ describe('a product draft', () => {
     await waitForNoDrafts(device)
   })
 
+  it('waits below the screen of a notification that started the app', async () => {
+    const seller = await createSeller(server)
+    const device = await startNewProduct(seller)
+    device.notifications.addPressListener.mockImplementation((listener) => {
+      listener({ id: '1', businessId: seller.business.id, path: '/bills' })
+      return () => undefined
+    })
+
+    const { getPathname } = await restartApp('/')
+    await waitFor(() => expect(getPathname()).toBe('/bills'))
+    await pressButton('Back')
+
+    expect(await screen.findByDisplayValue('900')).toBeOnTheScreen()
+  })
+
   it('is not restored once it is saved', async () => {
     const seller = await createSeller(server)
     const device = await startNewProduct(seller)
@@ -204,5 +221,45 @@ describe('campaign text typed offline', () => {
     expect(
       await screen.findByText(/was changed on another phone/),
     ).toBeOnTheScreen()
+  })
+})
+
+describe('a restart before the response arrives', () => {
+  async function submitBeforeAndAfterRestart(buttonName: string) {
+    const { waitForServer } = holdNextResponse()
+    await pressButton(buttonName)
+    await waitForServer()
+    await restartApp('/')
+    await pressButton(buttonName)
+  }
+
+  it('does not add the restored order twice', async () => {
+    const seller = await createSeller(server)
+    await addVariant(seller)
+    await renderApp('/order/new', { seller })
+    await pressButton('Choose a product')
+    await pressButton(/100 in stock/)
+    await fillField('Name', 'Amina Wanjiru')
+    await fillField('Phone number', '0712 345 678')
+
+    await submitBeforeAndAfterRestart('Add order · KES 2,000')
+
+    expect(
+      await screen.findByText(/your order #1001 comes to/),
+    ).toBeOnTheScreen()
+  })
+
+  it('does not send the restored bill twice', async () => {
+    const seller = await createSeller(server)
+    await renderApp('/bills/new', { seller })
+    await fillField('Name', 'Amina Wanjiru')
+    await fillField('Phone number', '0712 345 678')
+    await fillField('Item 1', 'Kikoi scarf')
+    await fillField('Price each', '1500')
+
+    await submitBeforeAndAfterRestart('Send bill · KES 1,500')
+
+    await screen.findByText('INV-0001')
+    expect((await seller.api.get('/bills')).items).toHaveLength(1)
   })
 })

@@ -8,14 +8,21 @@ import {
   getBillQueryKey,
   sendBillMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { IDEMPOTENCY_HEADER } from '@/api/idempotency'
 import { UnsavedChangesGuard } from '@/components/form'
 import { StackScreen } from '@/components/layout'
 import { useActiveBusiness } from '@/hooks/use-active-business'
+import { useDraft } from '@/hooks/use-draft'
+import { useFormDraft, type FormContent } from '@/hooks/use-form-draft'
 import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { setFieldErrors } from '@/lib/error-message'
 import { showToast } from '@/lib/toast'
-import { createBillSchema, getBillValues } from '@/schemas/bill.schema'
+import {
+  createBillSchema,
+  getBillValues,
+  type BillValues,
+} from '@/schemas/bill.schema'
 
 import { CustomerFieldsCard } from './customer-fields-card'
 import { DueDateCard } from './due-date-card'
@@ -31,11 +38,13 @@ export function BillEditor({ sourceBill }: BillEditorProps): ReactElement {
   const { t } = useTranslation(['bills', 'errors'])
   const business = useActiveBusiness()
   const queryClient = useQueryClient()
-  const form = useZodForm(
-    createBillSchema(business),
-    getBillValues(business, sourceBill),
+  const draft = useDraft<FormContent<BillValues>>(
+    sourceBill ? `/bills/new?sourceBillId=${sourceBill.id}` : '/bills/new',
   )
-  const { isDirty } = form.formState
+  const form = useZodForm(createBillSchema(business), {
+    ...getBillValues(business, sourceBill),
+    ...draft.restoredContent?.changes,
+  })
   const path = { businessId: business.id }
 
   const leaveScreen = useLeaveScreen()
@@ -51,8 +60,13 @@ export function BillEditor({ sourceBill }: BillEditorProps): ReactElement {
     },
     onError: (error) => setFieldErrors(form, error),
   })
+  const { hasUnsavedChanges } = useFormDraft(draft, form, {
+    isSubmitted: sendBill.isSuccess,
+  })
+  // One key for the draft's lifetime, so a restored form cannot send its bill twice.
+  const headers = { [IDEMPOTENCY_HEADER]: draft.id }
   const submitForm = form.handleSubmit(
-    (body) => sendBill.mutate({ path, body }),
+    (body) => sendBill.mutate({ path, headers, body }),
     () => showToast(t('errors:codes.validation_failed'), 'error'),
   )
   const isSaving = sendBill.isPending || sendBill.isSuccess
@@ -67,7 +81,10 @@ export function BillEditor({ sourceBill }: BillEditorProps): ReactElement {
       <CustomerFieldsCard form={form} />
       <LineFieldsCard form={form} />
       <DueDateCard form={form} />
-      <UnsavedChangesGuard hasUnsavedChanges={isDirty} isSaving={isSaving} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={hasUnsavedChanges}
+        isSaving={isSaving}
+      />
     </StackScreen>
   )
 }

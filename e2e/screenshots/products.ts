@@ -72,6 +72,20 @@ test('product editor', async ({ page, openApp, server }) => {
   await captureScreen(page, 'product-editor-delete')
 })
 
+test('restored product draft', async ({ page, openApp, seller }) => {
+  await openApp('/product/new', { seller })
+  await choosePhotos(
+    getButton(page, 'Choose from library'),
+    BULK_PHOTO_PATHS.slice(0, 2),
+  )
+  await getButton(page, 'Photo 2').waitFor()
+  await page.getByLabel('Price', { exact: true }).fill('1500')
+  await page.getByLabel('Name').fill('Linen shirt')
+  await page.goto('/')
+  await page.getByText(/^You receive/).waitFor()
+  await captureScreen(page, 'product-draft-restored')
+})
+
 test('first product', async ({ page, openApp, seller, context }) => {
   await openApp('/products', { seller })
   await page.getByText('Add your first product').waitFor()

@@ -15,8 +15,8 @@ import { joinLabels } from '@/lib/order-labels'
 export default function NewOrderScreen(): ReactElement {
   const { t } = useTranslation(['orders', 'common'])
   const { formatMoney } = useMoney()
-  const { form, quoteQuery, isSaving, submitForm } = useOrderForm()
-  const { isDirty } = form.formState
+  const { form, quoteQuery, hasUnsavedChanges, isSaving, submitForm } =
+    useOrderForm()
   // A paused quote is that of earlier lines, so its total would be wrong.
   const quote = quoteQuery.isPaused ? undefined : quoteQuery.data
   const hasQuoteFailed =
@@ -65,7 +65,10 @@ export default function NewOrderScreen(): ReactElement {
       <LinesCard form={form} quote={quote} />
       <BuyerFieldsCard form={form} areas={quoteQuery.data?.areas ?? []} />
       {renderPayment()}
-      <UnsavedChangesGuard hasUnsavedChanges={isDirty} isSaving={isSaving} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={hasUnsavedChanges}
+        isSaving={isSaving}
+      />
     </StackScreen>
   )
 }
