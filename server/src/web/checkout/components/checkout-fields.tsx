@@ -7,6 +7,7 @@ import { getCashLimit } from '../../../modules/businesses/businesses.js'
 import type { Quote } from '../../../modules/checkout/quote.js'
 import {
   CheckboxField,
+  EmailField,
   SelectField,
   TextAreaField,
   TextField,
@@ -121,11 +122,9 @@ export function CheckoutFields({
       <section class="stack">
         <h2>{t('sections.extras')}</h2>
         <TextAreaField name="note" label={t('fields.note')} isOptional />
-        <TextField
+        <EmailField
           name="buyerEmail"
           label={t('fields.buyerEmail')}
-          type="email"
-          autocomplete="email"
           isOptional
         />
         <CheckboxField

@@ -22,7 +22,7 @@ interface TextFieldProps
       HTMLAttributes,
       'inputMode' | 'autocapitalize' | 'autofocus' | 'spellcheck'
     > {
-  type?: 'text' | 'tel' | 'email'
+  type?: 'text' | 'tel'
   autocomplete?: string
   placeholder?: string
   maxLength?: number
@@ -138,6 +138,19 @@ export function TextField({
           {button}
         </div>
       )}
+    />
+  )
+}
+
+/** Not `type="email"`: a browser would refuse a pasted address for its invisible marks, which the server removes. */
+export function EmailField(props: TextFieldProps): VNode {
+  return (
+    <TextField
+      inputMode="email"
+      autocomplete="email"
+      autocapitalize="none"
+      spellcheck={false}
+      {...props}
     />
   )
 }

@@ -1,7 +1,7 @@
 import type { VNode } from 'preact'
 import type { Variant } from '../../../db/schema/catalog.js'
 import { Button } from '../../shared/components/button.js'
-import { SelectField, TextField } from '../../shared/components/fields.js'
+import { EmailField, SelectField } from '../../shared/components/fields.js'
 import { Form } from '../../shared/components/form.js'
 import { Notice } from '../../shared/components/status.js'
 import { useTranslator } from '../../shared/use-translator.js'
@@ -43,10 +43,8 @@ export function RestockForm({
           options={options}
         />
       )}
-      <TextField
+      <EmailField
         name="email"
-        type="email"
-        autocomplete="email"
         label={t('subscribe.email')}
         hint={t('restock.hint')}
         button={<Button>{t('restock.submit')}</Button>}

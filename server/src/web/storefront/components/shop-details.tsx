@@ -3,7 +3,7 @@ import type { Business } from '../../../db/schema/businesses.js'
 import { getWhatsAppUrl } from '../../../lib/urls.js'
 import { AmountRow } from '../../shared/components/amount-list.js'
 import { Button, ButtonLink } from '../../shared/components/button.js'
-import { TextField } from '../../shared/components/fields.js'
+import { EmailField } from '../../shared/components/fields.js'
 import { Form } from '../../shared/components/form.js'
 import { Notice } from '../../shared/components/status.js'
 import { formatDeliveryFee } from '../../shared/delivery-fee.js'
@@ -70,10 +70,8 @@ function Subscribe({
         <Notice tone="success">{t('subscribe.done')}</Notice>
       ) : (
         <Form action={`/${shop.slug}/subscribe#subscribe`} state={form}>
-          <TextField
+          <EmailField
             name="email"
-            type="email"
-            autocomplete="email"
             label={t('subscribe.email')}
             hint={t('subscribe.consent', { shopName: shop.name })}
             button={<Button>{t('subscribe.submit')}</Button>}
