@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { CURRENCY_EXPONENTS, type Currency } from './countries.js'
 import { createFieldError } from './errors.js'
+import { normalizeTypedValue } from './typed-value.js'
 
 /** 50 lines of the largest quantity at this price stay a safe integer. */
 const MAX_AMOUNT = 10_000_000_000
@@ -72,7 +73,7 @@ export function parseAmount(
   currency: string,
   field: string,
 ): number {
-  const digits = text.trim().replace(CURRENCY_MARKS, '')
+  const digits = normalizeTypedValue(text).replace(CURRENCY_MARKS, '')
   if (digits === '') throw createFieldError({ [field]: 'required' })
   const [, whole, fraction = ''] = TYPED_AMOUNT.exec(digits) ?? []
   if (whole === undefined) {
