@@ -7,7 +7,7 @@ import { formatMoney } from '../../lib/money.js'
 import { getBusiness } from '../businesses/businesses.js'
 import { notifyMembers } from '../notifications/notify.js'
 import { addOrderProblem } from '../orders/order-problems.js'
-import { getAmountDue } from '../orders/order-state.js'
+import { getAmountDue, listActionReasons } from '../orders/order-state.js'
 import { getOrderById } from '../orders/order-store.js'
 import { discardFailedTexts } from '../orders/order-texts.js'
 import { recordOrderEvent } from '../orders/order-timeline.js'
@@ -53,18 +53,11 @@ export function markDelivered(
       recordOrderEvent(context, orderId, outcome, RIDER_ACTOR, {
         amount: cashCollected,
       })
-    if (outcome === 'short_cash' || outcome === 'extra_cash')
-      addOrderProblem(context, orderId, outcome)
-    // The rider is told to take no cash while M-Pesa's confirmation is missing.
-    const isAwaitingMpesa =
-      outcome === 'short_cash' &&
-      order.problems.includes('missing_confirmation')
-    notifyAboutDelivery(
-      context,
-      order,
-      isAwaitingMpesa ? 'unconfirmed' : outcome,
-      cashCollected,
-    )
+    const notificationType =
+      outcome === 'short_cash' || outcome === 'extra_cash'
+        ? flagCashProblem(context, orderId, outcome)
+        : outcome
+    notifyAboutDelivery(context, order, notificationType, cashCollected)
     return discardFailedTexts(context, orderId)
   })
 }
@@ -91,6 +84,18 @@ export function markDeliveryFailed(
 function getOutcome(amountDue: number, cashCollected: number): DeliveryOutcome {
   if (amountDue === 0) return cashCollected > 0 ? 'extra_cash' : 'delivered'
   return cashCollected < amountDue ? 'short_cash' : 'delivered_for_cash'
+}
+
+/** Returns what to tell the seller: `unconfirmed` when Needs action withholds `problem` until M-Pesa confirms. */
+function flagCashProblem(
+  context: Context,
+  orderId: string,
+  problem: 'short_cash' | 'extra_cash',
+): DeliveryOutcome | 'unconfirmed' {
+  const order = addOrderProblem(context, orderId, problem)
+  return listActionReasons(order, context.clock.now()).includes(problem)
+    ? problem
+    : 'unconfirmed'
 }
 
 function notifyAboutDelivery(

@@ -118,19 +118,12 @@ export function getOrderDetail(
 }
 
 function listNotices(context: Context, order: Order): OrderNotice[] {
-  // A buyer whose payment awaits confirmation must not be asked to pay again.
-  const isReportedPaid = order.problems.includes('missing_confirmation')
-  return listActionReasons(order, context.clock.now())
-    .filter(
-      (reason) =>
-        !isReportedPaid || (reason !== 'unpaid' && reason !== 'short_cash'),
-    )
-    .map((reason) => ({
-      reason,
-      amount: getReasonAmount(context, order, reason),
-      action: getReasonAction(reason),
-      isDismissible: isDismissible(reason),
-    }))
+  return listActionReasons(order, context.clock.now()).map((reason) => ({
+    reason,
+    amount: getReasonAmount(context, order, reason),
+    action: getReasonAction(reason),
+    isDismissible: isDismissible(reason),
+  }))
 }
 
 function listDetailItems(context: Context, order: Order): DetailItem[] {

@@ -25,6 +25,9 @@ export function deriveInboxFields(
   }
 }
 
+/** The buyer is not asked for money while a payment of theirs awaits confirmation. */
+const UNPAID_REASONS: ActionReason[] = ['unpaid', 'short_cash']
+
 /** Why the order is in Needs action, the most urgent reason first. */
 export function listActionReasons(
   order: OrderState,
@@ -41,7 +44,9 @@ export function listActionReasons(
     now - order.createdAt >= UNPAID_TIMEOUT_MS
   )
     reasons.push('unpaid')
-  return reasons
+  return reasons.includes('missing_confirmation')
+    ? reasons.filter((reason) => !UNPAID_REASONS.includes(reason))
+    : reasons
 }
 
 function getStage({ status, itemsReturnedAt }: OrderState): OrderStage {
