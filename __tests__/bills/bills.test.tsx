@@ -13,7 +13,7 @@ import {
 import { holdNextResponse } from '../support/held-response'
 import { waitForFreshQueries } from '../support/request-log'
 import { addCashOrder } from '../support/test-deliveries'
-import { loseCardDispute } from '../support/test-disputes'
+import { disputeCardPayment } from '../support/test-disputes'
 import { addBill, startMpesaPayment } from '../support/test-payments'
 
 const server = setUpApp()
@@ -209,7 +209,7 @@ it('explains the refund of a wrong amount', async () => {
 
 it('shows a bill as reversed after a lost dispute', async () => {
   const { seller, bill } = await setUpBill()
-  await loseCardDispute(server, bill.url)
+  await disputeCardPayment(server, bill.url, 'lose-dispute')
   await renderApp(`/bills/${bill.id}`, { seller })
 
   expect(await screen.findByText('Reversed')).toBeOnTheScreen()

@@ -1,4 +1,4 @@
-import { loseCardDispute } from '../../__tests__/support/test-disputes'
+import { disputeCardPayment } from '../../__tests__/support/test-disputes'
 import {
   answerMpesaPrompt,
   captureScreen,
@@ -173,16 +173,21 @@ test('a bill paid in the wrong amount', async ({
   await captureScreen(page, 'bill-refund')
 })
 
-test('a disputed bill', async ({ page, openApp, seller, server }) => {
-  const bill = await sendBill(seller)
-  await loseCardDispute(server, bill.url)
-  await openApp('/bills', { seller })
-  await page.getByText('Reversed').waitFor()
-  await captureScreen(page, 'bills-list-disputed')
-  await page.getByText(bill.customerName).click()
-  await page.getByText('Card dispute lost', { exact: true }).waitFor()
-  await captureScreen(page, 'bill-disputed')
+for (const [name, action, badge] of [
+  ['disputed', 'lose-dispute', 'Reversed'],
+  ['part-disputed', 'lose-partial-dispute', 'Partly reversed'],
+] as const) {
+  test(`a ${name} bill`, async ({ page, openApp, seller, server }) => {
+    const bill = await sendBill(seller)
+    await disputeCardPayment(server, bill.url, action)
+    await openApp('/bills', { seller })
+    await page.getByText(badge).waitFor()
+    await captureScreen(page, `bills-list-${name}`)
+    await page.getByText(bill.customerName).click()
+    await page.getByText('Card dispute lost', { exact: true }).waitFor()
+    await captureScreen(page, `bill-${name}`)
 
-  await page.goto(bill.url)
-  await captureBothLanguages(page, 'bill-disputed')
-})
+    await page.goto(bill.url)
+    await captureBothLanguages(page, `bill-${name}`)
+  })
+}

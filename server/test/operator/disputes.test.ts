@@ -125,9 +125,11 @@ it('debits a dispute in another currency by the amount that the operator enters'
   expect(readBalance()).toBe(1_426_50)
 })
 
-it('lists a lost dispute that is won at a later stage', async () => {
+it("lists a lost dispute that is won at a later stage, with the shop's debit", async () => {
   const { card, readDisputePage } = await setUpConsole()
   await card.loseDispute()
   await card.updateDispute({ stage: 'arbitration', status: 'won' })
-  expect(await readDisputePage()).toContain('Won on appeal')
+  expect(await readDisputePage()).toMatch(
+    /Won on appeal.+Taken from the shop<\/dt><dd>KES\s1,902</s,
+  )
 })

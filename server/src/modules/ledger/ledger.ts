@@ -1,4 +1,4 @@
-import { desc, eq } from 'drizzle-orm'
+import { and, desc, eq } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { ledgerEntries, type LedgerEntry } from '../../db/schema/ledger.js'
 
@@ -11,6 +11,21 @@ export function getBalance(context: Context, businessId: string): number {
     .limit(1)
     .get()
   return lastEntry?.balanceAfter ?? 0
+}
+
+/** What a lost dispute took from the balance: 0 if a refund had already taken it. */
+export function getDisputeDebit(context: Context, disputeId: string): number {
+  const entry = context.db
+    .select()
+    .from(ledgerEntries)
+    .where(
+      and(
+        eq(ledgerEntries.sourceId, disputeId),
+        eq(ledgerEntries.type, 'dispute'),
+      ),
+    )
+    .get()
+  return entry ? -entry.amount : 0
 }
 
 /** A second entry of one type for one source violates a unique index, so nothing is booked twice. */

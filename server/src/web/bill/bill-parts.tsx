@@ -61,7 +61,7 @@ export function BillLinks({
   const path = getBillPath(bill)
   return (
     <div class="stack stack-tight">
-      {state === 'paid' && (
+      {(state === 'paid' || state === 'part_disputed') && (
         <ButtonLink icon="download" href={`${path}/receipt.pdf`}>
           {t('page.download.receipt')}
         </ButtonLink>

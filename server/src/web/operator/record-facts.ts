@@ -6,7 +6,7 @@ import { formatMoney } from '../../lib/money.js'
 import { formatPhone } from '../../lib/phone.js'
 import { getUser } from '../../modules/auth/users.js'
 import { formatBillNumber, getBillById } from '../../modules/bills/bills.js'
-import { getBalance } from '../../modules/ledger/ledger.js'
+import { getBalance, getDisputeDebit } from '../../modules/ledger/ledger.js'
 import { getOrderById } from '../../modules/orders/order-store.js'
 import { getReceivedAmount } from '../../modules/payments/payments.js'
 import { formatDestination } from '../../modules/payouts/payout-messages.js'
@@ -77,6 +77,7 @@ export function listDisputeFacts(
   const sentRefund = refund?.status === 'succeeded' ? refund : undefined
   return [
     [t('facts.overpaid'), formatAmount(getOverpaidAmount(context, payment.id))],
+    [t('facts.shopDebit'), formatAmount(getDisputeDebit(context, dispute.id))],
     [t('facts.evidenceDue'), formatTime(dispute.evidenceDueAt)],
     [t('facts.disputeReason'), dispute.reason],
     [t('facts.disputeReference'), dispute.providerRef],
