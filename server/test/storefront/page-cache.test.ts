@@ -1,9 +1,18 @@
 import { describe, expect, it } from 'vitest'
-import { eq } from 'drizzle-orm'
+import { eq, getTableColumns } from 'drizzle-orm'
+import { variants } from '../../src/db/schema/catalog.js'
 import { discounts } from '../../src/db/schema/promotions.js'
+import { runTransaction } from '../../src/db/transaction.js'
 import { updateBusiness } from '../../src/modules/businesses/businesses.js'
+import { setStock } from '../../src/modules/inventory/stock.js'
+import { findShop } from '../../src/modules/storefront/shops.js'
 import { createSeller } from '../support/sellers.js'
-import { insertDiscount, insertProduct } from '../support/shop-data.js'
+import {
+  getStock,
+  insertDiscount,
+  insertProduct,
+} from '../support/shop-data.js'
+import { setUpCheckout, setUpShop } from '../support/storefront.js'
 import { createTestServer } from '../support/test-server.js'
 
 async function setUpShopPage() {
@@ -37,6 +46,60 @@ describe('the page cache', () => {
     updateBusiness(server.context, business.id, { name: 'Renamed Shop' })
     const response = await getPage({ 'If-None-Match': etag })
     expect(response.text).toContain('Renamed Shop')
+  })
+})
+
+describe('the page cache of a shop that sells', () => {
+  const getVersion = (server, shop) =>
+    findShop(server.context, shop.slug).storefrontVersion
+
+  it("keeps the shop's pages after a sale that leaves more than one unit", async () => {
+    const { server, shop, buyer, variantId } = await setUpCheckout()
+    const versionBefore = getVersion(server, shop)
+    await buyer.buyNow(shop, variantId, { paymentMethod: 'cod' })
+    expect(getStock(server, variantId)).toBe(4)
+    expect(getVersion(server, shop)).toBe(versionBefore)
+  })
+
+  it.each([
+    ['storefront', ''],
+    ["product's page", '/p/1'],
+    ["related product's page", '/p/2'],
+  ])('serves a current %s at every stock level', async (_name, pagePath) => {
+    const { server, shop } = await setUpShop()
+    const { context } = server
+    const { variantId } = insertProduct(server, shop, { stock: 12 })
+    insertProduct(server, shop)
+    const getHtml = async () =>
+      (await server.http.get(`/${shop.slug}${pagePath}`).expect(200)).text
+    await getHtml()
+    for (const stock of [11, 10, 9, 8, 7, 6, 5, 4, 3, 2, 1, 0, 1, 2, 0, 12]) {
+      const variant = context.db
+        .select()
+        .from(variants)
+        .where(eq(variants.id, variantId))
+        .get()
+      runTransaction(context, () => setStock(context, variant, stock))
+      const htmlAfterChange = await getHtml()
+      // Any write to the business invalidates all of its pages.
+      updateBusiness(context, shop.id, { name: shop.name })
+      expect(htmlAfterChange, `stock ${stock}`).toBe(await getHtml())
+    }
+  })
+
+  it('is invalidated by a write to any variant column other than stock', async () => {
+    const { server, shop } = await setUpCheckout()
+    const ignoredColumns = Object.entries(getTableColumns(variants))
+      .filter(([name, column]) => {
+        const versionBefore = getVersion(server, shop)
+        server.context.db
+          .update(variants)
+          .set({ [name]: column })
+          .run()
+        return getVersion(server, shop) === versionBefore
+      })
+      .map(([name]) => name)
+    expect(ignoredColumns).toEqual(['stock'])
   })
 })
 

@@ -12,17 +12,13 @@ export interface ProductDetails extends Product {
   variants: Variant[]
 }
 
+const isRequestedProduct = and(
+  eq(products.businessId, sql.placeholder('businessId')),
+  eq(products.itemNumber, sql.placeholder('itemNumber')),
+)
+
 const selectProduct = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(products)
-    .where(
-      and(
-        eq(products.businessId, sql.placeholder('businessId')),
-        eq(products.itemNumber, sql.placeholder('itemNumber')),
-      ),
-    )
-    .prepare(),
+  db.select().from(products).where(isRequestedProduct).prepare(),
 )
 
 const selectVariants = definePreparedQuery((db) =>
@@ -52,6 +48,27 @@ export function findProductDetails(
       variants: selectVariants(context).all({ productId: product.id }),
     }
   )
+}
+
+const selectStockLevels = definePreparedQuery((db) =>
+  db
+    .select({ stock: variants.stock })
+    .from(products)
+    .innerJoin(variants, eq(variants.productId, products.id))
+    .where(and(isRequestedProduct, isNull(variants.archivedAt)))
+    .orderBy(variants.position)
+    .prepare(),
+)
+
+/** The `stock` of each variant that `findProductDetails` returns. */
+export function listStockLevels(
+  context: Context,
+  businessId: string,
+  itemNumber: number,
+): number[] {
+  return selectStockLevels(context)
+    .all({ businessId, itemNumber })
+    .map((row) => row.stock)
 }
 
 export function isForSale(product: Product): boolean {

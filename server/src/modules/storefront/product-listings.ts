@@ -13,10 +13,15 @@ import { sortSizes } from './sizes.js'
 const STOREFRONT_PAGE_SIZE = 24
 const RELATED_PRODUCT_COUNT = 4
 
-export interface ListedVariant {
-  id: string
-  size: string | null
-  stock: number
+/**
+ * Describes the variants that can be bought. It must not tell stock levels above 1 apart,
+ * because a change between them leaves a shop's cached pages in place.
+ */
+interface ListingAvailability {
+  sizes: (string | null)[]
+  /** Null unless exactly one variant can be bought. */
+  onlyVariantId: string | null
+  isLastUnit: boolean
 }
 
 export interface ProductListing {
@@ -24,10 +29,8 @@ export interface ProductListing {
   name: string
   price: number
   coverImageId: string | null
-  unlimited: boolean
   soldOut: boolean
-  /** Only those that can be bought. */
-  variants: ListedVariant[]
+  availability: ListingAvailability
 }
 
 export interface ListingFilter {
@@ -48,6 +51,14 @@ const isListed = and(
   isNull(products.archivedAt),
 )
 
+const availability = sql`(
+  select json_object(
+    'sizes', json_group_array(size order by position),
+    'onlyVariantId', iif(count(*) = 1, variants.id, null),
+    'isLastUnit', json(iif(not unlimited and sum(stock) = 1, 'true', 'false'))
+  ) from variants where ${isVariantInStock}
+)`.mapWith((json: string): ListingAvailability => JSON.parse(json))
+
 function defineListingQuery(
   rowCount: number,
   condition: SQL,
@@ -60,12 +71,8 @@ function defineListingQuery(
         name: products.name,
         price: products.price,
         coverImageId: sql<string | null>`photos ->> 0`,
-        unlimited: products.unlimited,
         soldOut: products.soldOut,
-        variants:
-          sql`(select json_group_array(json_object('id', variants.id, 'size', size, 'stock', stock) order by position) from variants where ${isVariantInStock})`.mapWith(
-            (json: string): ListedVariant[] => JSON.parse(json),
-          ),
+        availability,
       })
       .from(products)
       .where(and(isListed, condition))

@@ -5,7 +5,7 @@ import { businesses, type Business } from '../../db/schema/businesses.js'
 import { storefrontVersions } from '../../db/schema/storefront.js'
 
 export interface Shop extends Business {
-  /** Changes whenever anything on the shop's public pages may have. */
+  /** Changes whenever anything on the shop's public pages may have, apart from stock levels above 1. */
   storefrontVersion: number
 }
 

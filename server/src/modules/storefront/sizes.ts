@@ -25,11 +25,8 @@ function getSizeRank(size: string): number {
 
 /** Without duplicates in any letter case: letter sizes from small to large, then the others in numeric order. */
 export function sortSizes(sizes: (string | null)[]): string[] {
-  const sizesByKey = new Map(
-    sizes.flatMap((size) =>
-      size ? [[size.toUpperCase(), size] as const] : [],
-    ),
-  )
+  const sizesByKey = new Map<string, string>()
+  for (const size of sizes) if (size) sizesByKey.set(size.toUpperCase(), size)
   return [...sizesByKey.values()].sort(
     (first, second) =>
       getSizeRank(first) - getSizeRank(second) ||

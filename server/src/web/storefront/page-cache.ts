@@ -1,8 +1,8 @@
+import { hash } from 'node:crypto'
 import { gzipSync } from 'node:zlib'
 import { LRUCache } from 'lru-cache'
 import type { VNode } from 'preact'
 import type { Context } from '../../context.js'
-import { hashText } from '../../lib/tokens.js'
 import type { DiscountCheck } from '../../modules/discounts/redemption.js'
 import { getLanguage } from '../shared/language.js'
 import { setQueryParameters } from '../shared/query-string.js'
@@ -13,8 +13,19 @@ import type { ShopRequest } from './shop-handler.js'
 
 const MAX_CACHE_BYTES = 16 * 1024 * 1024
 
+interface CacheablePage {
+  /** The page's path, with only the parameters that it depends on. */
+  url: string
+  /** May set the response's status. */
+  render: () => VNode
+  /** The result for the link's `?code=`, which the page shows as a notice. */
+  discountCheck: DiscountCheck | undefined
+  /** Those that the page shows, since `storefrontVersion` ignores changes between levels above 1. */
+  stockLevels?: number[]
+}
+
 interface CachedPage {
-  storefrontVersion: number
+  version: string
   status: number
   etag: string
   content: Buffer
@@ -25,35 +36,30 @@ const pagesByKey = new LRUCache<string, CachedPage>({
   sizeCalculation: ({ content }, key) => content.length + key.length,
 })
 
-/**
- * For a page that depends only on the shop's data, the language and the number of items in the cart.
- * `url` is its path with only the parameters that it depends on. `render` may set the response's status.
- * `discountCheck` is the result for the link's `?code=`, which the page shows as a notice.
- */
+/** For a page that depends only on the shop's data, the language and the number of items in the cart. */
 export function sendCachedPage(
   { config }: Context,
   { request, response, shop }: ShopRequest,
-  url: string,
-  render: () => VNode,
-  discountCheck: DiscountCheck | undefined,
+  { url, render, discountCheck, stockLevels = [] }: CacheablePage,
 ): void {
-  const { storefrontVersion } = shop
+  const version = [shop.storefrontVersion, ...stockLevels].join(' ')
   const language = getLanguage(request)
   const acceptsGzip = request.acceptsEncodings('gzip') !== false
   const noticeKey = discountCheck ? getNoticeKey(discountCheck) : ''
   const key = `${shop.id} ${language} ${acceptsGzip} ${countItems(readCart(request))} ${url} ${noticeKey}`
   let page = pagesByKey.get(key)
-  if (page?.storefrontVersion !== storefrontVersion) {
+  if (page?.version !== version) {
     const html = renderPage(render(), {
       config,
       language,
       url: setQueryParameters(url, { code: discountCheck?.discount?.code }),
     })
+    const content = acceptsGzip ? compressPage(html) : Buffer.from(html)
     page = {
-      storefrontVersion,
+      version,
       status: response.statusCode,
-      etag: `W/"${hashText(html).slice(0, 24)}"`,
-      content: acceptsGzip ? compressPage(html) : Buffer.from(html),
+      etag: `W/"${hash('sha256', content).slice(0, 24)}"`,
+      content,
     }
     pagesByKey.set(key, page)
   }

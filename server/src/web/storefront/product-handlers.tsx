@@ -8,6 +8,7 @@ import { addRestockRequest } from '../../modules/restock-requests/restock-reques
 import {
   findProductDetails,
   isForSale,
+  listStockLevels,
   type ProductDetails,
 } from '../../modules/storefront/product-details.js'
 import { listRelatedListings } from '../../modules/storefront/product-listings.js'
@@ -75,8 +76,13 @@ export function showProduct(context: Context, shopRequest: ShopRequest): void {
     })
   }
   if (hasRequestedRestock) return sendPage(context, response, render())
-  const url = `/${shop.slug}/p/${Number(request.params.itemNumber)}`
-  sendCachedPage(context, shopRequest, url, render, discountCheck)
+  const itemNumber = Number(request.params.itemNumber)
+  sendCachedPage(context, shopRequest, {
+    url: `/${shop.slug}/p/${itemNumber}`,
+    render,
+    discountCheck,
+    stockLevels: listStockLevels(context, shop.id, itemNumber),
+  })
 }
 
 export function submitRestockRequest(

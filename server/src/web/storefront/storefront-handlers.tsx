@@ -46,7 +46,7 @@ export function showStorefront(
   const url = setQueryParameters(getCatalogPath(shop.slug, query), {
     q: query.searchQuery,
   })
-  sendCachedPage(context, shopRequest, url, render, discountCheck)
+  sendCachedPage(context, shopRequest, { url, render, discountCheck })
 }
 
 export function submitSubscription(

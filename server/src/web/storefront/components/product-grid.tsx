@@ -41,7 +41,7 @@ function describeSizes(
   t: TFunction<'storefront'>,
   listing: ProductListing,
 ): string {
-  const sizes = sortSizes(listing.variants.map((variant) => variant.size))
+  const sizes = sortSizes(listing.availability.sizes)
   if (sizes.length <= MAX_LISTED_SIZES) return sizes.join(', ')
   return t('card.sizeRange', { first: sizes[0], last: sizes.at(-1) })
 }
@@ -50,12 +50,8 @@ function describeAvailability(
   t: TFunction<'storefront'>,
   listing: ProductListing,
 ): string {
-  const totalStock = listing.variants.reduce(
-    (sum, variant) => sum + variant.stock,
-    0,
-  )
-  const isLastOne = !listing.unlimited && totalStock === 1
-  return [describeSizes(t, listing), isLastOne && t('card.lastOne')]
+  const { isLastUnit } = listing.availability
+  return [describeSizes(t, listing), isLastUnit && t('card.lastOne')]
     .filter(Boolean)
     .join(' · ')
 }
@@ -68,11 +64,10 @@ function ProductCard({
 }: ProductCardProps): VNode {
   const t = useTranslator('storefront')
   const productPath = `/${shop.slug}/p/${listing.itemNumber}`
-  const [firstVariant, ...otherVariants] = listing.variants
-  const buyPath =
-    firstVariant && otherVariants.length === 0
-      ? `/${shop.slug}/checkout?variantId=${firstVariant.id}`
-      : productPath
+  const { onlyVariantId } = listing.availability
+  const buyPath = onlyVariantId
+    ? `/${shop.slug}/checkout?variantId=${onlyVariantId}`
+    : productPath
   const availability = describeAvailability(t, listing)
   return (
     <li class={listing.soldOut ? 'product-card sold-out' : 'product-card'}>
