@@ -1,6 +1,7 @@
 import type { ComponentChildren, VNode } from 'preact'
 import type { Business } from '../../db/schema/businesses.js'
 import { isInKenya } from '../../lib/countries.js'
+import type { Language } from '../../lib/languages.js'
 import { formatMoney } from '../../lib/money.js'
 import { getProductUrl, getWhatsAppUrl } from '../../lib/urls.js'
 import {
@@ -33,6 +34,11 @@ interface ProductPageProps {
 }
 
 const LOW_STOCK_THRESHOLD = 3
+
+const METHOD_LIST_FORMATS: Record<Language, Intl.ListFormat> = {
+  en: new Intl.ListFormat('en-KE', { type: 'disjunction' }),
+  sw: new Intl.ListFormat('sw-KE', { type: 'disjunction' }),
+}
 
 function RelatedProducts({
   shop,
@@ -82,9 +88,9 @@ function ProductFacts({
   const t = useTranslator('storefront')
   const { shop, methods } = profile
   const delivery = describeDelivery(t, profile)
-  const methodNames = new Intl.ListFormat(`${language}-KE`, {
-    type: 'disjunction',
-  }).format(methods.map((method) => t(`methods.${method}`)))
+  const methodNames = METHOD_LIST_FORMATS[language].format(
+    methods.map((method) => t(`methods.${method}`)),
+  )
   const question = t('product.whatsappMessage', {
     name: product.name,
     number: product.itemNumber,
