@@ -28,14 +28,20 @@ const quantitySchema = z.object({
 export function showCart(context: Context, shopRequest: ShopRequest): void {
   const { request, response, shop } = shopRequest
   const lines = readCart(request)
+  const recentOrder = findRecentOrder(context, shopRequest)
+  const replacedOrder = findReplacedOrder(context, shop, {
+    recentOrder,
+    lines,
+    values: {},
+  })
   const review = reviewOrder(context, shop, {
     lines,
-    replacedOrderId: findReplacedOrder(context, shopRequest, lines, {})?.id,
+    replacedOrderId: replacedOrder?.id,
   })
   const discountCheck = checkAttachedDiscount(context, shopRequest)
   const notice = (
     <>
-      <RecentOrderNotice order={findRecentOrder(context, shopRequest)} />
+      <RecentOrderNotice order={recentOrder} />
       {discountCheck && (
         <DiscountLinkNotice check={discountCheck} currency={shop.currency} />
       )}

@@ -1,5 +1,7 @@
 import type { VNode } from 'preact'
 import type { Context } from '../../context.js'
+import type { Order } from '../../db/schema/orders.js'
+import type { AppError } from '../../lib/errors.js'
 import { createToken } from '../../lib/tokens.js'
 import { getOrderUrl } from '../../lib/urls.js'
 import { listCheckoutMethods } from '../../modules/checkout/checkout-methods.js'
@@ -41,6 +43,7 @@ import { findReplacedOrder, getOrderFormValues } from './replaced-order.js'
 import { getWhatsAppOrderUrl } from './whatsapp-order.js'
 
 interface CheckoutState {
+  recentOrder: Order | undefined
   lines: StockLine[]
   form: FormState
   discountNotice?: VNode
@@ -55,11 +58,15 @@ function getLines({ request }: ShopRequest, fields: unknown): StockLine[] {
 function renderCheckout(
   context: Context,
   shopRequest: ShopRequest,
-  { lines, form, discountNotice }: CheckoutState,
+  { recentOrder, lines, form, discountNotice }: CheckoutState,
 ): VNode {
   const { request, shop } = shopRequest
   const { areaId, discountCode, idempotencyKey = createToken() } = form.values
-  const order = findReplacedOrder(context, shopRequest, lines, form.values)
+  const order = findReplacedOrder(context, shop, {
+    recentOrder,
+    lines,
+    values: form.values,
+  })
   const replacedOrder =
     order && isReplaceable(context, order) ? order : undefined
   const review = reviewOrder(context, shop, {
@@ -68,7 +75,6 @@ function renderCheckout(
     discountCode,
     replacedOrderId: replacedOrder?.id,
   })
-  const recentOrder = findRecentOrder(context, shopRequest)
   if (review.lines.length === 0)
     return (
       <EmptyOrderPage
@@ -112,11 +118,17 @@ export function showCheckout(context: Context, shopRequest: ShopRequest): void {
     areaId: areas.length === 1 ? areas[0]?.id : undefined,
     changedOrder: getFormValues(request.query).changedOrder,
   }
-  const order = findReplacedOrder(context, shopRequest, lines, defaults)
+  const recentOrder = findRecentOrder(context, shopRequest)
+  const order = findReplacedOrder(context, shop, {
+    recentOrder,
+    lines,
+    values: defaults,
+  })
   if (order && !isReplaceable(context, order))
     return response.redirect(`/o/${order.token}`)
   const values = { ...defaults, ...(order && getOrderFormValues(order)) }
   const page = renderCheckout(context, shopRequest, {
+    recentOrder,
     lines:
       order && defaults.changedOrder
         ? listOrderItems(context, order.id)
@@ -156,13 +168,15 @@ export async function submitCheckout(
     discountCode: readAttachedDiscountCode(request),
     ...getFormValues(request.body),
   }
-  if (request.body?.intent === 'apply-code') {
-    return sendPage(
-      context,
-      response,
-      renderCheckout(context, shopRequest, { lines, form: { values } }),
-    )
-  }
+  // Other requests run while a submission waits, so its refusal reads the recent order again.
+  const renderForm = (error?: AppError): VNode =>
+    renderCheckout(context, shopRequest, {
+      recentOrder: findRecentOrder(context, shopRequest),
+      lines,
+      form: { values, error },
+    })
+  if (request.body?.intent === 'apply-code')
+    return sendPage(context, response, renderForm())
   await handleForm(context, request, response, {
     submit: async () => {
       assertValidQuantities(request.body)
@@ -175,7 +189,11 @@ export async function submitCheckout(
         }),
         // A post that did not come from the page was not told about a replacement.
         replacedOrderId: values.idempotencyKey
-          ? findReplacedOrder(context, shopRequest, lines, values)?.id
+          ? findReplacedOrder(context, shop, {
+              recentOrder: findRecentOrder(context, shopRequest),
+              lines,
+              values,
+            })?.id
           : undefined,
         language: getLanguage(request),
         trackingLinkId: readTrackingLinkId(context, request, shop.id),
@@ -188,7 +206,6 @@ export async function submitCheckout(
       if (placedOrder.order.discountId) detachDiscount(shopRequest)
       return getNextUrl(context, shopRequest, placedOrder)
     },
-    renderRefusal: ({ error }) =>
-      renderCheckout(context, shopRequest, { lines, form: { values, error } }),
+    renderRefusal: ({ error }) => renderForm(error),
   })
 }

@@ -1,4 +1,5 @@
 import type { Context } from '../../context.js'
+import type { Business } from '../../db/schema/businesses.js'
 import type { Order } from '../../db/schema/orders.js'
 import { formatPhone, parsePhone } from '../../lib/phone.js'
 import { isReplaceable } from '../../modules/checkout/replace-order.js'
@@ -6,8 +7,12 @@ import { normalizeDiscountCode } from '../../modules/discounts/redemption.js'
 import type { StockLine } from '../../modules/inventory/availability.js'
 import { listOrderItems } from '../../modules/orders/order-store.js'
 import type { FormState } from '../shared/form-state.js'
-import type { ShopRequest } from '../storefront/shop-handler.js'
-import { findRecentOrder } from './recent-order.js'
+
+interface CheckoutContents {
+  recentOrder: Order | undefined
+  lines: StockLine[]
+  values: FormState['values']
+}
 
 /**
  * The browser's recent order, if this checkout takes its place: the buyer chose to change it, or
@@ -16,16 +21,14 @@ import { findRecentOrder } from './recent-order.js'
  */
 export function findReplacedOrder(
   context: Context,
-  shopRequest: ShopRequest,
-  lines: StockLine[],
-  values: FormState['values'],
+  shop: Business,
+  { recentOrder: order, lines, values }: CheckoutContents,
 ): Order | undefined {
-  const order = findRecentOrder(context, shopRequest)
   if (!order || order.status === 'cancelled') return undefined
   // Also when it has been paid meanwhile, so that the buyer is led to it and does not order twice.
   if (values.changedOrder === String(order.number)) return order
 
-  const phone = parsePhone(values.buyerPhone ?? '', shopRequest.shop.country)
+  const phone = parsePhone(values.buyerPhone ?? '', shop.country)
   if ((phone && phone !== order.buyerPhone) || !isReplaceable(context, order))
     return undefined
   const sharesItem = listOrderItems(context, order.id).some((item) =>
