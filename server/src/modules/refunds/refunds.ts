@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { eq, getTableColumns, inArray } from 'drizzle-orm'
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import type { LedgerEntry } from '../../db/schema/ledger.js'
 import {
   payments,
@@ -170,18 +171,22 @@ export interface RefundWithMethod extends Refund {
   method: OnlineMethod
 }
 
+const getRefundsQuery = definePreparedQuery((db) =>
+  db
+    .select({ ...getTableColumns(refunds), method: payments.provider })
+    .from(payments)
+    .innerJoin(refunds, eq(refunds.paymentId, payments.id))
+    .where(eq(payments.payableId, sql.placeholder('payableId')))
+    .orderBy(refunds.createdAt)
+    .prepare(),
+)
+
 /** The refunds of an order's, bill's or plan purchase's payments. */
 export function listRefunds(
   context: Context,
   payableId: string,
 ): RefundWithMethod[] {
-  return context.db
-    .select({ ...getTableColumns(refunds), method: payments.provider })
-    .from(payments)
-    .innerJoin(refunds, eq(refunds.paymentId, payments.id))
-    .where(eq(payments.payableId, payableId))
-    .orderBy(refunds.createdAt)
-    .all()
+  return getRefundsQuery(context).all({ payableId })
 }
 
 export function listFailedRefunds(
