@@ -1,11 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useNavigation } from 'expo-router'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 
 import { getApiFailure, isConnectionError } from '@/api/api-failure'
 import type { Campaign } from '@/api/generated'
 import {
+  deleteCampaignDraftMutation,
   getCampaignQueryKey,
   listCampaignsInfiniteQueryKey,
   saveCampaignDraftMutation,
@@ -38,8 +39,9 @@ interface DraftAutosaveOptions {
   baseline: Campaign | undefined
   localDraft: Draft<CampaignDraftContent>
   values: CampaignValues
-  /** False while the draft is deleted or copied. */
+  /** False while the draft is copied. */
   isEnabled: boolean
+  onDeleted: () => void
 }
 
 interface DraftAutosave {
@@ -49,6 +51,8 @@ interface DraftAutosave {
   conflict: DraftConflict | undefined
   /** Resolves to whether the server has the changes. */
   saveDraft: () => Promise<boolean>
+  deleteDraft: () => void
+  isDeleting: boolean
 }
 
 function isSameDraft(
@@ -68,6 +72,7 @@ export function useDraftAutosave({
   localDraft,
   values,
   isEnabled,
+  onDeleted,
 }: DraftAutosaveOptions): DraftAutosave {
   const { id: businessId } = useActiveBusiness()
   const path = { businessId, campaignId }
@@ -96,6 +101,24 @@ export function useDraftAutosave({
     },
   })
 
+  // A save would create the deleted draft again, and a timer can fire before `isPending` has rendered.
+  const hasDeletionStarted = useRef(false)
+  const deletion = useMutation({
+    ...deleteCampaignDraftMutation(),
+    // Waits for a save in progress.
+    scope: { id: campaignId },
+    onSuccess: onDeleted,
+    onError: () => {
+      hasDeletionStarted.current = false
+    },
+  })
+  const isDeleting = deletion.isPending || deletion.isSuccess
+
+  function deleteDraft(): void {
+    hasDeletionStarted.current = true
+    deletion.mutate({ path })
+  }
+
   const isEmpty = [values, savedValues].every(
     (text) => text?.subject.trim() === '' && !hasText(text.bodyHtml),
   )
@@ -105,7 +128,7 @@ export function useDraftAutosave({
     !save.isPending &&
     !isConnectionError(save.error)
   const isServerBehind = !isEmpty && !isSynced
-  const hasChanges = isEnabled && isServerBehind
+  const hasChanges = isEnabled && !isDeleting && isServerBehind
   const conflict = CONFLICT_CODES.find(
     (code) => code === getApiFailure(save.error).code,
   )
@@ -116,7 +139,7 @@ export function useDraftAutosave({
   const isSaveDue = hasChanges && isOnline && !wasRefused && !conflict
 
   async function saveDraft(): Promise<boolean> {
-    if (!hasChanges) return true
+    if (!hasChanges || hasDeletionStarted.current) return true
     // The mutation cache shows the error.
     return save
       .mutateAsync({ path, body: { ...values, expectedRevision, editorId } })
@@ -150,5 +173,7 @@ export function useDraftAutosave({
     status: hasChanges ? pendingStatus : idleStatus,
     conflict,
     saveDraft,
+    deleteDraft,
+    isDeleting,
   }
 }

@@ -7,6 +7,8 @@ import {
   waitFor,
 } from '@testing-library/react-native'
 
+import { client } from '@/api/generated/client.gen'
+
 import {
   createSeller,
   listMessages,
@@ -14,6 +16,7 @@ import {
   renderApp,
   setNetworkConnected,
   setUpApp,
+  waitUntil,
   type TestSeller,
 } from '../support'
 import {
@@ -124,15 +127,25 @@ describe('campaigns', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
   })
 
-  it('deletes a draft that has unsaved changes', async () => {
+  it('deletes a draft whose autosave has not reached the server', async () => {
     const seller = await createSeller(server, { plan: 'business' })
     await createDraft(seller)
     await renderApp('/email-marketing', { seller })
     await userEvent.press(await screen.findByText('New baskets are in'))
+    let releaseSave: (() => void) | undefined
+    client.instance.interceptors.request.use(async (request) => {
+      if (request.method === 'put' && !releaseSave)
+        await new Promise<void>((resolve) => (releaseSave = resolve))
+      return request
+    })
     fireEvent.changeText(await screen.findByLabelText('Subject'), 'Changed')
+    await waitUntil(() => releaseSave)
+
     await pressButton('Delete draft')
     await screen.findByText('Delete this draft?')
     await pressButton('Delete draft')
+    releaseSave!()
+
     expect(
       await screen.findByText("Tell your buyers what's new"),
     ).toBeOnTheScreen()

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
@@ -10,11 +9,10 @@ import type {
 } from 'react-native-enriched-html'
 
 import type { Campaign } from '@/api/generated'
-import { deleteCampaignDraftMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { DeleteButton, TextField, UnsavedChangesGuard } from '@/components/form'
 import { StackScreen } from '@/components/layout'
 import { Button, Card, Text } from '@/components/ui'
-import { useActiveBusiness, useHasFeature } from '@/hooks/use-active-business'
+import { useHasFeature } from '@/hooks/use-active-business'
 import { useCopyCampaign } from '@/hooks/use-campaigns'
 import type { Draft } from '@/hooks/use-draft'
 import {
@@ -51,7 +49,6 @@ export function CampaignComposer({
   onEdit,
 }: CampaignComposerProps): ReactElement {
   const { t } = useTranslation('campaigns')
-  const { id: businessId } = useActiveBusiness()
   const isUnlocked = useHasFeature('campaigns')
   const form = useZodForm(campaignSchema, {
     subject: draft?.subject ?? '',
@@ -72,23 +69,17 @@ export function CampaignComposer({
     text: '',
   })
   const leaveScreen = useLeaveScreen()
-  const deleteDraft = useMutation({
-    ...deleteCampaignDraftMutation(),
-    onSuccess: () => {
-      showToast(t('delete.done'))
-      leaveScreen()
-    },
-  })
   const copyCampaign = useCopyCampaign()
-  const isLeaving = [deleteDraft, copyCampaign].some(
-    ({ isPending, isSuccess }) => isPending || isSuccess,
-  )
   const autosave = useDraftAutosave({
     campaignId,
     baseline: draft,
     localDraft,
     values: { subject, bodyHtml },
-    isEnabled: !isLeaving,
+    isEnabled: !copyCampaign.isPending && !copyCampaign.isSuccess,
+    onDeleted: () => {
+      showToast(t('delete.done'))
+      leaveScreen()
+    },
   })
   const hasChanges = ['saving', 'unsaved'].includes(autosave.status)
   useEffect(() => {
@@ -111,11 +102,9 @@ export function CampaignComposer({
             label={t('delete.action')}
             title={t('delete.title')}
             message={t('delete.message')}
-            isDeleting={deleteDraft.isPending}
+            isDeleting={autosave.isDeleting}
             requiresConnection
-            onConfirm={() =>
-              deleteDraft.mutate({ path: { businessId, campaignId } })
-            }
+            onConfirm={autosave.deleteDraft}
           />
         )
       }
