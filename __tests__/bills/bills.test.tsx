@@ -10,7 +10,7 @@ import {
   setNetworkConnected,
   setUpApp,
 } from '../support'
-import { holdNextResponse } from '../support/held-response'
+import { holdNextResponse } from '../support/network-faults'
 import { waitForFreshQueries } from '../support/request-log'
 import { addCashOrder } from '../support/test-deliveries'
 import { disputeCardPayment } from '../support/test-disputes'
@@ -45,12 +45,12 @@ it('stays on the previous screen if the user left while the bill was being sent'
     `/bills/new?sourceBillId=${bill.id}`,
     { seller },
   )
-  const { waitForServer, releaseResponse } = holdNextResponse()
+  const response = holdNextResponse()
   await pressButton('Send bill · KES 2,000')
-  await waitForServer()
+  await response.waitUntilHeld()
   await pressButton('Back')
   await waitFor(() => expect(getPathname()).toBe('/'))
-  releaseResponse()
+  response.release()
   await screen.findByText(/INV-0002/)
   await waitForFreshQueries()
 

@@ -10,6 +10,7 @@ import {
   setNetworkConnected,
   setUpApp,
 } from '../support'
+import { waitForEmptyQueue } from '../support/edit-queue'
 
 const server = setUpApp()
 
@@ -81,6 +82,7 @@ it('fixes an offline area that the server refused', async () => {
   await waitFor(() =>
     expect(screen.queryByText('1 change was not saved')).not.toBeOnTheScreen(),
   )
+  await waitForEmptyQueue()
   expect((await seller.api.get('/delivery-areas')).items).toMatchObject([
     { name: 'Karen' },
     { name: 'Karen Hardy', fee: 450_00 },

@@ -7,8 +7,6 @@ import {
   waitFor,
 } from '@testing-library/react-native'
 
-import { client } from '@/api/generated/client.gen'
-
 import {
   createSeller,
   listMessages,
@@ -16,9 +14,9 @@ import {
   renderApp,
   setNetworkConnected,
   setUpApp,
-  waitUntil,
   type TestSeller,
 } from '../support'
+import { holdNextRequest } from '../support/network-faults'
 import {
   createDraft,
   editDraft,
@@ -132,19 +130,14 @@ describe('campaigns', () => {
     await createDraft(seller)
     await renderApp('/email-marketing', { seller })
     await userEvent.press(await screen.findByText('New baskets are in'))
-    let releaseSave: (() => void) | undefined
-    client.instance.interceptors.request.use(async (request) => {
-      if (request.method === 'put' && !releaseSave)
-        await new Promise<void>((resolve) => (releaseSave = resolve))
-      return request
-    })
+    const saveRequest = holdNextRequest()
     fireEvent.changeText(await screen.findByLabelText('Subject'), 'Changed')
-    await waitUntil(() => releaseSave)
+    await saveRequest.waitUntilHeld()
 
     await pressButton('Delete draft')
     await screen.findByText('Delete this draft?')
     await pressButton('Delete draft')
-    releaseSave!()
+    saveRequest.release()
 
     expect(
       await screen.findByText("Tell your buyers what's new"),

@@ -22,7 +22,7 @@ import {
   setUpApp,
   waitUntil,
 } from '../support'
-import { holdNextResponse } from '../support/held-response'
+import { holdNextResponse } from '../support/network-faults'
 import { createDraft, editDraft } from '../support/test-marketing'
 import { addVariant } from '../support/test-orders'
 
@@ -226,9 +226,9 @@ describe('campaign text typed offline', () => {
 
 describe('a restart before the response arrives', () => {
   async function submitBeforeAndAfterRestart(buttonName: string) {
-    const { waitForServer } = holdNextResponse()
+    const response = holdNextResponse()
     await pressButton(buttonName)
-    await waitForServer()
+    await response.waitUntilHeld()
     await restartApp('/')
     await pressButton(buttonName)
   }

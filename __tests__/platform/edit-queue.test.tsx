@@ -5,7 +5,12 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { getApiFailure } from '@/api/api-failure'
 import { getEdits } from '@/lib/edit-queue/queue-storage'
-import { deleteBusinessData, signIn, signOut } from '@/lib/session'
+import {
+  deleteBusinessData,
+  expireSession,
+  signIn,
+  signOut,
+} from '@/lib/session'
 
 import {
   createSeller,
@@ -18,14 +23,13 @@ import {
   waitUntil,
 } from '../support'
 import {
-  failNextResponse,
   renderQueue,
   PENDING_EDITS_ROUTE,
   submitNewProduct,
   submitProductChange,
   waitForEmptyQueue,
 } from '../support/edit-queue'
-import { holdNextResponse } from '../support/held-response'
+import { failNextResponse, holdNextRequest } from '../support/network-faults'
 
 const server = setUpApp()
 
@@ -162,15 +166,15 @@ describe('offline', () => {
 
   it('sends the edit again if its 401 arrives after the next sign-in', async () => {
     const { seller } = await renderOfflineEdit()
-    await seller.userApi.post('/auth/sign-out')
-    const { waitForServer, releaseResponse } = holdNextResponse()
+    const request = holdNextRequest()
     setNetworkConnected(true)
-    await waitForServer()
-    await screen.findByRole('button', { name: 'Send code' })
+    await request.waitUntilHeld()
+    await expireSession()
+    await seller.userApi.post('/auth/sign-out')
     await server.api.post('/dev/clock', { advanceMs: 60_000 })
     const user = await signInUser(server, seller.identifier)
     await signIn(user)
-    releaseResponse()
+    request.release()
     await waitForEmptyQueue()
 
     expect(

@@ -10,7 +10,7 @@ import {
   setUpApp,
   waitUntil,
 } from '../support'
-import { failNextResponse } from '../support/edit-queue'
+import { failNextResponse } from '../support/network-faults'
 
 const server = setUpApp()
 

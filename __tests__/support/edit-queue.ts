@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { screen } from '@testing-library/react-native'
-import { AxiosError, getAdapter } from 'axios'
 
-import { client } from '@/api/generated/client.gen'
 import { submitEdit } from '@/lib/edit-queue/edit-actions'
 import { getEdits } from '@/lib/edit-queue/queue-storage'
 import { createProductEdit, updateProductEdit } from '@/lib/edits/product.edit'
@@ -57,31 +55,4 @@ export function submitProductChange(seller, productId, body) {
 
 export function waitForEmptyQueue(timeoutMs?: number) {
   return waitUntil(() => getEdits().length === 0, timeoutMs)
-}
-
-/** The server commits the next mutation, but the app gets `status` or no response. */
-export function failNextResponse(status?: number) {
-  const { request: requestInterceptors } = client.instance.interceptors
-  const interceptorId = requestInterceptors.use((request) => {
-    if (request.method === 'get') return request
-    requestInterceptors.eject(interceptorId)
-    const sendRequest = getAdapter(request.adapter)
-    request.adapter = async (config) => {
-      await sendRequest(config)
-      const response = status && {
-        status,
-        config,
-        headers: {},
-        data: { code: 'internal_error' },
-      }
-      throw new AxiosError(
-        'Response failed',
-        'ERR_NETWORK',
-        config,
-        {},
-        response as never,
-      )
-    }
-    return request
-  })
 }
