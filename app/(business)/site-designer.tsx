@@ -21,7 +21,7 @@ import { useDraft } from '@/hooks/use-draft'
 import { useDraftPhotos } from '@/hooks/use-draft-photos'
 import { useFormDraft, type FormContent } from '@/hooks/use-form-draft'
 import { usePublishSite } from '@/hooks/use-publish-site'
-import { useSiteDraft } from '@/hooks/use-site-draft'
+import { usePreviewValues } from '@/hooks/use-preview-values'
 import { useSitePreview } from '@/hooks/use-site-preview'
 import { useSiteValues } from '@/hooks/use-site-values'
 import { useZodForm } from '@/hooks/use-zod-form'
@@ -42,7 +42,7 @@ export default function SiteDesignerScreen(): ReactElement {
     ...values,
     ...draft.restoredContent?.changes,
   })
-  const previewValues = useSiteDraft(form.control, values)
+  const previewValues = usePreviewValues(form.control, values)
   const preview = useSitePreview(previewValues)
   const fullPreview = useDisclosure()
   const [tab, setTab] = useState<DesignerTab>(

@@ -16,9 +16,9 @@ import { useHasFeature } from '@/hooks/use-active-business'
 import { useCopyCampaign } from '@/hooks/use-campaigns'
 import type { Draft } from '@/hooks/use-draft'
 import {
-  useDraftAutosave,
+  useCampaignAutosave,
   type CampaignDraftContent,
-} from '@/hooks/use-draft-autosave'
+} from '@/hooks/use-campaign-autosave'
 import { useLeaveScreen } from '@/hooks/use-leave-screen'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { showToast } from '@/lib/toast'
@@ -70,7 +70,7 @@ export function CampaignComposer({
   })
   const leaveScreen = useLeaveScreen()
   const copyCampaign = useCopyCampaign()
-  const autosave = useDraftAutosave({
+  const autosave = useCampaignAutosave({
     campaignId,
     baseline: draft,
     localDraft,

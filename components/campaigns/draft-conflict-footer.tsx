@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button, Notice } from '@/components/ui'
-import type { DraftConflict } from '@/hooks/use-draft-autosave'
+import type { DraftConflict } from '@/hooks/use-campaign-autosave'
 
 interface DraftConflictFooterProps {
   conflict: DraftConflict

@@ -8,7 +8,7 @@ import { LoadingScreen } from '@/components/layout'
 import { CardSkeleton } from '@/components/ui'
 import { useCampaign } from '@/hooks/use-campaigns'
 import { useDraft } from '@/hooks/use-draft'
-import type { CampaignDraftContent } from '@/hooks/use-draft-autosave'
+import type { CampaignDraftContent } from '@/hooks/use-campaign-autosave'
 
 export default function CampaignScreen(): ReactElement {
   const { campaignId } = useLocalSearchParams<{ campaignId: string }>()

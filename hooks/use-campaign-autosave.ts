@@ -33,7 +33,7 @@ export interface CampaignDraftContent {
   baseline: Campaign | undefined
 }
 
-interface DraftAutosaveOptions {
+interface CampaignAutosaveOptions {
   campaignId: string
   /** The revision that the composer opened. Absent for a new campaign. */
   baseline: Campaign | undefined
@@ -44,7 +44,7 @@ interface DraftAutosaveOptions {
   onDeleted: () => void
 }
 
-interface DraftAutosave {
+interface CampaignAutosave {
   /** `unsaved`: the changes cannot be saved now, so leaving would lose them. */
   status: 'empty' | 'saving' | 'saved' | 'unsaved'
   /** Set once another phone changed or sent the draft. No later save can succeed. */
@@ -66,14 +66,14 @@ function isSameDraft(
 }
 
 /** Saves `values` after a pause in typing, and before the screen closes. `localDraft` keeps them until the server has them. */
-export function useDraftAutosave({
+export function useCampaignAutosave({
   campaignId,
   baseline,
   localDraft,
   values,
   isEnabled,
   onDeleted,
-}: DraftAutosaveOptions): DraftAutosave {
+}: CampaignAutosaveOptions): CampaignAutosave {
   const { id: businessId } = useActiveBusiness()
   const path = { businessId, campaignId }
   const queryClient = useQueryClient()

@@ -7,20 +7,22 @@ import { siteSchema, type SiteValues } from '@/schemas/site.schema'
 const DEBOUNCE_MS = 250
 
 /** The form's last valid values, once typing pauses. A half-typed colour leaves them unchanged. */
-export function useSiteDraft(
+export function usePreviewValues(
   control: Control<SiteValues>,
   initialValues: SiteValues,
 ): SiteValues {
   const values = useWatch({ control })
-  const [draft, setDraft] = useState(() => siteSchema.parse(initialValues))
+  const [previewValues, setPreviewValues] = useState(() =>
+    siteSchema.parse(initialValues),
+  )
 
   useEffect(() => {
     const timeoutId = setTimeout(() => {
       const { data } = siteSchema.safeParse(values)
-      if (data) setDraft((previous) => replaceEqualDeep(previous, data))
+      if (data) setPreviewValues((previous) => replaceEqualDeep(previous, data))
     }, DEBOUNCE_MS)
     return () => clearTimeout(timeoutId)
   }, [values])
 
-  return draft
+  return previewValues
 }
