@@ -57,7 +57,9 @@ test("a lower plan closes the shop in a member's open app", async ({
     plan: 'free',
   })
 
-  await expect(page.getByText('Set up your shop')).toBeVisible()
+  await expect(
+    page.getByText('Your access to Amani Styles is paused'),
+  ).toBeVisible()
 })
 
 test('a role change closes a screen that the new role may not open', async ({
