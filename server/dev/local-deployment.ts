@@ -1,6 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process'
+import { randomInt } from 'node:crypto'
 import { once } from 'node:events'
 import { closeSync, mkdtempSync, openSync, readFileSync, rmSync } from 'node:fs'
+import { createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { setTimeout as delay } from 'node:timers/promises'
@@ -14,6 +16,10 @@ import { LOOPBACK_HOST, startLoopbackServer } from './stand-ins/http.js'
 import { startStandIns, type StandIns } from './stand-ins/index.js'
 import { DARAJA_ACCOUNT } from './stand-ins/mpesa/state.js'
 import { OPERATOR_EMAIL } from './test-logins.js'
+
+/** Below the ephemeral ports of Linux, macOS and Windows. */
+const MIN_PORT = 20_000
+const MAX_PORT = 32_767
 
 /** The production entry point in a child process, with a database file and the stand-ins in this one. */
 export interface LocalDeployment {
@@ -97,11 +103,19 @@ export async function createLocalDeployment(
   return { url, standIns, context, start, stop, close }
 }
 
-// Callback URLs must stay valid across restarts, so the server cannot choose its own port.
+/**
+ * Callback URLs must stay valid across restarts, so the server cannot choose its own port.
+ * While it is down, the system could give an ephemeral port to another test's server.
+ */
 async function getUnusedUrl(): Promise<string> {
-  const server = await startLoopbackServer(() => {})
-  await server.close()
-  return server.url
+  const port = randomInt(MIN_PORT, MAX_PORT)
+  const server = createServer().listen(port)
+  const isUnused = await once(server, 'listening').then(
+    () => true,
+    () => false,
+  )
+  await once(server.close(), 'close')
+  return isUnused ? `http://${LOOPBACK_HOST}:${port}` : getUnusedUrl()
 }
 
 function isHealthy(url: string): Promise<boolean> {

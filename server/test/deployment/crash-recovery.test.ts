@@ -85,20 +85,20 @@ describe('SIGKILL during checkouts, callbacks and payouts', () => {
 
       for (let killIndex = 1; killIndex <= KILL_COUNT; killIndex++) {
         await deployment.start()
-        const buyers = Promise.allSettled(
-          Array.from({ length: BUYER_COUNT }, () =>
-            runSalesUntilFailure(setup),
-          ),
+        const buyers = Array.from({ length: BUYER_COUNT }, () =>
+          runSalesUntilFailure(setup),
         )
         const transferCount = standIns.mpesa.transfers.length
-        await vi.waitUntil(
+        const hasEnoughSales = vi.waitUntil(
           () =>
             acknowledged.receipts.length >= killIndex * ORDERS_BETWEEN_KILLS &&
             standIns.mpesa.transfers.length > transferCount,
           { timeout: TIMEOUT_MS, interval: 1 },
         )
+        // `Promise.any` rejects with the buyers' errors if all of them fail before the kill.
+        await Promise.race([hasEnoughSales, Promise.any(buyers)])
         await deployment.stop('SIGKILL')
-        await buyers
+        await Promise.allSettled(buyers)
       }
       const receiptsBeforeRestart = readTableRows(payments).map(
         ({ receipt }) => receipt,
